@@ -1,0 +1,1462 @@
+openapi: 3.0.3
+info:
+  title: Jikapay API
+  version: 0.1.0
+  description: |
+    The API of the Jikapay app and of store terminals.
+
+    Amounts are whole yen. Fields marked "as typed" are normalized by the server:
+    full-width characters, spaces and dashes are accepted.
+
+    A money call that is refused before its transaction exists returns a 4xx `Error`.
+    After that it returns the transaction, whatever its `status`: 201 when the call
+    created it, and 200 when the `Idempotency-Key` had been used before.
+security:
+  - sessionToken: []
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '200':
+          description: The server can reach its database.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, enum: [ok] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sms/start:
+    post:
+      operationId: startSmsVerification
+      summary: Send a 6-digit code. The response is the same for known and unknown numbers.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone]
+              properties:
+                phone: { $ref: '#/components/schemas/TypedText' }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200': { $ref: '#/components/responses/VerificationChallenge' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sms/verify:
+    post:
+      operationId: verifySmsCode
+      summary: Exchange the code for a token that reads no account data until its PIN step is done.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone, code, deviceId]
+              properties:
+                phone: { $ref: '#/components/schemas/TypedText' }
+                code: { $ref: '#/components/schemas/TypedText' }
+                deviceId: { type: string, minLength: 1, maxLength: 128 }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200': { $ref: '#/components/responses/SignInProgress' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin:
+    post:
+      operationId: createPin
+      summary: Create the first PIN and complete the sign-up.
+      security: [{ signInToken: [] }]
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin/verify:
+    post:
+      operationId: verifySignInPin
+      summary: Complete a sign-in. Every other device is signed out.
+      security: [{ signInToken: [] }]
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin-reset:
+    get:
+      operationId: getPinReset
+      summary: Get the state of the PIN reset that this token submitted.
+      security: [{ signInToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/PinReset' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: submitPinReset
+      summary: Submit an identity case for an operator to compare with the approved one.
+      security: [{ signInToken: [] }]
+      requestBody: { $ref: '#/components/requestBodies/KycSubmission' }
+      responses:
+        '201': { $ref: '#/components/responses/PinReset' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin-reset/complete:
+    post:
+      operationId: completePinReset
+      summary: Set the new PIN after approval and complete the sign-in.
+      security: [{ signInToken: [] }]
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/restart:
+    post:
+      operationId: restartSignUp
+      summary: Replace a user who was never approved with a new user record.
+      security: [{ signInToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/SignInProgress' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      security: [{ signInToken: [] }]
+      responses:
+        '204': { description: The token is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getUser
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateUser
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [language]
+              properties:
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion:
+    post:
+      operationId: deleteUser
+      summary: Delete the user. Refused with `PENDING_TRANSACTIONS_EXIST` while a transaction is pending.
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '204': { description: The user is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/pin:
+    put:
+      operationId: changePin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [pin, newPin]
+              properties:
+                pin: { $ref: '#/components/schemas/Pin' }
+                newPin: { $ref: '#/components/schemas/Pin' }
+      responses:
+        '204': { description: The PIN is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/pin/verify:
+    post:
+      operationId: verifyPin
+      summary: Check the PIN, for example to unlock the app. A wrong PIN counts toward the lockout.
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '204': { description: The PIN is correct. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/biometrics:
+    post:
+      operationId: enrollBiometrics
+      requestBody: { $ref: '#/components/requestBodies/Pin' }
+      responses:
+        '201':
+          description: The secret that the keychain releases after a biometric check.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [biometricSecret]
+                properties:
+                  biometricSecret: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: disableBiometrics
+      responses:
+        '204': { description: The biometric secret is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/device-token:
+    put:
+      operationId: registerDeviceToken
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceToken' }
+      responses:
+        '204': { description: The device token is stored. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /events:
+    get:
+      operationId: listEvents
+      summary: Long-poll the user's events, oldest first.
+      parameters:
+        - name: cursor
+          in: query
+          description: |
+            The previous `nextCursor`, which acknowledges the events up to it. Without it the
+            list starts after the session's last acknowledged event.
+          schema: { type: string, pattern: '^\d{1,15}$' }
+        - name: waitSeconds
+          in: query
+          description: How long to wait when there is no event. Defaults to 0.
+          schema: { type: integer, minimum: 0, maximum: 25 }
+      responses:
+        '200':
+          description: Up to 100 events.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/UserEvent' } }
+                  nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /kyc:
+    get:
+      operationId: getKycCase
+      summary: Get the latest identity case. `NOT_FOUND` before the first submission.
+      responses:
+        '200': { $ref: '#/components/responses/KycCase' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: submitKycCase
+      requestBody: { $ref: '#/components/requestBodies/KycSubmission' }
+      responses:
+        '201': { $ref: '#/components/responses/KycCase' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/applicants/normalize:
+    post:
+      operationId: normalizeApplicant
+      summary: Validate the typed details of an identity case before its photos are taken. Stores nothing.
+      security: [{ signInToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Applicant' }
+      responses:
+        '200':
+          description: The details as they would be stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Applicant' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/postal-codes/resolve:
+    get:
+      operationId: resolvePostalCode
+      security: [{ signInToken: [] }]
+      parameters:
+        - { name: postalCode, in: query, required: true, schema: { $ref: '#/components/schemas/TypedText' } }
+      responses:
+        '200':
+          description: The address, as far as the postal code determines it.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [address]
+                properties:
+                  address: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /banks:
+    get:
+      operationId: searchBanks
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+      responses:
+        '200':
+          description: The 100 best matches.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Bank' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /banks/{bankCode}/branches:
+    get:
+      operationId: searchBranches
+      parameters:
+        - { name: bankCode, in: path, required: true, schema: { $ref: '#/components/schemas/BankCode' } }
+        - $ref: '#/components/parameters/SearchQuery'
+      responses:
+        '200':
+          description: The 100 best matches.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Branch' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /accounts:
+    get:
+      operationId: listAccounts
+      responses:
+        '200': { $ref: '#/components/responses/AccountList' }
+        default: { $ref: '#/components/responses/Error' }
+  /accounts/link:
+    post:
+      operationId: linkAccount
+      summary: Reserve a slot and start the bank's authorization.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BankAccountInput' }
+      responses:
+        '201': { $ref: '#/components/responses/AccountLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /accounts/order:
+    put:
+      operationId: reorderAccounts
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [accountIds]
+              properties:
+                accountIds:
+                  type: array
+                  description: The new order. Accounts that are not listed follow in their current order.
+                  maxItems: 100
+                  items: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200': { $ref: '#/components/responses/AccountList' }
+        default: { $ref: '#/components/responses/Error' }
+  /accounts/{id}:
+    patch:
+      operationId: updateAccount
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                nickname: { $ref: '#/components/schemas/TypedText' }
+                isDefault: { type: boolean, enum: [true] }
+      responses:
+        '200': { $ref: '#/components/responses/AccountList' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeAccount
+      summary: Remove the account and its aliases, and revoke the bank's consent.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/AccountList' }
+        default: { $ref: '#/components/responses/Error' }
+  /accounts/{id}/relink:
+    post:
+      operationId: relinkAccount
+      summary: Start a new authorization for an account that is `suspended` or `linking`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201': { $ref: '#/components/responses/AccountLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /account-links/{id}:
+    get:
+      operationId: getAccountLink
+      summary: Get the link result. While it is pending, the server asks the bank.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/AccountLink' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /merchants/resolve:
+    get:
+      operationId: resolveMerchant
+      parameters:
+        - $ref: '#/components/parameters/QrPayload'
+      responses:
+        '200':
+          description: The active merchant that a JPQR code points to.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ResolvedMerchant' }
+        default: { $ref: '#/components/responses/Error' }
+  /payments:
+    post:
+      operationId: createPayment
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/PaymentInput'
+                - $ref: '#/components/schemas/Credential'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        '201': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /present-codes:
+    post:
+      operationId: createPresentCode
+      summary: Issue a single-use code and cancel the user's earlier ones.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/AccountSelection'
+                - $ref: '#/components/schemas/Credential'
+      responses:
+        '201': { $ref: '#/components/responses/PresentCode' }
+        default: { $ref: '#/components/responses/Error' }
+  /present-codes/{id}:
+    delete:
+      operationId: cancelPresentCode
+      summary: Cancel the code and end its authorization to be replaced.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The code cannot be charged. }
+        default: { $ref: '#/components/responses/Error' }
+  /present-codes/{id}/replace:
+    post:
+      operationId: replacePresentCode
+      summary: Replace the code without a credential.
+      description: |
+        One credential check pays once. After 15 minutes the call is refused with
+        `CREDENTIAL_REQUIRED`, and after a charge with `PRESENT_CODE_USED`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody: { $ref: '#/components/requestBodies/AccountSelection' }
+      responses:
+        '201': { $ref: '#/components/responses/PresentCode' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /providers:
+    get:
+      operationId: listProviders
+      responses:
+        '200':
+          description: The payment providers that the transfer network reaches.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Provider' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /recipients/resolve:
+    get:
+      operationId: resolveRecipient
+      summary: Look up the name at a destination. Takes the parameters of the given `method`.
+      parameters:
+        - { name: method, in: query, required: true, schema: { type: string, enum: [alias, account, providerId] } }
+        - { name: aliasValue, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: bankCode, in: query, schema: { $ref: '#/components/schemas/BankCode' } }
+        - { name: branchCode, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: accountType, in: query, schema: { $ref: '#/components/schemas/AccountType' } }
+        - { name: accountNumber, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: passbookCode, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: passbookNumber, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: providerCode, in: query, schema: { type: string, maxLength: 32 } }
+        - { name: providerUserId, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/TypedText' } }
+      responses:
+        '200':
+          description: The name to confirm.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Recipient' }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers:
+    post:
+      operationId: createTransfer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/TransferInput'
+                - $ref: '#/components/schemas/Credential'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        '201': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /payees:
+    get:
+      operationId: listPayees
+      responses:
+        '200':
+          description: Saved payees, most recently used first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Payee' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /payees/{id}:
+    delete:
+      operationId: deletePayee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The payee is deleted. Its transfers remain. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /aliases:
+    get:
+      operationId: listAliases
+      responses:
+        '200': { $ref: '#/components/responses/AliasList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAlias
+      summary: Register the user's own number, or an e-mail address with the code sent to it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [kind, accountId]
+              properties:
+                kind: { $ref: '#/components/schemas/AliasKind' }
+                accountId: { $ref: '#/components/schemas/Id' }
+                email: { $ref: '#/components/schemas/TypedText' }
+                code: { $ref: '#/components/schemas/TypedText' }
+      responses:
+        '201': { $ref: '#/components/responses/AliasList' }
+        default: { $ref: '#/components/responses/Error' }
+  /aliases/email-verifications:
+    post:
+      operationId: startEmailVerification
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { $ref: '#/components/schemas/TypedText' }
+      responses:
+        '200': { $ref: '#/components/responses/VerificationChallenge' }
+        default: { $ref: '#/components/responses/Error' }
+  /aliases/{id}:
+    patch:
+      operationId: updateAlias
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody: { $ref: '#/components/requestBodies/AccountSelection' }
+      responses:
+        '200': { $ref: '#/components/responses/AliasList' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAlias
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/AliasList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /tax-slips/resolve:
+    get:
+      operationId: resolveTaxSlip
+      parameters:
+        - $ref: '#/components/parameters/QrPayload'
+      responses:
+        '200':
+          description: A slip that can be paid now.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ResolvedTaxSlip' }
+        default: { $ref: '#/components/responses/Error' }
+  /tax-payments:
+    post:
+      operationId: createTaxPayment
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/TaxPaymentInput'
+                - $ref: '#/components/schemas/Credential'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        '201': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /submissions/{idempotencyKey}/finalize:
+    post:
+      operationId: finalizeSubmission
+      summary: Get the transaction of a money call whose response was lost.
+      description: |
+        If the server has none, the response is 404 `SUBMISSION_NOT_RECEIVED`, and a request
+        with that key is refused for ever with `SUBMISSION_FINALIZED`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyPath'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /transactions/{id}:
+    get:
+      operationId: getTransaction
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /transactions/{id}/cancel:
+    post:
+      operationId: cancelTransaction
+      summary: Cancel a transaction that is under review.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
+  /history:
+    get:
+      operationId: listHistory
+      parameters:
+        - $ref: '#/components/parameters/HistoryType'
+        - $ref: '#/components/parameters/HistoryStatus'
+        - $ref: '#/components/parameters/HistoryAccountId'
+        - $ref: '#/components/parameters/HistoryMonth'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of transactions, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransactionPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /history/monthly-totals:
+    get:
+      operationId: listMonthlyTotals
+      parameters:
+        - $ref: '#/components/parameters/HistoryType'
+        - $ref: '#/components/parameters/HistoryStatus'
+        - $ref: '#/components/parameters/HistoryAccountId'
+        - $ref: '#/components/parameters/HistoryMonth'
+      responses:
+        '200':
+          description: One item for each month with a matching transaction, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/MonthlyTotal' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /merchant/charges:
+    post:
+      operationId: createCharge
+      summary: Charge the code that a payer presents.
+      security: [{ merchantApiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token, amountYen]
+              properties:
+                token: { $ref: '#/components/schemas/TypedText' }
+                amountYen: { $ref: '#/components/schemas/AmountYen' }
+      responses:
+        '200': { $ref: '#/components/responses/MerchantPayment' }
+        '201': { $ref: '#/components/responses/MerchantPayment' }
+        default: { $ref: '#/components/responses/Error' }
+  /merchant/submissions/{idempotencyKey}/finalize:
+    post:
+      operationId: finalizeMerchantSubmission
+      summary: Get the payment of a charge or refund whose response was lost. Cancels a held charge.
+      description: |
+        If the server has none, the response is 404 `SUBMISSION_NOT_RECEIVED`, and a request
+        with that key is refused for ever with `SUBMISSION_FINALIZED`.
+      security: [{ merchantApiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKeyPath'
+      responses:
+        '200': { $ref: '#/components/responses/MerchantPayment' }
+        default: { $ref: '#/components/responses/Error' }
+  /merchant/payments:
+    get:
+      operationId: listMerchantPayments
+      security: [{ merchantApiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the merchant's payments of both modes, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/MerchantPayment' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /merchant/payments/{id}:
+    get:
+      operationId: getMerchantPayment
+      security: [{ merchantApiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/MerchantPayment' }
+        default: { $ref: '#/components/responses/Error' }
+  /merchant/payments/{id}/refund:
+    post:
+      operationId: refundPayment
+      summary: Refund a completed payment in full. It credits once, however often it is requested.
+      security: [{ merchantApiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      responses:
+        '200': { $ref: '#/components/responses/MerchantPayment' }
+        '201': { $ref: '#/components/responses/MerchantPayment' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      description: A token whose PIN step is done.
+    signInToken:
+      type: http
+      scheme: bearer
+      description: The token of `verifySmsCode`, before or after its PIN step.
+    merchantApiKey:
+      type: http
+      scheme: bearer
+
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    IdempotencyKeyHeader: { name: Idempotency-Key, in: header, required: true, schema: { $ref: '#/components/schemas/IdempotencyKey' } }
+    IdempotencyKeyPath: { name: idempotencyKey, in: path, required: true, schema: { $ref: '#/components/schemas/IdempotencyKey' } }
+    QrPayload: { name: qrPayload, in: query, required: true, allowReserved: true, schema: { $ref: '#/components/schemas/QrPayload' } }
+    SearchQuery:
+      name: query
+      in: query
+      description: Kanji, kana, romaji or a code.
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { $ref: '#/components/schemas/TypedText' }
+    Cursor: { name: cursor, in: query, schema: { type: string, pattern: '^\d{1,14}_[0-9a-f-]{36}$' } }
+    Limit:
+      name: limit
+      in: query
+      description: The page size. Defaults to 30.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+    HistoryType:
+      name: type
+      in: query
+      description: '`transfer` matches both sent and received transfers.'
+      schema: { type: string, enum: [payment, transfer, taxPayment] }
+    HistoryStatus: { name: status, in: query, schema: { $ref: '#/components/schemas/TransactionStatus' } }
+    HistoryAccountId: { name: accountId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    HistoryMonth: { name: month, in: query, schema: { $ref: '#/components/schemas/Month' } }
+
+  requestBodies:
+    Pin:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [pin]
+            properties:
+              pin: { $ref: '#/components/schemas/Pin' }
+    AccountSelection:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/AccountSelection' }
+    KycSubmission:
+      required: true
+      content:
+        multipart/form-data:
+          schema: { $ref: '#/components/schemas/KycSubmission' }
+
+  responses:
+    Error:
+      description: A refusal (4xx) or a server failure (5xx).
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    VerificationChallenge:
+      description: The code is sent.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/VerificationChallenge' }
+    SignInProgress:
+      description: A new token and its PIN step.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/SignInProgress' }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    PinReset:
+      description: The state of the PIN reset.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/PinReset' }
+    KycCase:
+      description: An identity case.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/KycCase' }
+    AccountList:
+      description: The user's accounts that are not removed, in their order.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [items, nextCursor]
+            properties:
+              items: { type: array, items: { $ref: '#/components/schemas/LinkedAccount' } }
+              nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    AccountLink:
+      description: One authorization attempt at a bank.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/AccountLink' }
+    AliasList:
+      description: The user's receiving aliases.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [items, nextCursor]
+            properties:
+              items: { type: array, items: { $ref: '#/components/schemas/ReceiveAlias' } }
+              nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    PresentCode:
+      description: A code to present.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/PresentCode' }
+    Transaction:
+      description: The transaction's current state.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Transaction' }
+    MerchantPayment:
+      description: The payment's current state.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/MerchantPayment' }
+
+  schemas:
+    Id: { type: string, pattern: '^[\w-]{1,36}$' }
+    IdempotencyKey: { type: string, pattern: '^[\w.:-]{1,64}$' }
+    AmountYen: { type: integer, minimum: 1, maximum: 99999999999 }
+    TypedText: { type: string, maxLength: 300, description: As typed. }
+    QrPayload: { type: string, maxLength: 1024 }
+    Pin: { type: string, pattern: '^\d{6}$' }
+    Timestamp: { type: string, format: date-time }
+    CalendarDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$' }
+    Month: { type: string, pattern: '^2\d{3}-(0[1-9]|1[0-2])$', description: A month in Japan time. }
+    NextCursor: { type: string, nullable: true, description: Null on the last page. }
+    Language: { type: string, enum: [ja, en] }
+    Limits:
+      description: The limits that both sides enforce. Each side declares a constant of this type.
+      type: object
+      required: [maxAccountCount, maxTransferYen, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
+      properties:
+        maxAccountCount: { type: integer, enum: [8] }
+        maxTransferYen: { type: integer, enum: [100000] }
+        maxMessageLength: { type: integer, enum: [20] }
+        maxNicknameLength: { type: integer, enum: [20] }
+        maxNameLength: { type: integer, enum: [100] }
+        maxAddressLength: { type: integer, enum: [200] }
+
+    Error:
+      type: object
+      additionalProperties: false
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: Technical English for developers. }
+        field: { type: string, description: The request field that was refused. }
+        remainingAttemptCount: { type: integer }
+        retryAfterSeconds: { type: integer }
+        networkMessage: { type: string, description: 'The tax network''s own text, to show as returned.' }
+    ErrorCode:
+      type: string
+      enum:
+        # Any call
+        - INVALID_REQUEST
+        - NOT_FOUND
+        - PAYLOAD_TOO_LARGE
+        - RATE_LIMITED
+        - GATEWAY_UNAVAILABLE
+        - INTERNAL_ERROR
+        # Tokens (401)
+        - UNAUTHENTICATED
+        - SESSION_EXPIRED
+        - SESSION_REPLACED
+        - USER_SUSPENDED
+        # Typed input
+        - FIELD_REQUIRED
+        - TEXT_TOO_LONG
+        - INVALID_CHARACTERS
+        - INVALID_PHONE
+        - INVALID_EMAIL
+        - INVALID_KANA
+        - INVALID_BIRTH_DATE
+        - INVALID_POSTAL_CODE
+        - INVALID_IMAGE
+        - INVALID_BRANCH
+        - INVALID_ACCOUNT_NUMBER
+        - INVALID_PASSBOOK_CODE
+        - INVALID_PASSBOOK_NUMBER
+        # Verification codes
+        - CODE_INCORRECT
+        - CODE_LOCKED
+        - CODE_EXPIRED
+        - CODE_COOLDOWN
+        # Credentials
+        - CREDENTIAL_REQUIRED
+        - PIN_NOT_VERIFIED
+        - PIN_INCORRECT
+        - PIN_LOCKED
+        - PIN_RESET_REQUIRED
+        - PIN_TOO_WEAK
+        - PIN_ALREADY_SET
+        - PIN_RESET_NOT_ALLOWED
+        - BIOMETRIC_SECRET_INVALID
+        # Identity
+        - KYC_NOT_APPROVED
+        - KYC_ALREADY_SUBMITTED
+        - PENDING_TRANSACTIONS_EXIST
+        # Accounts
+        - ACCOUNT_LIMIT_REACHED
+        - ACCOUNT_ALREADY_LINKED
+        - ACCOUNT_NOT_ACTIVE
+        - DEFAULT_ACCOUNT_NOT_REMOVABLE
+        - BANK_UNAVAILABLE
+        # Transactions
+        - IDEMPOTENCY_KEY_REUSED
+        - SUBMISSION_NOT_RECEIVED
+        - SUBMISSION_FINALIZED
+        - TRANSACTION_NOT_UNDER_REVIEW
+        - BANK_LIMIT_EXCEEDED
+        # Payments
+        - UNSUPPORTED_CODE
+        - MERCHANT_NOT_FOUND
+        - MERCHANT_CLOSED
+        - AMOUNT_MISMATCH
+        - PRESENT_CODE_INVALID
+        - PRESENT_CODE_EXPIRED
+        - PRESENT_CODE_USED
+        - PAYMENT_NOT_REFUNDABLE
+        # Transfers
+        - ALIAS_NOT_REGISTERED
+        - RECIPIENT_NOT_FOUND
+        - RECIPIENT_EXPIRED
+        - TRANSFER_LIMIT_EXCEEDED
+        - ALIAS_ALREADY_REGISTERED
+        - ALIAS_REGISTERED_ELSEWHERE
+        # Tax
+        - TAX_SLIP_DAMAGED
+        - TAX_TYPE_UNSUPPORTED
+        - TAX_SLIP_ALREADY_PAID
+        - TAX_SLIP_IN_PROGRESS
+        - TAX_SLIP_REFUSED
+    FailureCode:
+      description: Why a transaction failed. No money moved.
+      type: string
+      enum:
+        # Refused by a network
+        - INSUFFICIENT_FUNDS
+        - BANK_LIMIT_EXCEEDED
+        - BANK_UNAVAILABLE
+        - CONSENT_REVOKED
+        - RECIPIENT_UNAVAILABLE
+        - TAX_SLIP_ALREADY_PAID
+        - TAX_SLIP_REFUSED
+        - NOT_RECEIVED
+        - DECLINED
+        # Never submitted
+        - FRAUD_BLOCKED
+        - REVIEW_DECLINED
+        - REVIEW_EXPIRED
+        - CANCELLED
+        - ACCOUNT_NOT_ACTIVE
+        - USER_SUSPENDED
+        - PIN_LOCKED
+
+    VerificationChallenge:
+      type: object
+      additionalProperties: false
+      required: [resendAfterSeconds, expiresInSeconds]
+      properties:
+        resendAfterSeconds: { type: integer }
+        expiresInSeconds: { type: integer }
+    SignInProgress:
+      type: object
+      additionalProperties: false
+      required: [token, nextStep]
+      properties:
+        token: { type: string }
+        nextStep: { type: string, enum: [createPin, verifyPin] }
+    Credential:
+      description: Exactly one of the two.
+      type: object
+      properties:
+        pin: { $ref: '#/components/schemas/Pin' }
+        biometricSecret: { type: string, maxLength: 128 }
+    User:
+      type: object
+      additionalProperties: false
+      required: [id, phone, phoneVerified, kycStatus, kycRejectReason, biometricEnabled, language, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        phone: { type: string, description: E.164. }
+        phoneVerified: { type: boolean }
+        kycStatus: { $ref: '#/components/schemas/KycStatus' }
+        kycRejectReason: { type: string, nullable: true }
+        biometricEnabled: { type: boolean }
+        language: { $ref: '#/components/schemas/Language' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    DeviceToken:
+      type: object
+      required: [pushToken, platform]
+      properties:
+        pushToken: { type: string, minLength: 1, maxLength: 255 }
+        platform: { type: string, enum: [ios, android] }
+    PinReset:
+      type: object
+      additionalProperties: false
+      required: [method, status, rejectReason]
+      properties:
+        method:
+          description: '`restart` for a user who was never approved.'
+          type: string
+          enum: [identityCase, restart]
+        status: { $ref: '#/components/schemas/KycStatus' }
+        rejectReason: { type: string, nullable: true }
+    UserEvent:
+      type: object
+      additionalProperties: false
+      required: [id, type, createdAt, transaction]
+      properties:
+        id: { type: string }
+        type:
+          type: string
+          enum:
+            - presentCodeCharged
+            - holdApproved
+            - transactionCompleted
+            - transactionFailed
+            - paymentRefunded
+            - transferReturned
+            - transferReceived
+            - kycApproved
+            - kycRejected
+            - accountLinked
+            - accountLinkFailed
+            - accountSuspended
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        transaction:
+          description: The current state of the event's transaction, if it has one.
+          oneOf:
+            - $ref: '#/components/schemas/Transaction'
+            - { type: object, nullable: true, enum: [null] }
+
+    KycStatus: { type: string, enum: [none, pending, approved, rejected] }
+    DocumentType: { type: string, enum: [driversLicense, myNumberCard, residenceCard] }
+    KycSubmission:
+      description: |
+        Images are JPEG or PNG of at most 5 MB each. `idBackImage` is required, except for a
+        My Number card, whose back is refused.
+      type: object
+      required: [fullName, fullNameKana, birthDate, postalCode, address, documentType, idFrontImage, selfieImage]
+      properties:
+        fullName: { $ref: '#/components/schemas/TypedText' }
+        fullNameKana: { $ref: '#/components/schemas/TypedText' }
+        birthDate: { $ref: '#/components/schemas/TypedText' }
+        postalCode: { $ref: '#/components/schemas/TypedText' }
+        address: { $ref: '#/components/schemas/TypedText' }
+        documentType: { $ref: '#/components/schemas/DocumentType' }
+        idFrontImage: { type: string, format: binary }
+        idBackImage: { type: string, format: binary }
+        selfieImage: { type: string, format: binary }
+    KycCase:
+      description: Only a rejected case has `applicant`, to prefill the resubmission.
+      type: object
+      additionalProperties: false
+      required: [id, status, documentType, rejectReason, submittedAt, decidedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { type: string, enum: [pending, approved, rejected] }
+        documentType: { $ref: '#/components/schemas/DocumentType' }
+        rejectReason: { type: string, nullable: true }
+        submittedAt: { $ref: '#/components/schemas/Timestamp' }
+        decidedAt: { type: string, format: date-time, nullable: true }
+        applicant: { $ref: '#/components/schemas/Applicant' }
+    Applicant:
+      type: object
+      additionalProperties: false
+      required: [fullName, fullNameKana, birthDate, postalCode, address]
+      properties:
+        fullName: { $ref: '#/components/schemas/TypedText' }
+        fullNameKana: { $ref: '#/components/schemas/TypedText' }
+        birthDate: { $ref: '#/components/schemas/TypedText' }
+        postalCode: { $ref: '#/components/schemas/TypedText' }
+        address: { $ref: '#/components/schemas/TypedText' }
+
+    BankCode: { type: string, pattern: '^\d{4}$' }
+    AccountType: { type: string, enum: [ordinary, current, savings] }
+    Bank:
+      type: object
+      additionalProperties: false
+      required: [bankCode, bankName]
+      properties:
+        bankCode: { $ref: '#/components/schemas/BankCode' }
+        bankName: { type: string }
+    Branch:
+      type: object
+      additionalProperties: false
+      required: [branchCode, branchName]
+      properties:
+        branchCode: { type: string }
+        branchName: { type: string }
+    BankAccountInput:
+      description: |
+        Takes `branchCode` and `accountNumber`. Japan Post Bank (9900) also accepts
+        `passbookCode` (記号) and `passbookNumber` (番号) in their place.
+      type: object
+      required: [bankCode, accountType]
+      properties:
+        bankCode: { $ref: '#/components/schemas/BankCode' }
+        accountType: { $ref: '#/components/schemas/AccountType' }
+        branchCode: { $ref: '#/components/schemas/TypedText' }
+        accountNumber: { $ref: '#/components/schemas/TypedText' }
+        passbookCode: { $ref: '#/components/schemas/TypedText' }
+        passbookNumber: { $ref: '#/components/schemas/TypedText' }
+    AccountSelection:
+      type: object
+      required: [accountId]
+      properties:
+        accountId: { $ref: '#/components/schemas/Id' }
+    LinkedAccount:
+      type: object
+      additionalProperties: false
+      required: [id, bankCode, bankName, branchCode, branchName, accountType, accountNumberLast4, nickname, isDefault, sortOrder, status, paymentLimitYen, linkedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        bankCode: { $ref: '#/components/schemas/BankCode' }
+        bankName: { type: string }
+        branchCode: { type: string }
+        branchName: { type: string }
+        accountType: { $ref: '#/components/schemas/AccountType' }
+        accountNumberLast4: { type: string }
+        nickname: { type: string, description: Empty until the user names the account. }
+        isDefault: { type: boolean }
+        sortOrder: { type: integer }
+        status: { type: string, enum: [linking, active, suspended, removed] }
+        paymentLimitYen: { type: integer, nullable: true, description: The bank's limit for one store payment. }
+        linkedAt: { type: string, format: date-time, nullable: true }
+    AccountLink:
+      type: object
+      additionalProperties: false
+      required: [id, accountId, status, authorizationUrl]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        status: { type: string, enum: [pending, linked, refused, holderMismatch, expired] }
+        authorizationUrl:
+          description: The bank's page. It returns to `jikapay://account-links/{id}`.
+          type: string
+
+    ResolvedMerchant:
+      type: object
+      additionalProperties: false
+      required: [merchantCode, storeName]
+      properties:
+        merchantCode: { type: string }
+        storeName: { type: string }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+    PaymentInput:
+      type: object
+      required: [qrPayload, accountId, amountYen]
+      properties:
+        qrPayload: { $ref: '#/components/schemas/QrPayload' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+    PresentCode:
+      type: object
+      additionalProperties: false
+      required: [id, accountId, token, issuedAt, expiresAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        token: { type: string, pattern: '^\d{20}$' }
+        issuedAt: { $ref: '#/components/schemas/Timestamp' }
+        expiresAt: { $ref: '#/components/schemas/Timestamp' }
+
+    Provider:
+      type: object
+      required: [providerCode, providerName]
+      properties:
+        providerCode: { type: string }
+        providerName: { type: string }
+    Destination:
+      oneOf:
+        - type: object
+          additionalProperties: false
+          required: [method, aliasValue]
+          properties:
+            method: { type: string, enum: [alias] }
+            aliasValue: { type: string, description: An E.164 number or an e-mail address. }
+        - type: object
+          additionalProperties: false
+          required: [method, bankCode, bankName, branchCode, branchName, accountType, accountNumber]
+          properties:
+            method: { type: string, enum: [account] }
+            bankCode: { $ref: '#/components/schemas/BankCode' }
+            bankName: { type: string }
+            branchCode: { type: string }
+            branchName: { type: string }
+            accountType: { $ref: '#/components/schemas/AccountType' }
+            accountNumber: { type: string }
+        - type: object
+          additionalProperties: false
+          required: [method, providerCode, providerName, providerUserId]
+          properties:
+            method: { type: string, enum: [providerId] }
+            providerCode: { type: string }
+            providerName: { type: string }
+            providerUserId: { type: string }
+    Recipient:
+      type: object
+      additionalProperties: false
+      required: [recipientId, resolvedName, previousName, destination]
+      properties:
+        recipientId:
+          description: Binds this name and destination to this user for 10 minutes.
+          type: string
+        resolvedName: { type: string, description: 'As the network returned it, masked or not.' }
+        previousName: { type: string, nullable: true, description: 'The saved payee''s name, if it differs.' }
+        destination: { $ref: '#/components/schemas/Destination' }
+    Payee:
+      type: object
+      additionalProperties: false
+      required: [id, destination, resolvedName, lastUsedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        destination: { $ref: '#/components/schemas/Destination' }
+        resolvedName: { type: string }
+        lastUsedAt: { $ref: '#/components/schemas/Timestamp' }
+    TransferInput:
+      type: object
+      required: [recipientId, accountId, amountYen]
+      properties:
+        recipientId: { $ref: '#/components/schemas/Id' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        message: { $ref: '#/components/schemas/TypedText' }
+    AliasKind: { type: string, enum: [phone, email] }
+    ReceiveAlias:
+      type: object
+      additionalProperties: false
+      required: [id, kind, value, accountId, verified]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/AliasKind' }
+        value: { type: string }
+        accountId: { $ref: '#/components/schemas/Id' }
+        verified: { type: boolean, description: False until the transfer network confirms the alias and its account. }
+
+    TaxType: { type: string, enum: [fixedProperty, cityPlanning, automobile, lightVehicle] }
+    TaxSlip:
+      type: object
+      required: [taxType, includesCityPlanningTax, municipalityCode, municipalityName, paymentNumber, fiscalYear, period, dueDate, amountYen]
+      properties:
+        taxType: { $ref: '#/components/schemas/TaxType' }
+        includesCityPlanningTax: { type: boolean }
+        municipalityCode: { type: string }
+        municipalityName: { type: string }
+        paymentNumber: { type: string }
+        fiscalYear: { type: integer }
+        period: { type: string, description: 'Two digits. `00` is the whole year.' }
+        dueDate: { $ref: '#/components/schemas/CalendarDate' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+    ResolvedTaxSlip:
+      allOf:
+        - $ref: '#/components/schemas/TaxSlip'
+        - type: object
+          required: [isPastDue]
+          properties:
+            isPastDue: { type: boolean }
+    TaxPaymentInput:
+      type: object
+      required: [qrPayload, accountId]
+      properties:
+        qrPayload: { $ref: '#/components/schemas/QrPayload' }
+        accountId: { $ref: '#/components/schemas/Id' }
+
+    TransactionStatus: { type: string, enum: [pending, completed, failed, refunded, returned] }
+    TransactionBase:
+      type: object
+      required: [id, transactionNumber, idempotencyKey, status, isUnderReview, reviewExpiresAt, amountYen, accountId, bankName, accountNumberLast4, failureCode, failureMessage, createdAt, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        transactionNumber: { type: string, pattern: '^\d{12}$' }
+        idempotencyKey: { type: string, nullable: true, description: Null unless the user submitted the transaction. }
+        status: { $ref: '#/components/schemas/TransactionStatus' }
+        isUnderReview: { type: boolean }
+        reviewExpiresAt: { type: string, format: date-time, nullable: true }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        bankName: { type: string }
+        accountNumberLast4: { type: string }
+        failureCode:
+          oneOf:
+            - $ref: '#/components/schemas/FailureCode'
+            - { type: string, nullable: true, enum: [null] }
+        failureMessage: { type: string, nullable: true, description: 'The network''s own text, if it sent any.' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        completedAt: { type: string, format: date-time, nullable: true }
+    PaymentDetails:
+      type: object
+      required: [type, mode, merchantCode, storeName, presentCodeId]
+      properties:
+        type: { type: string, enum: [payment] }
+        mode: { type: string, enum: [scan, present] }
+        merchantCode: { type: string }
+        storeName: { type: string }
+        presentCodeId: { type: string, nullable: true }
+    TransferDetails:
+      type: object
+      required: [type, destination, resolvedName, message]
+      properties:
+        type: { type: string, enum: [transfer] }
+        destination: { $ref: '#/components/schemas/Destination' }
+        resolvedName: { type: string }
+        message: { type: string }
+    IncomingTransferDetails:
+      type: object
+      required: [type, senderName, message]
+      properties:
+        type: { type: string, enum: [incomingTransfer] }
+        senderName: { type: string }
+        message: { type: string }
+    TaxPaymentDetails:
+      allOf:
+        - $ref: '#/components/schemas/TaxSlip'
+        - type: object
+          required: [type, receiptNo]
+          properties:
+            type: { type: string, enum: [taxPayment] }
+            receiptNo: { type: string, nullable: true }
+    TransactionDetails:
+      oneOf:
+        - $ref: '#/components/schemas/PaymentDetails'
+        - $ref: '#/components/schemas/TransferDetails'
+        - $ref: '#/components/schemas/IncomingTransferDetails'
+        - $ref: '#/components/schemas/TaxPaymentDetails'
+    Transaction:
+      allOf:
+        - $ref: '#/components/schemas/TransactionBase'
+        - $ref: '#/components/schemas/TransactionDetails'
+    TransactionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Transaction' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    MonthlyTotal:
+      description: The sums of a month's completed transactions.
+      type: object
+      additionalProperties: false
+      required: [month, spentYen, receivedYen]
+      properties:
+        month: { $ref: '#/components/schemas/Month' }
+        spentYen: { type: integer }
+        receivedYen: { type: integer }
+
+    MerchantPayment:
+      description: A payment as its merchant sees it, with nothing about the payer.
+      type: object
+      additionalProperties: false
+      required: [id, transactionNumber, mode, status, refundStatus, amountYen, createdAt, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        transactionNumber: { type: string }
+        mode: { type: string, enum: [scan, present] }
+        status: { $ref: '#/components/schemas/TransactionStatus' }
+        refundStatus:
+          description: The status of the latest refund attempt.
+          type: string
+          enum: [none, pending, completed, failed]
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        completedAt: { type: string, format: date-time, nullable: true }
