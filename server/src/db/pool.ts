@@ -1,0 +1,42 @@
+import mysql, { type ConnectionOptions, type Pool } from 'mysql2/promise';
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Requires TLS unless the host is a loopback address. */
+export function getConnectionOptions(databaseUrl: string): ConnectionOptions {
+  return LOOPBACK_HOSTS.includes(new URL(databaseUrl).hostname)
+    ? { uri: databaseUrl, allowPublicKeyRetrieval: true }
+    : {
+        uri: databaseUrl,
+        ssl: { rejectUnauthorized: true, verifyIdentity: true },
+      };
+}
+
+export function createPool(databaseUrl: string, connectionLimit: number): Pool {
+  const pool = mysql.createPool({
+    ...getConnectionOptions(databaseUrl),
+    connectionLimit,
+    timezone: 'Z',
+    dateStrings: ['DATE'],
+    decimalNumbers: true,
+    trace: false,
+    typeCast: (field, readValue) =>
+      field.type === 'TINY' ? readValue() === 1 : readValue(),
+  });
+  // Under REPEATABLE READ, a read before the user lock would fix a stale snapshot for the checks after it.
+  pool.pool.on('connection', (connection) => {
+    connection.query(
+      'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+      (error) => {
+        if (error) {
+          connection.destroy();
+        }
+      }
+    );
+  });
+  return pool;
+}
