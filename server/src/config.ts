@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+const httpUrl = z.url({ protocol: /^https?$/ });
+const secret = z.string().min(32);
+const port = z.coerce.number().int().min(0).max(65_535);
+const positiveInteger = z.coerce.number().int().positive();
+
+const configSchema = z.object({
+  HOST: z.string().min(1),
+  PORT: port,
+  CONSOLE_HOST: z.string().min(1),
+  CONSOLE_PORT: port,
+  TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/).transform(Number),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_POOL_SIZE: positiveInteger.default(32),
+
+  ENCRYPTION_KEY: z
+    .hex()
+    .length(64)
+    .transform((key) => Buffer.from(key, 'hex')),
+  HMAC_KEY: secret,
+  PIN_HASH_SECRET: secret,
+
+  BANK_GATEWAY_URL: httpUrl,
+  BANK_GATEWAY_API_KEY: z.string().min(1),
+  BANK_WEBHOOK_SECRET: secret,
+  TRANSFER_GATEWAY_URL: httpUrl,
+  TRANSFER_GATEWAY_API_KEY: z.string().min(1),
+  TRANSFER_WEBHOOK_SECRET: secret,
+  TAX_GATEWAY_URL: httpUrl,
+  TAX_GATEWAY_API_KEY: z.string().min(1),
+  TAX_WEBHOOK_SECRET: secret,
+  SMS_GATEWAY_URL: httpUrl,
+  SMS_GATEWAY_API_KEY: z.string().min(1),
+  GATEWAY_TIMEOUT_MS: positiveInteger.default(20_000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+
+  PRESENT_CODE_PROVIDER_CODE: z.string().regex(/^\d{8}$/),
+  SMS_DAILY_LIMIT_PER_ADDRESS: positiveInteger.default(100),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+function parseEnvironment<Parsed>(
+  schema: z.ZodType<Parsed>,
+  environment: Environment
+): Parsed {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}
+
+/** Throws an error that names every missing or invalid variable. */
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  const schema = configSchema.pick({ DATABASE_URL: true });
+  return parseEnvironment(schema, environment).DATABASE_URL;
+}

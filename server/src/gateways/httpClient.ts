@@ -1,0 +1,62 @@
+import type { Dispatcher } from 'undici';
+import type { z } from 'zod';
+
+/** The call timed out, failed or returned an unreadable body. Its effect is unknown. */
+export class GatewayError extends Error {
+  override readonly name = 'GatewayError';
+}
+
+interface GatewayRequest<Result> {
+  method: Dispatcher.HttpMethod;
+  path: string;
+  body?: object;
+  responseSchema: z.ZodType<Result>;
+}
+
+export type SendRequest = <Result>(
+  request: GatewayRequest<Result>
+) => Promise<Result>;
+
+interface HttpClientOptions {
+  dispatcher: Dispatcher;
+  baseUrl: string;
+  apiKey: string;
+}
+
+/** The client never retries. `dispatcher` holds the timeouts. */
+export function createHttpClient({
+  dispatcher,
+  baseUrl,
+  apiKey,
+}: HttpClientOptions): SendRequest {
+  const { origin, pathname } = new URL(baseUrl);
+  const basePath = pathname.replace(/\/$/, '');
+  const headers = {
+    'authorization': `Bearer ${apiKey}`,
+    'content-type': 'application/json',
+  };
+
+  return async function sendRequest({ method, path, body, responseSchema }) {
+    try {
+      const response = await dispatcher.request({
+        origin,
+        path: basePath + path,
+        method,
+        headers,
+        body: body && JSON.stringify(body),
+      });
+      const responseText = await response.body.text();
+      if (response.statusCode >= 300) {
+        throw new GatewayError(`Unexpected status ${response.statusCode}`);
+      }
+      return responseSchema.parse(
+        responseText ? JSON.parse(responseText) : undefined
+      );
+    } catch (error) {
+      // The message of a SyntaxError quotes the body, which may hold a bank token.
+      const cause =
+        error instanceof SyntaxError ? new Error('Invalid JSON') : error;
+      throw new GatewayError(`${method} ${path} failed`, { cause });
+    }
+  };
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Network, Outcome } from '../types/gateway.js';
+import type { SendRequest } from './httpClient.js';
+
+export const outcomeSchema: z.ZodType<Outcome> = z.discriminatedUnion(
+  'status',
+  [
+    z.object({
+      status: z.enum(['accepted', 'returned']),
+      networkRef: z.string().max(64),
+    }),
+    z.object({
+      status: z.literal('refused'),
+      code: z.enum([
+        'INSUFFICIENT_FUNDS',
+        'BANK_LIMIT_EXCEEDED',
+        'BANK_UNAVAILABLE',
+        'CONSENT_REVOKED',
+        'RECIPIENT_UNAVAILABLE',
+        'TAX_SLIP_ALREADY_PAID',
+        'TAX_SLIP_REFUSED',
+        'NOT_RECEIVED',
+        'DECLINED',
+      ]),
+      message: z.string().max(500).optional(),
+    }),
+    z.object({ status: z.literal('processing') }),
+  ]
+);
+
+/** The calls that every network that moves money offers. */
+export class NetworkGateway {
+  constructor(
+    private readonly network: Network,
+    protected readonly sendRequest: SendRequest
+  ) {}
+
+  finalizeReference(reference: string): Promise<Outcome> {
+    return this.requestOutcome(
+      `/${this.network}/references/${reference}/finalize`,
+      {}
+    );
+  }
+
+  protected requestOutcome(path: string, body: object): Promise<Outcome> {
+    return this.sendRequest({
+      method: 'POST',
+      path,
+      body,
+      responseSchema: outcomeSchema,
+    });
+  }
+}

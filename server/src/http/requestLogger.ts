@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import type { Request, RequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+import { pinoHttp } from 'pino-http';
+
+/** Logs the id, method, path and status. Headers, query strings and bodies hold secrets. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    genReqId: (_request, response) => {
+      const requestId = randomUUID();
+      response.setHeader('X-Request-Id', requestId);
+      return requestId;
+    },
+    wrapSerializers: false,
+    serializers: {
+      req: (request: Request) => ({
+        id: request.id,
+        method: request.method,
+        path: request.path,
+      }),
+      res: (response: Response) => ({ statusCode: response.statusCode }),
+    },
+  });
+}

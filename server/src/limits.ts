@@ -1,0 +1,10 @@
+import type { Schemas } from './types/api.js';
+
+export const LIMITS: Schemas['Limits'] = {
+  maxAccountCount: 8,
+  maxTransferYen: 100_000,
+  maxMessageLength: 20,
+  maxNicknameLength: 20,
+  maxNameLength: 100,
+  maxAddressLength: 200,
+};

@@ -1,0 +1,71 @@
+import type { Pool } from 'mysql2/promise';
+import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Config } from './config.js';
+import { getDatabaseName } from './db/pool.js';
+import { ApiError } from './errors.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
+
+export type RateLimiters = Record<
+  | 'codesPerRecipient'
+  | 'smsPerAddress'
+  | 'mailPerUser'
+  | 'kycCasesPerUser'
+  | 'recipientLookupsPerUser'
+  | 'unknownPresentCodesPerMerchant',
+  RateLimiterMySQL
+>;
+
+export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
+  function createLimiter(
+    keyPrefix: string,
+    maxCount: number,
+    windowMs: number
+  ): RateLimiterMySQL {
+    return new RateLimiterMySQL({
+      storeClient: pool.pool,
+      storeType: 'pool',
+      dbName: getDatabaseName(config.DATABASE_URL),
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix,
+      points: maxCount,
+      duration: windowMs / SECOND_MS,
+    });
+  }
+
+  return {
+    codesPerRecipient: createLimiter('code', 10, DAY_MS),
+    smsPerAddress: createLimiter(
+      'sms',
+      config.SMS_DAILY_LIMIT_PER_ADDRESS,
+      DAY_MS
+    ),
+    mailPerUser: createLimiter('mail', 10, DAY_MS),
+    kycCasesPerUser: createLimiter('kyc', 10, DAY_MS),
+    recipientLookupsPerUser: createLimiter('lookup', 30, HOUR_MS),
+    unknownPresentCodesPerMerchant: createLimiter('charge', 20, MINUTE_MS),
+  };
+}
+
+/**
+ * Counts one use of `key`, and throws `RATE_LIMITED` above the limit.
+ * It takes its own pool connection, so call it outside a database transaction.
+ */
+export async function consumeRateLimit(
+  limiter: RateLimiterMySQL,
+  key: string
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes) {
+      throw new ApiError(
+        'RATE_LIMITED',
+        `Rate limit "${limiter.keyPrefix}" allows ${limiter.points} requests in ${limiter.duration} s`,
+        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS) }
+      );
+    }
+    throw rejection;
+  }
+}

@@ -1,0 +1,44 @@
+import { ApiError } from '../errors.js';
+
+// Control characters, unpaired surrogates and bidirectional overrides.
+const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
+
+/**
+ * Returns one trimmed line of at most `maxLength` code points. It applies no
+ * Unicode normalization, which would change kanji such as U+FA19.
+ */
+export function parseOptionalText(
+  typedText: string,
+  field: string,
+  maxLength: number
+): string {
+  const text = typedText.replace(/[\t\r\n]+/g, ' ').trim();
+  if (FORBIDDEN_CHARACTERS.test(text)) {
+    throw new ApiError(
+      'INVALID_CHARACTERS',
+      `${field} contains a control character`,
+      { field }
+    );
+  }
+  const codePointCount = [...text].length;
+  if (codePointCount > maxLength) {
+    throw new ApiError(
+      'TEXT_TOO_LONG',
+      `${field} has ${codePointCount} characters; the maximum is ${maxLength}`,
+      { field }
+    );
+  }
+  return text;
+}
+
+export function parseRequiredText(
+  typedText: string,
+  field: string,
+  maxLength: number
+): string {
+  const text = parseOptionalText(typedText, field, maxLength);
+  if (!text) {
+    throw new ApiError('FIELD_REQUIRED', `${field} is empty`, { field });
+  }
+  return text;
+}
