@@ -1,0 +1,15 @@
+import type { Schemas } from '../../types/api.js';
+import type { User } from '../users/repository.js';
+
+export function serializeUser(user: User): Schemas['User'] {
+  return {
+    id: user.id,
+    phone: user.phone,
+    phoneVerified: user.isPhoneVerified,
+    kycStatus: user.kycStatus,
+    kycRejectReason: user.kycRejectReason,
+    biometricEnabled: user.biometricSecretHash !== null,
+    language: user.language,
+    createdAt: user.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,135 @@
+import {
+  executeStatement,
+  insertUnlessDuplicate,
+  selectRequiredRow,
+  selectRow,
+  type Connection,
+  type Queryable,
+} from '../../db/queries.js';
+
+export type RevokeReason = 'signedOut' | 'replaced' | 'suspended';
+
+export interface Session {
+  id: string;
+  userId: string;
+  deviceId: string;
+  revokeReason: RevokeReason | null;
+  acknowledgedEventId: number;
+  expiresAt: Date;
+  /** The user's columns at authentication, before any lock. */
+  activeSessionId: string | null;
+  pinHash: string | null;
+}
+
+const SELECT_SESSION = `
+  SELECT sessions.id, user_id AS userId, device_id AS deviceId, revoke_reason AS revokeReason,
+    acknowledged_event_id AS acknowledgedEventId, expires_at AS expiresAt,
+    active_session_id AS activeSessionId, pin_hash AS pinHash
+  FROM sessions JOIN users ON users.id = sessions.user_id`;
+
+export function findSessionByTokenHash(
+  database: Queryable,
+  tokenHash: string
+): Promise<Session | undefined> {
+  return selectRow(database, `${SELECT_SESSION} WHERE token_hash = ?`, [
+    tokenHash,
+  ]);
+}
+
+export function getSessionById(
+  database: Queryable,
+  sessionId: string
+): Promise<Session> {
+  return selectRequiredRow(
+    database,
+    `${SELECT_SESSION} WHERE sessions.id = ?`,
+    [sessionId]
+  );
+}
+
+export async function insertSession(
+  database: Queryable,
+  session: Pick<Session, 'id' | 'userId' | 'deviceId' | 'expiresAt'> & {
+    tokenHash: string;
+  }
+): Promise<void> {
+  await executeStatement(
+    database,
+    'INSERT INTO sessions (id, token_hash, user_id, device_id, expires_at) VALUES (?, ?, ?, ?, ?)',
+    [
+      session.id,
+      session.tokenHash,
+      session.userId,
+      session.deviceId,
+      session.expiresAt,
+    ]
+  );
+}
+
+export async function updateSessionExpiry(
+  database: Queryable,
+  sessionId: string,
+  expiresAt: Date
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE sessions SET expires_at = ? WHERE id = ?',
+    [expiresAt, sessionId]
+  );
+}
+
+export async function acknowledgeEvents(
+  database: Queryable,
+  sessionId: string,
+  eventId: number
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE sessions SET acknowledged_event_id = ? WHERE id = ? AND acknowledged_event_id < ?',
+    [eventId, sessionId, eventId]
+  );
+}
+
+export async function revokeSession(
+  database: Queryable,
+  sessionId: string
+): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE sessions SET revoke_reason = 'signedOut' WHERE id = ?",
+    [sessionId]
+  );
+}
+
+export async function revokeSessions(
+  connection: Connection,
+  userId: string,
+  reason: RevokeReason,
+  exceptSessionId: string | null
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `UPDATE sessions SET revoke_reason = ?
+     WHERE user_id = ? AND revoke_reason IS NULL AND NOT id <=> ?`,
+    [reason, userId, exceptSessionId]
+  );
+}
+
+/** Stores `firstSeenAt` if the device is unknown, and returns the stored value. */
+export async function recordDevice(
+  connection: Connection,
+  { userId, deviceId }: Session,
+  firstSeenAt: Date | null
+): Promise<Date | null> {
+  await insertUnlessDuplicate(
+    connection,
+    'INSERT INTO devices (user_id, device_id, first_seen_at) VALUES (?, ?, ?)',
+    [userId, deviceId, firstSeenAt]
+  );
+  const device = await selectRequiredRow<{ firstSeenAt: Date | null }>(
+    connection,
+    'SELECT first_seen_at AS firstSeenAt FROM devices WHERE user_id = ? AND device_id = ?',
+    [userId, deviceId]
+  );
+  return device.firstSeenAt;
+}

@@ -1,0 +1,71 @@
+import {
+  executeStatement,
+  selectRows,
+  selectRowsByIds,
+  type Connection,
+  type Queryable,
+} from '../../db/queries.js';
+import type { Schemas } from '../../types/api.js';
+
+export type EventType = Schemas['UserEvent']['type'];
+
+export interface UserEvent {
+  id: number;
+  type: EventType;
+  transactionId: string | null;
+  createdAt: Date;
+}
+
+export interface NewEvent {
+  userId: string;
+  /** `sessionRevoked` ends the revoked device's long poll, and is never listed. */
+  type: EventType | 'sessionRevoked';
+  transactionId?: string;
+  createdAt: Date;
+}
+
+/** `connection` must hold the user lock, so that one user's event ids commit in order. */
+export async function insertEvent(
+  connection: Connection,
+  event: NewEvent
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES (?, ?, ?, ?)',
+    [event.userId, event.type, event.transactionId ?? null, event.createdAt]
+  );
+}
+
+export function listEventsAfter(
+  database: Queryable,
+  userId: string,
+  eventId: number
+): Promise<UserEvent[]> {
+  return selectRows(
+    database,
+    `SELECT id, type, transaction_id AS transactionId, created_at AS createdAt
+     FROM events FORCE INDEX (user_events)
+     WHERE user_id = ? AND id > ? AND type <> 'sessionRevoked'
+     ORDER BY id LIMIT 100`,
+    [userId, eventId]
+  );
+}
+
+export function listLatestEventIds(
+  database: Queryable,
+  userIds: string[]
+): Promise<{ userId: string; eventId: number }[]> {
+  return selectRowsByIds(
+    database,
+    'SELECT user_id AS userId, MAX(id) AS eventId FROM events WHERE user_id IN (?) GROUP BY user_id',
+    userIds
+  );
+}
+
+export async function getLatestEventId(
+  database: Queryable,
+  userId: string
+): Promise<number> {
+  const [row] = await listLatestEventIds(database, [userId]);
+  return row?.eventId ?? 0;
+}

@@ -1,0 +1,146 @@
+import type { Queryable } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import { addMilliseconds, DAY_MS } from '../../time.js';
+import type { Schemas } from '../../types/api.js';
+import { hashNewPin } from '../auth/pinHash.js';
+import {
+  updateSessionExpiry,
+  type Session,
+} from '../auth/sessionRepository.js';
+import {
+  activateSession,
+  createSession,
+  runWithUserLock,
+} from '../auth/sessionService.js';
+import {
+  closeUserRecord,
+  createUserRecord,
+} from '../auth/userRecordService.js';
+import { enqueueNotice } from '../notices/service.js';
+import { getUser, updateUser, type User } from '../users/repository.js';
+import { findLatestPinResetCase } from './repository.js';
+import { prepareSubmission, storeKycCase } from './service.js';
+import type { KycUpload } from './submission.js';
+
+type PinReset = Schemas['PinReset'];
+
+/** How long the submitting device's token stays valid for the review and the new PIN. */
+const REVIEW_TIMEOUT_MS = 14 * DAY_MS;
+
+function getResetMethod(user: User): PinReset['method'] {
+  return user.kycStatus === 'approved' ? 'identityCase' : 'restart';
+}
+
+/** A reset needs a recent SMS check, which the signed-in session does not have. */
+function assertResetAllowed(
+  user: User,
+  session: Session,
+  method: PinReset['method']
+): void {
+  if (user.activeSessionId === session.id || getResetMethod(user) !== method) {
+    throw new ApiError(
+      'PIN_RESET_NOT_ALLOWED',
+      `The method "${method}" is not available to this token`
+    );
+  }
+}
+
+export async function getPinReset(
+  database: Queryable,
+  session: Session
+): Promise<PinReset> {
+  const method = getResetMethod(await getUser(database, session.userId));
+  const kycCase = await findLatestPinResetCase(database, session);
+  return !kycCase || kycCase.status === 'cancelled'
+    ? { method, status: 'none', rejectReason: null }
+    : { method, status: kycCase.status, rejectReason: kycCase.rejectReason };
+}
+
+export async function submitPinReset(
+  dependencies: Dependencies,
+  session: Session,
+  upload: KycUpload
+): Promise<PinReset> {
+  const submission = await prepareSubmission(dependencies, session, upload);
+  return runWithUserLock(dependencies, session, async (connection, user) => {
+    assertResetAllowed(user, session, 'identityCase');
+    const { status } = await getPinReset(connection, session);
+    if (status === 'pending' || status === 'approved') {
+      throw new ApiError(
+        'KYC_ALREADY_SUBMITTED',
+        `The PIN reset has the status "${status}"`
+      );
+    }
+    await storeKycCase(dependencies, connection, {
+      session,
+      purpose: 'pinReset',
+      submission,
+    });
+    await updateSessionExpiry(
+      connection,
+      session.id,
+      addMilliseconds(dependencies.clock.now(), REVIEW_TIMEOUT_MS)
+    );
+    return getPinReset(connection, session);
+  });
+}
+
+export async function completePinReset(
+  dependencies: Dependencies,
+  session: Session,
+  pin: string
+): Promise<User> {
+  const pinHash = await hashNewPin(dependencies.config, pin);
+  return runWithUserLock(
+    dependencies,
+    session,
+    async (connection, lockedUser) => {
+      assertResetAllowed(lockedUser, session, 'identityCase');
+      const { status } = await getPinReset(connection, session);
+      if (status !== 'approved') {
+        throw new ApiError(
+          'PIN_RESET_NOT_ALLOWED',
+          `The PIN reset of this token has the status "${status}"`
+        );
+      }
+      const now = dependencies.clock.now();
+      const user = await updateUser(connection, lockedUser, {
+        pinHash,
+        pinResetAt: now,
+        pinFailureCount: 0,
+        pinLockedUntil: null,
+        signInFailureCount: 0,
+        signInLockedUntil: null,
+      });
+      await enqueueNotice(connection, user, 'newSignIn', now);
+      return activateSession(connection, user, session, {
+        isSignUp: false,
+        now,
+      });
+    }
+  );
+}
+
+/** A user who was never approved has no bank account or transaction to lose. */
+export function restartSignUp(
+  dependencies: Dependencies,
+  session: Session
+): Promise<Schemas['SignInProgress']> {
+  return runWithUserLock(
+    dependencies,
+    session,
+    async (connection, formerUser) => {
+      assertResetAllowed(formerUser, session, 'restart');
+      const now = dependencies.clock.now();
+      await closeUserRecord(connection, formerUser, now);
+      const user = await createUserRecord(connection, formerUser, now);
+      const token = await createSession(
+        connection,
+        { userId: user.id, deviceId: session.deviceId },
+        now
+      );
+      return { token, nextStep: 'createPin' };
+    }
+  );
+}

@@ -1,0 +1,110 @@
+import sharp from 'sharp';
+import { ApiError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import { parseBirthDate } from '../../text/birthDate.js';
+import { parseRequiredText } from '../../text/freeText.js';
+import { parseKanaName } from '../../text/kana.js';
+import type { Schemas } from '../../types/api.js';
+import { parsePostalCode } from './postalCode.js';
+import type { Applicant, ImageKind } from './repository.js';
+
+const MAX_INPUT_PIXEL_COUNT = 50_000_000;
+const MAX_STORED_SIDE_PIXELS = 2000;
+
+// sharp would otherwise also decode SVG, TIFF and other formats.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'],
+});
+
+export interface KycUpload {
+  fields: Omit<Schemas['KycSubmission'], ImageKind>;
+  files: Partial<Record<ImageKind, Buffer>>;
+}
+
+export interface KycSubmission {
+  applicant: Applicant;
+  documentType: Schemas['DocumentType'];
+  images: { kind: ImageKind; jpeg: Buffer }[];
+}
+
+/** The back of a My Number card shows the individual number, which the law forbids collecting. */
+export function getImageKinds(
+  documentType: Schemas['DocumentType']
+): ImageKind[] {
+  return documentType === 'myNumberCard'
+    ? ['idFrontImage', 'selfieImage']
+    : ['idFrontImage', 'idBackImage', 'selfieImage'];
+}
+
+/** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
+async function encodeJpeg(
+  kind: ImageKind,
+  file: Buffer | undefined
+): Promise<Buffer> {
+  if (!file) {
+    throw new ApiError('INVALID_IMAGE', `${kind} is missing`, { field: kind });
+  }
+  try {
+    return await sharp(file, { limitInputPixels: MAX_INPUT_PIXEL_COUNT })
+      .autoOrient()
+      .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .jpeg({ quality: 85 })
+      .toBuffer();
+  } catch {
+    throw new ApiError(
+      'INVALID_IMAGE',
+      `${kind} must be a JPEG or PNG of at most ${MAX_INPUT_PIXEL_COUNT} pixels`,
+      {
+        field: kind,
+      }
+    );
+  }
+}
+
+export function parseApplicant(fields: Applicant, now: Date): Applicant {
+  return {
+    fullName: parseRequiredText(
+      fields.fullName,
+      'fullName',
+      LIMITS.maxNameLength
+    ),
+    fullNameKana: parseKanaName(
+      fields.fullNameKana,
+      'fullNameKana',
+      LIMITS.maxNameLength
+    ),
+    birthDate: parseBirthDate(fields.birthDate, 'birthDate', now),
+    postalCode: parsePostalCode(fields.postalCode),
+    address: parseRequiredText(
+      fields.address,
+      'address',
+      LIMITS.maxAddressLength
+    ),
+  };
+}
+
+export async function parseKycUpload(
+  { fields, files }: KycUpload,
+  now: Date
+): Promise<KycSubmission> {
+  const applicant = parseApplicant(fields, now);
+  const imageKinds = getImageKinds(fields.documentType);
+  if (files.idBackImage && !imageKinds.includes('idBackImage')) {
+    throw new ApiError(
+      'INVALID_IMAGE',
+      `idBackImage is not accepted for ${fields.documentType}`,
+      { field: 'idBackImage' }
+    );
+  }
+  const images = await Promise.all(
+    imageKinds.map(async (kind) => ({
+      kind,
+      jpeg: await encodeJpeg(kind, files[kind]),
+    }))
+  );
+  return { applicant, documentType: fields.documentType, images };
+}

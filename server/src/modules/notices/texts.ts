@@ -1,0 +1,42 @@
+import type { Schemas } from '../../types/api.js';
+
+type Language = Schemas['Language'];
+
+/** A number may have changed hands, so a notice holds no name, amount or account. */
+export const NOTICE_TEXTS = {
+  newSignIn: {
+    ja: '【Jikapay】新しくログインがありました。お心当たりがない場合は、すぐにサポートへご連絡ください。',
+    en: 'Jikapay: there was a new sign-in to your account. If it was not you, contact support now.',
+  },
+  kycApproved: {
+    ja: '【Jikapay】本人確認が完了しました。アプリを開いてお手続きをお進めください。',
+    en: 'Jikapay: your identity is verified. Open the app to continue.',
+  },
+  kycRejected: {
+    ja: '【Jikapay】本人確認を完了できませんでした。アプリで理由をご確認のうえ、再提出してください。',
+    en: 'Jikapay: we could not verify your identity. Open the app to see why and try again.',
+  },
+  holdApproved: {
+    ja: '【Jikapay】確認中のお取引を承認しました。結果はアプリでご確認ください。',
+    en: 'Jikapay: your transaction under review was approved. Open the app for the result.',
+  },
+  holdDeclined: {
+    ja: '【Jikapay】確認中のお取引は成立しませんでした。口座からの引き落としはありません。',
+    en: 'Jikapay: your transaction under review was not sent. No money moved.',
+  },
+  transferReturned: {
+    ja: '【Jikapay】送金先の金融機関が受け付けなかったため、送金額を口座へお戻ししました。',
+    en: 'Jikapay: the receiving bank rejected your transfer. The money is back in your account.',
+  },
+} satisfies Record<string, Record<Language, string>>;
+
+export const CODE_MAIL_SUBJECTS: Record<Language, string> = {
+  ja: '【Jikapay】メールアドレスの確認',
+  en: 'Confirm your e-mail address for Jikapay',
+};
+
+export function formatCodeMessage(code: string, language: Language): string {
+  return language === 'ja'
+    ? `【Jikapay】認証コード: ${code}\n5分間有効です。誰にも教えないでください。`
+    : `Your Jikapay code is ${code}. It is valid for 5 minutes. Never share it.`;
+}

@@ -1,0 +1,110 @@
+import {
+  executeStatement,
+  selectRequiredRow,
+  selectRow,
+  type Connection,
+  type Queryable,
+} from '../../db/queries.js';
+import type { Schemas } from '../../types/api.js';
+
+export interface User {
+  id: string;
+  status: 'active' | 'suspended' | 'deleted';
+  phone: string;
+  isPhoneVerified: boolean;
+  language: Schemas['Language'];
+  kycStatus: Schemas['KycStatus'];
+  kycRejectReason: string | null;
+  activeSessionId: string | null;
+  biometricSecretHash: string | null;
+  deviceFirstSeenAt: Date | null;
+  pinHash: string | null;
+  pinResetAt: Date | null;
+  pinFailureCount: number;
+  pinLockedUntil: Date | null;
+  signInFailureCount: number;
+  signInLockedUntil: Date | null;
+  createdAt: Date;
+  deletedAt: Date | null;
+}
+
+const SELECT_USER = `
+  SELECT id, status, phone, is_phone_verified AS isPhoneVerified, language,
+    kyc_status AS kycStatus, kyc_reject_reason AS kycRejectReason,
+    active_session_id AS activeSessionId, biometric_secret_hash AS biometricSecretHash,
+    device_first_seen_at AS deviceFirstSeenAt, pin_hash AS pinHash, pin_reset_at AS pinResetAt,
+    pin_failure_count AS pinFailureCount, pin_locked_until AS pinLockedUntil,
+    sign_in_failure_count AS signInFailureCount, sign_in_locked_until AS signInLockedUntil,
+    created_at AS createdAt, deleted_at AS deletedAt
+  FROM users`;
+
+export function getUser(database: Queryable, userId: string): Promise<User> {
+  return selectRequiredRow(database, `${SELECT_USER} WHERE id = ?`, [userId]);
+}
+
+/** Takes the lock that serializes every change to the user's records. Take it first. */
+export function lockUser(
+  connection: Connection,
+  userId: string
+): Promise<User> {
+  return selectRequiredRow(
+    connection,
+    `${SELECT_USER} WHERE id = ? FOR UPDATE`,
+    [userId]
+  );
+}
+
+export function findUserBySignInPhone(
+  database: Queryable,
+  phone: string
+): Promise<User | undefined> {
+  return selectRow(database, `${SELECT_USER} WHERE sign_in_phone = ?`, [phone]);
+}
+
+export async function insertUser(
+  database: Queryable,
+  user: Pick<User, 'id' | 'phone' | 'language' | 'createdAt'>
+): Promise<void> {
+  await executeStatement(
+    database,
+    'INSERT INTO users (id, phone, language, created_at) VALUES (?, ?, ?, ?)',
+    [user.id, user.phone, user.language, user.createdAt]
+  );
+}
+
+/** Writes every mutable column, so `lockedUser` must be the current state of the locked row. */
+export async function updateUser(
+  connection: Connection,
+  lockedUser: User,
+  changes: Partial<Omit<User, 'id' | 'phone' | 'createdAt'>>
+): Promise<User> {
+  const user = { ...lockedUser, ...changes };
+  await executeStatement(
+    connection,
+    `UPDATE users
+     SET status = ?, is_phone_verified = ?, language = ?, kyc_status = ?, kyc_reject_reason = ?,
+       active_session_id = ?, biometric_secret_hash = ?, device_first_seen_at = ?,
+       pin_hash = ?, pin_reset_at = ?, pin_failure_count = ?, pin_locked_until = ?,
+       sign_in_failure_count = ?, sign_in_locked_until = ?, deleted_at = ?
+     WHERE id = ?`,
+    [
+      user.status,
+      user.isPhoneVerified,
+      user.language,
+      user.kycStatus,
+      user.kycRejectReason,
+      user.activeSessionId,
+      user.biometricSecretHash,
+      user.deviceFirstSeenAt,
+      user.pinHash,
+      user.pinResetAt,
+      user.pinFailureCount,
+      user.pinLockedUntil,
+      user.signInFailureCount,
+      user.signInLockedUntil,
+      user.deletedAt,
+      user.id,
+    ]
+  );
+  return user;
+}
