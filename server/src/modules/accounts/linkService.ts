@@ -1,0 +1,158 @@
+import type { Config } from '../../config.js';
+import {
+  computeHmac,
+  decryptData,
+  encryptData,
+  generateId,
+} from '../../crypto.js';
+import type { Connection } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import { addMilliseconds, MINUTE_MS } from '../../time.js';
+import type { Schemas } from '../../types/api.js';
+import type { Session } from '../auth/sessionRepository.js';
+import { runWithUserLock } from '../auth/sessionService.js';
+import { parseBankAccount, type BankAccount } from '../banks/bankAccount.js';
+import { getApprovedIdentity } from '../kyc/service.js';
+import { getUserAccount } from './access.js';
+import { insertLink, type AccountLink } from './linkRepository.js';
+import { revokeOpenLinks } from './linkResultService.js';
+import { insertAccount, listAccounts, updateAccount } from './repository.js';
+
+const LINK_TIMEOUT_MS = 15 * MINUTE_MS;
+
+/** Returns the URL of the bank's authorization page. */
+async function requestAuthorization(
+  { pool, gateways }: Dependencies,
+  { userId, linkId }: { userId: string; linkId: string },
+  { bankCode, branchCode, accountType, accountNumber }: BankAccount
+): Promise<string> {
+  const identity = await getApprovedIdentity(pool, userId);
+  const page = await gateways.bank.createAuthorization(linkId, {
+    bankCode,
+    branchCode,
+    accountType,
+    accountNumber,
+    applicantNameKana: identity.fullNameKana,
+    applicantBirthDate: identity.birthDate,
+    returnUrl: `jikapay://account-links/${linkId}`,
+  });
+  if (page.status === 'unavailable') {
+    throw new ApiError(
+      'BANK_UNAVAILABLE',
+      `Bank ${bankCode} is under maintenance`
+    );
+  }
+  return page.authorizationUrl;
+}
+
+/** Moves the account into `linking`, creating it if necessary, and returns its id. */
+async function reserveAccountSlot(
+  connection: Connection,
+  config: Config,
+  userId: string,
+  { accountNumber, ...bankAccount }: BankAccount
+): Promise<string> {
+  const { bankCode, branchCode, accountType } = bankAccount;
+  const fingerprint = computeHmac(
+    config.HMAC_KEY,
+    [bankCode, branchCode, accountType, accountNumber].join()
+  );
+  const accounts = await listAccounts(connection, userId);
+  const existingAccount = accounts.find(
+    (account) => account.fingerprint === fingerprint
+  );
+  if (existingAccount?.status === 'active') {
+    throw new ApiError(
+      'ACCOUNT_ALREADY_LINKED',
+      `The account is already linked as ${existingAccount.id}`
+    );
+  }
+
+  const usedSlotCount = accounts.filter(
+    (account) => account !== existingAccount && account.status !== 'suspended'
+  ).length;
+  if (usedSlotCount >= LIMITS.maxAccountCount) {
+    throw new ApiError(
+      'ACCOUNT_LIMIT_REACHED',
+      `${LIMITS.maxAccountCount} accounts are already linking or active`
+    );
+  }
+
+  if (existingAccount) {
+    await updateAccount(connection, existingAccount, { status: 'linking' });
+    return existingAccount.id;
+  }
+  const id = generateId();
+  await insertAccount(connection, {
+    ...bankAccount,
+    id,
+    userId,
+    fingerprint,
+    accountNumberLast4: accountNumber.slice(-4),
+    encryptedAccountNumber: encryptData(config.ENCRYPTION_KEY, accountNumber),
+    sortOrder: (accounts.at(-1)?.sortOrder ?? -1) + 1,
+  });
+  return id;
+}
+
+async function startLink(
+  dependencies: Dependencies,
+  session: Session,
+  bankAccount: BankAccount
+): Promise<AccountLink> {
+  const linkId = generateId();
+  // If the checks below refuse the link, this URL is never disclosed, so no consent can be given.
+  const authorizationUrl = await requestAuthorization(
+    dependencies,
+    { userId: session.userId, linkId },
+    bankAccount
+  );
+
+  return runWithUserLock(dependencies, session, async (connection, user) => {
+    const now = dependencies.clock.now();
+    const accountId = await reserveAccountSlot(
+      connection,
+      dependencies.config,
+      user.id,
+      bankAccount
+    );
+    await revokeOpenLinks(connection, accountId, now);
+    const link: AccountLink = {
+      id: linkId,
+      userId: user.id,
+      accountId,
+      status: 'pending',
+      authorizationUrl,
+      expiresAt: addMilliseconds(now, LINK_TIMEOUT_MS),
+    };
+    await insertLink(connection, link);
+    return link;
+  });
+}
+
+export async function linkAccount(
+  dependencies: Dependencies,
+  session: Session,
+  input: Schemas['BankAccountInput']
+): Promise<AccountLink> {
+  return startLink(dependencies, session, parseBankAccount(input));
+}
+
+export async function relinkAccount(
+  dependencies: Dependencies,
+  session: Session,
+  accountId: string
+): Promise<AccountLink> {
+  const account = await getUserAccount(
+    dependencies.pool,
+    session.userId,
+    accountId
+  );
+  const accountNumber = decryptData(
+    dependencies.config.ENCRYPTION_KEY,
+    account.encryptedAccountNumber
+  ).toString();
+  return startLink(dependencies, session, { ...account, accountNumber });
+}

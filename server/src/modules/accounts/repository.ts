@@ -1,0 +1,119 @@
+import {
+  executeStatement,
+  selectRequiredRow,
+  selectRow,
+  selectRows,
+  type Connection,
+  type Queryable,
+} from '../../db/queries.js';
+import type { Schemas } from '../../types/api.js';
+
+export interface Account extends Omit<Schemas['LinkedAccount'], 'linkedAt'> {
+  userId: string;
+  fingerprint: string;
+  encryptedAccountNumber: Buffer;
+  encryptedBankToken: Buffer | null;
+  linkedAt: Date | null;
+}
+
+type MutableField =
+  | 'nickname'
+  | 'isDefault'
+  | 'sortOrder'
+  | 'status'
+  | 'paymentLimitYen'
+  | 'encryptedBankToken'
+  | 'linkedAt';
+
+const SELECT_ACCOUNT = `
+  SELECT id, user_id AS userId, bank_code AS bankCode, bank_name AS bankName,
+    branch_code AS branchCode, branch_name AS branchName, account_type AS accountType,
+    account_number_last4 AS accountNumberLast4, encrypted_account_number AS encryptedAccountNumber,
+    fingerprint, nickname, is_default AS isDefault, sort_order AS sortOrder, status,
+    payment_limit_yen AS paymentLimitYen, encrypted_bank_token AS encryptedBankToken,
+    linked_at AS linkedAt
+  FROM linked_accounts`;
+
+export function getAccount(
+  database: Queryable,
+  accountId: string
+): Promise<Account> {
+  return selectRequiredRow(database, `${SELECT_ACCOUNT} WHERE id = ?`, [
+    accountId,
+  ]);
+}
+
+/** Finds removed accounts too. */
+export function findUserAccount(
+  database: Queryable,
+  userId: string,
+  accountId: string
+): Promise<Account | undefined> {
+  return selectRow(database, `${SELECT_ACCOUNT} WHERE id = ? AND user_id = ?`, [
+    accountId,
+    userId,
+  ]);
+}
+
+export function listAccounts(
+  database: Queryable,
+  userId: string
+): Promise<Account[]> {
+  return selectRows(
+    database,
+    `${SELECT_ACCOUNT} WHERE user_id = ? AND status <> 'removed' ORDER BY sort_order`,
+    [userId]
+  );
+}
+
+/** Inserts the account with the status `linking`. */
+export async function insertAccount(
+  connection: Connection,
+  account: Omit<Account, MutableField> & Pick<Account, 'sortOrder'>
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `INSERT INTO linked_accounts (id, user_id, bank_code, bank_name, branch_code, branch_name,
+       account_type, account_number_last4, encrypted_account_number, fingerprint, sort_order)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      account.id,
+      account.userId,
+      account.bankCode,
+      account.bankName,
+      account.branchCode,
+      account.branchName,
+      account.accountType,
+      account.accountNumberLast4,
+      account.encryptedAccountNumber,
+      account.fingerprint,
+      account.sortOrder,
+    ]
+  );
+}
+
+/** Writes every mutable column, so `currentAccount` must have been read under the user lock. */
+export async function updateAccount(
+  connection: Connection,
+  currentAccount: Account,
+  changes: Partial<Pick<Account, MutableField>>
+): Promise<void> {
+  const account = { ...currentAccount, ...changes };
+  await executeStatement(
+    connection,
+    `UPDATE linked_accounts
+     SET nickname = ?, is_default = ?, sort_order = ?, status = ?, payment_limit_yen = ?,
+       encrypted_bank_token = ?, linked_at = ?
+     WHERE id = ?`,
+    [
+      account.nickname,
+      account.isDefault,
+      account.sortOrder,
+      account.status,
+      account.paymentLimitYen,
+      account.encryptedBankToken,
+      account.linkedAt,
+      account.id,
+    ]
+  );
+}

@@ -1,0 +1,168 @@
+import { generateId } from '../../crypto.js';
+import type { Connection } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import { consumeRateLimit } from '../../rateLimits.js';
+import { parseEmail } from '../../text/email.js';
+import type { RequestBody, Schemas } from '../../types/api.js';
+import { assertAccountActive, getUserAccount } from '../accounts/access.js';
+import type { Session } from '../auth/sessionRepository.js';
+import { recheckSession, runWithUserLock } from '../auth/sessionService.js';
+import { CODE_MAIL_SUBJECTS, formatCodeMessage } from '../notices/texts.js';
+import { insertOutboxTask } from '../outbox/repository.js';
+import { getUser, lockUser } from '../users/repository.js';
+import {
+  runWithVerificationCode,
+  sendVerificationCode,
+} from '../verification/service.js';
+import {
+  attemptRegistration,
+  createConflictError,
+  enqueueRegistration,
+} from './registrationService.js';
+import {
+  deleteAlias,
+  findAlias,
+  insertAlias,
+  listAliases,
+  updateAliasAccount,
+  type Alias,
+  type NewAlias,
+} from './repository.js';
+
+/** Binds an e-mail code to the user who requested it. */
+function getCodeSubject(session: Session, email: string): string {
+  return `${session.userId}:${email}`;
+}
+
+async function getUserAlias(
+  connection: Connection,
+  userId: string,
+  aliasId: string
+): Promise<Alias> {
+  const alias = await findAlias(connection, aliasId);
+  if (alias?.userId !== userId) {
+    throw createNotFoundError('Alias', aliasId);
+  }
+  return alias;
+}
+
+async function storeAlias(
+  dependencies: Dependencies,
+  connection: Connection,
+  alias: NewAlias
+): Promise<void> {
+  assertAccountActive(
+    await getUserAccount(connection, alias.userId, alias.accountId)
+  );
+  const ownAliases = await listAliases(connection, alias.userId);
+  if (ownAliases.some(({ value }) => value === alias.value)) {
+    throw new ApiError(
+      'ALIAS_ALREADY_REGISTERED',
+      'The user has already registered this alias'
+    );
+  }
+  if (!(await insertAlias(connection, alias))) {
+    throw createConflictError();
+  }
+  await enqueueRegistration(dependencies, connection, alias.id);
+}
+
+export async function startEmailVerification(
+  dependencies: Dependencies,
+  session: Session,
+  typedEmail: string
+): Promise<Schemas['VerificationChallenge']> {
+  const email = parseEmail(typedEmail, 'email');
+  await consumeRateLimit(dependencies.rateLimiters.mailPerUser, session.userId);
+  const { language } = await getUser(dependencies.pool, session.userId);
+  return sendVerificationCode(
+    dependencies,
+    { subject: getCodeSubject(session, email), recipient: email },
+    (code) =>
+      dependencies.gateways.mail.sendMail({
+        to: email,
+        subject: CODE_MAIL_SUBJECTS[language],
+        text: formatCodeMessage(code, language),
+      })
+  );
+}
+
+export async function createAlias(
+  dependencies: Dependencies,
+  session: Session,
+  { kind, accountId, email = '', code = '' }: RequestBody<'createAlias'>
+): Promise<void> {
+  const alias = { id: generateId(), userId: session.userId, kind, accountId };
+  if (kind === 'phone') {
+    await runWithUserLock(dependencies, session, async (connection, user) => {
+      if (!user.isPhoneVerified) {
+        throw new ApiError(
+          'INVALID_PHONE',
+          'The number has been released from this user'
+        );
+      }
+      await storeAlias(dependencies, connection, {
+        ...alias,
+        value: user.phone,
+      });
+    });
+  } else {
+    const value = parseEmail(email, 'email');
+    await runWithVerificationCode(
+      dependencies,
+      { subject: getCodeSubject(session, value), code },
+      async (connection) => {
+        await recheckSession(
+          connection,
+          await lockUser(connection, session.userId),
+          session
+        );
+        await storeAlias(dependencies, connection, { ...alias, value });
+      }
+    );
+  }
+  await attemptRegistration(dependencies, alias.id);
+}
+
+export async function changeAliasAccount(
+  dependencies: Dependencies,
+  session: Session,
+  aliasId: string,
+  accountId: string
+): Promise<void> {
+  await runWithUserLock(dependencies, session, async (connection, user) => {
+    await getUserAlias(connection, user.id, aliasId);
+    assertAccountActive(await getUserAccount(connection, user.id, accountId));
+    await updateAliasAccount(connection, aliasId, accountId);
+    await enqueueRegistration(dependencies, connection, aliasId);
+  });
+  await attemptRegistration(dependencies, aliasId);
+}
+
+/** Deletes the aliases and queues their removal from the transfer network. */
+export async function deregisterAliases(
+  connection: Connection,
+  aliases: Alias[],
+  now: Date
+): Promise<void> {
+  for (const alias of aliases) {
+    await deleteAlias(connection, alias.id);
+    await insertOutboxTask(
+      connection,
+      { type: 'deregisterAlias', aliasId: alias.id },
+      now
+    );
+  }
+}
+
+export function removeAlias(
+  dependencies: Dependencies,
+  session: Session,
+  aliasId: string
+): Promise<void> {
+  return runWithUserLock(dependencies, session, async (connection, user) => {
+    const alias = await getUserAlias(connection, user.id, aliasId);
+    await deregisterAliases(connection, [alias], dependencies.clock.now());
+  });
+}

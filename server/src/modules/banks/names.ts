@@ -1,0 +1,63 @@
+import type { ZenginEntry } from 'zengin-code';
+
+export const JAPAN_POST_BANK_CODE = '9900';
+
+/** Institutions below code 1000 are banks, except this funds transfer provider. */
+const NON_BANK_CODES = ['0200'];
+
+/** Zengin's abbreviations and their full forms, in names and in readings. */
+const ABBREVIATIONS: [RegExp, string][] = [
+  [/信金$/, '信用金庫'],
+  [/信組$/, '信用組合'],
+  [/労金$/, '労働金庫'],
+  [/農協$/, '農業協同組合'],
+  [/シンキン$/, 'シンヨウキンコ'],
+  [/シンクミ$/, 'シンヨウクミアイ'],
+  [/ロウキン$/, 'ロウドウキンコ'],
+];
+
+/** Names in common use that the directory's readings do not produce. */
+export const BANK_SYNONYMS: Record<string, string[]> = {
+  '0005': ['MUFG', 'Mitsubishi UFJ'],
+  '0009': ['SMBC', 'Sumitomo Mitsui'],
+  '0010': ['Resona'],
+  '0034': ['Seven'],
+  '0035': ['Sony'],
+  '0040': ['Aeon'],
+  [JAPAN_POST_BANK_CODE]: ['Japan Post', '郵便局', '郵貯'],
+};
+
+function expandAbbreviation(text: string): string {
+  return ABBREVIATIONS.reduce(
+    (result, [pattern, fullForm]) => result.replace(pattern, fullForm),
+    text
+  );
+}
+
+export function getFullBankName(bank: ZenginEntry): {
+  name: string;
+  kana: string;
+} {
+  const name = bank.name.normalize('NFKC');
+  const isBank =
+    (bank.code < '1000' && !NON_BANK_CODES.includes(bank.code)) ||
+    bank.code === JAPAN_POST_BANK_CODE;
+  return isBank
+    ? { name: `${name}銀行`, kana: `${bank.kana}ギンコウ` }
+    : { name: expandAbbreviation(name), kana: expandAbbreviation(bank.kana) };
+}
+
+export function getFullBranchName(
+  bankCode: string,
+  branch: ZenginEntry
+): string {
+  const name = branch.name.normalize('NFKC');
+  if (bankCode === JAPAN_POST_BANK_CODE) {
+    return `${name}店`;
+  }
+  const hasOfficeSuffix =
+    /(本店|支店|代理店|本所|支所|出張所|営業所|事務所|本部|営業部|務部|センター)$/.test(
+      name
+    );
+  return hasOfficeSuffix ? name : `${name}支店`;
+}
