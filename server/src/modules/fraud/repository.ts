@@ -1,0 +1,59 @@
+import {
+  executeStatement,
+  selectRequiredRow,
+  type Connection,
+} from '../../db/queries.js';
+import type { Transaction } from '../../types/transaction.js';
+
+export type FraudAction = 'allow' | 'hold' | 'block';
+
+export interface FraudFlag {
+  rule: 'velocity' | 'newPayee' | 'newDevice';
+  action: FraudAction;
+}
+
+/** Totals of the user's recent transactions that have not failed. */
+export interface RecentActivity {
+  paymentAndTransferCount: number;
+  taxPaymentCount: number;
+  paymentAndTransferYen: number;
+  newPayeeYen: number;
+}
+
+/** `sumsSince` must not be later than `countsSince`. */
+export function getRecentActivity(
+  connection: Connection,
+  userId: string,
+  { countsSince, sumsSince }: { countsSince: Date; sumsSince: Date }
+): Promise<RecentActivity> {
+  return selectRequiredRow(
+    connection,
+    `SELECT
+       COUNT(IF(type IN ('payment', 'transfer') AND created_at > ?, 1, NULL)) AS paymentAndTransferCount,
+       COUNT(IF(type = 'taxPayment' AND created_at > ?, 1, NULL)) AS taxPaymentCount,
+       COALESCE(SUM(IF(type IN ('payment', 'transfer'), amount_yen, 0)), 0) AS paymentAndTransferYen,
+       COALESCE(SUM(IF(is_new_payee, amount_yen, 0)), 0) AS newPayeeYen
+     FROM transactions LEFT JOIN transfers ON transfers.transaction_id = transactions.id
+     WHERE user_id = ? AND created_at > ? AND status <> 'failed'`,
+    [countsSince, countsSince, userId, sumsSince]
+  );
+}
+
+export async function insertFraudFlag(
+  connection: Connection,
+  transaction: Transaction,
+  flag: FraudFlag
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `INSERT INTO fraud_flags (user_id, transaction_id, rule, action, created_at)
+     VALUES (?, ?, ?, ?, ?)`,
+    [
+      transaction.userId,
+      transaction.id,
+      flag.rule,
+      flag.action,
+      transaction.createdAt,
+    ]
+  );
+}

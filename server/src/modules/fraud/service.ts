@@ -1,0 +1,34 @@
+import type { Connection } from '../../db/queries.js';
+import { addMilliseconds } from '../../time.js';
+import type { SubmittedDetails } from '../../types/transaction.js';
+import type { User } from '../users/repository.js';
+import { getRecentActivity, type FraudFlag } from './repository.js';
+import {
+  evaluateFraudRules,
+  FRAUD_THRESHOLDS,
+  isWithinNewAge,
+} from './rules.js';
+
+export async function detectFraud(
+  connection: Connection,
+  lockedUser: User,
+  { amountYen, details }: { amountYen: number; details: SubmittedDetails },
+  now: Date
+): Promise<FraudFlag[]> {
+  if (details.type === 'refund') {
+    return [];
+  }
+  const activity = await getRecentActivity(connection, lockedUser.id, {
+    countsSince: addMilliseconds(now, -FRAUD_THRESHOLDS.countWindowMs),
+    sumsSince: addMilliseconds(now, -FRAUD_THRESHOLDS.sumWindowMs),
+  });
+  return evaluateFraudRules({
+    type: details.type,
+    amountYen,
+    isNewPayee: details.type === 'transfer' && details.isNewPayee,
+    isNewDevice: [lockedUser.deviceFirstSeenAt, lockedUser.pinResetAt].some(
+      (date) => date !== null && isWithinNewAge(date, now)
+    ),
+    activity,
+  });
+}

@@ -1,0 +1,45 @@
+import type { Router } from 'express';
+import type { Dependencies } from '../../dependencies.js';
+import { getSession } from '../../http/caller.js';
+import {
+  toSinglePage,
+  type ApiRequest,
+  type ApiResponse,
+} from '../../http/operation.js';
+import { serializeTransaction } from '../transactions/serializer.js';
+import { getHistoryPage, getMonthlyTotals } from './service.js';
+
+export function addHistoryRoutes(
+  router: Router,
+  dependencies: Dependencies
+): void {
+  router.get(
+    '/history',
+    async (
+      request: ApiRequest<'listHistory'>,
+      response: ApiResponse<'listHistory'>
+    ) => {
+      const page = await getHistoryPage(
+        dependencies,
+        getSession(request).userId,
+        request.query
+      );
+      response.json({ ...page, items: page.items.map(serializeTransaction) });
+    }
+  );
+
+  router.get(
+    '/history/monthly-totals',
+    async (
+      request: ApiRequest<'listMonthlyTotals'>,
+      response: ApiResponse<'listMonthlyTotals'>
+    ) => {
+      const totals = await getMonthlyTotals(
+        dependencies,
+        getSession(request).userId,
+        request.query
+      );
+      response.json(toSinglePage(totals));
+    }
+  );
+}

@@ -1,0 +1,71 @@
+import type { Dependencies } from '../../dependencies.js';
+import type { ResponseBody, Schemas } from '../../types/api.js';
+import {
+  acknowledgeEvents,
+  getSessionById,
+  type Session,
+} from '../auth/sessionRepository.js';
+import { assertNotRevoked, runWithUserLock } from '../auth/sessionService.js';
+import { listEventsAfter, type UserEvent } from '../events/repository.js';
+import { listTransactionsByIds } from '../transactions/repository.js';
+import { serializeTransaction } from '../transactions/serializer.js';
+import { saveDeviceToken } from './repository.js';
+
+async function serializeEvents(
+  { pool }: Dependencies,
+  events: UserEvent[]
+): Promise<Schemas['UserEvent'][]> {
+  const transactions = await listTransactionsByIds(
+    pool,
+    events.flatMap((event) => event.transactionId ?? [])
+  );
+  return events.map((event) => {
+    const transaction = transactions.find(
+      ({ id }) => id === event.transactionId
+    );
+    return {
+      id: String(event.id),
+      type: event.type,
+      createdAt: event.createdAt.toISOString(),
+      transaction: transaction ? serializeTransaction(transaction) : null,
+    };
+  });
+}
+
+/** Lists the events after `cursor`. If there are none, it waits for one until `waitSignal` aborts. */
+export async function pollEvents(
+  dependencies: Dependencies,
+  session: Session,
+  cursor: string | undefined,
+  waitSignal: AbortSignal
+): Promise<ResponseBody<'listEvents'>> {
+  const { pool, eventWatcher } = dependencies;
+  const afterEventId = Math.max(
+    Number(cursor ?? 0),
+    session.acknowledgedEventId
+  );
+  if (afterEventId > session.acknowledgedEventId) {
+    await acknowledgeEvents(pool, session.id, afterEventId);
+  }
+
+  let events = await listEventsAfter(pool, session.userId, afterEventId);
+  if (events.length === 0) {
+    await eventWatcher.waitForEvent(session.userId, afterEventId, waitSignal);
+    events = await listEventsAfter(pool, session.userId, afterEventId);
+    assertNotRevoked(await getSessionById(pool, session.id));
+  }
+  return {
+    items: await serializeEvents(dependencies, events),
+    nextCursor: String(events.at(-1)?.id ?? afterEventId),
+  };
+}
+
+export function registerDeviceToken(
+  dependencies: Dependencies,
+  session: Session,
+  deviceToken: Schemas['DeviceToken']
+): Promise<void> {
+  return runWithUserLock(dependencies, session, (connection, user) =>
+    saveDeviceToken(connection, user.id, deviceToken)
+  );
+}

@@ -1,0 +1,61 @@
+import type { Queryable } from '../../db/queries.js';
+import { runInTransaction } from '../../db/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { Transaction } from '../../types/transaction.js';
+import { getTransaction } from './repository.js';
+import {
+  findSubmission,
+  insertSubmission,
+  type SubmissionKey,
+} from './submissionRepository.js';
+
+export interface IdempotentRequest extends SubmissionKey {
+  parametersHash: string;
+}
+
+/** Returns the transaction that an earlier request with this key created. */
+export async function findReplay(
+  database: Queryable,
+  request: IdempotentRequest
+): Promise<Transaction | undefined> {
+  const submission = await findSubmission(database, request);
+  if (!submission) {
+    return undefined;
+  }
+  if (!submission.transactionId) {
+    throw new ApiError(
+      'SUBMISSION_FINALIZED',
+      `Idempotency key ${request.idempotencyKey} was finalized as not received`
+    );
+  }
+  if (submission.parametersHash !== request.parametersHash) {
+    throw new ApiError(
+      'IDEMPOTENCY_KEY_REUSED',
+      `Idempotency key ${request.idempotencyKey} was used with other parameters`
+    );
+  }
+  return getTransaction(database, submission.transactionId);
+}
+
+/** Returns the key's transaction. If it has none, the key is refused from now on. */
+export async function finalizeSubmission(
+  { pool }: Dependencies,
+  key: SubmissionKey
+): Promise<Transaction> {
+  // The pipeline inserts into the same unique index, so exactly one of the two wins.
+  await runInTransaction(pool, (connection) =>
+    insertSubmission(connection, key, {
+      parametersHash: null,
+      transactionId: null,
+    })
+  );
+  const submission = await findSubmission(pool, key);
+  if (!submission?.transactionId) {
+    throw new ApiError(
+      'SUBMISSION_NOT_RECEIVED',
+      `No transaction has the idempotency key ${key.idempotencyKey}`
+    );
+  }
+  return getTransaction(pool, submission.transactionId);
+}

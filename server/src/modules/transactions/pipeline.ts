@@ -1,0 +1,100 @@
+import { computeHash } from '../../crypto.js';
+import { runInTransaction } from '../../db/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { Schemas } from '../../types/api.js';
+import type { Transaction } from '../../types/transaction.js';
+import { hashCredential } from '../auth/credentialService.js';
+import type { Session } from '../auth/sessionRepository.js';
+import { admitTransaction, type TransactionDraft } from './admission.js';
+import { dispatchTransaction } from './dispatch.js';
+import { findReplay, type IdempotentRequest } from './idempotency.js';
+
+export interface UserCaller {
+  type: 'user';
+  idempotencyKey: string;
+  session: Session;
+  credential: Schemas['Credential'];
+}
+
+export interface MerchantCaller {
+  type: 'merchant';
+  idempotencyKey: string;
+  merchantId: string;
+}
+
+export interface Submission {
+  caller: UserCaller | MerchantCaller;
+  /** What a repeated request must match. Never includes a credential. */
+  parameters: (string | number)[];
+  /** Validates the request. It runs before the user lock, and not for a replay. */
+  createDraft(): Promise<TransactionDraft>;
+}
+
+export interface SubmissionResult {
+  transaction: Transaction;
+  isReplay: boolean;
+}
+
+async function executeSubmission(
+  dependencies: Dependencies,
+  { caller, createDraft }: Submission,
+  request: IdempotentRequest
+): Promise<Transaction> {
+  const draft = await createDraft();
+  const payer =
+    caller.type === 'user'
+      ? {
+          session: caller.session,
+          credential: await hashCredential(
+            dependencies,
+            caller.session,
+            caller.credential
+          ),
+        }
+      : undefined;
+  const { transaction, account } = await runInTransaction(
+    dependencies.pool,
+    (connection) =>
+      admitTransaction(dependencies, connection, { ...request, draft, payer })
+  );
+  const isReleased =
+    transaction.status === 'pending' && !transaction.isUnderReview;
+  return isReleased
+    ? dispatchTransaction(dependencies, transaction, account)
+    : transaction;
+}
+
+/** The only way to move money. One idempotency key creates at most one transaction. */
+export async function submitTransaction(
+  dependencies: Dependencies,
+  submission: Submission
+): Promise<SubmissionResult> {
+  const { caller, parameters } = submission;
+  const request: IdempotentRequest = {
+    callerId:
+      caller.type === 'user' ? caller.session.userId : caller.merchantId,
+    idempotencyKey: caller.idempotencyKey,
+    parametersHash: computeHash(JSON.stringify(parameters)),
+  };
+
+  const earlierTransaction = await findReplay(dependencies.pool, request);
+  if (earlierTransaction) {
+    return { transaction: earlierTransaction, isReplay: true };
+  }
+  try {
+    return {
+      transaction: await executeSubmission(dependencies, submission, request),
+      isReplay: false,
+    };
+  } catch (error) {
+    // A refusal tells the caller that no money moved, which is false if a concurrent request with this key won.
+    const concurrentTransaction =
+      error instanceof ApiError &&
+      (await findReplay(dependencies.pool, request));
+    if (!concurrentTransaction) {
+      throw error;
+    }
+    return { transaction: concurrentTransaction, isReplay: true };
+  }
+}

@@ -1,0 +1,202 @@
+import type { PageRequest } from '../../db/paging.js';
+import {
+  executeStatement,
+  insertUnlessDuplicate,
+  selectRequiredRow,
+  selectRow,
+  selectRows,
+  selectRowsByIds,
+  type Connection,
+  type Queryable,
+} from '../../db/queries.js';
+import {
+  getPageCondition,
+  joinConditions,
+  type SqlCondition,
+} from '../../db/conditions.js';
+import type { Transaction } from '../../types/transaction.js';
+
+const SELECT_TRANSACTION = `
+  SELECT transactions.id, transaction_number AS transactionNumber, transactions.user_id AS userId,
+    account_id AS accountId, bank_name AS bankName, account_number_last4 AS accountNumberLast4,
+    idempotency_key AS idempotencyKey, amount_yen AS amountYen, transactions.status,
+    is_under_review AS isUnderReview, review_expires_at AS reviewExpiresAt,
+    failure_code AS failureCode, failure_message AS failureMessage, network_ref AS networkRef,
+    reconcile_at AS reconcileAt, created_at AS createdAt, completed_at AS completedAt,
+    CASE type
+      WHEN 'payment' THEN (
+        SELECT JSON_OBJECT('type', type, 'mode', mode, 'merchantId', merchant_id,
+          'merchantCode', merchant_code, 'storeName', store_name, 'presentCodeId', present_code_id)
+        FROM payments JOIN merchants ON merchants.id = merchant_id
+        WHERE transaction_id = transactions.id)
+      WHEN 'transfer' THEN (
+        SELECT JSON_OBJECT('type', type, 'destination', destination, 'destinationHash', destination_hash,
+          'resolvedName', resolved_name, 'recipientToken', recipient_token, 'message', message,
+          'isNewPayee', is_new_payee IS TRUE)
+        FROM transfers WHERE transaction_id = transactions.id)
+      WHEN 'taxPayment' THEN (
+        SELECT JSON_OBJECT('type', type, 'qrPayload', qr_payload, 'taxType', tax_type,
+          'includesCityPlanningTax', includes_city_planning_tax IS TRUE,
+          'municipalityCode', municipality_code, 'municipalityName', municipality_name,
+          'paymentNumber', payment_number, 'fiscalYear', fiscal_year, 'period', period, 'dueDate', due_date)
+        FROM tax_payments WHERE transaction_id = transactions.id)
+      WHEN 'refund' THEN (
+        SELECT JSON_OBJECT('type', type, 'paymentId', payment_id)
+        FROM refunds WHERE transaction_id = transactions.id)
+      WHEN 'incomingTransfer' THEN (
+        SELECT JSON_OBJECT('type', type, 'senderName', sender_name, 'message', message)
+        FROM incoming_transfers WHERE transaction_id = transactions.id)
+    END AS details
+  FROM transactions STRAIGHT_JOIN linked_accounts ON linked_accounts.id = account_id`;
+
+const SELECT_TRANSACTION_BY_ID = `${SELECT_TRANSACTION} WHERE transactions.id = ?`;
+
+export function findTransaction(
+  database: Queryable,
+  transactionId: string
+): Promise<Transaction | undefined> {
+  return selectRow(database, SELECT_TRANSACTION_BY_ID, [transactionId]);
+}
+
+export function getTransaction(
+  database: Queryable,
+  transactionId: string
+): Promise<Transaction> {
+  return selectRequiredRow(database, SELECT_TRANSACTION_BY_ID, [transactionId]);
+}
+
+export function listTransactionsByIds(
+  database: Queryable,
+  transactionIds: string[]
+): Promise<Transaction[]> {
+  return selectRowsByIds(
+    database,
+    `${SELECT_TRANSACTION} WHERE transactions.id IN (?)`,
+    transactionIds
+  );
+}
+
+/** Lists the transactions that meet `conditions`, newest first. */
+export function listTransactions(
+  database: Queryable,
+  conditions: SqlCondition[],
+  { after, rowCount }: PageRequest
+): Promise<Transaction[]> {
+  const where = joinConditions([
+    ...conditions,
+    getPageCondition('created_at', 'transactions.id', after),
+  ]);
+  return selectRows(
+    database,
+    `${SELECT_TRANSACTION} WHERE ${where.sql} ORDER BY created_at DESC, transactions.id DESC LIMIT ?`,
+    [...where.values, String(rowCount)]
+  );
+}
+
+export async function hasPendingTransactions(
+  connection: Connection,
+  userId: string
+): Promise<boolean> {
+  const row = await selectRow(
+    connection,
+    "SELECT id FROM transactions WHERE user_id = ? AND status = 'pending' AND type <> 'refund' LIMIT 1",
+    [userId]
+  );
+  return row !== undefined;
+}
+
+/** Returns false if the transaction number is taken. */
+export function insertTransaction(
+  connection: Connection,
+  transaction: Transaction
+): Promise<boolean> {
+  return insertUnlessDuplicate(
+    connection,
+    `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
+       amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
+       reconcile_at, created_at, completed_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      transaction.id,
+      transaction.transactionNumber,
+      transaction.details.type,
+      transaction.userId,
+      transaction.accountId,
+      transaction.idempotencyKey,
+      transaction.amountYen,
+      transaction.status,
+      transaction.isUnderReview,
+      transaction.reviewExpiresAt,
+      transaction.failureCode,
+      transaction.networkRef,
+      transaction.reconcileAt,
+      transaction.createdAt,
+      transaction.completedAt,
+    ]
+  );
+}
+
+/**
+ * Stores a network's result. Returns false unless the row was pending and
+ * released, or was completed and is now `returned`.
+ */
+export async function updateResult(
+  connection: Connection,
+  result: Transaction
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    connection,
+    `UPDATE transactions
+     SET status = ?, failure_code = ?, failure_message = ?, network_ref = ?,
+       completed_at = COALESCE(completed_at, ?), reconcile_at = NULL
+     WHERE id = ? AND NOT is_under_review AND (status = 'pending' OR (status = 'completed' AND ?))`,
+    [
+      result.status,
+      result.failureCode,
+      result.failureMessage,
+      result.networkRef,
+      result.completedAt,
+      result.id,
+      result.status === 'returned',
+    ]
+  );
+  return rowCount === 1;
+}
+
+/** Ends the review. Returns false unless the row was under review. */
+export async function updateReviewDecision(
+  connection: Connection,
+  decided: Transaction
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    connection,
+    `UPDATE transactions
+     SET is_under_review = FALSE, review_expires_at = NULL, status = ?, failure_code = ?, reconcile_at = ?
+     WHERE id = ? AND is_under_review`,
+    [decided.status, decided.failureCode, decided.reconcileAt, decided.id]
+  );
+  return rowCount === 1;
+}
+
+export async function markPaymentRefunded(
+  connection: Connection,
+  paymentId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    "UPDATE transactions SET status = 'refunded' WHERE id = ? AND status = 'completed'",
+    [paymentId]
+  );
+}
+
+export async function retainTransactions(
+  connection: Connection,
+  userId: string,
+  retainUntil: Date
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE transactions SET retain_until = ? WHERE user_id = ? AND retain_until IS NULL',
+    [retainUntil, userId]
+  );
+}

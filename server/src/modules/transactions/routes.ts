@@ -1,0 +1,93 @@
+import type { Request, RequestHandler, Response, Router } from 'express';
+import type { Dependencies } from '../../dependencies.js';
+import { getSession } from '../../http/caller.js';
+import {
+  getIdempotencyKey,
+  type ApiRequest,
+  type ApiResponse,
+} from '../../http/operation.js';
+import type { Schemas } from '../../types/api.js';
+import { finalizeSubmission } from './idempotency.js';
+import type { SubmissionResult, UserCaller } from './pipeline.js';
+import { serializeTransaction } from './serializer.js';
+import { cancelUserHold, getUserTransaction } from './service.js';
+
+/** Returns the HTTP handler of a user's money call. */
+export function createSubmissionHandler<Input>(
+  dependencies: Dependencies,
+  submit: (
+    dependencies: Dependencies,
+    caller: UserCaller,
+    input: Input
+  ) => Promise<SubmissionResult>
+): RequestHandler {
+  return async (
+    request: Request<unknown, unknown, Input & Schemas['Credential']>,
+    response: Response<Schemas['Transaction']>
+  ) => {
+    const { pin, biometricSecret } = request.body;
+    const caller: UserCaller = {
+      type: 'user',
+      idempotencyKey: getIdempotencyKey(request),
+      session: getSession(request),
+      credential: { pin, biometricSecret },
+    };
+    const { transaction, isReplay } = await submit(
+      dependencies,
+      caller,
+      request.body
+    );
+    response
+      .status(isReplay ? 200 : 201)
+      .json(serializeTransaction(transaction));
+  };
+}
+
+export function addTransactionRoutes(
+  router: Router,
+  dependencies: Dependencies
+): void {
+  router.post(
+    '/submissions/:idempotencyKey/finalize',
+    async (
+      request: ApiRequest<'finalizeSubmission'>,
+      response: ApiResponse<'finalizeSubmission'>
+    ) => {
+      const transaction = await finalizeSubmission(dependencies, {
+        callerId: getSession(request).userId,
+        idempotencyKey: request.params.idempotencyKey,
+      });
+      response.json(serializeTransaction(transaction));
+    }
+  );
+
+  router.get(
+    '/transactions/:id',
+    async (
+      request: ApiRequest<'getTransaction'>,
+      response: ApiResponse<'getTransaction'>
+    ) => {
+      const transaction = await getUserTransaction(
+        dependencies,
+        getSession(request).userId,
+        request.params.id
+      );
+      response.json(serializeTransaction(transaction));
+    }
+  );
+
+  router.post(
+    '/transactions/:id/cancel',
+    async (
+      request: ApiRequest<'cancelTransaction'>,
+      response: ApiResponse<'cancelTransaction'>
+    ) => {
+      const transaction = await cancelUserHold(
+        dependencies,
+        getSession(request).userId,
+        request.params.id
+      );
+      response.json(serializeTransaction(transaction));
+    }
+  );
+}
