@@ -1,0 +1,95 @@
+import { computeHmac } from '../../crypto.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import { consumeRateLimit } from '../../rateLimits.js';
+import { normalizeDigits } from '../../text/digits.js';
+import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
+import type { RequestBody } from '../../types/api.js';
+import { blockCharges, type Merchant } from '../merchants/repository.js';
+import { assertMerchantActive } from '../merchants/service.js';
+import {
+  findPresentCodeByTokenHash,
+  type PresentCode,
+} from '../presentCodes/repository.js';
+import { submitTransaction } from '../transactions/pipeline.js';
+import {
+  getMerchantPayment,
+  type MerchantSubmissionResult,
+} from './merchantPaymentService.js';
+import { createPaymentDetails } from './service.js';
+
+const CHARGE_BLOCK_DURATION_MS = MINUTE_MS;
+
+/** Too many unknown tokens block all of the merchant's charges, so that a correct guess fails too. */
+async function lookUpPresentCode(
+  { pool, config, clock, rateLimiters }: Dependencies,
+  merchant: Merchant,
+  token: string
+): Promise<PresentCode> {
+  const now = clock.now();
+  if (merchant.chargesBlockedUntil && merchant.chargesBlockedUntil > now) {
+    throw new ApiError(
+      'RATE_LIMITED',
+      'Charges are blocked after too many unknown tokens',
+      {
+        retryAfterSeconds: getSecondsUntil(merchant.chargesBlockedUntil, now),
+      }
+    );
+  }
+  const code = await findPresentCodeByTokenHash(
+    pool,
+    computeHmac(config.HMAC_KEY, token)
+  );
+  if (code) {
+    return code;
+  }
+  try {
+    await consumeRateLimit(
+      rateLimiters.unknownPresentCodesPerMerchant,
+      merchant.id
+    );
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await blockCharges(
+        pool,
+        merchant.id,
+        addMilliseconds(now, CHARGE_BLOCK_DURATION_MS)
+      );
+    }
+    throw error;
+  }
+  throw new ApiError('PRESENT_CODE_INVALID', 'token is unknown');
+}
+
+export async function submitCharge(
+  dependencies: Dependencies,
+  merchant: Merchant,
+  idempotencyKey: string,
+  { token: typedToken, amountYen }: RequestBody<'createCharge'>
+): Promise<MerchantSubmissionResult> {
+  const token = normalizeDigits(typedToken);
+  const { transaction, isReplay } = await submitTransaction(dependencies, {
+    caller: { type: 'merchant', merchantId: merchant.id, idempotencyKey },
+    parameters: ['charge', token, amountYen],
+    async createDraft() {
+      assertMerchantActive(merchant);
+      const { id, userId, accountId } = await lookUpPresentCode(
+        dependencies,
+        merchant,
+        token
+      );
+      return {
+        userId,
+        accountId,
+        amountYen,
+        details: createPaymentDetails(merchant, id),
+      };
+    },
+  });
+  return {
+    isReplay,
+    payment: isReplay
+      ? await getMerchantPayment(dependencies, merchant.id, transaction.id)
+      : { ...transaction, mode: 'present', refundStatus: 'none' },
+  };
+}
