@@ -1,0 +1,80 @@
+import express, { Router, type Express } from 'express';
+import helmet from 'helmet';
+import { createAuthentication } from './authentication.js';
+import type { Dependencies } from './dependencies.js';
+import { handleError } from './http/errorHandler.js';
+import type { ApiResponse } from './http/operation.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { createRequestValidator } from './http/requestValidator.js';
+import { addAccountRoutes } from './modules/accounts/routes.js';
+import { addAliasRoutes } from './modules/aliases/routes.js';
+import { addAuthRoutes } from './modules/auth/routes.js';
+import { addBankRoutes } from './modules/banks/routes.js';
+import { addHistoryRoutes } from './modules/history/routes.js';
+import { addKycRoutes } from './modules/kyc/routes.js';
+import { paymentHandler, refundHandler } from './modules/payments/handlers.js';
+import { addMerchantRoutes } from './modules/payments/merchantRoutes.js';
+import { addPaymentRoutes } from './modules/payments/routes.js';
+import { addPresentCodeRoutes } from './modules/presentCodes/routes.js';
+import { addPushRoutes } from './modules/push/routes.js';
+import { taxPaymentHandler } from './modules/tax/handler.js';
+import { addTaxRoutes } from './modules/tax/routes.js';
+import type { TransactionHandlers } from './modules/transactions/handler.js';
+import { addTransactionRoutes } from './modules/transactions/routes.js';
+import { transferHandler } from './modules/transfers/handler.js';
+import { addTransferRoutes } from './modules/transfers/routes.js';
+import { addUserRoutes } from './modules/users/routes.js';
+import { createWebhookRouter } from './webhooks/routes.js';
+
+export const transactionHandlers: TransactionHandlers = {
+  payment: paymentHandler,
+  transfer: transferHandler,
+  taxPayment: taxPaymentHandler,
+  refund: refundHandler,
+};
+
+function createApiRouter(dependencies: Dependencies): Router {
+  const router = Router({ caseSensitive: true });
+  addPaymentRoutes(router, dependencies);
+  addMerchantRoutes(router, dependencies);
+  addTransferRoutes(router, dependencies);
+  addTaxRoutes(router, dependencies);
+  addPushRoutes(router, dependencies);
+  addHistoryRoutes(router, dependencies);
+  addTransactionRoutes(router, dependencies);
+  addPresentCodeRoutes(router, dependencies);
+  addAccountRoutes(router, dependencies);
+  addAliasRoutes(router, dependencies);
+  addUserRoutes(router, dependencies);
+  addKycRoutes(router, dependencies);
+  addAuthRoutes(router, dependencies);
+  addBankRoutes(router);
+  router.get(
+    '/health',
+    async (_request, response: ApiResponse<'getHealth'>) => {
+      await dependencies.pool.query('SELECT 1');
+      response.json({ status: 'ok' });
+    }
+  );
+  return router;
+}
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+  app.set('case sensitive routing', true);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use('/webhooks', createWebhookRouter(dependencies));
+  app.use(createAuthentication(dependencies));
+  app.use(createRequestValidator());
+  app.use(createApiRouter(dependencies));
+  app.use(handleError);
+  return app;
+}

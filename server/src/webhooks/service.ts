@@ -1,0 +1,44 @@
+import type { Dependencies } from '../dependencies.js';
+import { createNotFoundError } from '../errors.js';
+import { applyConsentRevocation } from '../modules/accounts/linkResultService.js';
+import { getHandler } from '../modules/transactions/handler.js';
+import { applyOutcome } from '../modules/transactions/outcomes.js';
+import { findTransaction } from '../modules/transactions/repository.js';
+import { recordIncomingTransfer } from '../modules/transfers/incomingService.js';
+import type { Network, Outcome } from '../types/gateway.js';
+import type { Webhook } from './schema.js';
+
+async function applyLateOutcome(
+  dependencies: Dependencies,
+  network: Network,
+  { reference, outcome }: { reference: string; outcome: Outcome }
+): Promise<void> {
+  const transaction = await findTransaction(dependencies.pool, reference);
+  if (
+    !transaction ||
+    getHandler(dependencies.transactionHandlers, transaction).network !==
+      network
+  ) {
+    throw createNotFoundError('Reference', reference);
+  }
+  await applyOutcome(dependencies, transaction, outcome);
+}
+
+/** Resolves after the commit. Safe to repeat and to reorder. */
+export function applyWebhook(
+  dependencies: Dependencies,
+  network: Network,
+  webhook: Webhook
+): Promise<void> {
+  switch (webhook.type) {
+    case 'outcomeChanged':
+      return applyLateOutcome(dependencies, network, webhook);
+    case 'transferReceived':
+      return recordIncomingTransfer(dependencies, webhook);
+    case 'consentRevoked':
+      return applyConsentRevocation(
+        dependencies,
+        webhook.authorizationReference
+      );
+  }
+}
