@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import mysql from 'mysql2/promise';
+import { migrateDatabase } from '../src/db/migrations.js';
+import { getConnectionOptions, getDatabaseName } from '../src/db/pool.js';
+import { createDevEnvironment } from './environment.js';
+
+export class DatabaseUnreachableError extends Error {
+  constructor(databaseUrl: string, cause: unknown) {
+    const reason =
+      cause instanceof Error && 'code' in cause ? cause.code : cause;
+    super(
+      `Cannot connect to MySQL at ${new URL(databaseUrl).host} (${reason}). Start MySQL 8.4, or set DATABASE_URL=mysql://user:password@host:port/jikapay`
+    );
+  }
+}
+
+/** `sql` has one `??` placeholder, for the name of the database. */
+async function executeOnServer(
+  databaseUrl: string,
+  sql: string
+): Promise<void> {
+  const serverUrl = new URL('/', databaseUrl).href;
+  const connection = await mysql
+    .createConnection(getConnectionOptions(serverUrl))
+    .catch((error: unknown) => {
+      throw new DatabaseUnreachableError(databaseUrl, error);
+    });
+  try {
+    await connection.query(sql, [getDatabaseName(databaseUrl)]);
+  } finally {
+    await connection.end();
+  }
+}
+
+/** Creates the database if it is absent, and migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await executeOnServer(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ??');
+  await migrateDatabase(databaseUrl);
+}
+
+/** Like `prepareDatabase`, but an unreachable server ends the process with one line. */
+export async function prepareDatabaseOrExit(
+  databaseUrl: string
+): Promise<void> {
+  try {
+    await prepareDatabase(databaseUrl);
+  } catch (error) {
+    if (!(error instanceof DatabaseUnreachableError)) {
+      throw error;
+    }
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/** Returns the URL of a new migrated database on the server that `DATABASE_URL` names. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseName = `jikapay_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = new URL(
+    `/${databaseName}`,
+    createDevEnvironment().DATABASE_URL
+  ).href;
+  await prepareDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return executeOnServer(databaseUrl, 'DROP DATABASE ??');
+}

@@ -1,0 +1,14 @@
+import { prepareDatabaseOrExit } from './database.js';
+import { createDevEnvironment } from './environment.js';
+import { SEEDED_PHONES, seedOnce } from './seed/index.js';
+import { TEST_PIN } from './seed/users.js';
+import { startDevStack } from './stack.js';
+
+const environment = createDevEnvironment();
+await prepareDatabaseOrExit(environment.DATABASE_URL);
+const { server, sandbox } = await startDevStack(environment);
+await seedOnce(sandbox);
+
+console.log(`API      ${server.apiUrl}
+Sandbox  ${sandbox.url} (SMS codes, sample QR codes, store terminal)
+Sign in  ${SEEDED_PHONES.approved} (approved) or ${SEEDED_PHONES.pending} (identity pending), PIN ${TEST_PIN}`);

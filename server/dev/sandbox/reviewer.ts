@@ -1,0 +1,36 @@
+import { listPendingKycCases } from '../../src/modules/kyc/repository.js';
+import { decideKycCase } from '../../src/modules/kyc/reviewService.js';
+import { addMilliseconds } from '../../src/time.js';
+import type { Sandbox } from './context.js';
+
+const REVIEW_DELAY_MS = 5000;
+
+/** A case whose full name matches is rejected. */
+const REJECTED_NAME_PATTERN = /却下|reject/i;
+
+export const SAMPLE_REJECT_REASON =
+  '書類の文字が光の反射で読み取れませんでした。';
+
+/** Stands in for an operator, through the service that the console uses. */
+export async function reviewKycCases({
+  state,
+  clock,
+  dependencies,
+}: Sandbox): Promise<void> {
+  if (!state.getSettings().isReviewerEnabled) {
+    return;
+  }
+  for (const kycCase of await listPendingKycCases(dependencies.pool)) {
+    const isDue =
+      addMilliseconds(kycCase.submittedAt, REVIEW_DELAY_MS) <= clock.now();
+    if (isDue && !state.manuallyReviewedUsers.get(kycCase.userId)) {
+      await decideKycCase(
+        dependencies,
+        kycCase.id,
+        REJECTED_NAME_PATTERN.test(kycCase.fullName)
+          ? { status: 'rejected', reason: SAMPLE_REJECT_REASON }
+          : { status: 'approved' }
+      );
+    }
+  }
+}

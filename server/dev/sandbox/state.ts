@@ -1,0 +1,139 @@
+import type { Pool } from 'mysql2/promise';
+import type {
+  GatewaySchemas,
+  Network,
+  Outcome,
+} from '../../src/types/gateway.js';
+import { RecordStore, type Collection } from './RecordStore.js';
+
+export interface Authorization extends Omit<
+  GatewaySchemas['AuthorizationRequest'],
+  'applicantNameKana'
+> {
+  reference: string;
+  accountKey: string;
+  holderNameKana: string;
+  status: 'pending' | 'approved' | 'refused';
+}
+
+export type Instruction =
+  | ({ type: 'debit' } & GatewaySchemas['DebitRequest'])
+  | ({ type: 'refund' } & GatewaySchemas['RefundRequest'])
+  | ({ type: 'transfer' } & GatewaySchemas['TransferRequest'])
+  | ({ type: 'taxPayment' } & GatewaySchemas['TaxPaymentRequest']);
+
+export interface ReferenceRecord {
+  /** Absent if the reference was finalized before it arrived. */
+  instruction?: Instruction;
+  outcome: Outcome;
+}
+
+export interface LedgerEntry {
+  accountKey: string;
+  reference: string;
+  direction: 'debit' | 'credit';
+  amountYen: number;
+}
+
+export interface Fault {
+  mode: 'delay' | 'dropRequest' | 'dropResponse' | 'unavailable';
+  delayMs: number;
+}
+
+export interface AliasRecord {
+  reference: string;
+  /** Absent after deregistration. */
+  registration?: GatewaySchemas['AliasRequest'];
+}
+
+export interface Message {
+  recipient: string;
+  text: string;
+}
+
+export interface QueuedWebhook {
+  id: string;
+  network: Network;
+  webhook: GatewaySchemas['Webhook'];
+}
+
+export interface TestMerchant {
+  merchantId: string;
+  storeName: string;
+  qrPayload: string;
+  apiKey: string;
+}
+
+export interface Settings {
+  clockOffsetMs: number;
+  isSeeded: boolean;
+  isReviewerEnabled: boolean;
+  /** These answer every call with 503. */
+  unreachableNetworks: (Network | 'sms')[];
+  /** How many times each webhook is delivered. */
+  webhookCopyCount: number;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  clockOffsetMs: 0,
+  isSeeded: false,
+  isReviewerEnabled: true,
+  unreachableNetworks: [],
+  webhookCopyCount: 1,
+};
+
+export interface SandboxState {
+  /** By account key. */
+  balancesYen: Collection<number>;
+  faults: Collection<Fault>;
+  /** By reference. */
+  authorizations: Collection<Authorization>;
+  references: Collection<ReferenceRecord>;
+  delayedInstructions: Collection<{
+    instruction: Instruction;
+    executeAtMs: number;
+  }>;
+  aliases: Collection<AliasRecord>;
+  /** By alias value. These holders use other apps. */
+  externalAliasNames: Collection<string>;
+  /** By slip key. */
+  paidSlips: Collection<true>;
+  /** By user id. The reviewer stand-in leaves these users' cases pending. */
+  manuallyReviewedUsers: Collection<true>;
+  ledger: Collection<LedgerEntry>;
+  messages: Collection<Message>;
+  webhooks: Collection<QueuedWebhook>;
+  merchants: Collection<TestMerchant>;
+  getSettings(): Settings;
+  updateSettings(changes: Partial<Settings>): void;
+  save(): Promise<void>;
+}
+
+export async function loadState(pool: Pool): Promise<SandboxState> {
+  const store = await RecordStore.load(pool);
+  const settings = store.openCollection<Settings>('settings');
+
+  function getSettings(): Settings {
+    return { ...DEFAULT_SETTINGS, ...settings.get('current') };
+  }
+
+  return {
+    balancesYen: store.openCollection('balancesYen'),
+    faults: store.openCollection('faults'),
+    authorizations: store.openCollection('authorizations'),
+    references: store.openCollection('references'),
+    delayedInstructions: store.openCollection('delayedInstructions'),
+    aliases: store.openCollection('aliases'),
+    externalAliasNames: store.openCollection('externalAliasNames'),
+    paidSlips: store.openCollection('paidSlips'),
+    manuallyReviewedUsers: store.openCollection('manuallyReviewedUsers'),
+    ledger: store.openCollection('ledger'),
+    messages: store.openCollection('messages'),
+    webhooks: store.openCollection('webhooks'),
+    merchants: store.openCollection('merchants'),
+    getSettings,
+    updateSettings: (changes) =>
+      settings.set('current', { ...getSettings(), ...changes }),
+    save: () => store.save(),
+  };
+}

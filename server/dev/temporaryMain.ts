@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { createTemporaryDatabase, dropDatabase } from './database.js';
+import { createDevEnvironment } from './environment.js';
+import { seedOnce } from './seed/index.js';
+import { startDevStack } from './stack.js';
+
+// Runs a seeded stack on free ports and a temporary database, for the end-to-end tests.
+// It prints its addresses as one line of JSON, and stops when its standard input closes.
+const databaseUrl = await createTemporaryDatabase();
+const stack = await startDevStack(
+  createDevEnvironment({
+    DATABASE_URL: databaseUrl,
+    PORT: '0',
+    SANDBOX_PORT: '0',
+    CONSOLE_PORT: '0',
+    LOG_LEVEL: 'error',
+  })
+);
+await seedOnce(stack.sandbox);
+console.log(JSON.stringify({ ...stack.server, sandboxUrl: stack.sandbox.url }));
+
+await once(process.stdin.resume(), 'end');
+await stack.stop();
+await dropDatabase(databaseUrl);
