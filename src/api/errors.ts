@@ -1,0 +1,31 @@
+import type { ErrorCode, Schemas } from '../types/api';
+
+/** The server refused the request with a 4xx, so the requested action did not happen. */
+export class RefusalError extends Error {
+  override readonly name = 'RefusalError';
+
+  constructor(
+    readonly status: number,
+    readonly body: Schemas['Error']
+  ) {
+    super(`The server refused the request with ${body.code}`);
+  }
+}
+
+/** A timeout, a network error or a 5xx. The request may or may not have taken effect. */
+export class UnknownOutcomeError extends Error {
+  override readonly name = 'UnknownOutcomeError';
+
+  /** `status` is undefined if no response arrived. */
+  constructor(readonly status?: number) {
+    super(
+      status
+        ? `The server responded with status ${status}`
+        : 'No response arrived'
+    );
+  }
+}
+
+export function getRefusalCode(error: unknown): ErrorCode | undefined {
+  return error instanceof RefusalError ? error.body.code : undefined;
+}

@@ -1,0 +1,3 @@
+export interface CrashReportService {
+  reportError(error: unknown): void;
+}

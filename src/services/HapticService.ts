@@ -1,0 +1,5 @@
+export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
+
+export interface HapticService {
+  playFeedback(feedback: HapticFeedback): void;
+}

@@ -1,0 +1,24 @@
+import type { components, operations } from '../api/schema';
+
+export type Schemas = components['schemas'];
+
+export type Credential = Schemas['Credential'];
+export type Destination = Schemas['Destination'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type Language = Schemas['Language'];
+export type LinkedAccount = Schemas['LinkedAccount'];
+export type Transaction = Schemas['Transaction'];
+export type User = Schemas['User'];
+export type UserEvent = Schemas['UserEvent'];
+
+export type TransactionOfType<Type extends Transaction['type']> = Extract<
+  Transaction,
+  { type: Type }
+>;
+
+export type RecipientQuery =
+  operations['resolveRecipient']['parameters']['query'];
+
+export type HistoryFilter = NonNullable<
+  operations['listMonthlyTotals']['parameters']['query']
+>;
