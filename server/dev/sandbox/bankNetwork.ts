@@ -50,7 +50,7 @@ export function createAuthorization(
     reference,
     accountKey: getAccountKey(request),
     holderNameKana: applicantNameKana,
-    status: 'pending',
+    status: state.revokedAuthorizations.get(reference) ? 'refused' : 'pending',
   });
   return {
     status: 'created',
@@ -99,11 +99,19 @@ export function decideAuthorization(
   }
 }
 
-export function revokeAuthorization(sandbox: Sandbox, reference: string): void {
-  sandbox.state.authorizations.set(reference, {
-    ...getAuthorization(sandbox, reference),
-    status: 'refused',
-  });
+/** Also applies to an authorization whose request has not arrived yet. */
+export function revokeAuthorization(
+  { state }: Sandbox,
+  reference: string
+): void {
+  state.revokedAuthorizations.set(reference, true);
+  const authorization = state.authorizations.get(reference);
+  if (authorization) {
+    state.authorizations.set(reference, {
+      ...authorization,
+      status: 'refused',
+    });
+  }
 }
 
 /** Revokes an account's consents on the bank's side, and tells the server. */

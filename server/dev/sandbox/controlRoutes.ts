@@ -1,9 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { decryptData } from '../../src/crypto.js';
 import { ApiError, createNotFoundError } from '../../src/errors.js';
 import { toSinglePage } from '../../src/http/operation.js';
-import { getAccount } from '../../src/modules/accounts/repository.js';
 import { listPendingKycCases } from '../../src/modules/kyc/repository.js';
 import { decideKycCase } from '../../src/modules/kyc/reviewService.js';
 import {
@@ -17,7 +15,7 @@ import { createTestUser, testUserSchema } from '../seed/users.js';
 import { revokeConsents } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
 import { listMessages } from './inbox.js';
-import { getAccountKey } from './ledger.js';
+import { getLinkedAccountKey } from './ledger.js';
 import { SAMPLE_REJECT_REASON } from './reviewer.js';
 import { markSlipPaid } from './taxNetwork.js';
 import { callMerchantApi } from './terminal.js';
@@ -69,15 +67,6 @@ export function createControlRouter(sandbox: Sandbox): Router {
     });
   }
 
-  async function getLinkedAccountKey(accountId: string): Promise<string> {
-    const account = await getAccount(dependencies.pool, accountId);
-    const accountNumber = decryptData(
-      dependencies.config.ENCRYPTION_KEY,
-      account.encryptedAccountNumber
-    ).toString();
-    return getAccountKey({ ...account, accountNumber });
-  }
-
   addCall('post', '/users', testUserSchema, (input) =>
     createTestUser(sandbox, input)
   );
@@ -110,7 +99,7 @@ export function createControlRouter(sandbox: Sandbox): Router {
   );
 
   addCall('get', '/ledger', accountSchema, async ({ accountId }) => {
-    const linkedAccountKey = await getLinkedAccountKey(accountId);
+    const linkedAccountKey = await getLinkedAccountKey(sandbox, accountId);
     return toSinglePage(
       state.ledger
         .list()
@@ -121,7 +110,7 @@ export function createControlRouter(sandbox: Sandbox): Router {
   });
 
   addCall('post', '/faults', faultSchema, async ({ accountId, ...fault }) =>
-    state.faults.set(await getLinkedAccountKey(accountId), fault)
+    state.faults.set(await getLinkedAccountKey(sandbox, accountId), fault)
   );
 
   addCall(
@@ -129,7 +118,10 @@ export function createControlRouter(sandbox: Sandbox): Router {
     '/balances',
     accountSchema.extend({ balanceYen: wholeNumber }),
     async ({ accountId, balanceYen }) =>
-      state.balancesYen.set(await getLinkedAccountKey(accountId), balanceYen)
+      state.balancesYen.set(
+        await getLinkedAccountKey(sandbox, accountId),
+        balanceYen
+      )
   );
 
   addCall(
@@ -137,7 +129,7 @@ export function createControlRouter(sandbox: Sandbox): Router {
     '/consent-revocations',
     accountSchema,
     async ({ accountId }) =>
-      revokeConsents(sandbox, await getLinkedAccountKey(accountId))
+      revokeConsents(sandbox, await getLinkedAccountKey(sandbox, accountId))
   );
 
   addCall(

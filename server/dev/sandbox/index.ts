@@ -72,7 +72,8 @@ export async function startSandbox(
     state,
     clock,
     dependencies,
-    executions: new EventEmitter(),
+    // Each delayed request adds a listener, and their number has no limit.
+    executions: new EventEmitter().setMaxListeners(Infinity),
   };
 
   app.use(

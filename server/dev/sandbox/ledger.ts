@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { generateDigits } from '../../src/crypto.js';
+import { decryptData, generateDigits } from '../../src/crypto.js';
+import { selectRow } from '../../src/db/queries.js';
+import { createNotFoundError } from '../../src/errors.js';
+import { getAccount } from '../../src/modules/accounts/repository.js';
 import type { GatewaySchemas, Outcome } from '../../src/types/gateway.js';
 import type { Sandbox } from './context.js';
 import type { LedgerEntry } from './state.js';
@@ -18,6 +21,27 @@ export function getAccountKey({
   accountNumber,
 }: AccountFields): string {
   return [bankCode, branchCode, accountType, accountNumber].join('-');
+}
+
+/** Maps the server's id of a linked account to the bank's key. */
+export async function getLinkedAccountKey(
+  { dependencies: { pool, config } }: Sandbox,
+  accountId: string
+): Promise<string> {
+  const row = await selectRow(
+    pool,
+    'SELECT id FROM linked_accounts WHERE id = ?',
+    [accountId]
+  );
+  if (!row) {
+    throw createNotFoundError('Account', accountId);
+  }
+  const account = await getAccount(pool, accountId);
+  const accountNumber = decryptData(
+    config.ENCRYPTION_KEY,
+    account.encryptedAccountNumber
+  ).toString();
+  return getAccountKey({ ...account, accountNumber });
 }
 
 export function getBalanceYen({ state }: Sandbox, accountKey: string): number {

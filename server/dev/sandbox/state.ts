@@ -88,11 +88,13 @@ export interface SandboxState {
   faults: Collection<Fault>;
   /** By reference. */
   authorizations: Collection<Authorization>;
+  revokedAuthorizations: Collection<true>;
   references: Collection<ReferenceRecord>;
   delayedInstructions: Collection<{
     instruction: Instruction;
     executeAtMs: number;
   }>;
+  appliedFaults: Collection<Fault>;
   aliases: Collection<AliasRecord>;
   /** By alias value. These holders use other apps. */
   externalAliasNames: Collection<string>;
@@ -100,6 +102,8 @@ export interface SandboxState {
   paidSlips: Collection<true>;
   /** By user id. The reviewer stand-in leaves these users' cases pending. */
   manuallyReviewedUsers: Collection<true>;
+  /** By digits. The phone and account numbers that were generated for test users. */
+  generatedNumbers: Collection<true>;
   ledger: Collection<LedgerEntry>;
   messages: Collection<Message>;
   webhooks: Collection<QueuedWebhook>;
@@ -121,12 +125,15 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
     balancesYen: store.openCollection('balancesYen'),
     faults: store.openCollection('faults'),
     authorizations: store.openCollection('authorizations'),
+    revokedAuthorizations: store.openCollection('revokedAuthorizations'),
     references: store.openCollection('references'),
     delayedInstructions: store.openCollection('delayedInstructions'),
+    appliedFaults: store.openCollection('appliedFaults'),
     aliases: store.openCollection('aliases'),
     externalAliasNames: store.openCollection('externalAliasNames'),
     paidSlips: store.openCollection('paidSlips'),
     manuallyReviewedUsers: store.openCollection('manuallyReviewedUsers'),
+    generatedNumbers: store.openCollection('generatedNumbers'),
     ledger: store.openCollection('ledger'),
     messages: store.openCollection('messages'),
     webhooks: store.openCollection('webhooks'),

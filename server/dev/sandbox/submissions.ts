@@ -44,7 +44,10 @@ function takeFault(
       ? getDebitedAccountKey(sandbox, instruction.debitReference)
       : getTokenAuthorization(sandbox, instruction.bankToken).accountKey;
   const fault = sandbox.state.faults.get(accountKey);
-  sandbox.state.faults.delete(accountKey);
+  if (fault) {
+    sandbox.state.faults.delete(accountKey);
+    sandbox.state.appliedFaults.set(instruction.reference, fault);
+  }
   return fault;
 }
 

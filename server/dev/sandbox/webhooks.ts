@@ -46,8 +46,11 @@ export function postWebhook(
 /** A webhook stays queued until the server acknowledges it. */
 export async function deliverWebhooks(sandbox: Sandbox): Promise<void> {
   const { state } = sandbox;
+  const queuedWebhooks = state.webhooks.list();
+  // A webhook must not report a change that a restart would lose.
+  await state.save();
   await Promise.allSettled(
-    state.webhooks.list().map(async ({ id, network, webhook }) => {
+    queuedWebhooks.map(async ({ id, network, webhook }) => {
       const response = await postWebhook(sandbox, network, webhook);
       await response.body?.cancel();
       if (response.ok) {

@@ -1,10 +1,6 @@
 import sharp from 'sharp';
 import { z } from 'zod';
-import {
-  computeHash,
-  generateDigits,
-  generateSecret,
-} from '../../src/crypto.js';
+import { computeHash, generateSecret } from '../../src/crypto.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { LIMITS } from '../../src/limits.js';
@@ -36,6 +32,7 @@ import { decideAuthorization } from '../sandbox/bankNetwork.js';
 import type { Sandbox } from '../sandbox/context.js';
 import { SAMPLE_REJECT_REASON } from '../sandbox/reviewer.js';
 import { seedHistory } from './history.js';
+import { generateUnusedNumber } from './numbers.js';
 
 export const TEST_PIN = '135790';
 
@@ -183,7 +180,7 @@ async function linkSampleAccounts(
     const link = await linkAccount(dependencies, session, {
       ...branch,
       accountType: 'ordinary',
-      accountNumber: generateDigits(7),
+      accountNumber: generateUnusedNumber(sandbox),
     });
     decideAuthorization(sandbox, link.id, 'approve');
     await refreshLink(dependencies, link);
@@ -199,7 +196,7 @@ export async function createTestUser(
   options: TestUserOptions = {}
 ): Promise<TestUser> {
   const {
-    phone = `0907${generateDigits(7)}`,
+    phone = `0907${generateUnusedNumber(sandbox)}`,
     language = 'ja',
     kycStatus = 'approved',
     accountCount = 1,
