@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Schemas } from '../../src/types/api.js';
+import {
+  sendOnce,
+  sendUntilAnswered,
+  type ApiRequest,
+  type ApiResponse,
+} from './apiClient.js';
+import { injectSubmissionFaults } from './faults.js';
+import type {
+  Intent,
+  ReportedResult,
+  Submission,
+  TaskContext,
+} from './types.js';
+
+const SINGLE_DELIVERY_PROBABILITY = 0.6;
+const MAX_REQUEST_DELAY_MS = 100;
+const MAX_FINALIZE_DELAY_MS = 400;
+
+function parseResult({ flow }: Submission, body: unknown): ReportedResult {
+  if (flow !== 'refund') {
+    const { id, status } = body as ReportedResult;
+    return { id, status };
+  }
+  const { id, refundStatus } = body as Schemas['MerchantPayment'];
+  assert(refundStatus !== 'none', `Refund of ${id} has refundStatus "none"`);
+  return { id, status: refundStatus };
+}
+
+function recordResponse(
+  submission: Submission,
+  { statusCode, body }: ApiResponse
+): void {
+  if (statusCode < 400) {
+    submission.results.push(parseResult(submission, body));
+  } else {
+    submission.refusalCode ??= (body as Schemas['Error']).code;
+  }
+}
+
+function getCallerToken({ merchant, user }: Submission): string {
+  return merchant?.apiKey ?? user.token;
+}
+
+async function sendSubmission(
+  apiUrl: string,
+  submission: Submission
+): Promise<void> {
+  const { path, body, idempotencyKey, delivery } = submission;
+  const request: ApiRequest = {
+    method: 'POST',
+    path,
+    token: getCallerToken(submission),
+    idempotencyKey,
+    body,
+  };
+  const response = await sendOnce(apiUrl, request);
+  if (!response) {
+    submission.hasLostResponse = true;
+    return;
+  }
+  // The refusal of one copy is not final, because the other copy may still be admitted.
+  const hasCopy = delivery === 'concurrentDuplicate' || delivery === 'replay';
+  if (response.statusCode < 400 || !hasCopy) {
+    recordResponse(submission, response);
+  }
+}
+
+export async function finalizeSubmission(
+  { cluster }: TaskContext,
+  submission: Submission
+): Promise<void> {
+  const pathPrefix = submission.merchant ? '/merchant' : '';
+  const response = await sendUntilAnswered(cluster.sandbox, {
+    method: 'POST',
+    path: `${pathPrefix}/submissions/${submission.idempotencyKey}/finalize`,
+    token: getCallerToken(submission),
+  });
+  recordResponse(submission, response);
+}
+
+async function deliverSubmission(
+  context: TaskContext,
+  submission: Submission
+): Promise<void> {
+  const { random } = context;
+  const { apiUrls } = context.cluster.sandbox;
+
+  function sendToAnyInstance(): Promise<void> {
+    return sendSubmission(random.pickItem(apiUrls), submission);
+  }
+
+  switch (submission.delivery) {
+    case 'single':
+      await sendToAnyInstance();
+      break;
+    case 'concurrentDuplicate':
+      await Promise.all(
+        apiUrls.map((apiUrl) => sendSubmission(apiUrl, submission))
+      );
+      break;
+    case 'replay':
+      await sendToAnyInstance();
+      await sendToAnyInstance();
+      break;
+    case 'earlyFinalize':
+      await Promise.all([
+        sleep(random.nextInteger(0, MAX_REQUEST_DELAY_MS)).then(
+          sendToAnyInstance
+        ),
+        sleep(random.nextInteger(0, MAX_FINALIZE_DELAY_MS)).then(() =>
+          finalizeSubmission(context, submission)
+        ),
+      ]);
+  }
+}
+
+/** Sends `intent` under a new key. Like the app and a terminal, it finalizes an unknown outcome. */
+export async function submitIntent(
+  context: TaskContext,
+  intent: Intent
+): Promise<Submission> {
+  const { random } = context;
+  const submission: Submission = {
+    ...intent,
+    idempotencyKey: randomUUID(),
+    delivery: random.nextBoolean(SINGLE_DELIVERY_PROBABILITY)
+      ? 'single'
+      : random.pickItem(['concurrentDuplicate', 'replay', 'earlyFinalize']),
+    hasLostResponse: false,
+    results: [],
+  };
+  context.submissions.push(submission);
+  injectSubmissionFaults(context, intent.user);
+  await deliverSubmission(context, submission);
+  if (submission.results.length === 0 && !submission.refusalCode) {
+    await finalizeSubmission(context, submission);
+  }
+  return submission;
+}

@@ -1,0 +1,64 @@
+import type { TestMerchant } from '../../dev/sandbox/state.js';
+import type { TestUser } from '../../dev/seed/users.js';
+import type { Schemas } from '../../src/types/api.js';
+import type { Cluster } from './cluster.js';
+import type { Random } from './Random.js';
+
+export type Status = Schemas['TransactionStatus'];
+
+export type Flow =
+  'scanPayment' | 'charge' | 'refund' | 'transfer' | 'taxPayment';
+
+export interface User extends TestUser {
+  accountId: string;
+  /** Identifies the same account in the sandbox. */
+  accountKey: string;
+}
+
+/** What a client asks for under one idempotency key. */
+export interface Intent {
+  flow: Flow;
+  /** The holder of the account that is debited, or credited by a refund. */
+  user: User;
+  /** Set if a store terminal is the caller. */
+  merchant?: TestMerchant;
+  /** Set for a transfer to a Jikapay user. */
+  recipient?: User;
+  /** The tax slip or present code that is paid. */
+  singleUseCode?: string;
+  amountYen: number;
+  path: string;
+  body?: object;
+}
+
+/** For a refund, `id` is the payment's, and `status` is that of its latest refund. */
+export interface ReportedResult {
+  id: string;
+  status: Status;
+}
+
+/** An intent, and everything that its client was told about it. */
+export interface Submission extends Intent {
+  idempotencyKey: string;
+  delivery: 'single' | 'concurrentDuplicate' | 'replay' | 'earlyFinalize';
+  hasLostResponse: boolean;
+  results: ReportedResult[];
+  /** Set if the client was told that no money moved. */
+  refusalCode?: Schemas['ErrorCode'];
+}
+
+export interface Workload {
+  cluster: Cluster;
+  users: User[];
+  /** The users whose phone number is a receiving alias. */
+  recipients: User[];
+  merchants: TestMerchant[];
+  submissions: Submission[];
+  /** The sandbox and the database proxy record their own faults. */
+  appliedFaults: ('serverKill' | 'networkOutage')[];
+}
+
+/** Each concurrent task has its own `random`, so that scheduling does not change its choices. */
+export interface TaskContext extends Workload {
+  random: Random;
+}
