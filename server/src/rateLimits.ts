@@ -10,8 +10,11 @@ export type RateLimiters = Record<
   | 'smsPerAddress'
   | 'mailPerUser'
   | 'kycCasesPerUser'
+  | 'accountLinksPerUser'
   | 'recipientLookupsPerUser'
-  | 'unknownPresentCodesPerMerchant',
+  | 'unknownPresentCodesPerMerchant'
+  | 'operatorSignInsPerUsername'
+  | 'operatorSignInsPerAddress',
   RateLimiterMySQL
 >;
 
@@ -43,8 +46,11 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     ),
     mailPerUser: createLimiter('mail', 10, DAY_MS),
     kycCasesPerUser: createLimiter('kyc', 10, DAY_MS),
+    accountLinksPerUser: createLimiter('link', 50, DAY_MS),
     recipientLookupsPerUser: createLimiter('lookup', 30, HOUR_MS),
     unknownPresentCodesPerMerchant: createLimiter('charge', 20, MINUTE_MS),
+    operatorSignInsPerUsername: createLimiter('operator', 5, 15 * MINUTE_MS),
+    operatorSignInsPerAddress: createLimiter('console', 30, 15 * MINUTE_MS),
   };
 }
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -22,16 +22,29 @@ export async function startHttpListener(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     handleRequest
   );
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+
+  function closeIdleSockets(): void {
+    server.closeIdleConnections();
+    // Node does not count a connection as idle before its first request.
+    for (const socket of sockets) {
+      if (socket.bytesRead === 0) {
+        socket.destroy();
+      }
+    }
+  }
+
   await once(server.listen(port, host), 'listening');
 
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async close() {
       // A keep-alive connection that is busy now stays open after its response.
-      const timer = setInterval(
-        () => server.closeIdleConnections(),
-        IDLE_CHECK_INTERVAL_MS
-      );
+      const timer = setInterval(closeIdleSockets, IDLE_CHECK_INTERVAL_MS);
       await once(server.close(), 'close');
       clearInterval(timer);
     },

@@ -9,6 +9,7 @@ import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
+import { consumeRateLimit } from '../../rateLimits.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -24,11 +25,13 @@ const LINK_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** Returns the URL of the bank's authorization page. */
 async function requestAuthorization(
-  { pool, gateways }: Dependencies,
+  { pool, gateways, rateLimiters }: Dependencies,
   { userId, linkId }: { userId: string; linkId: string },
   { bankCode, branchCode, accountType, accountNumber }: BankAccount
 ): Promise<string> {
   const identity = await getApprovedIdentity(pool, userId);
+  // Bounds how many account numbers one user can try at the banks.
+  await consumeRateLimit(rateLimiters.accountLinksPerUser, userId);
   const page = await gateways.bank.createAuthorization(linkId, {
     bankCode,
     branchCode,

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { getSession } from '../../http/caller.js';
+import { getClientNetwork } from '../../http/clientNetwork.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
 import { serializeUser } from './serializer.js';
 import {
@@ -25,7 +26,7 @@ export function addAuthRoutes(
         await startSmsVerification(
           dependencies,
           request.body,
-          String(request.ip)
+          getClientNetwork(request)
         )
       );
     }

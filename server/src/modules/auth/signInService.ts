@@ -30,12 +30,12 @@ import { createUserRecord } from './userRecordService.js';
 export async function startSmsVerification(
   dependencies: Dependencies,
   { phone: typedPhone, language = 'ja' }: RequestBody<'startSmsVerification'>,
-  clientAddress: string
+  clientNetwork: string
 ): Promise<Schemas['VerificationChallenge']> {
   const phone = parsePhone(typedPhone, 'phone');
   await consumeRateLimit(
     dependencies.rateLimiters.smsPerAddress,
-    clientAddress
+    clientNetwork
   );
   return sendVerificationCode(
     dependencies,
