@@ -48,7 +48,7 @@ export default defineConfig([
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['{src,dev,bench}/**/*.ts'],
+    files: ['{src,dev,bench,test/faults}/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { 'import-x': importX },
     settings: {
@@ -81,7 +81,16 @@ export default defineConfig([
     },
   },
   {
-    files: ['src/modules/**/*[rR]epository.ts'],
+    files: ['src/**/*.ts'],
+    rules: {
+      'import-x/no-extraneous-dependencies': [
+        'error',
+        { devDependencies: false },
+      ],
+    },
+  },
+  {
+    files: ['src/{console,modules}/*/*[rR]epository.ts'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -8,6 +8,7 @@ const DEFAULTS = {
   SANDBOX_SMTP_PORT: '0',
   CONSOLE_PORT: '3200',
   TRUSTED_PROXY_COUNT: '0',
+  CONSOLE_TRUSTED_PROXY_COUNT: '0',
   LOG_LEVEL: 'warn',
   DATABASE_URL: 'mysql://root@127.0.0.1:3306/jikapay',
   ENCRYPTION_KEY: '0'.repeat(64),

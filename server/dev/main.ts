@@ -1,6 +1,7 @@
 import { prepareDatabaseOrExit } from './database.js';
 import { createDevEnvironment } from './environment.js';
 import { SEEDED_PHONES, seedOnce } from './seed/index.js';
+import { seedOperator, TEST_OPERATOR } from './seed/operator.js';
 import { TEST_PIN } from './seed/users.js';
 import { startDevStack } from './stack.js';
 
@@ -8,7 +9,10 @@ const environment = createDevEnvironment();
 await prepareDatabaseOrExit(environment.DATABASE_URL);
 const { server, sandbox } = await startDevStack(environment);
 await seedOnce(sandbox);
+await seedOperator(sandbox);
 
 console.log(`API      ${server.apiUrl}
 Sandbox  ${sandbox.url} (SMS codes, sample QR codes, store terminal)
-Sign in  ${SEEDED_PHONES.approved} (approved) or ${SEEDED_PHONES.pending} (identity pending), PIN ${TEST_PIN}`);
+Sign in  ${SEEDED_PHONES.approved} (approved) or ${SEEDED_PHONES.pending} (identity pending), PIN ${TEST_PIN}
+Console  ${server.consoleUrl} (username ${TEST_OPERATOR.username}, password ${TEST_OPERATOR.password})
+         For the one-time code: npm run operator-code --prefix server`);

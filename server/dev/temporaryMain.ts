@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createTemporaryDatabase, dropDatabase } from './database.js';
 import { createDevEnvironment } from './environment.js';
 import { seedOnce } from './seed/index.js';
+import { seedOperator } from './seed/operator.js';
 import { startDevStack } from './stack.js';
 
 // Runs a seeded stack on free ports and a temporary database, for the end-to-end tests.
@@ -17,6 +18,7 @@ const stack = await startDevStack(
   })
 );
 await seedOnce(stack.sandbox);
+await seedOperator(stack.sandbox);
 console.log(JSON.stringify({ ...stack.server, sandboxUrl: stack.sandbox.url }));
 
 await once(process.stdin.resume(), 'end');

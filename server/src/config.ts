@@ -4,13 +4,15 @@ const httpUrl = z.url({ protocol: /^https?$/ });
 const secret = z.string().min(32);
 const port = z.coerce.number().int().min(0).max(65_535);
 const positiveInteger = z.coerce.number().int().positive();
+const proxyCount = z.coerce.number().int().nonnegative();
 
 const configSchema = z.object({
   HOST: z.string().min(1),
   PORT: port,
   CONSOLE_HOST: z.string().min(1),
   CONSOLE_PORT: port,
-  TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/).transform(Number),
+  TRUSTED_PROXY_COUNT: proxyCount,
+  CONSOLE_TRUSTED_PROXY_COUNT: proxyCount,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
@@ -46,18 +48,35 @@ export type Config = z.infer<typeof configSchema>;
 
 export type Environment = Record<string, string | undefined>;
 
+export const SETTING_NAMES = Object.keys(configSchema.shape);
+
+/** The message names the variables and never quotes a value. */
+export class ConfigError extends Error {
+  override readonly name = 'ConfigError';
+}
+
+/** An empty variable counts as not set. */
 function parseEnvironment<Parsed>(
   schema: z.ZodType<Parsed>,
   environment: Environment
 ): Parsed {
-  const result = schema.safeParse(environment);
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== '')
+  );
+  const result = schema.safeParse(variables);
   if (!result.success) {
-    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+    const lines = result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `  ${name}: ${variables[name] ? message : 'Not set'}`;
+    });
+    throw new ConfigError(
+      ['Invalid configuration (see .env.example):', ...lines].join('\n')
+    );
   }
   return result.data;
 }
 
-/** Throws an error that names every missing or invalid variable. */
+/** Throws a `ConfigError` that names every missing or invalid variable. */
 export function parseConfig(environment: Environment): Config {
   return parseEnvironment(configSchema, environment);
 }

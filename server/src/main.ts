@@ -1,17 +1,47 @@
-import { once } from 'node:events';
+import { runCommand } from './command.js';
 import { parseConfig } from './config.js';
+import type { Dependencies } from './dependencies.js';
 import {
   closeDependencies,
   createDependencies,
   startServer,
 } from './server.js';
-import { systemClock } from './time.js';
+import { SECOND_MS, systemClock } from './time.js';
 
-const dependencies = createDependencies(parseConfig(process.env), systemClock);
-const server = await startServer(dependencies);
-dependencies.logger.info({ apiUrl: server.apiUrl }, 'Server started');
+/** The listeners stay, because npm forwards a signal that the process may also receive directly. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+  });
+}
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-await server.stop();
-await closeDependencies(dependencies);
-dependencies.logger.info('Server stopped');
+/** Bounds the wait for a stalled client. The timeout covers a request with two gateway calls. */
+function startShutdownTimeout({ config, logger }: Dependencies): void {
+  const timeoutMs = 2 * config.GATEWAY_TIMEOUT_MS + 5 * SECOND_MS;
+  setTimeout(() => {
+    logger.error({ timeoutMs }, 'Shutdown timed out');
+    process.exit(1);
+  }, timeoutMs).unref();
+}
+
+await runCommand(async () => {
+  const dependencies = createDependencies(
+    parseConfig(process.env),
+    systemClock
+  );
+  const { pool, logger } = dependencies;
+  await pool.query('SELECT 1');
+  const stopSignal = waitForStopSignal();
+  const server = await startServer(dependencies);
+  logger.info(
+    { apiUrl: server.apiUrl, consoleUrl: server.consoleUrl },
+    'Server started'
+  );
+
+  const signal = await stopSignal;
+  logger.info({ signal }, 'Server stopping');
+  startShutdownTimeout(dependencies);
+  await server.stop();
+  await closeDependencies(dependencies);
+  logger.info('Server stopped');
+});

@@ -1,5 +1,8 @@
+import { runCommand } from './command.js';
 import { parseDatabaseUrl } from './config.js';
 import { migrateDatabase } from './db/migrations.js';
 
-const migrationCount = await migrateDatabase(parseDatabaseUrl(process.env));
-console.log(`Applied ${migrationCount} migrations`);
+await runCommand(async () => {
+  const migrationCount = await migrateDatabase(parseDatabaseUrl(process.env));
+  console.log(`Applied ${migrationCount} migrations`);
+});

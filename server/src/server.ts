@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { createApp, transactionHandlers } from './app.js';
 import type { Config } from './config.js';
+import { createConsoleApp } from './console/app.js';
 import { createPool } from './db/pool.js';
 import type { Dependencies } from './dependencies.js';
 import { createGateways } from './gateways/index.js';
@@ -8,12 +9,14 @@ import { startHttpListener } from './http/listener.js';
 import { JOBS } from './jobs/index.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
+import { createMetricsRegistry, measureRequests } from './metrics.js';
 import { EventWatcher } from './modules/events/EventWatcher.js';
 import { createRateLimiters } from './rateLimits.js';
 import type { Clock } from './time.js';
 
 export interface RunningServer {
   apiUrl: string;
+  consoleUrl: string;
   /** Resolves when the requests and jobs in flight have finished. */
   stop(): Promise<void>;
 }
@@ -48,18 +51,29 @@ export async function startServer(
   dependencies: Dependencies
 ): Promise<RunningServer> {
   const { config, eventWatcher } = dependencies;
+  const metricsRegistry = createMetricsRegistry(dependencies);
   const api = await startHttpListener(
-    createApp(dependencies),
+    measureRequests(metricsRegistry, createApp(dependencies)),
     config.HOST,
     config.PORT
+  );
+  const operatorConsole = await startHttpListener(
+    createConsoleApp(dependencies, metricsRegistry),
+    config.CONSOLE_HOST,
+    config.CONSOLE_PORT
   );
   const scheduler = startScheduler(dependencies, JOBS);
 
   return {
     apiUrl: api.url,
+    consoleUrl: operatorConsole.url,
     async stop() {
       eventWatcher.close();
-      await Promise.all([api.close(), scheduler.stop()]);
+      await Promise.all([
+        api.close(),
+        operatorConsole.close(),
+        scheduler.stop(),
+      ]);
     },
   };
 }

@@ -1,0 +1,30 @@
+import type { TonedText } from '../labels.js';
+import type { AuditAction, AuditEntry } from './repository.js';
+
+/** The target's page is `<targetPath>/<targetId>`. */
+export const ACTION_LABELS: Record<
+  AuditAction,
+  { text: string; targetPath?: string }
+> = {
+  viewKycImage: { text: '本人確認画像の閲覧', targetPath: '/kyc-cases' },
+  approveKycCase: { text: '本人確認の承認', targetPath: '/kyc-cases' },
+  rejectKycCase: { text: '本人確認の却下', targetPath: '/kyc-cases' },
+  approveHold: { text: '取引の承認', targetPath: '/transactions' },
+  declineHold: { text: '取引の否認', targetPath: '/transactions' },
+  inquireTransaction: { text: '取引の照会', targetPath: '/transactions' },
+  suspendUser: { text: '利用の停止', targetPath: '/users' },
+  restoreUser: { text: '利用の再開', targetPath: '/users' },
+  releasePhone: { text: '電話番号の解放', targetPath: '/users' },
+  createMerchant: { text: '加盟店の追加', targetPath: '/merchants' },
+  closeMerchant: { text: '加盟店の取り扱い終了', targetPath: '/merchants' },
+  issueApiKey: { text: 'APIキーの発行', targetPath: '/merchants' },
+  signIn: { text: 'ログイン' },
+  createOperator: { text: 'オペレーターの作成' },
+  disableOperator: { text: 'オペレーターの無効化' },
+};
+
+export const OUTCOME_LABELS: Record<AuditEntry['outcome'], TonedText> = {
+  applied: { text: '実行済み', tone: 'success' },
+  unchanged: { text: '変更なし', tone: 'neutral' },
+  unknown: { text: '結果未確認', tone: 'warning' },
+};

@@ -1,0 +1,25 @@
+import type { Router } from 'express';
+import type { Dependencies } from '../../dependencies.js';
+import { getText } from '../input.js';
+import { loadRequestedPage } from '../paging.js';
+import { renderPage } from '../rendering.js';
+import { ACTION_LABELS, OUTCOME_LABELS } from './labels.js';
+import { listAuditEntries } from './repository.js';
+
+export function addAuditRoutes(router: Router, { pool }: Dependencies): void {
+  router.get('/audit-log', async (request, response) => {
+    const filter = {
+      action: getText(request.query, 'action'),
+      targetId: getText(request.query, 'targetId'),
+      username: getText(request.query, 'username').trim(),
+    };
+    renderPage(response, 'auditLog', {
+      filter,
+      actionLabels: ACTION_LABELS,
+      outcomeLabels: OUTCOME_LABELS,
+      page: await loadRequestedPage(request, (pageRequest) =>
+        listAuditEntries(pool, filter, pageRequest)
+      ),
+    });
+  });
+}

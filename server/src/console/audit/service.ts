@@ -1,0 +1,71 @@
+import { generateId } from '../../crypto.js';
+import type { Connection } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import {
+  insertAuditEntry,
+  updateAuditOutcome,
+  type AccessAction,
+  type Actor,
+  type AuditAction,
+} from './repository.js';
+
+const MAX_TARGET_ID_LENGTH = 36;
+
+interface AuditedAction<Result> {
+  action: AuditAction;
+  targetId: string;
+  detail?: string;
+  /** Returns false or undefined, or throws an `ApiError`, if it changed nothing. */
+  execute(): Promise<Result>;
+}
+
+/**
+ * Commits the audit entry before the action starts. A crash can therefore leave
+ * an entry whose outcome is `unknown`, but never an action without an entry.
+ */
+export async function runAuditedAction<Result>(
+  { pool, clock }: Dependencies,
+  actor: Actor,
+  { action, targetId, detail, execute }: AuditedAction<Result>
+): Promise<Result> {
+  const id = generateId();
+  await insertAuditEntry(pool, {
+    ...actor,
+    id,
+    action,
+    // `execute` has not validated the id yet.
+    targetId: targetId.slice(0, MAX_TARGET_ID_LENGTH),
+    detail: detail ?? null,
+    outcome: 'unknown',
+    createdAt: clock.now(),
+  });
+  try {
+    const result = await execute();
+    await updateAuditOutcome(pool, id, result ? 'applied' : 'unchanged');
+    return result;
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await updateAuditOutcome(pool, id, 'unchanged');
+    }
+    throw error;
+  }
+}
+
+/** Inserts an entry about the operator's own access, which commits with the surrounding database transaction. */
+export function recordAccessChange(
+  connection: Connection,
+  actor: Actor,
+  action: AccessAction,
+  now: Date
+): Promise<void> {
+  return insertAuditEntry(connection, {
+    ...actor,
+    id: generateId(),
+    action,
+    targetId: actor.operatorId,
+    detail: null,
+    outcome: 'applied',
+    createdAt: now,
+  });
+}

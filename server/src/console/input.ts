@@ -1,0 +1,21 @@
+import { ApiError, type ErrorCode } from '../errors.js';
+
+/** The error code of each refused form field. */
+export type FieldErrors = Record<string, ErrorCode>;
+
+/** Reads a form field, query parameter or cookie. A missing or repeated one is empty. */
+export function getText(
+  fields: Record<string, unknown> | undefined,
+  name: string
+): string {
+  const value = fields?.[name];
+  return typeof value === 'string' ? value : '';
+}
+
+/** Rethrows any `error` that is not a service's refusal of a field. */
+export function toFieldErrors(error: unknown): FieldErrors {
+  if (error instanceof ApiError && error.details.field) {
+    return { [error.details.field]: error.code };
+  }
+  throw error;
+}
