@@ -1,4 +1,5 @@
 import type { Pool } from 'mysql2/promise';
+import { ApiError } from '../errors.js';
 import { hasErrorCode, type Connection } from './queries.js';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -42,5 +43,25 @@ export async function runInTransaction<Result>(
         throw error;
       }
     }
+  }
+}
+
+/**
+ * If `callback` throws an `ApiError`, only its own writes are rolled back, and
+ * the transaction's earlier writes are committed.
+ */
+export async function runAfterSavepoint<Result>(
+  connection: Connection,
+  callback: () => Promise<Result>
+): Promise<Result> {
+  await connection.query('SAVEPOINT before_callback');
+  try {
+    return await callback();
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await connection.query('ROLLBACK TO before_callback');
+      await connection.commit();
+    }
+    throw error;
   }
 }

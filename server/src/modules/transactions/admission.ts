@@ -1,4 +1,5 @@
 import type { Connection } from '../../db/queries.js';
+import { runAfterSavepoint } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../time.js';
@@ -15,7 +16,7 @@ import { insertFraudFlag, type FraudAction } from '../fraud/repository.js';
 import { getStrictestAction } from '../fraud/rules.js';
 import { detectFraud } from '../fraud/service.js';
 import { assertKycApproved } from '../kyc/service.js';
-import { lockUser } from '../users/repository.js';
+import { lockUser, type User } from '../users/repository.js';
 import { createTransaction } from './creation.js';
 import { findRefusal } from './eligibility.js';
 import { getHandler } from './handler.js';
@@ -35,6 +36,11 @@ export interface AdmissionRequest extends IdempotentRequest {
   draft: TransactionDraft;
   /** Absent when a merchant is the caller. */
   payer: { session: Session; credential: HashedCredential } | undefined;
+}
+
+interface Admission {
+  transaction: Transaction;
+  account: Account;
 }
 
 type InitialState = Pick<Transaction, 'status'> &
@@ -81,26 +87,13 @@ function getInitialState(
   }
 }
 
-/** Runs every check under the user lock, and inserts the transaction with its idempotency key. */
-export async function admitTransaction(
+async function admitAuthorizedRequest(
   dependencies: Dependencies,
   connection: Connection,
-  request: AdmissionRequest
-): Promise<{ transaction: Transaction; account: Account }> {
+  request: AdmissionRequest,
+  { user, now }: { user: User; now: Date }
+): Promise<Admission> {
   const { draft, payer } = request;
-  const user = await lockUser(connection, draft.userId);
-  const now = dependencies.clock.now();
-  if (await findSubmission(connection, request)) {
-    throw createKeyTakenError(request);
-  }
-  if (payer) {
-    await recheckSession(connection, user, payer.session);
-    await checkCredential(connection, user, {
-      credential: payer.credential,
-      scope: 'session',
-      now,
-    });
-  }
   assertKycApproved(user);
 
   const account = await getUserAccount(connection, user.id, draft.accountId);
@@ -146,4 +139,39 @@ export async function admitTransaction(
     await publishResult(dependencies, connection, transaction, user);
   }
   return { transaction, account };
+}
+
+/** Runs every check under the user lock, and inserts the transaction with its idempotency key. */
+export async function admitTransaction(
+  dependencies: Dependencies,
+  connection: Connection,
+  request: AdmissionRequest
+): Promise<Admission> {
+  const { draft, payer } = request;
+  const lockedUser = await lockUser(connection, draft.userId);
+  const now = dependencies.clock.now();
+
+  function admitRequest(user: User): Promise<Admission> {
+    return admitAuthorizedRequest(dependencies, connection, request, {
+      user,
+      now,
+    });
+  }
+
+  if (await findSubmission(connection, request)) {
+    throw createKeyTakenError(request);
+  }
+  if (!payer) {
+    return admitRequest(lockedUser);
+  }
+  await recheckSession(connection, lockedUser, payer.session);
+  const user = await checkCredential(connection, lockedUser, {
+    credential: payer.credential,
+    scope: 'session',
+    now,
+  });
+  // A correct PIN resets the failure count, even if a later check refuses the request.
+  return user.pinFailureCount === lockedUser.pinFailureCount
+    ? admitRequest(user)
+    : runAfterSavepoint(connection, () => admitRequest(user));
 }
