@@ -21,13 +21,16 @@ interface HttpClientOptions {
   dispatcher: Dispatcher;
   baseUrl: string;
   apiKey: string;
+  /** Covers the whole call: connecting, the headers and the body. */
+  timeoutMs: number;
 }
 
-/** The client never retries. `dispatcher` holds the timeouts. */
+/** The client never retries. */
 export function createHttpClient({
   dispatcher,
   baseUrl,
   apiKey,
+  timeoutMs,
 }: HttpClientOptions): SendRequest {
   const { origin, pathname } = new URL(baseUrl);
   const basePath = pathname.replace(/\/$/, '');
@@ -37,6 +40,11 @@ export function createHttpClient({
   };
 
   return async function sendRequest({ method, path, body, responseSchema }) {
+    const controller = new AbortController();
+    const timer = setTimeout(
+      () => controller.abort(new Error(`No response in ${timeoutMs} ms`)),
+      timeoutMs
+    );
     try {
       const response = await dispatcher.request({
         origin,
@@ -44,6 +52,7 @@ export function createHttpClient({
         method,
         headers,
         body: body && JSON.stringify(body),
+        signal: controller.signal,
       });
       const responseText = await response.body.text();
       if (response.statusCode >= 300) {
@@ -57,6 +66,8 @@ export function createHttpClient({
       const cause =
         error instanceof SyntaxError ? new Error('Invalid JSON') : error;
       throw new GatewayError(`${method} ${path} failed`, { cause });
+    } finally {
+      clearTimeout(timer);
     }
   };
 }

@@ -19,14 +19,15 @@ export interface Gateways {
 }
 
 export function createGateways(config: Config): Gateways {
-  const dispatcher = new Agent({
-    headersTimeout: config.GATEWAY_TIMEOUT_MS,
-    bodyTimeout: config.GATEWAY_TIMEOUT_MS,
-    maxResponseSize: MAX_RESPONSE_BYTES,
-  });
+  const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES });
 
   function createClient(baseUrl: string, apiKey: string): SendRequest {
-    return createHttpClient({ dispatcher, baseUrl, apiKey });
+    return createHttpClient({
+      dispatcher,
+      baseUrl,
+      apiKey,
+      timeoutMs: config.GATEWAY_TIMEOUT_MS,
+    });
   }
 
   return {

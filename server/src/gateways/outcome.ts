@@ -2,31 +2,39 @@ import { z } from 'zod';
 import type { Network, Outcome } from '../types/gateway.js';
 import type { SendRequest } from './httpClient.js';
 
-export const outcomeSchema: z.ZodType<Outcome> = z.discriminatedUnion(
-  'status',
-  [
-    z.object({
-      status: z.enum(['accepted', 'returned']),
-      networkRef: z.string().max(64),
-    }),
-    z.object({
-      status: z.literal('refused'),
-      code: z.enum([
-        'INSUFFICIENT_FUNDS',
-        'BANK_LIMIT_EXCEEDED',
-        'BANK_UNAVAILABLE',
-        'CONSENT_REVOKED',
-        'RECIPIENT_UNAVAILABLE',
-        'TAX_SLIP_ALREADY_PAID',
-        'TAX_SLIP_REFUSED',
-        'NOT_RECEIVED',
-        'DECLINED',
-      ]),
-      message: z.string().max(500).optional(),
-    }),
-    z.object({ status: z.literal('processing') }),
-  ]
+const outcomeSchema: z.ZodType<Outcome> = z.discriminatedUnion('status', [
+  z.object({
+    status: z.enum(['accepted', 'returned']),
+    networkRef: z.string().max(64),
+  }),
+  z.object({
+    status: z.literal('refused'),
+    code: z.enum([
+      'INSUFFICIENT_FUNDS',
+      'BANK_LIMIT_EXCEEDED',
+      'BANK_UNAVAILABLE',
+      'CONSENT_REVOKED',
+      'RECIPIENT_UNAVAILABLE',
+      'TAX_SLIP_ALREADY_PAID',
+      'TAX_SLIP_REFUSED',
+      'NOT_RECEIVED',
+      'DECLINED',
+    ]),
+    message: z.string().max(500).optional(),
+  }),
+  z.object({ status: z.literal('processing') }),
+]);
+
+const nonReturnableOutcomeSchema = outcomeSchema.refine(
+  ({ status }) => status !== 'returned',
+  'Only a transfer can have the status "returned"'
 );
+
+export const OUTCOME_SCHEMAS: Record<Network, z.ZodType<Outcome>> = {
+  bank: nonReturnableOutcomeSchema,
+  transfer: outcomeSchema,
+  tax: nonReturnableOutcomeSchema,
+};
 
 /** The calls that every network that moves money offers. */
 export class NetworkGateway {
@@ -47,7 +55,7 @@ export class NetworkGateway {
       method: 'POST',
       path,
       body,
-      responseSchema: outcomeSchema,
+      responseSchema: OUTCOME_SCHEMAS[this.network],
     });
   }
 }

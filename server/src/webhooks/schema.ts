@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
-import { outcomeSchema } from '../gateways/outcome.js';
+import { OUTCOME_SCHEMAS } from '../gateways/outcome.js';
 import type { GatewaySchemas, Network } from '../types/gateway.js';
 
 export type Webhook = GatewaySchemas['Webhook'];
 
-const outcomeChangedSchema = z.object({
-  type: z.literal('outcomeChanged'),
-  reference: z.string(),
-  outcome: outcomeSchema,
-});
+function createOutcomeChangedSchema(network: Network): z.ZodType<Webhook> {
+  return z.object({
+    type: z.literal('outcomeChanged'),
+    reference: z.string(),
+    outcome: OUTCOME_SCHEMAS[network],
+  });
+}
 
 const transferReceivedSchema = z.object({
   type: z.literal('transferReceived'),
@@ -26,9 +28,12 @@ const consentRevokedSchema = z.object({
 });
 
 const WEBHOOK_SCHEMAS: Record<Network, z.ZodType<Webhook>> = {
-  bank: z.union([outcomeChangedSchema, consentRevokedSchema]),
-  transfer: z.union([outcomeChangedSchema, transferReceivedSchema]),
-  tax: outcomeChangedSchema,
+  bank: z.union([createOutcomeChangedSchema('bank'), consentRevokedSchema]),
+  transfer: z.union([
+    createOutcomeChangedSchema('transfer'),
+    transferReceivedSchema,
+  ]),
+  tax: createOutcomeChangedSchema('tax'),
 };
 
 export function parseWebhook(network: Network, body: Buffer): Webhook {
