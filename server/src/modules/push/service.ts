@@ -6,7 +6,11 @@ import {
   type Session,
 } from '../auth/sessionRepository.js';
 import { assertNotRevoked, runWithUserLock } from '../auth/sessionService.js';
-import { listEventsAfter, type UserEvent } from '../events/repository.js';
+import {
+  getLatestEventId,
+  listEventsAfter,
+  type UserEvent,
+} from '../events/repository.js';
 import { listTransactionsByIds } from '../transactions/repository.js';
 import { serializeTransaction } from '../transactions/serializer.js';
 import { saveDeviceToken } from './repository.js';
@@ -32,6 +36,26 @@ async function serializeEvents(
   });
 }
 
+/**
+ * Returns the id of the last acknowledged event. A cursor beyond the user's latest
+ * event is ignored, because it would acknowledge events that do not exist yet.
+ */
+async function acknowledgeCursor(
+  { pool }: Dependencies,
+  session: Session,
+  cursor: string | undefined
+): Promise<number> {
+  const eventId = Number(cursor ?? 0);
+  if (
+    eventId <= session.acknowledgedEventId ||
+    eventId > (await getLatestEventId(pool, session.userId))
+  ) {
+    return session.acknowledgedEventId;
+  }
+  await acknowledgeEvents(pool, session.id, eventId);
+  return eventId;
+}
+
 /** Lists the events after `cursor`. If there are none, it waits for one until `waitSignal` aborts. */
 export async function pollEvents(
   dependencies: Dependencies,
@@ -40,13 +64,7 @@ export async function pollEvents(
   waitSignal: AbortSignal
 ): Promise<ResponseBody<'listEvents'>> {
   const { pool, eventWatcher } = dependencies;
-  const afterEventId = Math.max(
-    Number(cursor ?? 0),
-    session.acknowledgedEventId
-  );
-  if (afterEventId > session.acknowledgedEventId) {
-    await acknowledgeEvents(pool, session.id, afterEventId);
-  }
+  const afterEventId = await acknowledgeCursor(dependencies, session, cursor);
 
   let events = await listEventsAfter(pool, session.userId, afterEventId);
   if (events.length === 0) {
