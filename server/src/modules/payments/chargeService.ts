@@ -1,7 +1,6 @@
 import { computeHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { consumeRateLimit } from '../../rateLimits.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
 import type { RequestBody } from '../../types/api.js';
@@ -20,6 +19,14 @@ import { createPaymentDetails } from './service.js';
 
 const CHARGE_BLOCK_DURATION_MS = MINUTE_MS;
 
+function createChargesBlockedError(blockedUntil: Date, now: Date): ApiError {
+  return new ApiError(
+    'RATE_LIMITED',
+    'Charges are blocked after too many unknown tokens',
+    { retryAfterSeconds: getSecondsUntil(blockedUntil, now) }
+  );
+}
+
 /** Too many unknown tokens block all of the merchant's charges, so that a correct guess fails too. */
 async function lookUpPresentCode(
   { pool, config, clock, rateLimiters }: Dependencies,
@@ -28,37 +35,26 @@ async function lookUpPresentCode(
 ): Promise<PresentCode> {
   const now = clock.now();
   if (merchant.chargesBlockedUntil && merchant.chargesBlockedUntil > now) {
-    throw new ApiError(
-      'RATE_LIMITED',
-      'Charges are blocked after too many unknown tokens',
-      {
-        retryAfterSeconds: getSecondsUntil(merchant.chargesBlockedUntil, now),
-      }
-    );
+    throw createChargesBlockedError(merchant.chargesBlockedUntil, now);
   }
   const code = await findPresentCodeByTokenHash(
     pool,
     computeHmac(config.HMAC_KEY, token)
   );
-  if (code) {
-    return code;
+  // Concurrent requests all read `merchant` before the block, so a known token checks the count too.
+  const limiter = rateLimiters.unknownPresentCodesPerMerchant;
+  const usage = code
+    ? await limiter.get(merchant.id)
+    : await limiter.penalty(merchant.id);
+  if (usage && usage.consumedPoints > limiter.points) {
+    const blockedUntil = addMilliseconds(now, CHARGE_BLOCK_DURATION_MS);
+    await blockCharges(pool, merchant.id, blockedUntil);
+    throw createChargesBlockedError(blockedUntil, now);
   }
-  try {
-    await consumeRateLimit(
-      rateLimiters.unknownPresentCodesPerMerchant,
-      merchant.id
-    );
-  } catch (error) {
-    if (error instanceof ApiError) {
-      await blockCharges(
-        pool,
-        merchant.id,
-        addMilliseconds(now, CHARGE_BLOCK_DURATION_MS)
-      );
-    }
-    throw error;
+  if (!code) {
+    throw new ApiError('PRESENT_CODE_INVALID', 'token is unknown');
   }
-  throw new ApiError('PRESENT_CODE_INVALID', 'token is unknown');
+  return code;
 }
 
 export async function submitCharge(
