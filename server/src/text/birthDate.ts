@@ -17,7 +17,7 @@ const ERA_BASE_YEARS: Record<string, number> = {
 
 const ERA_YEAR = /^(大正|昭和|平成|令和|[TSHR])\s*(\d{1,2})(?=\D)/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
-const SEPARATED_DATE = /^(\d{4})\D+(\d{1,2})\D+(\d{1,2})\s*日?$/;
+const SEPARATED_DATE = /^(\d{4})\D+(\d{1,2})\D+(\d{1,2})\s*日?\s*生?$/;
 
 function replaceEraYear(text: string): string {
   return text
@@ -27,7 +27,7 @@ function replaceEraYear(text: string): string {
     );
 }
 
-/** Accepts `19900105`, `1990/1/5`, `1990年1月5日` and `平成2年1月5日`. Returns `YYYY-MM-DD`. */
+/** Accepts `19900105`, `1990/1/5`, `1990年1月5日` and `平成2年1月5日生`. Returns `YYYY-MM-DD`. */
 export function parseBirthDate(
   typedDate: string,
   field: string,

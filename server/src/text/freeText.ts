@@ -2,6 +2,7 @@ import { ApiError } from '../errors.js';
 
 // Control characters, unpaired surrogates and bidirectional overrides.
 const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
+const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 
 /**
  * Returns one trimmed line of at most `maxLength` code points. It applies no
@@ -37,7 +38,7 @@ export function parseRequiredText(
   maxLength: number
 ): string {
   const text = parseOptionalText(typedText, field, maxLength);
-  if (!text) {
+  if (INVISIBLE_TEXT.test(text)) {
     throw new ApiError('FIELD_REQUIRED', `${field} is empty`, { field });
   }
   return text;

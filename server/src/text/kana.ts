@@ -2,23 +2,29 @@ import { toKatakana } from 'wanakana';
 import { ApiError } from '../errors.js';
 import { parseRequiredText } from './freeText.js';
 
-const SMALL_KANA = 'ァィゥェォッャュョヮヵヶ';
-const LARGE_KANA = 'アイウエオツヤユヨワカケ';
+/** The small and historical kana, and what banks write in their place. */
+const NON_ZENGIN_KANA = 'ァィゥェォッャュョヮヵヶヰヱヲ';
+const ZENGIN_REPLACEMENTS = 'アイウエオツヤユヨワカケイエオ';
+
+/** NFKC would detach a full-width ゛ or ゜ from its kana with a space. */
+function toCombiningMarks(text: string): string {
+  return text.replaceAll('゛', '\u3099').replaceAll('゜', '\u309A');
+}
 
 /** Converts hiragana and half-width katakana to katakana, and any dash to ー. */
 export function normalizeKana(text: string): string {
-  return text
+  return toCombiningMarks(text)
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))
     .replace(/\p{Dash}/gu, 'ー');
 }
 
-/** Returns the form that banks hold: no small kana, spaces or middle dots. */
+/** Returns the form that banks hold: no small or historical kana, spaces or middle dots. */
 export function toZenginKana(text: string): string {
   return normalizeKana(text)
     .replace(/[\s・.]/g, '')
-    .replace(/[ァィゥェォッャュョヮヵヶ]/g, (kana) =>
-      LARGE_KANA.charAt(SMALL_KANA.indexOf(kana))
+    .replace(new RegExp(`[${NON_ZENGIN_KANA}]`, 'g'), (kana) =>
+      ZENGIN_REPLACEMENTS.charAt(NON_ZENGIN_KANA.indexOf(kana))
     );
 }
 

@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { ApiError } from '../errors.js';
 import { normalizeDigits } from './digits.js';
 
-const MOBILE_NUMBER = /^[6-9]0\d{8}$/;
+// 0800 is a toll-free prefix.
+const MOBILE_NUMBER = /^(?!800)[6-9]0\d{8}$/;
 
 /** Returns a Japanese mobile number in E.164. */
 export function parsePhone(typedPhone: string, field: string): string {

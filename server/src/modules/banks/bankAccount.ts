@@ -1,7 +1,7 @@
 import { ApiError } from '../../errors.js';
 import { normalizeDigits } from '../../text/digits.js';
 import type { Schemas } from '../../types/api.js';
-import { getBank, getBranch } from './directory.js';
+import { getBank, getBranch, hasBranch } from './directory.js';
 import { JAPAN_POST_BANK_CODE } from './names.js';
 
 type BankAccountInput = Schemas['BankAccountInput'];
@@ -16,18 +16,20 @@ const ACCOUNT_NUMBER_LENGTH = 7;
 
 /** Converts a Japan Post Bank 記号 and 番号 to a branch code, type and account number. */
 function convertPassbook(input: BankAccountInput): BankAccountInput {
+  const { bankCode, accountType } = input;
   const passbookCode = normalizeDigits(input.passbookCode ?? '');
   const passbookNumber = normalizeDigits(input.passbookNumber ?? '');
-  if (!/^[01]\d{4}$/.test(passbookCode)) {
+  const isGiroAccount = passbookCode.startsWith('0');
+  const branchCode = passbookCode.slice(1, 3) + (isGiroAccount ? '9' : '8');
+  if (!/^[01]\d{4}$/.test(passbookCode) || !hasBranch(bankCode, branchCode)) {
     throw new ApiError(
       'INVALID_PASSBOOK_CODE',
-      'passbookCode must be 5 digits that start with 0 or 1',
+      'passbookCode must be 5 digits that start with 0 or 1 and identify a branch',
       {
         field: 'passbookCode',
       }
     );
   }
-  const isGiroAccount = passbookCode.startsWith('0');
   if (!(isGiroAccount ? /^\d{1,7}$/ : /^\d{1,7}1$/).test(passbookNumber)) {
     throw new ApiError(
       'INVALID_PASSBOOK_NUMBER',
@@ -36,19 +38,17 @@ function convertPassbook(input: BankAccountInput): BankAccountInput {
     );
   }
 
-  const { bankCode, accountType } = input;
-  const branchPrefix = passbookCode.slice(1, 3);
   if (isGiroAccount) {
     return {
       bankCode,
-      branchCode: `${branchPrefix}9`,
+      branchCode,
       accountType: 'current',
       accountNumber: passbookNumber,
     };
   }
   return {
     bankCode,
-    branchCode: `${branchPrefix}8`,
+    branchCode,
     accountType: accountType === 'savings' ? 'savings' : 'ordinary',
     accountNumber: passbookNumber.slice(0, -1),
   };

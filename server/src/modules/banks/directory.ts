@@ -2,10 +2,10 @@ import zenginBanks, { type ZenginBank, type ZenginEntry } from 'zengin-code';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
 import {
-  BANK_SYNONYMS,
   getFullBankName,
   getFullBranchName,
   JAPAN_POST_BANK_CODE,
+  listBankSynonyms,
 } from './names.js';
 import {
   createSearchEntry,
@@ -33,12 +33,7 @@ function createBankEntry(bank: ZenginBank): SearchEntry<Bank> {
   return createSearchEntry(
     { bankCode: bank.code, bankName: fullName.name },
     {
-      texts: [
-        bank.code,
-        bank.name,
-        fullName.name,
-        ...(BANK_SYNONYMS[bank.code] ?? []),
-      ],
+      texts: [bank.code, bank.name, fullName.name, ...listBankSynonyms(bank)],
       readings: [bank.kana, fullName.kana],
     }
   );
@@ -70,6 +65,10 @@ export function getBank(bankCode: string): Bank {
   return { bankCode, bankName: getFullBankName(getZenginBank(bankCode)).name };
 }
 
+export function hasBranch(bankCode: string, branchCode: string): boolean {
+  return Object.hasOwn(getZenginBank(bankCode).branches, branchCode);
+}
+
 export function getBranch(bankCode: string, branchCode: string): Branch {
   const branch = getZenginBank(bankCode).branches[branchCode];
   if (branch?.code !== branchCode) {
@@ -83,7 +82,10 @@ export function getBranch(bankCode: string, branchCode: string): Branch {
 }
 
 export function searchBanks(query: string): Bank[] {
-  return searchEntries(bankEntries, query.replace(/\s+bank\s*$/i, ''));
+  return searchEntries(
+    bankEntries,
+    query.replace(/^\s*bank of\s+|\s+bank\s*$/i, '')
+  );
 }
 
 export function searchBranches(bankCode: string, query: string): Branch[] {

@@ -16,14 +16,17 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/ロウキン$/, 'ロウドウキンコ'],
 ];
 
-/** Names in common use that the directory's readings do not produce. */
-export const BANK_SYNONYMS: Record<string, string[]> = {
-  '0005': ['MUFG', 'Mitsubishi UFJ'],
+/** Former names and names in common use that the directory's readings do not produce. */
+const BANK_SYNONYMS: Record<string, string[]> = {
+  '0005': ['MUFG', 'Mitsubishi UFJ', '三菱東京UFJ銀行'],
   '0009': ['SMBC', 'Sumitomo Mitsui'],
   '0010': ['Resona'],
+  '0017': ['Saitama Resona'],
   '0034': ['Seven'],
   '0035': ['Sony'],
+  '0038': ['住信SBIネット銀行'],
   '0040': ['Aeon'],
+  '0042': ['Lawson'],
   [JAPAN_POST_BANK_CODE]: ['Japan Post', '郵便局', '郵貯'],
 };
 
@@ -45,6 +48,14 @@ export function getFullBankName(bank: ZenginEntry): {
   return isBank
     ? { name: `${name}銀行`, kana: `${bank.kana}ギンコウ` }
     : { name: expandAbbreviation(name), kana: expandAbbreviation(bank.kana) };
+}
+
+/** Includes the trade names of cooperatives: JA横浜 for 横浜農協, 中央ろうきん for 中央労金. */
+export function listBankSynonyms({ code, name }: ZenginEntry): string[] {
+  const tradeName = name
+    .replace(/^(.+)農協$/, 'JA$1')
+    .replace(/労金$/, 'ろうきん');
+  return [tradeName, ...(BANK_SYNONYMS[code] ?? [])];
 }
 
 export function getFullBranchName(

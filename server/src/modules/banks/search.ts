@@ -15,13 +15,28 @@ const MATCHERS: ((key: string, term: string) => boolean)[] = [
   (key, term) => key.includes(term),
 ];
 
+/** 自由が丘, 自由ヶ丘 and 自由ケ丘 have one key. */
 function toTextKey(text: string): string {
-  return toZenginKana(text).replaceAll('ー', '').toLowerCase();
+  return toZenginKana(text)
+    .replaceAll('ー', '')
+    .replace(/(?<=\p{Script=Han})ガ(?=\p{Script=Han}|$)/gu, 'ケ')
+    .toLowerCase();
+}
+
+/** Converts Hepburn spellings (Kyōto, Shimbashi, Hatchobori) to the ones that wanakana reads. */
+function normalizeRomaji(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0302\u0304]/g, '')
+    .toLowerCase()
+    .replace(/m(?=[bmp])/g, 'n')
+    .replaceAll('tch', 'cch');
 }
 
 /** Drops long vowels, so that キヨウト, きょうと and "kyoto" have one key. */
 function toReadingKey(text: string): string {
-  const kana = toTextKey(toKatakana(text.normalize('NFKC')));
+  const reading = text.replace(/銀行$/, 'ギンコウ').replace(/支店$/, 'シテン');
+  const kana = toTextKey(toKatakana(normalizeRomaji(reading)));
   return toRomaji(kana)
     .replace(/o[ou]/g, 'o')
     .replace(/uu/g, 'u')
