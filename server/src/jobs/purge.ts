@@ -1,5 +1,6 @@
 import { executeStatement, type SqlValue } from '../db/queries.js';
 import type { Dependencies } from '../dependencies.js';
+import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 
 const BATCH_ROW_COUNT = 1000;
@@ -19,6 +20,7 @@ function getPurgeRules(now: Date): PurgeRule[] {
   return [
     { table: 'verification_codes', column: 'sent_at', cutoff: subtractDays(1) },
     { table: 'recipients', column: 'expires_at', cutoff: now },
+    { table: 'operator_sessions', column: 'expires_at', cutoff: now },
     // Expired codes and tokens are kept for a while, so that a refusal can name the reason.
     { table: 'present_codes', column: 'expires_at', cutoff: subtractDays(1) },
     { table: 'sessions', column: 'expires_at', cutoff: subtractDays(30) },
@@ -33,7 +35,9 @@ export async function purgeExpiredRows({
   pool,
   clock,
 }: Dependencies): Promise<void> {
-  for (const { table, column, cutoff } of getPurgeRules(clock.now())) {
+  const now = clock.now();
+  await cancelExpiredPinResets(pool, now);
+  for (const { table, column, cutoff } of getPurgeRules(now)) {
     const sql = `DELETE FROM ${table} WHERE ${column} < ? LIMIT ${BATCH_ROW_COUNT}`;
     for (let batchCount = 0; batchCount < MAX_BATCH_COUNT; batchCount++) {
       if ((await executeStatement(pool, sql, [cutoff])) < BATCH_ROW_COUNT) {

@@ -1,5 +1,6 @@
 import { computeHash } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
+import { runAfterSavepoint } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
@@ -133,7 +134,8 @@ export async function runWithCredential<Result>(
         scope: lockedUser.activeSessionId === session.id ? 'session' : 'signIn',
         now: dependencies.clock.now(),
       });
-      return callback(connection, user);
+      // A correct PIN resets the failure count, even if `callback` refuses the request.
+      return runAfterSavepoint(connection, () => callback(connection, user));
     }
   );
 }

@@ -126,23 +126,15 @@ export async function createSession(
   return token;
 }
 
-interface Revocation {
-  reason: RevokeReason;
-  now: Date;
-  exceptSessionId?: string | null;
-}
-
-/** Revokes the user's tokens, biometric secret, device token, present codes and open PIN resets. */
-export async function revokeAccess(
+/** Revokes the signed-in device's biometric secret, device token and present codes. */
+export async function deactivateDevice(
   connection: Connection,
   lockedUser: User,
-  { reason, now, exceptSessionId = null }: Revocation
+  now: Date
 ): Promise<User> {
   const userId = lockedUser.id;
-  await revokeSessions(connection, userId, reason, exceptSessionId);
   await deleteDeviceToken(connection, userId);
   await cancelUserPresentCodes(connection, userId, now);
-  await cancelOpenPinResets(connection, userId);
   await insertEvent(connection, {
     userId,
     type: 'sessionRevoked',
@@ -152,6 +144,23 @@ export async function revokeAccess(
     activeSessionId: null,
     biometricSecretHash: null,
   });
+}
+
+interface Revocation {
+  reason: RevokeReason;
+  now: Date;
+  exceptSessionId?: string | null;
+}
+
+/** Revokes the user's tokens and open PIN resets, and deactivates the signed-in device. */
+export async function revokeAccess(
+  connection: Connection,
+  lockedUser: User,
+  { reason, now, exceptSessionId = null }: Revocation
+): Promise<User> {
+  await revokeSessions(connection, lockedUser.id, reason, exceptSessionId);
+  await cancelOpenPinResets(connection, lockedUser.id);
+  return deactivateDevice(connection, lockedUser, now);
 }
 
 /** Makes `session` the user's only one. `isSignUp` exempts its device from the new-device rule. */

@@ -7,8 +7,7 @@ import { cancelSessionPinResets } from '../kyc/repository.js';
 import { enqueueNotice } from '../notices/service.js';
 import { formatCodeMessage } from '../notices/texts.js';
 import {
-  findUserBySignInPhone,
-  lockUser,
+  lockUserBySignInPhone,
   updateUser,
   type User,
 } from '../users/repository.js';
@@ -22,7 +21,7 @@ import { revokeSession, type Session } from './sessionRepository.js';
 import {
   activateSession,
   createSession,
-  revokeAccess,
+  deactivateDevice,
   runWithUserLock,
 } from './sessionService.js';
 import { createUserRecord } from './userRecordService.js';
@@ -63,10 +62,9 @@ export async function verifySmsCode(
     { subject: phone, code },
     async (connection) => {
       const now = dependencies.clock.now();
-      const knownUser = await findUserBySignInPhone(connection, phone);
-      const user = knownUser
-        ? await lockUser(connection, knownUser.id)
-        : await createUserRecord(connection, { phone, language }, now);
+      const user =
+        (await lockUserBySignInPhone(connection, phone)) ??
+        (await createUserRecord(connection, { phone, language }, now));
       if (user.status !== 'active') {
         throw new ApiError(
           'USER_SUSPENDED',
@@ -131,19 +129,16 @@ export function verifySignInPin(
   );
 }
 
+/** A sign-in or PIN reset that another device has started stays open. */
 export function signOut(
   dependencies: Dependencies,
   session: Session
 ): Promise<void> {
   return runWithUserLock(dependencies, session, async (connection, user) => {
+    await revokeSession(connection, session.id);
+    await cancelSessionPinResets(connection, session);
     if (user.activeSessionId === session.id) {
-      await revokeAccess(connection, user, {
-        reason: 'signedOut',
-        now: dependencies.clock.now(),
-      });
-    } else {
-      await revokeSession(connection, session.id);
-      await cancelSessionPinResets(connection, session);
+      await deactivateDevice(connection, user, dependencies.clock.now());
     }
   });
 }

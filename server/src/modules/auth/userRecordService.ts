@@ -9,6 +9,7 @@ import {
   updateUser,
   type User,
 } from '../users/repository.js';
+import type { RevokeReason } from './sessionRepository.js';
 import { revokeAccess } from './sessionService.js';
 
 const RETENTION_YEAR_COUNT = 7;
@@ -39,12 +40,9 @@ export async function retainRecords(
 export async function closeUserRecord(
   connection: Connection,
   lockedUser: User,
-  now: Date
+  { reason, now }: { reason: RevokeReason; now: Date }
 ): Promise<void> {
-  const user = await revokeAccess(connection, lockedUser, {
-    reason: 'signedOut',
-    now,
-  });
+  const user = await revokeAccess(connection, lockedUser, { reason, now });
   await updateUser(connection, user, {
     status: 'deleted',
     deletedAt: now,

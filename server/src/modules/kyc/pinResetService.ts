@@ -13,6 +13,7 @@ import {
   createSession,
   runWithUserLock,
 } from '../auth/sessionService.js';
+import { verifySignInPin } from '../auth/signInService.js';
 import {
   closeUserRecord,
   createUserRecord,
@@ -32,13 +33,17 @@ function getResetMethod(user: User): PinReset['method'] {
   return user.kycStatus === 'approved' ? 'identityCase' : 'restart';
 }
 
-/** A reset needs a recent SMS check, which the signed-in session does not have. */
+/** A reset needs an existing PIN, and a recent SMS check, which the signed-in session does not have. */
 function assertResetAllowed(
   user: User,
   session: Session,
   method: PinReset['method']
 ): void {
-  if (user.activeSessionId === session.id || getResetMethod(user) !== method) {
+  if (
+    !user.pinHash ||
+    user.activeSessionId === session.id ||
+    getResetMethod(user) !== method
+  ) {
     throw new ApiError(
       'PIN_RESET_NOT_ALLOWED',
       `The method "${method}" is not available to this token`
@@ -91,6 +96,10 @@ export async function completePinReset(
   session: Session,
   pin: string
 ): Promise<User> {
+  // A repeat after a lost response.
+  if (session.activeSessionId === session.id) {
+    return verifySignInPin(dependencies, session, pin);
+  }
   const pinHash = await hashNewPin(dependencies.config, pin);
   return runWithUserLock(
     dependencies,
@@ -133,7 +142,10 @@ export function restartSignUp(
     async (connection, formerUser) => {
       assertResetAllowed(formerUser, session, 'restart');
       const now = dependencies.clock.now();
-      await closeUserRecord(connection, formerUser, now);
+      await closeUserRecord(connection, formerUser, {
+        reason: 'replaced',
+        now,
+      });
       const user = await createUserRecord(connection, formerUser, now);
       const token = await createSession(
         connection,

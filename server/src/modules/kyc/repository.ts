@@ -145,6 +145,20 @@ export async function cancelSessionPinResets(
   );
 }
 
+/** Takes the cases out of the review queue whose token can no longer set a PIN. */
+export async function cancelExpiredPinResets(
+  database: Queryable,
+  now: Date
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE kyc_cases JOIN sessions ON sessions.id = kyc_cases.session_id
+     SET status = 'cancelled'
+     WHERE status = 'pending' AND purpose = 'pinReset' AND sessions.expires_at <= ?`,
+    [now]
+  );
+}
+
 /** Also takes the user's pending cases out of the review queue. */
 export async function retainKycCases(
   connection: Connection,

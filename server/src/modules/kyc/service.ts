@@ -13,7 +13,8 @@ import {
   type KycCase,
 } from './repository.js';
 import {
-  parseKycUpload,
+  encodeImages,
+  parseApplicant,
   type KycSubmission,
   type KycUpload,
 } from './submission.js';
@@ -44,8 +45,13 @@ export async function prepareSubmission(
   session: Session,
   upload: KycUpload
 ): Promise<KycSubmission> {
+  const applicant = parseApplicant(upload.fields, clock.now());
   await consumeRateLimit(rateLimiters.kycCasesPerUser, session.userId);
-  return parseKycUpload(upload, clock.now());
+  return {
+    applicant,
+    documentType: upload.fields.documentType,
+    images: await encodeImages(upload),
+  };
 }
 
 export async function storeKycCase(

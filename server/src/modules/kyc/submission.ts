@@ -87,11 +87,10 @@ export function parseApplicant(fields: Applicant, now: Date): Applicant {
   };
 }
 
-export async function parseKycUpload(
-  { fields, files }: KycUpload,
-  now: Date
-): Promise<KycSubmission> {
-  const applicant = parseApplicant(fields, now);
+export async function encodeImages({
+  fields,
+  files,
+}: KycUpload): Promise<KycSubmission['images']> {
   const imageKinds = getImageKinds(fields.documentType);
   if (files.idBackImage && !imageKinds.includes('idBackImage')) {
     throw new ApiError(
@@ -100,11 +99,10 @@ export async function parseKycUpload(
       { field: 'idBackImage' }
     );
   }
-  const images = await Promise.all(
+  return Promise.all(
     imageKinds.map(async (kind) => ({
       kind,
       jpeg: await encodeJpeg(kind, files[kind]),
     }))
   );
-  return { applicant, documentType: fields.documentType, images };
 }

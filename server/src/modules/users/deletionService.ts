@@ -30,7 +30,7 @@ export function deleteUser(
         await unlinkAccount(connection, account, now);
       }
       await deleteUserPayees(connection, user.id);
-      await closeUserRecord(connection, user, now);
+      await closeUserRecord(connection, user, { reason: 'signedOut', now });
     }
   );
 }

@@ -61,6 +61,18 @@ export function findUserBySignInPhone(
   return selectRow(database, `${SELECT_USER} WHERE sign_in_phone = ?`, [phone]);
 }
 
+/** Skips a user whose number is released or deleted while this call waits for the lock. */
+export function lockUserBySignInPhone(
+  connection: Connection,
+  phone: string
+): Promise<User | undefined> {
+  return selectRow(
+    connection,
+    `${SELECT_USER} WHERE sign_in_phone = ? FOR UPDATE`,
+    [phone]
+  );
+}
+
 export async function insertUser(
   database: Queryable,
   user: Pick<User, 'id' | 'phone' | 'language' | 'createdAt'>

@@ -59,6 +59,19 @@ export async function countCodeFailure(
   );
 }
 
+/** Returns false if the code has been tried, used or replaced. */
+export async function deleteUntriedCode(
+  database: Queryable,
+  { subjectHash, sentAt }: Pick<VerificationCode, 'subjectHash' | 'sentAt'>
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    'DELETE FROM verification_codes WHERE subject_hash = ? AND sent_at = ? AND failure_count = 0',
+    [subjectHash, sentAt]
+  );
+  return rowCount === 1;
+}
+
 export async function deleteCode(
   database: Queryable,
   { subjectHash, sentAt }: Pick<VerificationCode, 'subjectHash' | 'sentAt'>

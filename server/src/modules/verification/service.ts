@@ -15,6 +15,7 @@ import type { Schemas } from '../../types/api.js';
 import {
   countCodeFailure,
   deleteCode,
+  deleteUntriedCode,
   findCode,
   lockCode,
   replaceCode,
@@ -61,10 +62,8 @@ export async function sendVerificationCode(
   if (previousCode && now < addMilliseconds(previousCode.sentAt, COOLDOWN_MS)) {
     throw createCooldownError(previousCode.sentAt, now);
   }
-  await consumeRateLimit(
-    rateLimiters.codesPerRecipient,
-    computeHmac(config.HMAC_KEY, recipient)
-  );
+  const recipientHash = computeHmac(config.HMAC_KEY, recipient);
+  await consumeRateLimit(rateLimiters.codesPerRecipient, recipientHash);
 
   const code = generateDigits(CODE_LENGTH);
   const storedCode = {
@@ -76,14 +75,17 @@ export async function sendVerificationCode(
     replaceCode(connection, previousCode, storedCode)
   );
   if (!isStored) {
+    await rateLimiters.codesPerRecipient.reward(recipientHash);
     throw createCooldownError(now, now);
   }
 
   try {
     await deliverCode(code);
   } catch (error) {
-    // An undelivered code starts no cooldown.
-    await deleteCode(pool, storedCode);
+    // An undelivered code does not count, unless it was tried: the cooldown and the cap also bound guesses.
+    if (await deleteUntriedCode(pool, storedCode)) {
+      await rateLimiters.codesPerRecipient.reward(recipientHash);
+    }
     throw error;
   }
   return {
