@@ -1,6 +1,6 @@
 import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { registerAlias } from '../modules/aliases/registrationService.js';
+import { retryRegistration } from '../modules/aliases/registrationService.js';
 import {
   deleteOutboxRow,
   lockDueOutboxRows,
@@ -10,6 +10,17 @@ import {
 import { addMilliseconds, getBackoffMs } from '../time.js';
 import { processBatch } from './scheduler.js';
 
+async function sendNotice(
+  { gateways, clock, logger }: Dependencies,
+  { recipient, text, expiresAtMs }: Extract<OutboxTask, { type: 'sendSms' }>
+): Promise<void> {
+  if (expiresAtMs <= clock.now().getTime()) {
+    logger.warn({ expiresAtMs }, 'SMS notice expired before its delivery');
+    return;
+  }
+  await gateways.sms.sendSms({ recipient, text });
+}
+
 function executeTask(
   dependencies: Dependencies,
   task: OutboxTask
@@ -17,20 +28,17 @@ function executeTask(
   const { gateways } = dependencies;
   switch (task.type) {
     case 'sendSms':
-      return gateways.sms.sendSms({
-        recipient: task.recipient,
-        text: task.text,
-      });
+      return sendNotice(dependencies, task);
     case 'revokeAuthorization':
       return gateways.bank.revokeAuthorization(task.linkId);
     case 'registerAlias':
-      return registerAlias(dependencies, task.aliasId);
+      return retryRegistration(dependencies, task.aliasId);
     case 'deregisterAlias':
       return gateways.transfer.deregisterAlias(task.aliasId);
   }
 }
 
-/** Runs each task at least once, with backoff until its gateway confirms it. */
+/** Repeats each due task with backoff until its gateway confirms it. */
 export async function runOutboxTasks(
   dependencies: Dependencies
 ): Promise<void> {

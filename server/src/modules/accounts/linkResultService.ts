@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { toZenginKana } from '../../text/kana.js';
 import type { GatewaySchemas } from '../../types/gateway.js';
+import { renewRegistrations } from '../aliases/registrationService.js';
 import { insertEvent } from '../events/repository.js';
 import { getApprovedIdentity } from '../kyc/service.js';
 import { insertOutboxTask } from '../outbox/repository.js';
@@ -91,6 +92,7 @@ async function applyConsent(
     linkedAt: now,
   });
   await updateLinkStatus(connection, link.id, 'linked');
+  await renewRegistrations(connection, link, now);
   await insertEvent(connection, {
     userId: link.userId,
     type: 'accountLinked',

@@ -1,12 +1,22 @@
 import type { Connection } from '../../db/queries.js';
+import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { GatewayError } from '../../gateways/httpClient.js';
 import { addMilliseconds } from '../../time.js';
 import { decryptBankToken } from '../accounts/access.js';
 import { getAccount } from '../accounts/repository.js';
+import { enqueueNotice } from '../notices/service.js';
 import { insertOutboxTask } from '../outbox/repository.js';
-import { deleteAlias, findAlias, markAliasRegistered } from './repository.js';
+import { lockUser } from '../users/repository.js';
+import {
+  deleteAlias,
+  findAlias,
+  listAliases,
+  markAliasRegistered,
+  updateAliasAccount,
+  type Alias,
+} from './repository.js';
 
 export function createConflictError(): ApiError {
   return new ApiError(
@@ -15,14 +25,14 @@ export function createConflictError(): ApiError {
   );
 }
 
-/** Sends the alias's current state to the transfer network. A conflict deletes the alias. */
-export async function registerAlias(
+/** Sends the alias's current state to the transfer network. */
+async function registerAlias(
   { pool, config, gateways }: Dependencies,
   aliasId: string
-): Promise<{ hasConflict: boolean }> {
+): Promise<{ conflictingAlias?: Alias }> {
   const alias = await findAlias(pool, aliasId);
   if (!alias || alias.isRegistered) {
-    return { hasConflict: false };
+    return {};
   }
   const { status } = await gateways.transfer.registerAlias(alias.id, {
     value: alias.value,
@@ -34,11 +44,10 @@ export async function registerAlias(
     version: alias.version,
   });
   if (status === 'conflict') {
-    await deleteAlias(pool, alias.id);
-    return { hasConflict: true };
+    return { conflictingAlias: alias };
   }
   await markAliasRegistered(pool, alias);
-  return { hasConflict: false };
+  return {};
 }
 
 /** Queues the retry that takes over if `attemptRegistration` gets no response. */
@@ -55,14 +64,33 @@ export function enqueueRegistration(
   );
 }
 
+/** Queues the account's aliases for registration with its new bank token. */
+export async function renewRegistrations(
+  connection: Connection,
+  { userId, accountId }: Pick<Alias, 'userId' | 'accountId'>,
+  now: Date
+): Promise<void> {
+  for (const alias of await listAliases(connection, userId)) {
+    if (alias.accountId === accountId) {
+      await updateAliasAccount(connection, alias.id, accountId);
+      await insertOutboxTask(
+        connection,
+        { type: 'registerAlias', aliasId: alias.id },
+        now
+      );
+    }
+  }
+}
+
 /** Registers within the user's request, so that a conflict can be reported. */
 export async function attemptRegistration(
   dependencies: Dependencies,
   aliasId: string
 ): Promise<void> {
   try {
-    const { hasConflict } = await registerAlias(dependencies, aliasId);
-    if (hasConflict) {
+    const { conflictingAlias } = await registerAlias(dependencies, aliasId);
+    if (conflictingAlias) {
+      await deleteAlias(dependencies.pool, aliasId);
       throw createConflictError();
     }
   } catch (error) {
@@ -74,4 +102,25 @@ export async function attemptRegistration(
       'Alias registration is left to the outbox'
     );
   }
+}
+
+/** Registers from the outbox. No request is waiting, so a conflict is reported by SMS. */
+export async function retryRegistration(
+  dependencies: Dependencies,
+  aliasId: string
+): Promise<void> {
+  const { conflictingAlias } = await registerAlias(dependencies, aliasId);
+  if (!conflictingAlias) {
+    return;
+  }
+  await runInTransaction(dependencies.pool, async (connection) => {
+    const user = await lockUser(connection, conflictingAlias.userId);
+    await deleteAlias(connection, aliasId);
+    await enqueueNotice(
+      connection,
+      user,
+      'aliasConflict',
+      dependencies.clock.now()
+    );
+  });
 }

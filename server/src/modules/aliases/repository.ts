@@ -55,6 +55,7 @@ export function insertAlias(
   );
 }
 
+/** Starts a new version, which the transfer network has yet to confirm. */
 export async function updateAliasAccount(
   connection: Connection,
   aliasId: string,

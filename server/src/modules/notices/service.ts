@@ -1,7 +1,11 @@
 import type { Connection } from '../../db/queries.js';
+import { DAY_MS } from '../../time.js';
 import { insertOutboxTask } from '../outbox/repository.js';
 import type { User } from '../users/repository.js';
 import { NOTICE_TEXTS } from './texts.js';
+
+/** A disconnected number would otherwise be retried for ever. */
+const NOTICE_LIFETIME_MS = DAY_MS;
 
 /** Queues an SMS that is sent if the surrounding database transaction commits. */
 export async function enqueueNotice(
@@ -11,10 +15,14 @@ export async function enqueueNotice(
   now: Date
 ): Promise<void> {
   if (user.isPhoneVerified && user.status !== 'deleted') {
-    const text = NOTICE_TEXTS[noticeType][user.language];
     await insertOutboxTask(
       connection,
-      { type: 'sendSms', recipient: user.phone, text },
+      {
+        type: 'sendSms',
+        recipient: user.phone,
+        text: NOTICE_TEXTS[noticeType][user.language],
+        expiresAtMs: now.getTime() + NOTICE_LIFETIME_MS,
+      },
       now
     );
   }

@@ -28,6 +28,10 @@ export const NOTICE_TEXTS = {
     ja: '【Jikapay】送金先の金融機関が受け付けなかったため、送金額を口座へお戻ししました。',
     en: 'Jikapay: the receiving bank rejected your transfer. The money is back in your account.',
   },
+  aliasConflict: {
+    ja: '【Jikapay】他のサービスで登録済みのため、受取設定を完了できませんでした。アプリでご確認ください。',
+    en: 'Jikapay: your number or address is registered with another service, so it was removed from Receive Settings.',
+  },
 } satisfies Record<string, Record<Language, string>>;
 
 export const CODE_MAIL_SUBJECTS: Record<Language, string> = {

@@ -6,7 +6,7 @@ import {
 } from '../../db/queries.js';
 
 export type OutboxTask =
-  | { type: 'sendSms'; recipient: string; text: string }
+  | { type: 'sendSms'; recipient: string; text: string; expiresAtMs: number }
   | { type: 'revokeAuthorization'; linkId: string }
   | { type: 'registerAlias'; aliasId: string }
   | { type: 'deregisterAlias'; aliasId: string };
