@@ -30,6 +30,13 @@ paths:
                 properties:
                   status: { type: string, enum: [ok] }
         default: { $ref: '#/components/responses/Error' }
+    head:
+      operationId: probeHealth
+      summary: The same check without a body, for reachability probes and load balancers.
+      security: []
+      responses:
+        '200': { description: The server can reach its database. }
+        default: { $ref: '#/components/responses/Error' }
 
   /auth/sms/start:
     post:

@@ -1,6 +1,13 @@
 import { fileURLToPath } from 'node:url';
-import express, { type RequestHandler } from 'express';
+import express, {
+  type ErrorRequestHandler,
+  type NextFunction,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import OpenApiValidator from 'express-openapi-validator';
+import { ApiError } from '../errors.js';
 
 export const OPENAPI_PATH = fileURLToPath(
   new URL('../../openapi.yaml', import.meta.url)
@@ -9,8 +16,30 @@ export const OPENAPI_PATH = fileURLToPath(
 export const MAX_BODY_BYTES = 16 * 1024;
 const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
 
+/** The validator reports a truncated or aborted upload as a server failure. */
+function translateUploadError(
+  error: unknown,
+  request: Request,
+  _response: Response,
+  next: NextFunction
+): void {
+  const isUploadError =
+    error instanceof OpenApiValidator.error.InternalServerError &&
+    request.is('multipart');
+  next(
+    isUploadError
+      ? new ApiError(
+          'INVALID_REQUEST',
+          'The multipart body is malformed or incomplete'
+        )
+      : error
+  );
+}
+
 /** Parses the body, and refuses any request that `openapi.yaml` does not describe. */
-export function createRequestValidator(): RequestHandler[] {
+export function createRequestValidator(): (
+  RequestHandler | ErrorRequestHandler
+)[] {
   return [
     express.json({ limit: MAX_BODY_BYTES }),
     ...OpenApiValidator.middleware({
@@ -25,5 +54,6 @@ export function createRequestValidator(): RequestHandler[] {
         },
       },
     }),
+    translateUploadError,
   ];
 }
