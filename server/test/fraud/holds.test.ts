@@ -19,6 +19,7 @@ import {
   postSandbox,
   runServerJobs,
 } from '../support/sandbox.js';
+import { WRONG_PIN } from '../support/signIn.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
   createHeldTransfer,
@@ -172,7 +173,7 @@ describe('an approval', () => {
     ],
     [
       'PIN_LOCKED',
-      () => runConcurrently(5, () => sendTransfer(user, { pin: '999000' })),
+      () => runConcurrently(5, () => sendTransfer(user, { pin: WRONG_PIN })),
     ],
     ['REVIEW_EXPIRED', () => advanceClock(DAY_MS)],
   ])('repeats the check for %s', async (failureCode, arrangeFailure) => {

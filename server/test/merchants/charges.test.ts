@@ -10,6 +10,7 @@ import {
   runSandboxJobs,
   runServerJobs,
 } from '../support/sandbox.js';
+import { WRONG_PIN } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 import {
   createPresentCode,
@@ -143,7 +144,7 @@ describe('POST /merchant/charges', () => {
       'PIN_LOCKED',
       () =>
         runConcurrently(5, () =>
-          postPayment(user, merchant, { pin: '999000' })
+          postPayment(user, merchant, { pin: WRONG_PIN })
         ),
     ],
   ])('shows %s to the payer only', async (failureCode, arrangeFailure) => {

@@ -5,6 +5,7 @@ import { runConcurrently } from '../support/concurrency.js';
 import { injectFault } from '../support/interruptions.js';
 import { switchToNewDevice } from '../support/newDevice.js';
 import { advanceClock, listLedgerEntries } from '../support/sandbox.js';
+import { WRONG_PIN } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 import {
   createPresentCode,
@@ -51,7 +52,7 @@ describe('a present code', () => {
 
   it.each([
     ['CREDENTIAL_REQUIRED', {}],
-    ['PIN_INCORRECT', { pin: '999000' }],
+    ['PIN_INCORRECT', { pin: WRONG_PIN }],
   ])(
     'is refused with %s for the credential %j',
     async (expectedCode, credential) => {
@@ -178,7 +179,7 @@ describe('POST /present-codes/{id}/replace', () => {
 
   it('is refused during a PIN lockout', async () => {
     await runConcurrently(5, () =>
-      postPayment(user, merchant, { pin: '999000' })
+      postPayment(user, merchant, { pin: WRONG_PIN })
     );
 
     const response = await replaceCode(code);
