@@ -57,14 +57,14 @@ async function sendSubmission(
     idempotencyKey,
     body,
   };
+  // The refusal of one copy is not final while the other copy may still be admitted.
+  const hasCopy = delivery === 'concurrentDuplicate' || delivery === 'replay';
+  const isRefusalFinal = !hasCopy || submission.results.length > 0;
+
   const response = await sendOnce(apiUrl, request);
   if (!response) {
     submission.hasLostResponse = true;
-    return;
-  }
-  // The refusal of one copy is not final, because the other copy may still be admitted.
-  const hasCopy = delivery === 'concurrentDuplicate' || delivery === 'replay';
-  if (response.statusCode < 400 || !hasCopy) {
+  } else if (response.statusCode < 400 || isRefusalFinal) {
     recordResponse(submission, response);
   }
 }

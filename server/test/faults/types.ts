@@ -58,7 +58,7 @@ export interface Workload {
   appliedFaults: ('serverKill' | 'networkOutage')[];
 }
 
-/** Each concurrent task has its own `random`, so that scheduling does not change its choices. */
+/** Each scenario and each round has its own `random`, so that the others do not consume its values. */
 export interface TaskContext extends Workload {
   random: Random;
 }
