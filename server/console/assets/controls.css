@@ -133,6 +133,7 @@ dialog {
   border-radius: var(--radius-card);
   background: var(--surface);
   color: inherit;
+  word-break: auto-phrase;
 }
 
 dialog::backdrop {

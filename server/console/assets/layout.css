@@ -115,6 +115,10 @@ main {
   gap: 16px;
 }
 
+.page-header > :first-child {
+  flex: 1 20rem;
+}
+
 .page-header h1 + p {
   margin-top: 4px;
 }

@@ -1,6 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ApiError } from '../errors.js';
-import { GatewayError } from '../gateways/httpClient.js';
 import { ERROR_STATUSES } from '../http/errorStatuses.js';
 import { renderPage } from './rendering.js';
 
@@ -34,18 +33,11 @@ const ERROR_TEXTS: Record<number, ErrorText> = {
     description:
       '操作が完了している場合があります。現在の状態を確認してから、やり直してください。',
   },
-  503: {
-    heading: '接続先から応答がありません',
-    description: '取引の状態は変わっていません。照会は自動で続きます。',
-  },
 };
 
 function getErrorStatus(error: unknown): number {
   if (error instanceof ApiError) {
     return ERROR_STATUSES[error.code];
-  }
-  if (error instanceof GatewayError) {
-    return ERROR_STATUSES.GATEWAY_UNAVAILABLE;
   }
   // The body parser and the CSRF check set `status`.
   return error instanceof Error && 'status' in error

@@ -30,7 +30,7 @@ const FLASH_MESSAGES = {
   },
   inquiryPending: {
     tone: 'warning',
-    text: '接続先でまだ処理中です。照会は自動で続きます。',
+    text: '結果はまだ確定していません。接続先が処理中か、応答していません。照会は自動で続きます。',
   },
   userSuspended: { tone: 'success', text: '利用を停止しました。' },
   userRestored: { tone: 'success', text: '利用を再開しました。' },

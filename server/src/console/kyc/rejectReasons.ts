@@ -29,4 +29,9 @@ export const REJECT_REASONS: RejectReason[] = [
     ja: '顔写真でご本人と確認できませんでした。マスクや帽子を外し、正面から撮影してください。',
     en: 'We could not match your selfie to your document. Face the camera without a mask or hat.',
   },
+  {
+    label: '登録済みの本人と不一致',
+    ja: 'ご登録のご本人と確認できませんでした。この電話番号を新しく契約された場合は、サポートへご連絡ください。',
+    en: 'We could not match you to the registered user. If this phone number is new to you, contact support.',
+  },
 ];

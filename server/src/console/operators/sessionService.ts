@@ -1,6 +1,7 @@
 import { computeHash, decryptData, generateSecret } from '../../crypto.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { getClientNetwork } from '../../http/clientNetwork.js';
 import { consumeRateLimit } from '../../rateLimits.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { recordAccessChange } from '../audit/service.js';
@@ -83,15 +84,16 @@ export async function signInOperator(
 ): Promise<string | undefined> {
   const { operatorSignInsPerAddress, operatorSignInsPerUsername } =
     dependencies.rateLimiters;
+  const clientNetwork = getClientNetwork({ ip: ipAddress });
   const usernameHash = computeHash(input.username);
-  await consumeRateLimit(operatorSignInsPerAddress, ipAddress);
+  await consumeRateLimit(operatorSignInsPerAddress, clientNetwork);
   await consumeRateLimit(operatorSignInsPerUsername, usernameHash);
 
   const signIn = await verifyCredentials(dependencies, input);
   const token =
     signIn && (await createSession(dependencies, signIn, ipAddress));
   if (token) {
-    await operatorSignInsPerAddress.reward(ipAddress);
+    await operatorSignInsPerAddress.reward(clientNetwork);
     await operatorSignInsPerUsername.delete(usernameHash);
   }
   return token;

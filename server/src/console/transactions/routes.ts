@@ -1,6 +1,5 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { reconcileTransaction } from '../../modules/transactions/dispatch.js';
 import {
   approveHold,
   failHold,
@@ -13,6 +12,7 @@ import { renderPage } from '../rendering.js';
 import { listUserTransactions } from '../users/service.js';
 import {
   getAnnotatedTransaction,
+  inquireTransaction,
   listHeldTransactions,
   listOverdueTransactions,
 } from './service.js';
@@ -106,10 +106,7 @@ export function addTransactionRoutes(
     const isResolved = await runAuditedAction(dependencies, getActor(request), {
       action: 'inquireTransaction',
       targetId: id,
-      execute: async () => {
-        const { status } = await reconcileTransaction(dependencies, id);
-        return status !== 'pending';
-      },
+      execute: () => inquireTransaction(dependencies, id),
     });
     redirectWithFlash(
       response,

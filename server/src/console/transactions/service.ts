@@ -1,6 +1,8 @@
 import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
+import { GatewayError } from '../../gateways/httpClient.js';
+import { reconcileTransaction } from '../../modules/transactions/dispatch.js';
 import { listTransactionsByIds } from '../../modules/transactions/repository.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Transaction } from '../../types/transaction.js';
@@ -81,4 +83,21 @@ export async function getAnnotatedTransaction(
     throw createNotFoundError('Transaction', transactionId);
   }
   return transaction;
+}
+
+/** Returns false if the network is still processing the transaction, or does not respond. */
+export async function inquireTransaction(
+  dependencies: Dependencies,
+  transactionId: string
+): Promise<boolean> {
+  try {
+    const { status } = await reconcileTransaction(dependencies, transactionId);
+    return status !== 'pending';
+  } catch (error) {
+    if (!(error instanceof GatewayError)) {
+      throw error;
+    }
+    dependencies.logger.warn({ error, transactionId }, 'Inquiry failed');
+    return false;
+  }
 }
