@@ -53,14 +53,21 @@ export async function prepareDatabaseOrExit(
   }
 }
 
-/** Returns the URL of a new migrated database on the server that `DATABASE_URL` names. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Returns the URL of a new database without tables, on the server that `DATABASE_URL` names. */
+export async function createEmptyDatabase(): Promise<string> {
   const databaseName = `jikapay_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = new URL(
     `/${databaseName}`,
     createDevEnvironment().DATABASE_URL
   ).href;
-  await prepareDatabase(databaseUrl);
+  await executeOnServer(databaseUrl, 'CREATE DATABASE ??');
+  return databaseUrl;
+}
+
+/** Returns the URL of a new migrated database. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
   return databaseUrl;
 }
 
