@@ -10,6 +10,7 @@ const FEATURES = [
   'home',
   'kyc',
   'payments',
+  'results',
   'scan',
   'settings',
   'tax',

@@ -7,6 +7,6 @@ module.exports = {
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|@bugsnag))',
   ],
 };

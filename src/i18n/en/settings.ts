@@ -1,0 +1,65 @@
+export const settings = {
+  paymentSection: 'Paying and receiving',
+  securitySection: 'Security',
+  appSection: 'App',
+  helpSection: 'Help and legal',
+  defaultAccount: 'Default account',
+  aliasCount: '{{aliasCount}}',
+  changePin: 'Change PIN',
+  biometrics: 'Biometrics',
+  biometricsUnavailable: 'Set up a face or fingerprint on this phone first',
+  biometricsPinDescription: 'To turn on biometrics',
+  notifications: 'Notifications',
+  notificationsDenied: "Turned off in your phone's settings",
+  language: 'Language',
+  support: 'Support',
+  contactSupport: 'Contact support',
+  terms: 'Terms of Service',
+  privacy: 'Privacy Policy',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of Jikapay?',
+  signOutMessage:
+    'Your data is erased from this phone. Signing in again takes an SMS code and your PIN.',
+  signOutPendingWarning:
+    'A transaction has no result yet. Check History after you sign in again.',
+  version: 'Jikapay version {{version}}',
+};
+
+export const support = {
+  lostPhone: {
+    title: 'I lost my phone',
+    answer:
+      "Contact support right away, and we'll suspend your account and stop payments. Signing in on another phone also signs the lost one out.",
+  },
+  unrecognizedPayment: {
+    title: "I don't recognize a payment",
+    answer:
+      "Change your PIN, then contact support and your bank with the transaction number from History. Losses are covered by each institution's own compensation scheme.",
+  },
+  unfinishedPayment: {
+    title: 'A payment stays pending',
+    answer:
+      'We keep asking your bank until it answers. Please wait: paying again could make you pay twice.',
+  },
+};
+
+export const deletion = {
+  title: 'Delete Account',
+  action: 'Delete account',
+  description:
+    "This can't be undone. You can sign up afresh with the same number.",
+  accounts: {
+    title: 'Your banks are unlinked',
+    description: "Your bank accounts and balances aren't affected",
+  },
+  aliases: {
+    title: 'Aliases and payees are deleted',
+    description: "You'll no longer receive money by number or e-mail",
+  },
+  records: {
+    title: 'You lose access to History',
+    description:
+      'The law requires us to keep transaction and identity records for seven years',
+  },
+  pinDescription: 'Entering it deletes your account',
+};

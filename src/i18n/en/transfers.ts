@@ -1,0 +1,68 @@
+export const transfers = {
+  method: 'Send by',
+  methods: {
+    alias: 'Phone or e-mail',
+    account: 'Bank account',
+    providerId: 'Payment service',
+  },
+  alias: 'Mobile number or e-mail address',
+  provider: 'Provider',
+  providerUserId: 'Payee ID',
+  introduction:
+    'Send up to ¥100,000 at a time, free, at any hour. It goes straight to their account, even without Jikapay.',
+  lookUp: 'Look up recipient',
+  checkRecipient: 'Check Recipient',
+  recipientName: "Recipient's name",
+  checkName: 'Check that this is the person you mean.',
+  nameChanged:
+    "The name has changed since your last transfer ({{previousName}}). Make sure it's still the same person.",
+  confirmName: 'Yes, enter amount',
+  limit: 'Up to {{limit}} per transfer',
+  confirm: 'Confirm',
+  confirmTitle: 'Confirm Transfer',
+  destination: 'To',
+  fee: 'Fee',
+  noFee: 'No fee',
+  message: 'Message',
+  optionalMessage: 'Message (optional)',
+  irrevocable: "A transfer can't be recalled once it's sent.",
+  send: 'Send money',
+  sendAgain: 'Send again',
+  contacts: {
+    pick: 'Choose from contacts',
+    title: 'Contacts',
+    search: 'Search by name or number',
+    denied: 'Contacts access is needed',
+    purpose:
+      "It's used only to pick a recipient. Your contacts never leave this phone.",
+  },
+};
+
+export const payees = {
+  title: 'Saved Payees',
+  recent: 'Recent payees',
+  emptyTitle: 'No saved payees yet',
+  emptyDescription: 'People you send money to are saved here',
+  deleteLabel: 'Delete {{name}}',
+  deleteTitle: 'Delete this payee?',
+  deleteMessage: '{{name}} will leave this list. Your history stays.',
+};
+
+export const aliases = {
+  title: 'Receive Settings',
+  description:
+    'Receive money in your account by giving out only your number or e-mail address.',
+  emptyTitle: 'Receive without your account number',
+  add: {
+    phone: 'Register my number',
+    email: 'Register an e-mail',
+  },
+  email: 'E-mail address',
+  account: 'Receiving account',
+  nameDisclosure: "Senders will see the account holder's name in kana.",
+  register: 'Register',
+  registering: 'Registering',
+  remove: 'Stop receiving here',
+  removeMessage:
+    "You'll no longer receive money sent to this number or address.",
+};

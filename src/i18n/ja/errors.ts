@@ -1,0 +1,90 @@
+export const errors = {
+  noResponse: '通信できませんでした。電波の良い場所でお試しください',
+  INVALID_REQUEST:
+    '入力内容を受け付けられませんでした。長さや形式をご確認ください',
+  NOT_FOUND: '見つかりませんでした。すでに削除された可能性があります',
+  PAYLOAD_TOO_LARGE:
+    'データが大きすぎます。文字を減らすか、写真を撮り直してください',
+  RATE_LIMITED: '回数の上限に達しました。約{{minutes}}分後にお試しください',
+  GATEWAY_UNAVAILABLE:
+    'ただいまつながりにくくなっています。しばらくしてからお試しください',
+  INTERNAL_ERROR: '問題が発生しました。もう一度お試しください',
+  UNAUTHENTICATED: 'ログアウトしました。もう一度ログインしてください。',
+  SESSION_EXPIRED: 'しばらくご利用がなかったため、ログアウトしました。',
+  SESSION_REPLACED:
+    '別の端末でログインされたため、ログアウトしました。お心当たりがない場合は、サポートへご連絡ください。',
+  USER_SUSPENDED:
+    'アカウントの利用を停止しています。サポートへご連絡ください。',
+  FIELD_REQUIRED: '入力してください',
+  TEXT_TOO_LONG: '文字数が上限を超えています',
+  INVALID_CHARACTERS: '使えない文字が含まれています',
+  INVALID_PHONE: '060・070・080・090で始まる11桁の番号を入力してください',
+  INVALID_EMAIL: 'メールアドレスの形式をご確認ください',
+  INVALID_KANA: 'カタカナかひらがなで入力してください',
+  INVALID_BIRTH_DATE: '正しい生年月日を入力してください（例: 19900405）',
+  INVALID_POSTAL_CODE: '7桁の郵便番号を入力してください',
+  INVALID_IMAGE: '写真を読み込めませんでした。撮り直してください',
+  INVALID_BRANCH: '該当する支店がありません。入力内容をご確認ください',
+  INVALID_ACCOUNT_NUMBER: '7桁までの数字で入力してください',
+  INVALID_PASSBOOK_CODE: '0か1で始まる5桁の数字を入力してください',
+  INVALID_PASSBOOK_NUMBER:
+    '通帳の番号をご確認ください（総合口座は末尾が1です）',
+  CODE_INCORRECT:
+    'コードが違います。あと{{remainingAttemptCount}}回入力できます',
+  CODE_LOCKED:
+    '3回間違えたため、このコードは使えません。新しいコードを受け取ってください',
+  CODE_EXPIRED:
+    'コードの有効期限が切れました。新しいコードを受け取ってください',
+  CODE_COOLDOWN: 'あと{{seconds}}秒で再送できます',
+  CREDENTIAL_REQUIRED: 'パスコードか生体認証での確認が必要です',
+  PIN_NOT_VERIFIED: 'パスコードを入力して、ログインを完了してください',
+  PIN_INCORRECT:
+    'パスコードが違います。あと{{remainingAttemptCount}}回入力できます',
+  PIN_LOCKED:
+    '5回続けて間違えたため、一時的に使えません。約{{minutes}}分後にお試しください',
+  PIN_RESET_REQUIRED: '間違いが続いたため、パスコードの再設定が必要です',
+  PIN_TOO_WEAK: '同じ数字の繰り返しや連番は使えません',
+  PIN_ALREADY_SET: 'パスコードは設定済みです',
+  PIN_RESET_NOT_ALLOWED: '再設定するには、SMS認証からやり直してください',
+  BIOMETRIC_SECRET_INVALID:
+    '生体認証を使えません。パスコードを入力してください',
+  KYC_NOT_APPROVED: '本人確認の完了後にご利用いただけます',
+  KYC_ALREADY_SUBMITTED: '本人確認は提出済みです',
+  PENDING_TRANSACTIONS_EXIST:
+    '処理中のお取引があります。結果が出てから退会できます。',
+  ACCOUNT_LIMIT_REACHED:
+    '登録できる口座は8件までです。追加するには、いずれかを解除してください。',
+  ACCOUNT_ALREADY_LINKED: 'この口座は登録済みです',
+  ACCOUNT_NOT_ACTIVE: 'この口座は現在使えません。別の口座を選んでください',
+  DEFAULT_ACCOUNT_NOT_REMOVABLE:
+    'メイン口座を解除するには、先に別の口座をメインにしてください。',
+  BANK_UNAVAILABLE: 'この金融機関は、一時的にご利用いただけません',
+  IDEMPOTENCY_KEY_REUSED:
+    'お手続きを受け付けられませんでした。もう一度お試しください',
+  SUBMISSION_NOT_RECEIVED: 'お手続きは届いていません',
+  SUBMISSION_FINALIZED:
+    'お手続きが時間内に届きませんでした。もう一度お試しください',
+  TRANSACTION_NOT_UNDER_REVIEW: '確認が終わったため、取り消せません',
+  BANK_LIMIT_EXCEEDED: '金融機関の利用上限を超えています',
+  UNSUPPORTED_CODE: '対応していないコードです',
+  MERCHANT_NOT_FOUND: 'このお店では、まだJikapayを使えません',
+  MERCHANT_CLOSED: 'このお店は、Jikapayの取り扱いを終了しました',
+  AMOUNT_MISMATCH: 'お店が指定した金額と異なります',
+  PRESENT_CODE_INVALID: 'このコードは使えません',
+  PRESENT_CODE_EXPIRED: 'コードの有効期限が切れました',
+  PRESENT_CODE_USED: 'お店がコードを読み取りました。結果を確認しています',
+  PAYMENT_NOT_REFUNDABLE: 'このお支払いは返金できません',
+  ALIAS_NOT_REGISTERED:
+    'この電話番号・メールアドレスには、口座が登録されていません',
+  RECIPIENT_NOT_FOUND: '受取人が見つかりません。入力内容をご確認ください',
+  RECIPIENT_EXPIRED: '時間が経ったため、受取人をもう一度確認してください',
+  TRANSFER_LIMIT_EXCEEDED: '1回に送れるのは100,000円までです',
+  ALIAS_ALREADY_REGISTERED: 'この宛先は登録済みです',
+  ALIAS_REGISTERED_ELSEWHERE:
+    'この宛先は、他のアプリや口座に登録されています。先にそちらで解除してください',
+  TAX_SLIP_DAMAGED: 'コードを読み取れません',
+  TAX_TYPE_UNSUPPORTED: 'この税目には対応していません',
+  TAX_SLIP_ALREADY_PAID: '納付済みです',
+  TAX_SLIP_IN_PROGRESS: '納付の手続き中です',
+  TAX_SLIP_REFUSED: 'この納付書は使えません',
+};

@@ -1,0 +1,87 @@
+export const kyc = {
+  title: '本人確認',
+  start: '本人確認をはじめる',
+  resubmit: 'もう一度提出する',
+  statuses: {
+    none: {
+      title: '本人確認をしましょう',
+      description: '3分ほどで提出できます',
+    },
+    pending: {
+      title: '本人確認の審査中です',
+      description: '完了次第、お知らせします',
+    },
+    approved: {
+      title: '本人確認が完了しました',
+      description: '口座を登録すると、すぐに使えます',
+    },
+    rejected: {
+      title: '確認できませんでした',
+      description: '理由をご確認のうえ、再提出してください',
+    },
+  },
+  lockedUntilApproval:
+    '口座の登録とお支払いは、審査完了後にご利用いただけます。',
+  steps: {
+    applicant: 'お名前・ご住所',
+    document: '本人確認書類',
+    idFrontImage: '書類の表面',
+    idBackImage: '書類の裏面',
+    selfieImage: '顔写真',
+    review: '提出内容の確認',
+  },
+  progress: '全{{stepCount}}ステップ中{{stepNumber}}番目',
+  requirements: {
+    applicant: '書類の記載どおりに入力します',
+    document: '運転免許証、マイナンバーカード、在留カードのいずれか',
+    selfieImage: 'その場で撮影します',
+  },
+  checklist: {
+    entered: '入力済み',
+    taken: '撮影済み',
+    review: '審査',
+    received: '{{time}} 受付',
+    approved: '完了',
+  },
+  fields: {
+    fullName: 'お名前',
+    fullNameKana: 'フリガナ',
+    birthDate: '生年月日',
+    postalCode: '郵便番号',
+    address: 'ご住所',
+  },
+  hints: {
+    fullName: '書類の記載どおり（例: 山田 太郎）',
+    fullNameKana: '口座名義と同じ読み（例: ヤマダ タロウ）',
+    birthDate: '例: 19900405',
+    postalCode: '住所を自動で入力します',
+    address: '番地、建物名、部屋番号まで',
+  },
+  addressNotFound: '住所を自動入力できませんでした。直接ご入力ください',
+  checkFields: '赤く表示された項目をご確認ください',
+  documentInstruction: '有効期限内で、現住所が記載された書類を選んでください。',
+  documentTypes: {
+    driversLicense: '運転免許証',
+    myNumberCard: 'マイナンバーカード',
+    residenceCard: '在留カード',
+  },
+  bothSides: '表面と裏面を撮影します',
+  frontOnly: '表面のみ撮影します',
+  myNumberWarning: '個人番号のある裏面は、撮影しないでください。',
+  photoInstructions: {
+    idFrontImage: '顔写真のある面を、枠に合わせてください。',
+    idBackImage: '書類を裏返して、枠に合わせてください。',
+    selfieImage: 'マスクや帽子を外し、顔を枠に合わせてください。',
+  },
+  cameraPurpose:
+    '本人確認書類と顔写真の撮影に使います。設定でカメラを許可してください。',
+  takePhoto: '撮影する',
+  checkPhoto: 'ぼやけや光の反射がないか、ご確認ください。',
+  retake: '撮り直す',
+  usePhoto: 'この写真を使う',
+  submit: '提出する',
+  privacyNote: '写真は暗号化して保管し、本人確認にのみ使います',
+  discardTitle: '入力をやめますか？',
+  discardMessage: '入力した内容と写真は保存されません。',
+  discardAction: 'やめる',
+};

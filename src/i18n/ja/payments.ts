@@ -1,0 +1,38 @@
+export const scan = {
+  titles: {
+    anyCode: 'スキャン',
+    taxSlip: '税金の支払い',
+  },
+  instructions: {
+    anyCode: 'お店や納付書のQRコードを\n枠に合わせてください',
+    taxSlip: '納付書の「eL-QR」を\n枠に合わせてください',
+  },
+  resolving: 'お店を確認しています',
+  again: 'もう一度読み取る',
+  torchOn: 'ライトをつける',
+  torchOff: 'ライトを消す',
+  showCodeInstead: 'コードを見せて支払う',
+  cameraPurpose:
+    'QRコードの読み取りに使います。設定でカメラを許可してください。',
+};
+
+export const payments = {
+  enterAmount: '金額を入力',
+  confirmAmount: '金額の確認',
+  fixedAmount: 'お店が指定した金額です',
+  limit: '1回の上限 {{limit}}',
+  overLimit: 'この口座の上限（1回 {{limit}}）を超えています',
+  pay: '支払う',
+  scanToPay: 'スキャンして支払う',
+};
+
+export const showCode = {
+  instruction: 'レジでこの画面を見せてください',
+  barcode: '支払い用バーコード',
+  qrCode: '支払い用QRコード',
+  countdown: 'あと {{time}} で自動更新',
+  pinDescription: '支払い用のコードを表示します',
+  locked: 'ご本人の確認後に表示します',
+  replacing: 'コードを更新しています',
+  offline: 'コードの発行には接続が必要です。接続が戻ると表示します。',
+};

@@ -1,0 +1,64 @@
+export const settings = {
+  paymentSection: 'お支払いと受け取り',
+  securitySection: 'セキュリティ',
+  appSection: 'アプリ',
+  helpSection: 'ヘルプと規約',
+  defaultAccount: 'メイン口座',
+  aliasCount: '{{aliasCount}}件',
+  changePin: 'パスコードの変更',
+  biometrics: '生体認証',
+  biometricsUnavailable: '端末に顔や指紋を登録すると使えます',
+  biometricsPinDescription: '生体認証をオンにします',
+  notifications: '通知',
+  notificationsDenied: '端末の設定でオフになっています',
+  language: '言語',
+  support: 'サポート',
+  contactSupport: 'サポートに連絡する',
+  terms: '利用規約',
+  privacy: 'プライバシーポリシー',
+  signOut: 'ログアウト',
+  signOutTitle: 'ログアウトしますか？',
+  signOutMessage:
+    'この端末のデータを消去します。再ログインには、SMS認証とパスコードが必要です。',
+  signOutPendingWarning:
+    '結果を確認中のお取引があります。再ログイン後、履歴でご確認ください。',
+  version: 'Jikapay バージョン {{version}}',
+};
+
+export const support = {
+  lostPhone: {
+    title: 'スマートフォンをなくした',
+    answer:
+      'すぐにサポートへご連絡ください。アカウントを停止し、お支払いを止めます。別の端末でログインしても、なくした端末はログアウトされます。',
+  },
+  unrecognizedPayment: {
+    title: '身に覚えのない取引がある',
+    answer:
+      'パスコードを変更し、履歴の取引番号を添えてサポートと金融機関へご連絡ください。不正利用による損害は、各金融機関の補償制度の対象です。',
+  },
+  unfinishedPayment: {
+    title: '「処理中」のまま変わらない',
+    answer:
+      '結果が分かるまで、金融機関への照会を続けます。もう一度支払うと二重払いになるおそれがあるため、そのままお待ちください。',
+  },
+};
+
+export const deletion = {
+  title: '退会',
+  action: '退会する',
+  description:
+    '退会すると元に戻せません。同じ電話番号で、新しく登録し直すことはできます。',
+  accounts: {
+    title: '口座の連携を解除します',
+    description: '銀行口座と残高は、そのまま残ります',
+  },
+  aliases: {
+    title: '受け取り設定と送金先を削除します',
+    description: '電話番号やメールアドレスでは受け取れなくなります',
+  },
+  records: {
+    title: '履歴は見られなくなります',
+    description: '取引と本人確認の記録は、法令に基づき7年間保管します',
+  },
+  pinDescription: '入力すると退会が完了します',
+};

@@ -1,0 +1,75 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Destination, Schemas } from './api';
+import type { StoredSubmission } from './submission';
+
+export type TabParamList = {
+  Home: undefined;
+  Accounts: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+/** The account that a money flow starts with. Without it, the flow uses the default account. */
+type AccountParams = { accountId?: string };
+
+type RetryParamList = {
+  EnterAmount: AccountParams & {
+    qrPayload: string;
+    merchant: Schemas['ResolvedMerchant'];
+    amountYen?: number;
+  };
+  ShowCode: AccountParams;
+  TransferConfirm: AccountParams & {
+    recipient: Schemas['Recipient'];
+    amountYen: number;
+    message?: string;
+  };
+  TaxConfirm: AccountParams & { qrPayload: string };
+};
+
+/** The screen that a failed submission can be made again from. */
+export type RetryRoute = {
+  [Name in keyof RetryParamList]: { name: Name; params: RetryParamList[Name] };
+}[keyof RetryParamList];
+
+export type RootParamList = RetryParamList & {
+  Welcome: undefined;
+  SmsCode: { phone: string; resendAfterSeconds: number };
+  CreatePin: undefined;
+  SignInPin: undefined;
+  PinReset: undefined;
+  BiometricOffer: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  KycStatus: undefined;
+  KycForm: { purpose: 'signUp' | 'pinReset'; applicant?: Schemas['Applicant'] };
+  LinkAccount: undefined;
+  LinkResult: { linkId: string };
+  Scan: AccountParams & { target: 'anyCode' | 'taxSlip' };
+  Send: AccountParams;
+  SendAgain: AccountParams & {
+    destination: Destination;
+    previousName: string;
+    amountYen?: number;
+    message?: string;
+  };
+  TransferAmount: AccountParams & {
+    recipient: Schemas['Recipient'];
+    amountYen?: number;
+    message?: string;
+  };
+  Payees: AccountParams;
+  ReceiveSettings: undefined;
+  AddAlias: { kind: Schemas['AliasKind'] };
+  TaxReceipt: { transactionId: string };
+  TransactionResult: { transactionId: string; retryRoute?: RetryRoute };
+  SubmissionResult: { submission: StoredSubmission; retryRoute?: RetryRoute };
+  TransactionDetail: { transactionId: string };
+  ChangePin: undefined;
+  Support: undefined;
+  DeleteUser: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;

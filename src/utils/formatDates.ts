@@ -1,0 +1,49 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import type { TFunction } from 'i18next';
+
+dayjs.extend(utc);
+
+const JAPAN_OFFSET_HOURS = 9;
+
+/** For formatting only: the UTC fields of the result hold Japan's wall-clock time. */
+function toJapanTime(timestamp: string | number): Dayjs {
+  return dayjs.utc(timestamp).add(JAPAN_OFFSET_HOURS, 'hour');
+}
+
+/** Returns `YYYY-MM`. */
+export function getJapanMonth(timestamp: string): string {
+  return toJapanTime(timestamp).format('YYYY-MM');
+}
+
+export function formatTimestamp(timestamp: string): string {
+  return toJapanTime(timestamp).format('YYYY/MM/DD HH:mm:ss');
+}
+
+/** Omits the parts of the date that today shares. */
+export function formatRelativeTime(
+  t: TFunction,
+  timestamp: string | number
+): string {
+  const time = toJapanTime(timestamp);
+  const now = toJapanTime(Date.now());
+  if (time.isSame(now, 'day')) {
+    return time.format(t('dateFormats.today'));
+  }
+  if (time.isSame(now.subtract(1, 'day'), 'day')) {
+    return time.format(t('dateFormats.yesterday'));
+  }
+  return time.format(
+    time.isSame(now, 'year')
+      ? t('dateFormats.thisYear')
+      : t('dateFormats.otherYear')
+  );
+}
+
+export function formatCalendarDate(t: TFunction, isoDate: string): string {
+  return dayjs.utc(isoDate).format(t('dateFormats.date'));
+}
+
+export function formatMonth(t: TFunction, month: string): string {
+  return dayjs.utc(month).format(t('dateFormats.month'));
+}
