@@ -87,3 +87,10 @@ export async function readData<Data>(
   }
   return data;
 }
+
+/** Returns the items of a list that has a single page. */
+export async function readItems<Item>(
+  call: Promise<{ data?: { items: Item[] }; response: Response }>
+): Promise<Item[]> {
+  return (await readData(call)).items;
+}

@@ -18,7 +18,7 @@ export interface Photo {
 }
 
 export interface PhotoCamera {
-  /** Returns an upright JPEG that is resized for upload. */
+  /** Returns an upright JPEG that is resized for upload. It exists only in memory. */
   takePhoto(): Promise<Photo>;
 }
 
@@ -34,6 +34,4 @@ export interface CameraService {
   requestPermission(): Promise<PermissionStatus>;
   ScannerView: ComponentType<ScannerViewProps>;
   PhotoView: ComponentType<PhotoViewProps>;
-  /** Erases every photo that `takePhoto` has left on the device. */
-  deletePhotos(): Promise<void>;
 }

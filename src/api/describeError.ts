@@ -1,0 +1,51 @@
+import { FORM_ERROR } from 'final-form';
+import type { TFunction } from 'i18next';
+import type { FieldErrors } from '../utils/validation';
+import { RefusalError, UnknownOutcomeError } from './errors';
+
+/** Returns the text that the user sees for `error`. */
+export function describeError(t: TFunction, error: unknown): string {
+  if (error instanceof UnknownOutcomeError) {
+    return error.status
+      ? t('errors.GATEWAY_UNAVAILABLE')
+      : t('errors.noResponse');
+  }
+  if (!(error instanceof RefusalError)) {
+    return t('errors.INTERNAL_ERROR');
+  }
+  const {
+    code,
+    networkMessage,
+    remainingAttemptCount,
+    retryAfterSeconds = 0,
+  } = error.body;
+  return (
+    networkMessage ??
+    t(`errors.${code}`, {
+      remainingAttemptCount,
+      seconds: retryAfterSeconds,
+      minutes: Math.ceil(retryAfterSeconds / 60),
+    })
+  );
+}
+
+/**
+ * Runs a form's request and returns react-final-form's submission errors: beside
+ * the refused field if it is one of `fieldNames`, and otherwise for the whole form.
+ */
+export async function collectSubmitErrors(
+  t: TFunction,
+  fieldNames: string[],
+  request: Promise<unknown>
+): Promise<FieldErrors | undefined> {
+  try {
+    await request;
+    return undefined;
+  } catch (error) {
+    const refusedField =
+      error instanceof RefusalError ? error.body.field : undefined;
+    const fieldName =
+      fieldNames.find((name) => name === refusedField) ?? FORM_ERROR;
+    return { [fieldName]: describeError(t, error) };
+  }
+}

@@ -1,0 +1,30 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { readData } from '../api/client';
+import { queryKeys } from '../api/queryKeys';
+import {
+  cacheTransaction,
+  findCachedTransaction,
+} from '../api/transactionCache';
+import type { Transaction } from '../types/api';
+import { useRuntime } from './useRuntime';
+
+const PENDING_POLL_INTERVAL_MS = 3000;
+
+/** Starts from History's cached row, and polls while the transaction is pending. */
+export function useTransaction(id: string): UseQueryResult<Transaction> {
+  const { api, queryClient } = useRuntime();
+  return useQuery({
+    queryKey: queryKeys.transaction(id),
+    queryFn: async () =>
+      cacheTransaction(
+        queryClient,
+        await readData(
+          api.GET('/transactions/{id}', { params: { path: { id } } })
+        )
+      ),
+    initialData: () => findCachedTransaction(queryClient, id),
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,87 @@
+import { focusManager } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { createApiClient } from '../api/client';
+import { RefusalError, type UnknownOutcomeError } from '../api/errors';
+import { createPersistOptions, createQueryClient } from '../api/queryClient';
+import type { Services } from '../services';
+import type { Unsubscribe } from '../services/types';
+import { loadPreferenceStore } from '../stores/preferenceStore';
+import { loadSessionStore } from '../stores/sessionStore';
+import { loadSubmissionStore } from '../stores/submissionStore';
+import { ConnectivityMonitor } from './ConnectivityMonitor';
+import type { Runtime } from './Runtime';
+import { endSession, eraseUserData } from './session';
+
+function handleApiError(
+  runtime: Runtime,
+  error: RefusalError | UnknownOutcomeError
+): void {
+  if (!(error instanceof RefusalError)) {
+    runtime.connectivity.probeServer();
+  } else if (error.status === 401 && runtime.sessionStore.getState().session) {
+    endSession(runtime, { type: 'revoked', code: error.body.code });
+  }
+}
+
+/** Reads everything that the first screen needs from the device. It makes no request. */
+export async function loadRuntime(services: Services): Promise<Runtime> {
+  const [sessionStore, submissionStore, preferenceStore] = await Promise.all([
+    loadSessionStore(services),
+    loadSubmissionStore(services.storage),
+    loadPreferenceStore(services),
+  ]);
+  const queryClient = createQueryClient();
+  const runtime: Runtime = {
+    services,
+    queryClient,
+    sessionStore,
+    submissionStore,
+    preferenceStore,
+    connectivity: new ConnectivityMonitor(services),
+    api: createApiClient({
+      apiUrl: services.config.apiUrl,
+      transport: services.transport,
+      getToken: () => sessionStore.getState().session?.token,
+      onError: (error) => handleApiError(runtime, error),
+    }),
+  };
+
+  if (sessionStore.getState().session) {
+    // The library discards an unreadable cache, and the app then starts without one.
+    await persistQueryClientRestore(
+      createPersistOptions(queryClient, services.storage)
+    ).catch((error: unknown) => services.crashReports.reportError(error));
+    await queryClient.invalidateQueries();
+  } else {
+    await eraseUserData(runtime);
+  }
+  return runtime;
+}
+
+/** Starts cache persistence, connectivity probes and refetching on resume. */
+export function startRuntime({
+  services,
+  queryClient,
+  connectivity,
+}: Runtime): Unsubscribe {
+  const stopPersisting = persistQueryClientSubscribe(
+    createPersistOptions(queryClient, services.storage)
+  );
+  const stopProbing = connectivity.start();
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // iOS is `inactive` during a biometric prompt, which is no reason to refetch.
+    focusManager.setFocused(state !== 'background');
+    if (state === 'active') {
+      connectivity.probeServer();
+    }
+  });
+  return () => {
+    stopPersisting();
+    stopProbing();
+    appStateSubscription.remove();
+  };
+}

@@ -1,0 +1,120 @@
+import uuid from 'react-native-uuid';
+import { readData, type ApiClient } from '../api/client';
+import { getRefusalCode, RefusalError } from '../api/errors';
+import { cacheTransaction } from '../api/transactionCache';
+import type { Credential, Transaction } from '../types/api';
+import type {
+  MoneyRequest,
+  StoredSubmission,
+  SubmissionSummary,
+} from '../types/submission';
+import type { Runtime } from './Runtime';
+
+function postMoneyRequest(
+  api: ApiClient,
+  request: MoneyRequest,
+  credential: Credential,
+  idempotencyKey: string
+): Promise<Transaction> {
+  const params = { header: { 'Idempotency-Key': idempotencyKey } };
+  switch (request.type) {
+    case 'payment':
+      return readData(
+        api.POST('/payments', {
+          params,
+          body: { ...request.input, ...credential },
+        })
+      );
+    case 'transfer':
+      return readData(
+        api.POST('/transfers', {
+          params,
+          body: { ...request.input, ...credential },
+        })
+      );
+    case 'taxPayment':
+      return readData(
+        api.POST('/tax-payments', {
+          params,
+          body: { ...request.input, ...credential },
+        })
+      );
+  }
+}
+
+/** After the request, a failed write must not hide its result. The next launch finalizes the stale record. */
+function reportFailedWrite({ services }: Runtime, write: Promise<void>): void {
+  write.catch((error: unknown) => services.crashReports.reportError(error));
+}
+
+/**
+ * Stores the submission and sends it once. Resolves to its transaction, or to the stored
+ * submission if the outcome is unknown. It rejects only if no money moved.
+ */
+export async function sendSubmission(
+  runtime: Runtime,
+  request: MoneyRequest,
+  summary: SubmissionSummary,
+  credential: Credential
+): Promise<Transaction | StoredSubmission> {
+  const { addSubmission, updateSubmission, removeSubmission } =
+    runtime.submissionStore.getState();
+  const idempotencyKey = uuid.v4();
+  const createdAt = new Date(
+    runtime.connectivity.getServerTimeMs()
+  ).toISOString();
+  const submission: StoredSubmission = {
+    ...summary,
+    idempotencyKey,
+    createdAt,
+    state: 'sending',
+  };
+
+  await addSubmission(submission).catch((error: unknown) => {
+    reportFailedWrite(runtime, removeSubmission(idempotencyKey));
+    throw error;
+  });
+  try {
+    const transaction = await postMoneyRequest(
+      runtime.api,
+      request,
+      credential,
+      idempotencyKey
+    );
+    cacheTransaction(runtime.queryClient, transaction);
+    reportFailedWrite(runtime, removeSubmission(idempotencyKey));
+    return transaction;
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      reportFailedWrite(runtime, removeSubmission(idempotencyKey));
+      throw error;
+    }
+    reportFailedWrite(runtime, updateSubmission(idempotencyKey, 'unknown'));
+    return { ...submission, state: 'unknown' };
+  }
+}
+
+/** Resolves to the id of the submission's transaction, or to null if it was never received. */
+export async function finalizeSubmission(
+  runtime: Runtime,
+  idempotencyKey: string
+): Promise<string | null> {
+  const { updateSubmission, removeSubmission } =
+    runtime.submissionStore.getState();
+  try {
+    const transaction = await readData(
+      runtime.api.POST('/submissions/{idempotencyKey}/finalize', {
+        params: { path: { idempotencyKey } },
+      })
+    );
+    cacheTransaction(runtime.queryClient, transaction);
+    reportFailedWrite(runtime, removeSubmission(idempotencyKey));
+    return transaction.id;
+  } catch (error) {
+    if (getRefusalCode(error) !== 'SUBMISSION_NOT_RECEIVED') {
+      throw error;
+    }
+    reportFailedWrite(runtime, updateSubmission(idempotencyKey, 'notSent'));
+    return null;
+  }
+}

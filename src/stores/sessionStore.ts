@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Services } from '../services';
+import type { ErrorCode, Schemas } from '../types/api';
+import { readJson, writeJson } from './jsonStorage';
+import { KEYCHAIN_SESSION_KEY, STORAGE_KEYS } from './storageKeys';
+
+export interface Session {
+  token: string;
+  step: Schemas['SignInProgress']['nextStep'] | 'resetPin' | 'signedIn';
+  hasBiometrics: boolean;
+}
+
+/** What Welcome explains after a session has ended. */
+export type SignOutReason =
+  | { type: 'revoked'; code: ErrorCode }
+  | { type: 'deleted' }
+  | { type: 'forgottenPin' };
+
+export interface SessionState {
+  session: Session | null;
+  isLocked: boolean;
+  signOutReason: SignOutReason | undefined;
+  /** The PIN that completed the sign-in. It is held in memory while biometrics are offered. */
+  enrollmentPin: string | undefined;
+  /** True from a sign-in without an identity case until Identity Verification has opened. */
+  shouldOpenKyc: boolean;
+  startSession(token: string, step: Session['step']): Promise<void>;
+  updateSession(changes: Partial<Session>): Promise<void>;
+  clearSession(reason: SignOutReason | undefined): Promise<void>;
+}
+
+const TRANSIENT_STATE = {
+  isLocked: false,
+  signOutReason: undefined,
+  enrollmentPin: undefined,
+  shouldOpenKyc: false,
+};
+
+async function deleteSecrets({
+  keychain,
+  biometrics,
+}: Services): Promise<void> {
+  await Promise.all([
+    keychain.removeItem(KEYCHAIN_SESSION_KEY),
+    biometrics.deleteSecret(),
+  ]);
+}
+
+/** Secrets without the marker are left from an earlier install or an interrupted sign-out. */
+async function readSession(services: Services): Promise<Session | null> {
+  if (await readJson<boolean>(services.storage, STORAGE_KEYS.sessionMarker)) {
+    return readJson(services.keychain, KEYCHAIN_SESSION_KEY);
+  }
+  await deleteSecrets(services);
+  return null;
+}
+
+export async function loadSessionStore(
+  services: Services
+): Promise<StoreApi<SessionState>> {
+  const { keychain, storage } = services;
+  const storedSession = await readSession(services);
+
+  return createStore<SessionState>((set, get) => ({
+    ...TRANSIENT_STATE,
+    session: storedSession,
+    isLocked: storedSession?.hasBiometrics ?? false,
+
+    async startSession(token, step) {
+      const session = { token, step, hasBiometrics: false };
+      await writeJson(keychain, KEYCHAIN_SESSION_KEY, session);
+      await writeJson(storage, STORAGE_KEYS.sessionMarker, true);
+      set({ ...TRANSIENT_STATE, session });
+    },
+
+    async updateSession(changes) {
+      const currentSession = get().session;
+      if (currentSession) {
+        const session = { ...currentSession, ...changes };
+        set({ session });
+        await writeJson(keychain, KEYCHAIN_SESSION_KEY, session);
+      }
+    },
+
+    async clearSession(signOutReason) {
+      set({ ...TRANSIENT_STATE, session: null, signOutReason });
+      await storage.removeItem(STORAGE_KEYS.sessionMarker);
+      await deleteSecrets(services);
+    },
+  }));
+}
