@@ -1,0 +1,76 @@
+import { useReducer, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { spacing } from '../../../theme';
+import { formatYen } from '../../../utils/formatNumbers';
+import { AmountText, AppText, Keypad, Screen } from '../../ui';
+import { reduceAmount } from '../utils/amountReducer';
+
+interface AmountFormProps {
+  header: ReactNode;
+  counterparty: ReactNode;
+  accountPicker: ReactNode;
+  initialAmountYen?: number;
+  /** Hides the keypad. */
+  isFixed?: boolean;
+  maxAmountYen: number;
+  hint: string;
+  overLimitMessage: string;
+  renderFooter: (amountYen: number, isValid: boolean) => ReactNode;
+}
+
+/** Owns the amount, so that a key press renders none of the elements that the screen passes in. */
+export function AmountForm({
+  header,
+  counterparty,
+  accountPicker,
+  initialAmountYen = 0,
+  isFixed,
+  maxAmountYen,
+  hint,
+  overLimitMessage,
+  renderFooter,
+}: AmountFormProps): ReactElement {
+  const [amountYen, pressKey] = useReducer(reduceAmount, initialAmountYen);
+  const isOverLimit = amountYen > maxAmountYen;
+  const validColor = amountYen > 0 ? 'text' : 'muted';
+  useAnnouncement(isOverLimit ? overLimitMessage : formatYen(amountYen));
+
+  return (
+    <Screen
+      header={header}
+      footer={renderFooter(amountYen, amountYen > 0 && !isOverLimit)}
+    >
+      <View style={styles.content}>
+        {counterparty}
+        <View style={styles.amount}>
+          <AmountText
+            amountYen={amountYen}
+            color={isOverLimit ? 'danger' : validColor}
+          />
+          {isOverLimit ? (
+            <AppText
+              role="alert"
+              variant="captionBold"
+              color="danger"
+              align="center"
+            >
+              {overLimitMessage}
+            </AppText>
+          ) : (
+            <AppText variant="caption" color="muted" align="center">
+              {hint}
+            </AppText>
+          )}
+        </View>
+        {accountPicker}
+        {!isFixed && <Keypad cornerKey="00" onKeyPress={pressKey} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.xs },
+  amount: { flexGrow: 1, justifyContent: 'center' },
+});

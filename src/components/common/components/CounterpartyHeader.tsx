@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { spacing } from '../../../theme';
+import type { Transaction } from '../../../types/api';
+import { AppText, IconTile } from '../../ui';
+import { TYPE_ICONS } from '../utils/statusStyles';
+
+interface CounterpartyHeaderProps {
+  type: Transaction['type'];
+  name: string;
+}
+
+export function CounterpartyHeader({
+  type,
+  name,
+}: CounterpartyHeaderProps): ReactElement {
+  const isCompact = useIsCompactScreen();
+  return (
+    <View style={styles.header}>
+      {!isCompact && <IconTile icon={TYPE_ICONS[type]} size={56} />}
+      <AppText variant={isCompact ? 'bodyBold' : 'heading'} align="center">
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMountEffect } from '../../../hooks/useMountEffect';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { signOut } from '../../../runtime/session';
+import { Confirmation, LockIcon, StatusHeader, TextButton } from '../../ui';
+import type { CredentialPrompt } from '../hooks/useCredentialPrompt';
+import { PinPad } from './PinPad';
+
+interface CredentialPadProps {
+  description: string;
+  prompt: CredentialPrompt;
+  /** By default the user is signed out, after asking, because a PIN reset starts with an SMS check. */
+  onForgottenPin?: () => void;
+}
+
+/** Asks for biometrics at once if `prompt` accepts them, with the PIN pad behind. */
+export function CredentialPad({
+  description,
+  prompt,
+  onForgottenPin,
+}: CredentialPadProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  useMountEffect(prompt.requestInitialBiometrics);
+
+  if (isConfirmingReset) {
+    return (
+      <Confirmation
+        message={t('pin.resetMessage')}
+        confirmLabel={t('pin.resetAction')}
+        onConfirm={() => signOut(runtime, { type: 'forgottenPin' })}
+        onCancel={() => setIsConfirmingReset(false)}
+      />
+    );
+  }
+  return (
+    <>
+      {prompt.isLockedOut ? (
+        <StatusHeader
+          icon={LockIcon}
+          tone="danger"
+          title={t('pin.lockedTitle')}
+          description={prompt.errorMessage}
+        />
+      ) : (
+        <PinPad
+          description={description}
+          errorMessage={prompt.errorMessage}
+          isBusy={prompt.isBusy}
+          onComplete={prompt.submitPin}
+          onBiometricsPress={prompt.requestBiometrics}
+        />
+      )}
+      <TextButton
+        label={t('pin.forgotten')}
+        isDisabled={prompt.isBusy}
+        onPress={onForgottenPin ?? (() => setIsConfirmingReset(true))}
+      />
+    </>
+  );
+}

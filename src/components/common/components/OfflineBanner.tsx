@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { colors, sizes, spacing } from '../../../theme';
+import { AppText, WifiOffIcon } from '../../ui';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const message = useIsOnline() ? undefined : t('common.offlineBanner');
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <WifiOffIcon size={sizes.icon} color={colors.onFill} />
+      <AppText
+        role="alert"
+        variant="labelBold"
+        color="onFill"
+        maxFontSizeMultiplier={1.4}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.warning,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+});

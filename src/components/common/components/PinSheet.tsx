@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Confirmation, Sheet } from '../../ui';
+import {
+  useCredentialPrompt,
+  type CredentialHandlers,
+} from '../hooks/useCredentialPrompt';
+import { CredentialPad } from './CredentialPad';
+
+interface PinSheetProps extends CredentialHandlers {
+  description: string;
+  /** A question that the user must confirm first. Only its initial value counts. */
+  question?: { title: string; message: string; confirmLabel: string };
+  onClose: () => void;
+}
+
+/** Takes the credential for one action. It cannot be closed while the action runs. */
+export function PinSheet({
+  description,
+  question: initialQuestion,
+  onClose,
+  ...handlers
+}: PinSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const prompt = useCredentialPrompt(handlers);
+  const [question, setQuestion] = useState(initialQuestion);
+  return (
+    <Sheet
+      title={question?.title ?? t('pin.enterTitle')}
+      isBusy={prompt.isBusy}
+      onClose={onClose}
+    >
+      {question ? (
+        <Confirmation
+          message={question.message}
+          confirmLabel={question.confirmLabel}
+          onConfirm={() => setQuestion(undefined)}
+          onCancel={onClose}
+        />
+      ) : (
+        <CredentialPad description={description} prompt={prompt} />
+      )}
+    </Sheet>
+  );
+}

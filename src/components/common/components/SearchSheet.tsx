@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { EmptyState, SearchIcon, Sheet, TextField } from '../../ui';
+
+interface SearchSheetProps<Item> {
+  title: string;
+  searchLabel: string;
+  searchText: string;
+  /** `placeholder` is shown while this is undefined. */
+  items: Item[] | undefined;
+  placeholder: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+  onSearchTextChange: (searchText: string) => void;
+  onClose: () => void;
+}
+
+export function SearchSheet<Item>({
+  title,
+  searchLabel,
+  searchText,
+  items,
+  placeholder,
+  renderItem,
+  onSearchTextChange,
+  onClose,
+}: SearchSheetProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isFullHeight title={title} onClose={onClose}>
+      <View style={styles.padded}>
+        <TextField
+          label={searchLabel}
+          value={searchText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onChangeText={onSearchTextChange}
+        />
+      </View>
+      <FlashList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.padded}
+        ListEmptyComponent={
+          items ? (
+            <EmptyState
+              icon={SearchIcon}
+              title={t('common.noMatches')}
+              description={t('common.noMatchesDescription')}
+            />
+          ) : (
+            placeholder
+          )
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingBottom: spacing.sm, paddingHorizontal: spacing.screen },
+});

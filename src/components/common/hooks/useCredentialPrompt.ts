@@ -1,0 +1,100 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../../api/describeError';
+import { getRefusalCode } from '../../../api/errors';
+import { useBiometrics } from '../../../hooks/useBiometrics';
+import type { ErrorCode } from '../../../types/api';
+
+const LOCKOUT_CODES: (ErrorCode | undefined)[] = [
+  'PIN_LOCKED',
+  'PIN_RESET_REQUIRED',
+];
+const CREDENTIAL_CODES: (ErrorCode | undefined)[] = [
+  ...LOCKOUT_CODES,
+  'PIN_INCORRECT',
+  'BIOMETRIC_SECRET_INVALID',
+];
+
+export interface CredentialHandlers {
+  onPin: (pin: string) => Promise<unknown>;
+  /** Omit it for an action that takes only the PIN. */
+  onBiometricSecret?: (biometricSecret: string) => Promise<unknown>;
+  /** Receives the errors that are not about the credential. Without it, the prompt shows them. */
+  onOtherError?: (error: Error) => void;
+}
+
+export interface CredentialPrompt {
+  isBusy: boolean;
+  isLockedOut: boolean;
+  errorMessage: string | undefined;
+  submitPin: (pin: string) => void;
+  /** Undefined if biometrics are off or not accepted. */
+  requestBiometrics: (() => void) | undefined;
+  /** Requests biometrics on the first call only, so that a pad shown again does not authorize unasked. */
+  requestInitialBiometrics: () => void;
+}
+
+export function useCredentialPrompt({
+  onPin,
+  onBiometricSecret,
+  onOtherError,
+}: CredentialHandlers): CredentialPrompt {
+  const { t } = useTranslation();
+  const biometrics = useBiometrics();
+  const [biometricMessage, setBiometricMessage] = useState<string>();
+  // `isPending` changes only with the next render, which a double tap can precede.
+  const isRunningRef = useRef(false);
+  const hasStartedRef = useRef(false);
+  const attempt = useMutation({
+    mutationFn: (action: () => Promise<unknown>) => action(),
+    onError: (error) => {
+      if (!CREDENTIAL_CODES.includes(getRefusalCode(error))) {
+        onOtherError?.(error);
+      }
+    },
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
+  });
+
+  function startAttempt(action: () => Promise<unknown>): void {
+    if (!isRunningRef.current) {
+      isRunningRef.current = true;
+      setBiometricMessage(undefined);
+      attempt.mutate(action);
+    }
+  }
+
+  async function authorizeWithBiometrics(): Promise<void> {
+    const result = await biometrics.readSecret();
+    if (result.status === 'verified') {
+      await onBiometricSecret?.(result.secret);
+    } else if (result.status === 'unavailable') {
+      setBiometricMessage(t('errors.BIOMETRIC_SECRET_INVALID'));
+    }
+  }
+
+  const requestBiometrics =
+    onBiometricSecret && biometrics.isEnabled
+      ? () => startAttempt(authorizeWithBiometrics)
+      : undefined;
+
+  function requestInitialBiometrics(): void {
+    if (!hasStartedRef.current) {
+      hasStartedRef.current = true;
+      requestBiometrics?.();
+    }
+  }
+
+  return {
+    isBusy: attempt.isPending,
+    isLockedOut: LOCKOUT_CODES.includes(getRefusalCode(attempt.error)),
+    errorMessage: attempt.error
+      ? describeError(t, attempt.error)
+      : biometricMessage,
+    submitPin: (pin) => startAttempt(() => onPin(pin)),
+    requestBiometrics,
+    requestInitialBiometrics,
+  };
+}

@@ -1,0 +1,44 @@
+export { AccountBadges } from './components/AccountBadges';
+export { AccountPicker } from './components/AccountPicker';
+export { AccountRadioList } from './components/AccountRadioList';
+export { AmountForm } from './components/AmountForm';
+export { BankAccountFields } from './components/BankAccountFields';
+export { CameraGate } from './components/CameraGate';
+export { CancelHoldButton } from './components/CancelHoldButton';
+export { CounterpartyHeader } from './components/CounterpartyHeader';
+export { CrashScreen } from './components/CrashScreen';
+export { CredentialPad } from './components/CredentialPad';
+export { LastUpdated } from './components/LastUpdated';
+export { NewPinPad } from './components/NewPinPad';
+export { OfflineBanner } from './components/OfflineBanner';
+export { PermissionDenied } from './components/PermissionDenied';
+export { PinSheet } from './components/PinSheet';
+export { QueryPlaceholder } from './components/QueryPlaceholder';
+export { SearchSheet } from './components/SearchSheet';
+export { StatusBadge } from './components/StatusBadge';
+export { SubmissionFooter } from './components/SubmissionFooter';
+export { TransactionItem } from './components/TransactionItem';
+export { VerificationCodeForm } from './components/VerificationCodeForm';
+export { useCredentialPrompt } from './hooks/useCredentialPrompt';
+export { usePrerequisites } from './hooks/usePrerequisites';
+export { usePullToRefresh } from './hooks/usePullToRefresh';
+export { type SubmissionDraft } from './hooks/useSubmission';
+export {
+  type BankAccountValues,
+  INITIAL_BANK_ACCOUNT_VALUES,
+  BANK_ACCOUNT_TEXT_FIELDS,
+  validateBankAccount,
+  toBankAccountInput,
+} from './utils/bankAccountForm';
+export { describeAccount } from './utils/describeAccount';
+export { readResendDelay } from './utils/readResendDelay';
+export { TYPE_ICONS, STATUS_STYLES } from './utils/statusStyles';
+export {
+  getAccountDetail,
+  getTimeDetail,
+  getNumberDetail,
+  listSlipDetails,
+  listTypeDetails,
+  describeFailure,
+  explainStatus,
+} from './utils/transactionDetails';

@@ -1,0 +1,41 @@
+import type { Tone } from '../../../theme';
+import type { Transaction } from '../../../types/api';
+import type { DisplayStatus } from '../../../utils/transactions';
+import {
+  ArrowDownLeftIcon,
+  CheckIcon,
+  ClockIcon,
+  FileTextIcon,
+  SendIcon,
+  ShieldAlertIcon,
+  StoreIcon,
+  Undo2Icon,
+  XIcon,
+  type IconComponent,
+} from '../../ui';
+
+export const TYPE_ICONS: Record<Transaction['type'], IconComponent> = {
+  payment: StoreIcon,
+  transfer: SendIcon,
+  incomingTransfer: ArrowDownLeftIcon,
+  taxPayment: FileTextIcon,
+};
+
+interface StatusStyle {
+  tone: Tone;
+  icon: IconComponent;
+  /** The money never left, or has come back. */
+  isVoid: boolean;
+}
+
+/** Only a completed transaction has the green check. */
+export const STATUS_STYLES: Record<DisplayStatus, StatusStyle> = {
+  completed: { tone: 'success', icon: CheckIcon, isVoid: false },
+  received: { tone: 'success', icon: CheckIcon, isVoid: false },
+  pending: { tone: 'warning', icon: ClockIcon, isVoid: false },
+  underReview: { tone: 'warning', icon: ShieldAlertIcon, isVoid: false },
+  failed: { tone: 'danger', icon: XIcon, isVoid: true },
+  notSent: { tone: 'danger', icon: XIcon, isVoid: true },
+  refunded: { tone: 'accent', icon: Undo2Icon, isVoid: true },
+  returned: { tone: 'accent', icon: Undo2Icon, isVoid: true },
+};

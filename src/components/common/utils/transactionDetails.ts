@@ -1,0 +1,124 @@
+import type { TFunction } from 'i18next';
+import type { Schemas, Transaction } from '../../../types/api';
+import { formatDestination } from '../../../utils/formatAccounts';
+import {
+  formatCalendarDate,
+  formatRelativeTime,
+  formatTimestamp,
+} from '../../../utils/formatDates';
+import { groupDigits, maskAccountNumber } from '../../../utils/formatNumbers';
+import { formatFiscalPeriod } from '../../../utils/formatTax';
+import {
+  getDisplayStatus,
+  type HistoryEntry,
+} from '../../../utils/transactions';
+import type { Detail } from '../../ui';
+
+export function getAccountDetail(
+  t: TFunction,
+  { bankName, accountNumberLast4 }: HistoryEntry
+): Detail {
+  return {
+    label: t('transactions.account'),
+    value: `${bankName} ${maskAccountNumber(accountNumberLast4)}`,
+  };
+}
+
+export function getTimeDetail(
+  t: TFunction,
+  { completedAt, createdAt }: Transaction
+): Detail {
+  return {
+    label: t('transactions.time'),
+    value: formatTimestamp(completedAt ?? createdAt),
+  };
+}
+
+export function getNumberDetail(
+  t: TFunction,
+  { transactionNumber }: Transaction
+): Detail {
+  return {
+    label: t('transactions.number'),
+    value: groupDigits(transactionNumber),
+  };
+}
+
+export function listSlipDetails(
+  t: TFunction,
+  slip: Schemas['TaxSlip']
+): Detail[] {
+  return [
+    { label: t('tax.municipality'), value: slip.municipalityName },
+    { label: t('tax.fiscalPeriod'), value: formatFiscalPeriod(t, slip) },
+    { label: t('tax.dueDate'), value: formatCalendarDate(t, slip.dueDate) },
+    { label: t('tax.paymentNumber'), value: groupDigits(slip.paymentNumber) },
+  ];
+}
+
+/** Lists the details that only this type of transaction has. */
+export function listTypeDetails(
+  t: TFunction,
+  transaction: Transaction
+): Detail[] {
+  switch (transaction.type) {
+    case 'payment':
+      return [
+        {
+          label: t('transactions.mode'),
+          value: t(`transactions.modes.${transaction.mode}`),
+        },
+      ];
+    case 'transfer':
+      return [
+        {
+          label: t('transfers.destination'),
+          value: formatDestination(t, transaction.destination),
+        },
+        { label: t('transfers.message'), value: transaction.message },
+      ];
+    case 'incomingTransfer':
+      return [{ label: t('transfers.message'), value: transaction.message }];
+    case 'taxPayment':
+      return [
+        { label: t('tax.receiptNumber'), value: transaction.receiptNo },
+        ...listSlipDetails(t, transaction),
+      ];
+  }
+}
+
+export function describeFailure(
+  t: TFunction,
+  { type, failureCode, failureMessage }: Transaction
+): string {
+  return type === 'taxPayment' && failureMessage
+    ? failureMessage
+    : t(`failures.${failureCode ?? 'DECLINED'}`);
+}
+
+/** Says whether money moved and what happens next. A completed transaction needs no explanation. */
+export function explainStatus(
+  t: TFunction,
+  transaction: Transaction
+): string | undefined {
+  const status = getDisplayStatus(transaction);
+  switch (status) {
+    case 'failed':
+      return t('submission.refused', {
+        reason: describeFailure(t, transaction),
+      });
+    case 'underReview':
+      return t('transactions.explanations.underReview', {
+        deadline: formatRelativeTime(
+          t,
+          transaction.reviewExpiresAt ?? transaction.createdAt
+        ),
+      });
+    case 'pending':
+    case 'refunded':
+    case 'returned':
+      return t(`transactions.explanations.${status}`);
+    default:
+      return undefined;
+  }
+}

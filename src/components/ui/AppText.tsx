@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  colors,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, includeFontPadding: false },
+});

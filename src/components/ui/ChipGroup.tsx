@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import type { SelectionProps } from './SegmentedControl';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={styles.target}
+      onPress={onPress}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText
+          variant={isSelected ? 'labelBold' : 'label'}
+          color={isSelected ? 'onFill' : 'secondary'}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    backgroundColor: colors.highlight,
+    borderRadius: radii.pill,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 7,
+  },
+  selectedChip: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type TextVariant } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export interface Detail {
+  label: string;
+  /** A detail without a value is left out. */
+  value: string | ReactElement | null | undefined;
+}
+
+interface DetailListProps {
+  details: Detail[];
+  valueVariant?: TextVariant;
+}
+
+export function DetailList({
+  details,
+  valueVariant = 'label',
+}: DetailListProps): ReactElement {
+  return (
+    <Card>
+      {details
+        .filter(({ value }) => value)
+        .map(({ label, value }) => (
+          <View key={label} style={styles.row}>
+            <AppText variant="label" color="muted">
+              {label}
+            </AppText>
+            <View style={styles.value}>
+              {typeof value === 'string' ? (
+                <AppText variant={valueVariant} align="right">
+                  {value}
+                </AppText>
+              ) : (
+                value
+              )}
+            </View>
+          </View>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: spacing.md,
+  },
+  value: { alignItems: 'flex-end', flexGrow: 1, maxWidth: '100%' },
+});

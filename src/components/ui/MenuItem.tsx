@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '../../theme';
+import { AppText } from './AppText';
+import { ChevronRightIcon, type IconComponent } from './icons';
+import { ListItem, type ListItemProps } from './ListItem';
+
+interface MenuItemProps extends Pick<
+  ListItemProps,
+  'title' | 'subtitle' | 'isDisabled' | 'onPress'
+> {
+  icon: IconComponent;
+  value?: string;
+  isDestructive?: boolean;
+}
+
+export function MenuItem({
+  icon: Icon,
+  value,
+  isDestructive,
+  ...listItemProps
+}: MenuItemProps): ReactElement {
+  return (
+    <ListItem
+      {...listItemProps}
+      titleColor={isDestructive ? 'danger' : 'text'}
+      leading={
+        <Icon
+          size={sizes.icon}
+          color={isDestructive ? colors.danger : colors.accent}
+        />
+      }
+      trailing={
+        <>
+          {value ? (
+            <AppText
+              variant="label"
+              color="muted"
+              numberOfLines={1}
+              style={styles.value}
+            >
+              {value}
+            </AppText>
+          ) : null}
+          {!isDestructive && (
+            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '32%' },
+});

@@ -1,0 +1,62 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radii, spacing, tones } from '../../theme';
+import { AppText } from './AppText';
+import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from './icons';
+import { TextButton } from './TextButton';
+
+const ICONS = {
+  accent: InfoIcon,
+  warning: TriangleAlertIcon,
+  danger: CircleAlertIcon,
+};
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof ICONS;
+  action?: ComponentProps<typeof TextButton>;
+}
+
+export function Notice({
+  message,
+  tone = 'accent',
+  action,
+}: NoticeProps): ReactElement {
+  const Icon = ICONS[tone];
+  const isAlert = tone !== 'accent';
+  useAnnouncement(isAlert ? message : undefined);
+  return (
+    <View style={[styles.notice, { backgroundColor: tones[tone].background }]}>
+      <View style={styles.icon}>
+        <Icon size={18} color={tones[tone].foreground} />
+      </View>
+      <View style={styles.content}>
+        <AppText
+          role={isAlert ? 'alert' : undefined}
+          variant="label"
+          color="secondary"
+        >
+          {message}
+        </AppText>
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: radii.control,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  icon: { padding: 2 },
+  content: { flex: 1 },
+  action: { alignItems: 'flex-start', marginVertical: -spacing.sm },
+});

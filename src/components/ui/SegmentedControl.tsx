@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface SelectionProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+            onPress={() => onChange(option.value)}
+          >
+            <AppText
+              variant={isSelected ? 'labelBold' : 'label'}
+              color={isSelected ? 'text' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    backgroundColor: colors.surface,
+    borderRadius: radii.control,
+    flexDirection: 'row',
+    padding: spacing.xs,
+  },
+  segment: { borderRadius: radii.badge, flex: 1, justifyContent: 'center' },
+  selectedSegment: { backgroundColor: colors.border },
+});

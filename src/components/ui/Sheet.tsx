@@ -1,0 +1,114 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSessionStore } from '../../hooks/useRuntime';
+import { colors, radii, spacing } from '../../theme';
+import { TitleBar } from './TitleBar';
+
+const SLIDE_DISTANCE = 160;
+
+interface SheetProps {
+  title: string;
+  /** Fills the screen and leaves scrolling to `children`. */
+  isFullHeight?: boolean;
+  /** While true, neither Back nor the backdrop closes the sheet. */
+  isBusy?: boolean;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/** A bottom sheet that is open while it is mounted. iOS presents one at a time, so change its content for a next step. */
+export function Sheet({
+  title,
+  isFullHeight,
+  isBusy,
+  children,
+  onClose,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  // A modal has its own window, which the lock screen cannot cover.
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+  useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
+
+  function handleClose(): void {
+    if (!isBusy) {
+      onClose();
+    }
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={!isLocked}
+      onRequestClose={handleClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.sm }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={handleClose}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+            slideStyle,
+          ]}
+        >
+          <TitleBar title={title} onClose={isBusy ? undefined : onClose} />
+          {isFullHeight ? (
+            children
+          ) : (
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    backgroundColor: colors.backdrop,
+    flex: 1,
+    justifyContent: 'flex-end',
+  },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    flexShrink: 1,
+    paddingTop: spacing.sm,
+  },
+  fullHeight: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+});
