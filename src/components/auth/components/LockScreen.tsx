@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { spacing } from '../../../theme';
+import { CredentialPad, useCredentialPrompt } from '../../common';
+import { AppText, Logo, Screen } from '../../ui';
+
+export function LockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { api, sessionStore } = useRuntime();
+  const isOnline = useIsOnline();
+  // The keychain releases the secret only after a biometric check, so that needs no connection.
+  const prompt = useCredentialPrompt({
+    onPin: unlockWithPin,
+    onBiometricSecret: async () => unlockApp(),
+  });
+
+  function unlockApp(): void {
+    sessionStore.setState({ isLocked: false });
+  }
+
+  async function unlockWithPin(pin: string): Promise<void> {
+    await api.POST('/me/pin/verify', { body: { pin } });
+    unlockApp();
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Screen>
+        <View style={styles.header}>
+          <Logo size={56} />
+          <AppText role="heading" variant="heading">
+            {t('auth.lock.title')}
+          </AppText>
+        </View>
+        <CredentialPad
+          description={
+            isOnline
+              ? t('auth.lock.description')
+              : t('auth.lock.offlineDescription')
+          }
+          prompt={prompt}
+        />
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.md,
+    justifyContent: 'flex-end',
+  },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { spacing } from '../../../theme';
+import { TYPE_ICONS } from '../../common';
+import { AppText, IconTile, Logo } from '../../ui';
+
+const FEATURE_TYPES = ['payment', 'transfer', 'taxPayment'] as const;
+
+export function WelcomeIntroduction(): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  return (
+    <View style={isCompact ? styles.compact : styles.regular}>
+      <Logo size={isCompact ? 48 : 72} />
+      <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+        {t('auth.tagline')}
+      </AppText>
+      <View style={styles.features}>
+        {FEATURE_TYPES.map((type) => (
+          <View key={type} style={styles.feature}>
+            <IconTile icon={TYPE_ICONS[type]} />
+            <AppText variant={isCompact ? 'label' : 'body'} color="secondary">
+              {t(`auth.features.${type}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  regular: { gap: spacing.screen, paddingTop: 56 },
+  compact: { gap: spacing.md, paddingTop: spacing.md },
+  features: { gap: spacing.md },
+  feature: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+});

@@ -1,0 +1,35 @@
+import { readData } from '../../../api/client';
+import { usePreferences, useRuntime } from '../../../hooks/useRuntime';
+import { readResendDelay } from '../../common';
+
+interface SmsSignIn {
+  /** Resolves to the seconds until the next code can be requested. */
+  requestCode: (phone: string) => Promise<number>;
+  verifyCode: (phone: string, code: string) => Promise<void>;
+}
+
+export function useSmsSignIn(): SmsSignIn {
+  const { api, services, sessionStore } = useRuntime();
+  const { language } = usePreferences();
+
+  function requestCode(phone: string): Promise<number> {
+    return readResendDelay(
+      readData(api.POST('/auth/sms/start', { body: { phone, language } }))
+    );
+  }
+
+  async function verifyCode(phone: string, code: string): Promise<void> {
+    const deviceId = await services.device.getDeviceId();
+    const { token, nextStep } = await readData(
+      api.POST('/auth/sms/verify', {
+        body: { phone, code, deviceId, language },
+      })
+    );
+    const { signOutReason, startSession } = sessionStore.getState();
+    const isResettingPin =
+      nextStep === 'verifyPin' && signOutReason?.type === 'forgottenPin';
+    await startSession(token, isResettingPin ? 'resetPin' : nextStep);
+  }
+
+  return { requestCode, verifyCode };
+}

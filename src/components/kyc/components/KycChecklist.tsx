@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors, sizes } from '../../../theme';
+import type { Schemas } from '../../../types/api';
+import { formatRelativeTime } from '../../../utils/formatDates';
+import { AppText, Card, CircleCheckIcon, ClockIcon, ListItem } from '../../ui';
+
+interface KycChecklistProps {
+  kycCase: Schemas['KycCase'];
+}
+
+export function KycChecklist({ kycCase }: KycChecklistProps): ReactElement {
+  const { t } = useTranslation();
+  const isApproved = kycCase.status === 'approved';
+  const reviewState = isApproved
+    ? t('kyc.checklist.approved')
+    : t('kyc.checklist.received', {
+        time: formatRelativeTime(t, kycCase.submittedAt),
+      });
+  const items = [
+    {
+      title: t('kyc.steps.applicant'),
+      state: t('kyc.checklist.entered'),
+      isDone: true,
+    },
+    {
+      title: t('kyc.steps.document'),
+      state: t(`kyc.documentTypes.${kycCase.documentType}`),
+      isDone: true,
+    },
+    {
+      title: t('kyc.steps.selfieImage'),
+      state: t('kyc.checklist.taken'),
+      isDone: true,
+    },
+    {
+      title: t('kyc.checklist.review'),
+      state: reviewState,
+      isDone: isApproved,
+    },
+  ];
+  return (
+    <Card>
+      {items.map(({ title, state, isDone }) => (
+        <ListItem
+          key={title}
+          title={title}
+          leading={
+            isDone ? (
+              <CircleCheckIcon size={sizes.largeIcon} color={colors.success} />
+            ) : (
+              <ClockIcon size={sizes.largeIcon} color={colors.warning} />
+            )
+          }
+          trailing={
+            <AppText variant="label" color="muted" maxFontSizeMultiplier={1.2}>
+              {state}
+            </AppText>
+          }
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../hooks/useUser';
+import type { ScreenProps } from '../../../types/navigation';
+import { QueryPlaceholder } from '../../common';
+import { Button, DetailSkeleton, Notice, Screen, TitleBar } from '../../ui';
+import { useKycCase } from '../hooks/useKycCase';
+import { KycChecklist } from './KycChecklist';
+import { KycRequirements } from './KycRequirements';
+import { KycStatusHeader } from './KycStatusHeader';
+
+export function KycStatusScreen({
+  navigation,
+}: ScreenProps<'KycStatus'>): ReactElement {
+  const { t } = useTranslation();
+  const isSubmitted = useUser().data?.kycStatus !== 'none';
+  const caseQuery = useKycCase(isSubmitted);
+  const kycCase = caseQuery.data;
+  const status = isSubmitted ? kycCase?.status : 'none';
+  const needsSubmission = status === 'none' || status === 'rejected';
+
+  function renderAction(): ReactElement {
+    if (needsSubmission) {
+      return (
+        <Button
+          label={status === 'none' ? t('kyc.start') : t('kyc.resubmit')}
+          onPress={() =>
+            navigation.navigate('KycForm', {
+              purpose: 'signUp',
+              applicant: kycCase?.applicant,
+            })
+          }
+        />
+      );
+    }
+    if (status === 'approved') {
+      return (
+        <Button
+          label={t('accounts.link')}
+          onPress={() => navigation.replace('LinkAccount')}
+        />
+      );
+    }
+    return (
+      <Button
+        variant="secondary"
+        label={t('common.goHome')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<TitleBar title={t('kyc.title')} onClose={navigation.goBack} />}
+      footer={renderAction()}
+    >
+      {status ? (
+        <KycStatusHeader status={status} rejectReason={kycCase?.rejectReason} />
+      ) : (
+        <QueryPlaceholder query={caseQuery} skeleton={<DetailSkeleton />} />
+      )}
+      {needsSubmission ? (
+        <KycRequirements />
+      ) : (
+        kycCase && <KycChecklist kycCase={kycCase} />
+      )}
+      {status === 'pending' && (
+        <Notice message={t('kyc.lockedUntilApproval')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
+import { submitNewPin } from '../../../runtime/session';
+import type { ScreenProps } from '../../../types/navigation';
+import { NewPinPad, QueryPlaceholder } from '../../common';
+import {
+  Button,
+  DetailSkeleton,
+  ErrorNotice,
+  KeyRoundIcon,
+  Notice,
+  Screen,
+  StatusHeader,
+  TitleBar,
+} from '../../ui';
+import { usePinReset } from '../hooks/usePinReset';
+import { KycRequirements } from './KycRequirements';
+import { KycStatusHeader } from './KycStatusHeader';
+
+export function PinResetScreen({
+  navigation,
+}: ScreenProps<'PinReset'>): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const updateSession = useSessionStore((state) => state.updateSession);
+  const { query, restart } = usePinReset();
+  const header = (
+    <TitleBar
+      title={t('pin.resetTitle')}
+      onBack={() => updateSession({ step: 'verifyPin' })}
+    />
+  );
+
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <QueryPlaceholder query={query} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const { method, status, rejectReason } = query.data;
+  if (method === 'restart') {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button
+            label={t('pin.restartAction')}
+            isLoading={restart.isPending}
+            onPress={restart.mutate}
+          />
+        }
+      >
+        <StatusHeader
+          icon={KeyRoundIcon}
+          tone="accent"
+          title={t('pin.restartTitle')}
+          description={t('pin.restartDescription')}
+        />
+        <ErrorNotice error={restart.error} />
+      </Screen>
+    );
+  }
+  if (status === 'approved') {
+    return (
+      <Screen header={header}>
+        <NewPinPad
+          onSubmit={(pin) =>
+            submitNewPin(runtime, '/auth/pin-reset/complete', pin)
+          }
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        status !== 'pending' && (
+          <Button
+            label={status === 'none' ? t('kyc.start') : t('kyc.resubmit')}
+            onPress={() =>
+              navigation.navigate('KycForm', { purpose: 'pinReset' })
+            }
+          />
+        )
+      }
+    >
+      <KycStatusHeader status={status} rejectReason={rejectReason} />
+      {status !== 'pending' && <KycRequirements />}
+      <Notice message={t('pin.resetAfterReview')} />
+    </Screen>
+  );
+}

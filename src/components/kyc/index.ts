@@ -1,0 +1,3 @@
+export { KycFormScreen } from './components/KycFormScreen';
+export { KycStatusScreen } from './components/KycStatusScreen';
+export { PinResetScreen } from './components/PinResetScreen';
