@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../hooks/useAccounts';
+import type { Tone } from '../../../theme';
+import type { Schemas } from '../../../types/api';
+import type { ScreenProps } from '../../../types/navigation';
+import { describeAccount, QueryPlaceholder } from '../../common';
+import {
+  Button,
+  Card,
+  DetailSkeleton,
+  ErrorNotice,
+  LandmarkIcon,
+  ListItem,
+  Screen,
+  StatusHeader,
+  TitleBar,
+} from '../../ui';
+import { useAccountLink, useOpenBankPage } from '../hooks/useAccountLink';
+
+const STATUS_TONES: Record<Schemas['AccountLink']['status'], Tone> = {
+  pending: 'accent',
+  linked: 'success',
+  refused: 'danger',
+  holderMismatch: 'danger',
+  expired: 'warning',
+};
+
+export function LinkResultScreen({
+  navigation,
+  route,
+}: ScreenProps<'LinkResult'>): ReactElement {
+  const { t } = useTranslation();
+  const linkQuery = useAccountLink(route.params.linkId);
+  const bankPage = useOpenBankPage();
+  const link = linkQuery.data;
+  const account = useAccounts().data?.find(({ id }) => id === link?.accountId);
+
+  function renderAction(): ReactElement | undefined {
+    switch (link?.status) {
+      case undefined:
+        return undefined;
+      case 'pending':
+        return (
+          <Button
+            label={t('accounts.reopenBankPage')}
+            onPress={() => bankPage.mutate(link)}
+          />
+        );
+      case 'linked':
+        return (
+          <Button label={t('common.done')} onPress={navigation.popToTop} />
+        );
+      default:
+        return <Button label={t('common.retry')} onPress={navigation.goBack} />;
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <TitleBar
+          title={t('accounts.linkTitle')}
+          onClose={navigation.popToTop}
+        />
+      }
+      footer={renderAction()}
+    >
+      {link ? (
+        <StatusHeader
+          icon={LandmarkIcon}
+          tone={STATUS_TONES[link.status]}
+          isPulsing={link.status === 'pending'}
+          title={t(`accounts.linkResults.${link.status}.title`)}
+          description={t(`accounts.linkResults.${link.status}.description`)}
+        />
+      ) : (
+        <QueryPlaceholder query={linkQuery} skeleton={<DetailSkeleton />} />
+      )}
+      {account && (
+        <Card>
+          <ListItem {...describeAccount(t, account)} />
+        </Card>
+      )}
+      <ErrorNotice error={bankPage.error} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useAccounts } from '../../../hooks/useAccounts';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { radii } from '../../../theme';
+import { QueryPlaceholder, usePullToRefresh } from '../../common';
+import { Logo, Screen, Skeleton, TabTitleBar } from '../../ui';
+import { ACCOUNT_CARD_HEIGHT, AccountCarousel } from './AccountCarousel';
+import { MoneyActions } from './MoneyActions';
+import { RecentTransactions } from './RecentTransactions';
+import { SetupCard } from './SetupCard';
+
+export function HomeScreen(): ReactElement {
+  const { queryClient } = useRuntime();
+  const accountsQuery = useAccounts();
+  const refreshControl = usePullToRefresh(() =>
+    queryClient.refetchQueries({ type: 'active' })
+  );
+  const [accountIndex, setAccountIndex] = useState(0);
+  const accounts = useMemo(
+    () =>
+      accountsQuery.data
+        ?.slice()
+        .sort(
+          (left, right) => Number(right.isDefault) - Number(left.isDefault)
+        ),
+    [accountsQuery.data]
+  );
+
+  function renderAccounts(): ReactElement {
+    if (!accounts) {
+      return (
+        <QueryPlaceholder
+          query={accountsQuery}
+          skeleton={
+            <Skeleton height={ACCOUNT_CARD_HEIGHT} borderRadius={radii.card} />
+          }
+        />
+      );
+    }
+    if (accounts.length === 0) {
+      return <SetupCard />;
+    }
+    // A change of the accounts or their order starts again at the default account.
+    return (
+      <AccountCarousel
+        key={accounts.map(({ id }) => id).join()}
+        accounts={accounts}
+        index={accountIndex}
+        onIndexChange={setAccountIndex}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <TabTitleBar
+          title="Jikapay"
+          titleVariant="wordmark"
+          leading={<Logo size={30} />}
+        />
+      }
+      refreshControl={refreshControl}
+    >
+      {renderAccounts()}
+      <MoneyActions accountId={accounts?.[accountIndex]?.id} />
+      <RecentTransactions />
+    </Screen>
+  );
+}
