@@ -1,0 +1,124 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { readData } from '../../../api/client';
+import { getRefusalCode } from '../../../api/errors';
+import { queryKeys } from '../../../api/queryKeys';
+import { useHasDeadlinePassed } from '../../../hooks/useClock';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRuntime } from '../../../hooks/useRuntime';
+import type { Credential, Schemas } from '../../../types/api';
+
+export interface TimedCode extends Pick<
+  Schemas['PresentCode'],
+  'id' | 'accountId' | 'token'
+> {
+  lifetimeMs: number;
+  /** The expiry on this phone's clock. */
+  deadlineMs: number;
+}
+
+interface PresentCode {
+  /** Defined only while it is unexpired and belongs to the selected account. */
+  code: TimedCode | undefined;
+  /** Every code that this screen has shown. A store can charge one just before its replacement. */
+  issuedCodeIds: string[];
+  needsCredential: boolean;
+  replacementError: Error | null;
+  authorize: (credential: Credential) => Promise<void>;
+  retryReplacement: () => void;
+}
+
+/** Counts the lifetime from before the request, so the deadline is never late and the phone's clock may be wrong. */
+async function requestTimedCode(
+  sendRequest: () => Promise<Schemas['PresentCode']>
+): Promise<TimedCode> {
+  const requestedAtMs = Date.now();
+  const code = await sendRequest();
+  const lifetimeMs = Date.parse(code.expiresAt) - Date.parse(code.issuedAt);
+  return { ...code, lifetimeMs, deadlineMs: requestedAtMs + lifetimeMs };
+}
+
+/** Keeps a valid code for `accountId` while `isVisible`, and cancels it on unmount. */
+export function usePresentCode(
+  accountId: string,
+  isVisible: boolean
+): PresentCode {
+  const { api, queryClient } = useRuntime();
+  const isOnline = useIsOnline();
+  const [codes, setCodes] = useState<TimedCode[]>([]);
+  const [authorizedCodeId, setAuthorizedCodeId] = useState<string>();
+  const latestCode = codes.at(-1);
+  const isExpired = useHasDeadlinePassed(latestCode?.deadlineMs ?? Infinity);
+
+  const {
+    mutate: replaceCode,
+    reset: resetReplacement,
+    isPending: isReplacing,
+    error,
+  } = useMutation({
+    mutationFn: (id: string) =>
+      requestTimedCode(() =>
+        readData(
+          api.POST('/present-codes/{id}/replace', {
+            params: { path: { id } },
+            body: { accountId },
+          })
+        )
+      ),
+    onSuccess: (code) => setCodes((earlierCodes) => [...earlierCodes, code]),
+    // The cause may be a charge whose push message has not arrived.
+    onError: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.allHistories }),
+  });
+
+  // After a failed request the server may have cancelled the latest code all the same.
+  const isOutdated =
+    isExpired ||
+    latestCode?.accountId !== accountId ||
+    isReplacing ||
+    error !== null;
+  const codeIdToReplace =
+    isOutdated && isVisible && isOnline && !isReplacing && !error
+      ? latestCode?.id
+      : undefined;
+  useEffect(() => {
+    if (codeIdToReplace) {
+      replaceCode(codeIdToReplace);
+    }
+  }, [codeIdToReplace, replaceCode]);
+
+  // The server cancels the code's replacements with it. If the request is lost, the code expires.
+  useEffect(() => {
+    return () => {
+      if (authorizedCodeId) {
+        api
+          .DELETE('/present-codes/{id}', {
+            params: { path: { id: authorizedCodeId } },
+          })
+          .catch(() => undefined);
+      }
+    };
+  }, [api, authorizedCodeId]);
+
+  async function authorize(credential: Credential): Promise<void> {
+    const code = await requestTimedCode(() =>
+      readData(
+        api.POST('/present-codes', { body: { accountId, ...credential } })
+      )
+    );
+    setCodes((earlierCodes) => [...earlierCodes, code]);
+    setAuthorizedCodeId(code.id);
+    resetReplacement();
+  }
+
+  const needsCredential =
+    !latestCode || getRefusalCode(error) === 'CREDENTIAL_REQUIRED';
+  return {
+    code: isOutdated ? undefined : latestCode,
+    issuedCodeIds: codes.map(({ id }) => id),
+    needsCredential,
+    replacementError: needsCredential ? null : error,
+    authorize,
+    retryReplacement: () => latestCode && replaceCode(latestCode.id),
+  };
+}

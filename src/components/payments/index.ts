@@ -1,0 +1,2 @@
+export { EnterAmountScreen } from './components/EnterAmountScreen';
+export { ShowCodeScreen } from './components/ShowCodeScreen';

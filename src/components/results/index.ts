@@ -1,0 +1,2 @@
+export { SubmissionResultScreen } from './components/SubmissionResultScreen';
+export { TransactionResultScreen } from './components/TransactionResultScreen';

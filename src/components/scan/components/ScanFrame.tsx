@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { colors, radii, spacing } from '../../../theme';
+import { AppText } from '../../ui';
+
+const CORNERS_PATH =
+  'M1 22V11A10 10 0 0 1 11 1H22M78 1H89A10 10 0 0 1 99 11V22M99 78V89A10 10 0 0 1 89 99H78M22 99H11A10 10 0 0 1 1 89V78';
+
+interface ScanFrameProps {
+  instruction: string;
+  isBusy: boolean;
+}
+
+export function ScanFrame({
+  instruction,
+  isBusy,
+}: ScanFrameProps): ReactElement {
+  const size = useIsCompactScreen() ? 180 : 260;
+  return (
+    <View style={styles.container}>
+      <View>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Path
+            d={CORNERS_PATH}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </Svg>
+        {isBusy && (
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={colors.accent}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      <View style={styles.instruction}>
+        <AppText align="center" maxFontSizeMultiplier={1.4}>
+          {instruction}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    flex: 1,
+    gap: spacing.screen,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+    pointerEvents: 'none',
+  },
+  instruction: {
+    backgroundColor: colors.backdrop,
+    borderRadius: radii.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});
