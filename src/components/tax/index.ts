@@ -1,0 +1,2 @@
+export { TaxConfirmScreen } from './components/TaxConfirmScreen';
+export { TaxReceiptScreen } from './components/TaxReceiptScreen';

@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Schemas } from '../../../types/api';
+import type { ScreenProps } from '../../../types/navigation';
+import { QueryPlaceholder, usePrerequisites } from '../../common';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  ListSkeleton,
+  Screen,
+  SendIcon,
+  TitleBar,
+  Trash2Icon,
+  UsersIcon,
+} from '../../ui';
+import { usePayees } from '../hooks/usePayees';
+import { DeletePayeeSheet } from './DeletePayeeSheet';
+import { PayeeItem } from './PayeeItem';
+
+export function PayeesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Payees'>): ReactElement {
+  const { t } = useTranslation();
+  const { accountId } = route.params;
+  const isOnline = useIsOnline();
+  const payeesQuery = usePayees();
+  const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
+  const [payeeToDelete, setPayeeToDelete] = useState<Schemas['Payee']>();
+  const payees = payeesQuery.data;
+
+  return (
+    <Screen
+      header={<TitleBar title={t('payees.title')} onBack={navigation.goBack} />}
+    >
+      {!payees && (
+        <QueryPlaceholder query={payeesQuery} skeleton={<ListSkeleton />} />
+      )}
+      {payees?.length === 0 && (
+        <EmptyState
+          icon={UsersIcon}
+          title={t('payees.emptyTitle')}
+          description={t('payees.emptyDescription')}
+          action={{
+            label: t('transfers.send'),
+            icon: SendIcon,
+            isDisabled: !isOnline,
+            onPress: () =>
+              runIfAbleToPay(() =>
+                navigation.navigate('Send', { accountId }, { pop: true })
+              ),
+          }}
+        />
+      )}
+      {payees && payees.length > 0 && (
+        <Card>
+          {payees.map((payee) => (
+            <View key={payee.id} style={styles.row}>
+              <View style={styles.payee}>
+                <PayeeItem payee={payee} accountId={accountId} />
+              </View>
+              <IconButton
+                icon={Trash2Icon}
+                color="muted"
+                label={t('payees.deleteLabel', { name: payee.resolvedName })}
+                onPress={() => setPayeeToDelete(payee)}
+              />
+            </View>
+          ))}
+        </Card>
+      )}
+      {payeeToDelete && (
+        <DeletePayeeSheet
+          payee={payeeToDelete}
+          onClose={() => setPayeeToDelete(undefined)}
+        />
+      )}
+      {prerequisiteSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  payee: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAliases } from '../../../hooks/useAliases';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useUser } from '../../../hooks/useUser';
+import type { Schemas } from '../../../types/api';
+import type { ScreenProps } from '../../../types/navigation';
+import { QueryPlaceholder, usePrerequisites } from '../../common';
+import {
+  AppText,
+  AtSignIcon,
+  Button,
+  Card,
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  TitleBar,
+} from '../../ui';
+import { ALIAS_ICONS, AliasItem } from './AliasItem';
+import { AliasSheet } from './AliasSheet';
+
+export function ReceiveSettingsScreen({
+  navigation,
+}: ScreenProps<'ReceiveSettings'>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const user = useUser().data;
+  const aliasesQuery = useAliases();
+  const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
+  const [openAliasId, setOpenAliasId] = useState<string>();
+  const aliases = aliasesQuery.data;
+  const openAlias = aliases?.find(({ id }) => id === openAliasId);
+  const canAddPhone =
+    user?.phoneVerified && !aliases?.some(({ kind }) => kind === 'phone');
+  const addableKinds: Schemas['AliasKind'][] = canAddPhone
+    ? ['phone', 'email']
+    : ['email'];
+
+  return (
+    <Screen
+      header={
+        <TitleBar title={t('aliases.title')} onBack={navigation.goBack} />
+      }
+      footer={
+        aliases &&
+        addableKinds.map((kind, index) => (
+          <Button
+            key={kind}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            icon={ALIAS_ICONS[kind]}
+            label={t(`aliases.add.${kind}`)}
+            isDisabled={!isOnline}
+            onPress={() =>
+              runIfAbleToPay(() => navigation.navigate('AddAlias', { kind }))
+            }
+          />
+        ))
+      }
+    >
+      {!aliases && (
+        <QueryPlaceholder
+          query={aliasesQuery}
+          skeleton={<ListSkeleton rowCount={2} />}
+        />
+      )}
+      {aliases?.length === 0 && (
+        <EmptyState
+          icon={AtSignIcon}
+          title={t('aliases.emptyTitle')}
+          description={t('aliases.description')}
+        />
+      )}
+      {aliases && aliases.length > 0 && (
+        <>
+          <AppText variant="label" color="secondary">
+            {t('aliases.description')}
+          </AppText>
+          <Card>
+            {aliases.map((alias) => (
+              <AliasItem
+                key={alias.id}
+                alias={alias}
+                onPress={() => setOpenAliasId(alias.id)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {openAlias && (
+        <AliasSheet
+          alias={openAlias}
+          onClose={() => setOpenAliasId(undefined)}
+        />
+      )}
+      {prerequisiteSheet}
+    </Screen>
+  );
+}

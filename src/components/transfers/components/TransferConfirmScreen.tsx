@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object } from 'yup';
+import { getRefusalCode } from '../../../api/errors';
+import { LIMITS } from '../../../api/limits';
+import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import type { ScreenProps } from '../../../types/navigation';
+import { formatDestination } from '../../../utils/formatAccounts';
+import { getDestinationKey } from '../../../utils/transactions';
+import {
+  createMaxLengthSchema,
+  validateValues,
+} from '../../../utils/validation';
+import {
+  AccountPicker,
+  SubmissionFooter,
+  type SubmissionDraft,
+} from '../../common';
+import {
+  AmountText,
+  AppText,
+  DetailList,
+  FormTextField,
+  Notice,
+  Screen,
+  TitleBar,
+} from '../../ui';
+
+interface MessageValues {
+  message?: string;
+}
+
+export function TransferConfirmScreen({
+  navigation,
+  route,
+}: ScreenProps<'TransferConfirm'>): ReactElement {
+  const { t } = useTranslation();
+  const { recipient, amountYen } = route.params;
+  const { recipientId, resolvedName, destination } = recipient;
+  const { account, selectAccount } = useAccountSelection(
+    route.params.accountId
+  );
+  const schema = object({
+    message: createMaxLengthSchema(
+      LIMITS.maxMessageLength,
+      t('errors.TEXT_TOO_LONG')
+    ),
+  });
+
+  function createDraft(
+    accountId: string,
+    { message }: MessageValues
+  ): SubmissionDraft {
+    return {
+      request: {
+        type: 'transfer',
+        input: { recipientId, accountId, amountYen, message },
+      },
+      title: resolvedName,
+      counterpartyKey: getDestinationKey(destination),
+      amountYen,
+      retryRoute: {
+        name: 'TransferConfirm',
+        params: { recipient, amountYen, message },
+      },
+    };
+  }
+
+  function resolveAgain({ message }: MessageValues): void {
+    navigation.popToTop();
+    navigation.navigate('SendAgain', {
+      destination,
+      previousName: resolvedName,
+      amountYen,
+      message,
+      accountId: account?.id,
+    });
+  }
+
+  return (
+    // The footer submits, after the credential check. The form only validates.
+    <Form<MessageValues>
+      initialValues={{ message: route.params.message }}
+      validate={(values) => validateValues(schema, values)}
+      onSubmit={() => undefined}
+    >
+      {({ values, invalid }) => (
+        <Screen
+          header={
+            <TitleBar
+              title={t('transfers.confirmTitle')}
+              onBack={navigation.goBack}
+            />
+          }
+          footer={
+            <SubmissionFooter
+              label={t('transfers.send')}
+              account={account}
+              isDisabled={invalid}
+              createDraft={(accountId) => createDraft(accountId, values)}
+              getRefusalAction={(error) =>
+                getRefusalCode(error) === 'RECIPIENT_EXPIRED'
+                  ? {
+                      label: t('transfers.lookUp'),
+                      onPress: () => resolveAgain(values),
+                    }
+                  : undefined
+              }
+            />
+          }
+        >
+          <View>
+            <AppText variant="heading" align="center">
+              {resolvedName}
+            </AppText>
+            <AmountText amountYen={amountYen} maxFontSize={48} />
+          </View>
+          <DetailList
+            details={[
+              {
+                label: t('transfers.destination'),
+                value: formatDestination(t, destination),
+              },
+              { label: t('transfers.fee'), value: t('transfers.noFee') },
+            ]}
+          />
+          <FormTextField
+            name="message"
+            label={t('transfers.optionalMessage')}
+            maxCharacterCount={LIMITS.maxMessageLength}
+          />
+          <AccountPicker account={account} onSelect={selectAccount} />
+          <Notice message={t('transfers.irrevocable')} />
+        </Screen>
+      )}
+    </Form>
+  );
+}
