@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import type { HistoryFilter } from '../../../types/api';
+import { isFilterEmpty } from '../../../utils/historyFilter';
+import { usePrerequisites } from '../../common';
+import {
+  EmptyState,
+  ReceiptTextIcon,
+  ScanLineIcon,
+  SearchIcon,
+} from '../../ui';
+
+interface HistoryEmptyStateProps {
+  filter: HistoryFilter;
+  onClearFilter: () => void;
+}
+
+export function HistoryEmptyState({
+  filter,
+  onClearFilter,
+}: HistoryEmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isOnline = useIsOnline();
+  const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
+
+  if (!isFilterEmpty(filter)) {
+    return (
+      <EmptyState
+        icon={SearchIcon}
+        title={t('history.noMatchTitle')}
+        description={t('history.noMatchDescription')}
+        action={{ label: t('history.clearFilter'), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        icon={ReceiptTextIcon}
+        title={t('history.emptyTitle')}
+        description={t('history.emptyDescription')}
+        action={{
+          label: t('payments.scanToPay'),
+          icon: ScanLineIcon,
+          isDisabled: !isOnline,
+          onPress: () =>
+            runIfAbleToPay(() =>
+              navigation.navigate('Scan', { target: 'anyCode' })
+            ),
+        }}
+      />
+      {prerequisiteSheet}
+    </>
+  );
+}

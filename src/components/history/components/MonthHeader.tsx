@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../types/api';
+import { formatMonth } from '../../../utils/formatDates';
+import { formatYen } from '../../../utils/formatNumbers';
+import { AppText, Section } from '../../ui';
+
+interface MonthHeaderProps {
+  month: string;
+  total: Schemas['MonthlyTotal'] | undefined;
+}
+
+export function MonthHeader({ month, total }: MonthHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section
+      title={formatMonth(t, month)}
+      trailing={
+        total && (
+          <View>
+            <AppText variant="label" color="muted" align="right">
+              {t('history.spent')}{' '}
+              <AppText variant="labelBold">{formatYen(total.spentYen)}</AppText>
+            </AppText>
+            {total.receivedYen > 0 && (
+              <AppText variant="caption" color="muted" align="right">
+                {t('history.received')} {formatYen(total.receivedYen)}
+              </AppText>
+            )}
+          </View>
+        )
+      }
+    />
+  );
+}

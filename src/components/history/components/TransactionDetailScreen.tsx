@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTransaction } from '../../../hooks/useTransaction';
+import type { ScreenProps } from '../../../types/navigation';
+import {
+  formatEntryTitle,
+  getDisplayStatus,
+} from '../../../utils/transactions';
+import {
+  CounterpartyHeader,
+  explainStatus,
+  getAccountDetail,
+  getTimeDetail,
+  listTypeDetails,
+  QueryPlaceholder,
+  STATUS_STYLES,
+  StatusBadge,
+} from '../../common';
+import {
+  AmountText,
+  DetailList,
+  DetailSkeleton,
+  Notice,
+  Screen,
+  TextButton,
+  TitleBar,
+} from '../../ui';
+import { TransactionAction } from './TransactionAction';
+import { TransactionNumber } from './TransactionNumber';
+
+export function TransactionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TransactionDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useTransaction(route.params.transactionId);
+  const transaction = query.data;
+  const header = (
+    <TitleBar title={t('history.detailTitle')} onBack={navigation.goBack} />
+  );
+
+  if (!transaction) {
+    return (
+      <Screen header={header}>
+        <QueryPlaceholder query={query} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const status = getDisplayStatus(transaction);
+  const explanation = explainStatus(t, transaction);
+  return (
+    <Screen
+      header={header}
+      footer={<TransactionAction transaction={transaction} />}
+    >
+      <View>
+        <CounterpartyHeader
+          type={transaction.type}
+          name={formatEntryTitle(t, transaction)}
+        />
+        <AmountText
+          amountYen={transaction.amountYen}
+          maxFontSize={48}
+          color={STATUS_STYLES[status].isVoid ? 'muted' : 'text'}
+        />
+      </View>
+      {explanation !== undefined && (
+        <Notice
+          tone={status === 'failed' ? 'danger' : 'accent'}
+          message={explanation}
+        />
+      )}
+      <DetailList
+        details={[
+          {
+            label: t('transactions.status'),
+            value: <StatusBadge status={status} />,
+          },
+          getTimeDetail(t, transaction),
+          getAccountDetail(t, transaction),
+          ...listTypeDetails(t, transaction),
+          {
+            label: t('transactions.number'),
+            value: <TransactionNumber value={transaction.transactionNumber} />,
+          },
+        ]}
+      />
+      <TextButton
+        label={t('history.reportProblem')}
+        onPress={() => navigation.navigate('Support')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { HistoryScreen } from './components/HistoryScreen';
+export { TransactionDetailScreen } from './components/TransactionDetailScreen';

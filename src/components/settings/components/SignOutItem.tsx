@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime, useSubmissionStore } from '../../../hooks/useRuntime';
+import { signOut } from '../../../runtime/session';
+import { Confirmation, LogOutIcon, MenuItem, Sheet } from '../../ui';
+
+export function SignOutItem(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const hasUnknownOutcome = useSubmissionStore(({ submissions }) =>
+    submissions.some(({ state }) => state === 'unknown')
+  );
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <MenuItem
+        icon={LogOutIcon}
+        title={t('settings.signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet
+          title={t('settings.signOutTitle')}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Confirmation
+            message={t('settings.signOutMessage')}
+            warning={
+              hasUnknownOutcome
+                ? t('settings.signOutPendingWarning')
+                : undefined
+            }
+            confirmLabel={t('settings.signOut')}
+            onConfirm={() => signOut(runtime)}
+            onCancel={() => setIsConfirming(false)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
