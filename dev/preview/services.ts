@@ -1,0 +1,106 @@
+import type { HttpTransport } from '../../src/api/client';
+import type { Services } from '../../src/services';
+import type { DeviceService } from '../../src/services/DeviceService';
+import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import { LongPollPushService } from '../../src/services/LongPollPushService';
+import type { NetworkService } from '../../src/services/NetworkService';
+import { version } from '../../package.json';
+import {
+  FakeBiometricService,
+  type FakeSensorState,
+} from '../fakes/FakeBiometricService';
+import { createFakeCameraService } from '../fakes/FakeCameraService';
+import { FakeContactService } from '../fakes/FakeContactService';
+import { FakePermission } from '../fakes/FakePermission';
+import { downloadViewAsImage } from './downloadViewAsImage';
+import { drawSamplePhoto } from './drawSamplePhoto';
+import { PreviewBarcodeView } from './PreviewBarcodeView';
+import { PreviewBrowserService } from './PreviewBrowserService';
+import { PreviewNotificationService } from './PreviewNotificationService';
+
+/** The query string sets the device's state: `?camera=denied&biometrics=cancelled`. */
+const deviceSettings = new URLSearchParams(location.search);
+
+const device: DeviceService = {
+  platform: 'ios',
+  appVersion: version,
+  getDeviceId: async () => deviceSettings.get('deviceId') ?? 'sandbox-device',
+  getPreferredLanguage: () =>
+    navigator.language.startsWith('ja') ? 'ja' : 'en',
+  // Plays a user who grants every permission there.
+  openSystemSettings: async () => location.assign(location.pathname),
+};
+
+const network: NetworkService = {
+  onConnectionChange(handler) {
+    const controller = new AbortController();
+    for (const eventType of ['online', 'offline']) {
+      window.addEventListener(eventType, () => handler(navigator.onLine), {
+        signal: controller.signal,
+      });
+    }
+    return () => controller.abort();
+  },
+};
+
+function getPermissionSetting(name: string): 'granted' | 'denied' {
+  return deviceSettings.get(name) === 'denied' ? 'denied' : 'granted';
+}
+
+function createLocalStore(keyPrefix: string): KeyValueStore {
+  return {
+    getItem: async (key) => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(keyPrefix + key),
+  };
+}
+
+export function createPreviewServices(): Services {
+  const apiUrl = `${location.origin}/api`;
+  const transport: HttpTransport = (request, options) =>
+    fetch(request, options);
+  const keychain = createLocalStore('keychain:');
+  const { documentElement } = document;
+
+  return {
+    config: {
+      apiUrl,
+      termsUrl: 'https://jikapay.example/terms',
+      privacyUrl: 'https://jikapay.example/privacy',
+      supportUrl: 'https://jikapay.example/support',
+    },
+    transport,
+    barcode: { BarcodeView: PreviewBarcodeView },
+    biometrics: new FakeBiometricService(
+      keychain,
+      (deviceSettings.get('biometrics') ?? 'verified') as FakeSensorState
+    ),
+    brightness: {
+      maximizeBrightness: () =>
+        documentElement.setAttribute('data-brightness', 'maximum'),
+      restoreBrightness: () =>
+        documentElement.removeAttribute('data-brightness'),
+    },
+    browser: new PreviewBrowserService(),
+    camera: createFakeCameraService({
+      sandboxUrl: location.origin,
+      permission: new FakePermission(getPermissionSetting('camera')),
+      createPhoto: drawSamplePhoto,
+    }),
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    contacts: new FakeContactService(getPermissionSetting('contacts')),
+    crashReports: { reportError: console.error },
+    device,
+    haptics: {
+      playFeedback: (feedback) => console.debug(`Haptic feedback: ${feedback}`),
+    },
+    keychain,
+    network,
+    notifications: new PreviewNotificationService(
+      getPermissionSetting('notifications')
+    ),
+    push: new LongPollPushService(apiUrl, transport, device),
+    share: { shareViewAsImage: downloadViewAsImage },
+    storage: createLocalStore('storage:'),
+  };
+}

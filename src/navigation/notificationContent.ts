@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import { APP_LINK_PREFIX } from '../services/BrowserService';
+import type { LocalNotification } from '../services/NotificationService';
+import type { UserEvent } from '../types/api';
+import type { StoredSubmission } from '../types/submission';
+import { formatYen } from '../utils/formatNumbers';
+import { formatEntryTitle, type HistoryEntry } from '../utils/transactions';
+
+function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
+  return `${formatEntryTitle(t, entry)} ${formatYen(entry.amountYen)}`;
+}
+
+export function createEventNotification(
+  t: TFunction,
+  { id, type, transaction }: UserEvent
+): LocalNotification | undefined {
+  switch (type) {
+    // The charge's result follows as an event of its own.
+    case 'presentCodeCharged':
+      return undefined;
+    case 'kycApproved':
+    case 'kycRejected':
+      return {
+        id,
+        title: t(`notifications.titles.${type}`),
+        body: t(`notifications.bodies.${type}`),
+        url: `${APP_LINK_PREFIX}kyc`,
+      };
+    case 'accountLinked':
+    case 'accountLinkFailed':
+    case 'accountSuspended':
+      return {
+        id,
+        title: t(`notifications.titles.${type}`),
+        body: t(`notifications.bodies.${type}`),
+        url: `${APP_LINK_PREFIX}accounts`,
+      };
+    default:
+      return transaction
+        ? {
+            id,
+            title: t(`notifications.titles.${type}`),
+            body: summarizeEntry(t, transaction),
+            url: `${APP_LINK_PREFIX}transactions/${transaction.id}`,
+          }
+        : undefined;
+  }
+}
+
+export function createNotSentNotification(
+  t: TFunction,
+  submission: StoredSubmission
+): LocalNotification {
+  return {
+    id: submission.idempotencyKey,
+    title: t('results.notSentTitle'),
+    body: summarizeEntry(t, submission),
+    url: `${APP_LINK_PREFIX}history`,
+  };
+}
