@@ -1,0 +1,16 @@
+import { Linking, Platform } from 'react-native';
+import { getUniqueId, getVersion } from 'react-native-device-info';
+import { findBestLanguageTag } from 'react-native-localize';
+import type { Language } from '../../types/api';
+import type { DeviceService } from '../DeviceService';
+
+export function createNativeDeviceService(): DeviceService {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    appVersion: getVersion(),
+    getDeviceId: getUniqueId,
+    getPreferredLanguage: () =>
+      findBestLanguageTag<Language>(['ja', 'en'])?.languageTag ?? 'en',
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
