@@ -60,7 +60,13 @@ export const spacing = {
 
 export const radii = { badge: 8, control: 12, card: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 56, icon: 20, largeIcon: 24 };
+export const sizes = {
+  touchTarget: 44,
+  control: 56,
+  compactControl: 48,
+  icon: 20,
+  largeIcon: 24,
+};
 
 export const opacities = { pressed: 0.6, disabled: 0.38 };
 
@@ -84,7 +90,6 @@ export const typography = {
   amount: {
     fontFamily: fonts.numericBold,
     fontSize: 56,
-    lineHeight: 68,
     letterSpacing: -1,
   },
   wordmark: { fontFamily: fonts.numericBold, fontSize: 24, lineHeight: 32 },

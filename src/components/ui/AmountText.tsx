@@ -6,11 +6,12 @@ import { AppText } from './AppText';
 
 /** The width of a digit of the amount font, as a fraction of its size. */
 const DIGIT_WIDTH_RATIO = 0.68;
+const LINE_HEIGHT_RATIO = 1.22;
 
 interface AmountTextProps {
   amountYen: number;
   color?: ColorName;
-  maxFontSize?: 48 | 56 | 64;
+  maxFontSize?: 40 | 48 | 56 | 64;
 }
 
 /** A large amount that shrinks to stay on one line. */
@@ -33,7 +34,7 @@ export function AmountText({
       color={color}
       align="center"
       allowFontScaling={false}
-      style={{ fontSize }}
+      style={{ fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}
     >
       {text}
     </AppText>

@@ -23,6 +23,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // Both strategies avoid a last line of one or two characters.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
         styles.text,
         typography[variant],

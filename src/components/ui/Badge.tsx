@@ -11,7 +11,7 @@ interface BadgeProps {
 export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
-      <AppText variant="captionBold" color={tone}>
+      <AppText variant="captionBold" color={tone} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </View>

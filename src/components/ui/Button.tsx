@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { colors, radii, sizes, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './icons';
@@ -37,13 +38,14 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const palette = VARIANTS[variant];
+  const minHeight = useIsCompactScreen() ? sizes.compactControl : sizes.control;
   return (
     <Touchable
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       style={[
         styles.button,
-        { backgroundColor: colors[palette.background] },
+        { backgroundColor: colors[palette.background], minHeight },
         style,
       ]}
       onPress={() => onPress()}
@@ -72,7 +74,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     justifyContent: 'center',
-    minHeight: sizes.control,
     padding: spacing.sm,
   },
 });

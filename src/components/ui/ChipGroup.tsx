@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SelectionProps } from './SegmentedControl';
@@ -12,6 +13,8 @@ interface ChipProps {
 }
 
 function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  const isCompact = useIsCompactScreen();
+
   return (
     <Touchable
       role="radio"
@@ -19,10 +22,18 @@ function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
       style={styles.target}
       onPress={onPress}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         <AppText
           variant={isSelected ? 'labelBold' : 'label'}
           color={isSelected ? 'onFill' : 'secondary'}
+          align="center"
+          maxFontSizeMultiplier={1.4}
         >
           {label}
         </AppText>
@@ -60,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,
   },
+  compactChip: { paddingHorizontal: spacing.md },
   selectedChip: { backgroundColor: colors.accent },
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
@@ -30,7 +32,7 @@ export function Confirmation({
   const { t } = useTranslation();
   return (
     <>
-      <AppText color="secondary" align="center">
+      <AppText color="secondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {warning ? <Notice tone="warning" message={warning} /> : null}
@@ -50,3 +52,7 @@ export function Confirmation({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});

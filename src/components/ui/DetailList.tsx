@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { spacing, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -19,12 +20,17 @@ export function DetailList({
   details,
   valueVariant = 'label',
 }: DetailListProps): ReactElement {
+  const isCompact = useIsCompactScreen();
+
   return (
     <Card>
       {details
         .filter(({ value }) => value)
         .map(({ label, value }) => (
-          <View key={label} style={styles.row}>
+          <View
+            key={label}
+            style={[styles.row, isCompact && styles.compactRow]}
+          >
             <AppText variant="label" color="muted">
               {label}
             </AppText>
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingVertical: spacing.md,
   },
+  compactRow: { paddingVertical: spacing.sm },
   value: { alignItems: 'flex-end', flexGrow: 1, maxWidth: '100%' },
 });

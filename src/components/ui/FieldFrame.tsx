@@ -50,7 +50,7 @@ export function FieldFrame({
         </AppText>
       ) : null}
       {hint && !error ? (
-        <AppText variant="caption" color="muted">
+        <AppText variant="label" color="muted">
           {hint}
         </AppText>
       ) : null}

@@ -4,6 +4,7 @@ import { colors, sizes } from '../../theme';
 import { AppText } from './AppText';
 import { ChevronRightIcon, type IconComponent } from './icons';
 import { ListItem, type ListItemProps } from './ListItem';
+import { useIsLargeText } from './useIsLargeText';
 
 interface MenuItemProps extends Pick<
   ListItemProps,
@@ -20,8 +21,11 @@ export function MenuItem({
   isDestructive,
   ...listItemProps
 }: MenuItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <ListItem
+      subtitle={isLargeText ? value : undefined}
       {...listItemProps}
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={
@@ -32,7 +36,7 @@ export function MenuItem({
       }
       trailing={
         <>
-          {value ? (
+          {value && !isLargeText ? (
             <AppText
               variant="label"
               color="muted"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -7,10 +7,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   header?: ReactNode;
-  /** Stays at the bottom, clear of the keyboard and the safe area. */
+  /** Stays at the bottom, clear of the keyboard and the safe area. With large text it follows the content, which it would otherwise cover. */
   footer?: ReactNode;
   /** Set it to false if `children` has its own list. */
   isScrollable?: boolean;
@@ -27,6 +28,12 @@ export function Screen({
   const bottomInset = {
     paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.md),
   };
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = contentHeight - spacing.xs > viewportHeight;
+  const isFooterInline = useIsLargeText() && isScrollable;
+  const hasFixedFooter = Boolean(footer) && !isFooterInline;
+
   return (
     <View style={styles.screen}>
       {header}
@@ -34,16 +41,34 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, !footer && bottomInset]}
+          contentContainerStyle={[
+            styles.content,
+            !hasFixedFooter && bottomInset,
+          ]}
+          onLayout={({ nativeEvent }) =>
+            setViewportHeight(nativeEvent.layout.height)
+          }
+          onContentSizeChange={(_, height) => setContentHeight(height)}
         >
           {children}
+          {isFooterInline && footer ? (
+            <View style={styles.inlineFooter}>{footer}</View>
+          ) : null}
         </ScrollView>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, bottomInset]}>{footer}</View>
-      ) : null}
+      {hasFixedFooter && (
+        <View
+          style={[
+            styles.footer,
+            isContentClipped && styles.dividedFooter,
+            bottomInset,
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -57,8 +82,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   footer: {
+    borderTopColor: colors.background,
+    borderTopWidth: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
   },
+  dividedFooter: { borderTopColor: colors.border },
+  inlineFooter: { gap: spacing.sm, marginTop: 'auto' },
 });

@@ -5,6 +5,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -24,6 +25,8 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** While true, neither Back nor the backdrop closes the sheet. */
   isBusy?: boolean;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
   onClose: () => void;
 }
@@ -33,6 +36,7 @@ export function Sheet({
   title,
   isFullHeight,
   isBusy,
+  footer,
   children,
   onClose,
 }: SheetProps): ReactElement {
@@ -77,6 +81,7 @@ export function Sheet({
             { paddingBottom: Math.max(insets.bottom, spacing.md) },
             slideStyle,
           ]}
+          onAccessibilityEscape={handleClose}
         >
           <TitleBar title={title} onClose={isBusy ? undefined : onClose} />
           {isFullHeight ? (
@@ -90,6 +95,7 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -111,4 +117,5 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

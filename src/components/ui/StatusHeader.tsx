@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { StatusIcon } from './StatusIcon';
@@ -16,20 +17,21 @@ export function StatusHeader({
   description,
   ...iconProps
 }: StatusHeaderProps): ReactElement {
+  const isCompact = useIsCompactScreen();
   useAnnouncement(title);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       <StatusIcon {...iconProps} />
       <AppText
         role="heading"
-        variant="title"
+        variant={isCompact ? 'heading' : 'title'}
         align="center"
         style={styles.title}
       >
         {title}
       </AppText>
       {description ? (
-        <AppText variant="label" color="muted" align="center">
+        <AppText variant="label" color="secondary" align="center">
           {description}
         </AppText>
       ) : null}
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingTop: spacing.lg,
   },
+  compactHeader: { paddingBottom: 0, paddingTop: spacing.xs },
   title: { marginTop: spacing.md },
 });

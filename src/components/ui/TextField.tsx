@@ -25,6 +25,7 @@ export function TextField({
   error,
   maxCharacterCount,
   trailing,
+  style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -46,7 +47,7 @@ export function TextField({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        style={styles.input}
+        style={[styles.input, style]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...inputProps}

@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: 52,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   side: { width: sizes.touchTarget },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

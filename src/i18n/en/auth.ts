@@ -5,7 +5,8 @@ export const auth = {
     transfer: 'Send to family and friends, any time',
     taxPayment: 'Pay local tax by scanning the slip',
   },
-  agreement: 'By continuing, you agree to these terms',
+  agreement:
+    'By continuing, you accept the Terms of Service and the Privacy Policy.',
   phone: 'Mobile number',
   requestCode: 'Send me a code',
   returningUser: 'New phone? Sign in the same way.',

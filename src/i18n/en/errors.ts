@@ -32,10 +32,8 @@ export const errors = {
   CREDENTIAL_REQUIRED: 'Confirm with your PIN or biometrics',
   PIN_NOT_VERIFIED: 'Enter your PIN to finish signing in',
   PIN_INCORRECT: 'Wrong PIN. Tries left: {{remainingAttemptCount}}',
-  PIN_LOCKED:
-    'It was wrong five times in a row. Try again in about {{minutes}} min.',
-  PIN_RESET_REQUIRED:
-    'It was wrong too many times. You need to reset your PIN.',
+  PIN_LOCKED: 'Five wrong PINs in a row. Try again in about {{minutes}} min.',
+  PIN_RESET_REQUIRED: 'Too many wrong PINs. You need to reset your PIN.',
   PIN_TOO_WEAK: 'Avoid one repeated digit or a run like 123456',
   PIN_ALREADY_SET: 'You already have a PIN',
   PIN_RESET_NOT_ALLOWED: 'To reset your PIN, start again with an SMS code',

@@ -58,7 +58,7 @@ export const kyc = {
     address: 'Include the block, building and room',
   },
   addressNotFound: "We couldn't fill in the address. Please type it.",
-  checkFields: 'Check the fields that show a message',
+  checkFields: 'Check the highlighted fields',
   documentInstruction:
     'Choose a valid document that shows your current address.',
   documentTypes: {

@@ -47,7 +47,7 @@ export const deletion = {
   title: 'Delete Account',
   action: 'Delete account',
   description:
-    "This can't be undone. You can sign up afresh with the same number.",
+    "This can't be undone. You can sign up again with the same number.",
   accounts: {
     title: 'Your banks are unlinked',
     description: "Your bank accounts and balances aren't affected",
@@ -61,5 +61,5 @@ export const deletion = {
     description:
       'The law requires us to keep transaction and identity records for seven years',
   },
-  pinDescription: 'Entering it deletes your account',
+  pinDescription: 'Entering your PIN deletes your account',
 };

@@ -45,7 +45,7 @@ export const payees = {
   emptyDescription: 'People you send money to are saved here',
   deleteLabel: 'Delete {{name}}',
   deleteTitle: 'Delete this payee?',
-  deleteMessage: '{{name}} will leave this list. Your history stays.',
+  deleteMessage: '{{name}} will be removed from this list. Your history stays.',
 };
 
 export const aliases = {

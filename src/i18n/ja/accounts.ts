@@ -15,7 +15,7 @@ export const accounts = {
   moveUp: '上へ移動',
   moveDown: '下へ移動',
   remove: '口座の登録を解除',
-  removeMessage: '{{account}} の登録を解除します。取引履歴は残ります。',
+  removeMessage: '{{account}}\nの登録を解除します。\n取引履歴は残ります。',
   removeAliasWarning: 'この口座の受け取り設定（{{aliases}}）も解除されます。',
   nickname: '口座の名前',
   nicknameHint: '空欄の場合は、金融機関名を表示します',
@@ -37,8 +37,8 @@ export const accounts = {
   reopenBankPage: '金融機関のページを開く',
   linkResults: {
     pending: {
-      title: 'お手続きを待っています',
-      description: '金融機関のページで同意すると、この画面が切り替わります',
+      title: 'お手続きの完了待ちです',
+      description: '金融機関のページで同意すると、\nこの画面が切り替わります',
     },
     linked: {
       title: '口座を登録しました',
@@ -47,11 +47,12 @@ export const accounts = {
     refused: {
       title: '登録できませんでした',
       description:
-        '金融機関で同意が完了しませんでした。口座の情報をご確認ください',
+        '金融機関で同意が完了しませんでした。\n口座の情報をご確認ください。',
     },
     holderMismatch: {
       title: '口座名義が一致しません',
-      description: '本人確認と同じフリガナ、生年月日の口座のみ登録できます',
+      description:
+        'フリガナと生年月日が本人確認と\n一致する口座のみ登録できます',
     },
     expired: {
       title: 'お手続きの期限が切れました',
@@ -64,7 +65,7 @@ export const bank = {
   bank: '金融機関',
   branch: '支店',
   searchLabel: '名前、よみ、コードで検索',
-  accountType: '口座の種類',
+  accountType: '預金種目',
   accountTypes: {
     ordinary: '普通',
     current: '当座',

@@ -5,26 +5,27 @@ export const auth = {
     transfer: '家族や友だちへ、いつでも送金',
     taxPayment: '地方税は、納付書を読み取るだけ',
   },
-  agreement: '続けると、次の内容に同意したものとみなします',
+  agreement:
+    '続けると、利用規約とプライバシーポリシーに同意したものとみなします。',
   phone: '携帯電話番号',
   requestCode: '認証コードを受け取る',
   returningUser: '機種変更の方も、こちらから続けられます',
-  signInPin: 'ご登録の6桁のパスコードを入力してください',
+  signInPin: '6桁のパスコードを入力してください',
   signOutReasons: {
     deleted: '退会が完了しました。ご利用ありがとうございました。',
     forgottenPin:
-      'パスコードを再設定するため、ご登録の携帯電話番号を入力してください。',
+      'パスコードを再設定します。ご登録の携帯電話番号をご入力ください。',
   },
   biometricOffer: {
     title: '顔や指紋で、すばやくお支払い',
     description:
-      'お支払いとアプリのロック解除に使います。設定からいつでも変更できます。',
+      'お支払いとアプリのロック解除に使います。\n設定からいつでも変更できます。',
     accept: '生体認証を使う',
   },
   lock: {
     title: 'ロック中です',
     description: '生体認証かパスコードで解除してください',
-    offlineDescription: 'オフラインでは、生体認証でのみ解除できます',
+    offlineDescription: 'オフライン中は生体認証で解除できます',
   },
 };
 
@@ -43,24 +44,23 @@ export const pin = {
   createTitle: 'パスコードを設定',
   enterCurrent: '現在のパスコードを入力してください',
   enterNew:
-    'お支払いに使う6桁の数字を決めてください。\nキャッシュカードとは別の番号にしてください。',
+    '6桁の数字を決めてください。\nキャッシュカードの番号は避けましょう。',
   repeatNew: '確認のため、もう一度入力してください',
-  mismatch: '一致しませんでした。最初から入力してください',
+  mismatch: '一致しません。最初からご入力ください',
   progress: '6桁中{{digitCount}}桁を入力済み',
   useBiometrics: '生体認証を使う',
-  biometricPrompt: 'Jikapay のご本人確認',
+  biometricPrompt: 'Jikapayのご本人確認',
   forgotten: 'パスコードをお忘れの方',
   lockedTitle: 'パスコードをロックしました',
   changedTitle: 'パスコードを変更しました',
-  changedDescription: '次回から、新しいパスコードをお使いください',
+  changedDescription: '次回から新しいパスコードを使います',
   resetTitle: 'パスコードの再設定',
-  resetMessage:
-    '再設定には、SMS認証と本人確認が必要です。いったんログアウトします。',
+  resetMessage: 'SMS認証と本人確認が必要です。\nいったんログアウトします。',
   resetAction: 'ログアウトして再設定',
   resetAfterReview:
     'ご登録時の内容と照合します。審査完了後、この端末で新しいパスコードを設定できます。',
   restartTitle: '最初から登録し直せます',
   restartDescription:
-    '本人確認が完了していないため、同じ電話番号で新しく登録します。提出済みの内容は引き継がれません。',
+    '本人確認が完了していないため、\n同じ電話番号で新しく登録します。\n提出済みの内容は引き継がれません。',
   restartAction: '登録し直す',
 };

@@ -28,10 +28,10 @@ export const common = {
   lastUpdated: '最終更新 {{time}}',
   cameraDenied: 'カメラへのアクセスが必要です',
   cameraFailed: 'カメラを起動できません',
-  cameraFailedDescription: 'カメラを使っている他のアプリを閉じてください',
+  cameraFailedDescription: 'カメラを使用中のアプリを閉じてください',
   crashTitle: '問題が発生しました',
   crashDescription:
-    'お手続き中のお取引が二重になることはありません。再起動後に結果をお知らせします。',
+    '二重払いになることはありません。\nお取引の結果は再起動後に表示します。',
 };
 
 export const tabs = {

@@ -1,5 +1,5 @@
 export const errors = {
-  noResponse: '通信できませんでした。電波の良い場所でお試しください',
+  noResponse: '通信できませんでした。\n電波の良い場所でお試しください。',
   INVALID_REQUEST:
     '入力内容を受け付けられませんでした。長さや形式をご確認ください',
   NOT_FOUND: '見つかりませんでした。すでに削除された可能性があります',
@@ -7,7 +7,7 @@ export const errors = {
     'データが大きすぎます。文字を減らすか、写真を撮り直してください',
   RATE_LIMITED: '回数の上限に達しました。約{{minutes}}分後にお試しください',
   GATEWAY_UNAVAILABLE:
-    'ただいまつながりにくくなっています。しばらくしてからお試しください',
+    'つながりにくくなっています。\n時間をおいてお試しください。',
   INTERNAL_ERROR: '問題が発生しました。もう一度お試しください',
   UNAUTHENTICATED: 'ログアウトしました。もう一度ログインしてください。',
   SESSION_EXPIRED: 'しばらくご利用がなかったため、ログアウトしました。',
@@ -29,20 +29,18 @@ export const errors = {
   INVALID_PASSBOOK_CODE: '0か1で始まる5桁の数字を入力してください',
   INVALID_PASSBOOK_NUMBER:
     '通帳の番号をご確認ください（総合口座は末尾が1です）',
-  CODE_INCORRECT:
-    'コードが違います。あと{{remainingAttemptCount}}回入力できます',
+  CODE_INCORRECT: 'コードが違います（残り{{remainingAttemptCount}}回）',
   CODE_LOCKED:
-    '3回間違えたため、このコードは使えません。新しいコードを受け取ってください',
+    '3回間違えたため、無効になりました。\n新しいコードを受け取ってください。',
   CODE_EXPIRED:
-    'コードの有効期限が切れました。新しいコードを受け取ってください',
+    'コードの有効期限が切れました。\n新しいコードを受け取ってください。',
   CODE_COOLDOWN: 'あと{{seconds}}秒で再送できます',
   CREDENTIAL_REQUIRED: 'パスコードか生体認証での確認が必要です',
   PIN_NOT_VERIFIED: 'パスコードを入力して、ログインを完了してください',
-  PIN_INCORRECT:
-    'パスコードが違います。あと{{remainingAttemptCount}}回入力できます',
+  PIN_INCORRECT: 'パスコードが違います（残り{{remainingAttemptCount}}回）',
   PIN_LOCKED:
-    '5回続けて間違えたため、一時的に使えません。約{{minutes}}分後にお試しください',
-  PIN_RESET_REQUIRED: '間違いが続いたため、パスコードの再設定が必要です',
+    '5回続けて一致しませんでした。\n約{{minutes}}分後にお試しください。',
+  PIN_RESET_REQUIRED: '間違いが続いたため、\nパスコードの再設定が必要です',
   PIN_TOO_WEAK: '同じ数字の繰り返しや連番は使えません',
   PIN_ALREADY_SET: 'パスコードは設定済みです',
   PIN_RESET_NOT_ALLOWED: '再設定するには、SMS認証からやり直してください',
@@ -53,9 +51,10 @@ export const errors = {
   PENDING_TRANSACTIONS_EXIST:
     '処理中のお取引があります。結果が出てから退会できます。',
   ACCOUNT_LIMIT_REACHED:
-    '登録できる口座は8件までです。追加するには、いずれかを解除してください。',
+    '登録できる口座は8件までです。\n追加には、登録の解除が必要です。',
   ACCOUNT_ALREADY_LINKED: 'この口座は登録済みです',
-  ACCOUNT_NOT_ACTIVE: 'この口座は現在使えません。別の口座を選んでください',
+  ACCOUNT_NOT_ACTIVE:
+    'この口座はご利用いただけません。\n別の口座をお選びください。',
   DEFAULT_ACCOUNT_NOT_REMOVABLE:
     'メイン口座を解除するには、先に別の口座をメインにしてください。',
   BANK_UNAVAILABLE: 'この金融機関は、一時的にご利用いただけません',
@@ -77,7 +76,8 @@ export const errors = {
   ALIAS_NOT_REGISTERED:
     'この電話番号・メールアドレスには、口座が登録されていません',
   RECIPIENT_NOT_FOUND: '受取人が見つかりません。入力内容をご確認ください',
-  RECIPIENT_EXPIRED: '時間が経ったため、受取人をもう一度確認してください',
+  RECIPIENT_EXPIRED:
+    '確認の有効期限が切れました。\n受取人を再度ご確認ください。',
   TRANSFER_LIMIT_EXCEEDED: '1回に送れるのは100,000円までです',
   ALIAS_ALREADY_REGISTERED: 'この宛先は登録済みです',
   ALIAS_REGISTERED_ELSEWHERE:

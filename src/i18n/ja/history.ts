@@ -14,7 +14,7 @@ export const history = {
   spent: '支出',
   received: '受取',
   emptyTitle: 'まだ取引はありません',
-  emptyDescription: 'お支払いや送金をすると、ここに表示されます',
+  emptyDescription: 'お支払いや送金がここに表示されます',
   noMatchTitle: '該当する取引はありません',
   noMatchDescription: '条件を変えてお試しください',
   olderOffline: 'これより前の取引は、接続が戻ると表示されます。',

@@ -20,18 +20,18 @@ export const prerequisites = {
     action: '審査状況を見る',
   },
   rejected: {
-    title: '本人確認の再提出が必要です',
-    description: 'ご提出の内容では確認できませんでした。',
+    title: '再提出をお願いします',
+    description: 'ご提出いただいた内容では、本人確認を完了できませんでした。',
     action: '理由を見る',
   },
   noAccount: {
-    title: 'お支払いまで、あと一歩です',
-    description: 'お持ちの銀行口座を登録すると、チャージなしで支払えます。',
+    title: 'あと一歩で使えます',
+    description: 'お持ちの銀行口座を登録すると、\nチャージなしで支払えます。',
     action: '最初の銀行口座を登録',
   },
   noActiveAccount: {
     title: '使える口座がありません',
-    description: '銀行との連携を完了するか、別の口座を登録してください。',
+    description: '金融機関との連携を完了するか、\n別の口座を登録してください。',
     action: '口座を確認する',
   },
 };

@@ -4,7 +4,7 @@ export const kyc = {
   resubmit: 'もう一度提出する',
   statuses: {
     none: {
-      title: '本人確認をしましょう',
+      title: '本人確認をお願いします',
       description: '3分ほどで提出できます',
     },
     pending: {
@@ -69,19 +69,19 @@ export const kyc = {
   frontOnly: '表面のみ撮影します',
   myNumberWarning: '個人番号のある裏面は、撮影しないでください。',
   photoInstructions: {
-    idFrontImage: '顔写真のある面を、枠に合わせてください。',
-    idBackImage: '書類を裏返して、枠に合わせてください。',
+    idFrontImage: '顔写真の面を枠に合わせてください。',
+    idBackImage: '裏面を枠に合わせてください。',
     selfieImage: 'マスクや帽子を外し、顔を枠に合わせてください。',
   },
   cameraPurpose:
-    '本人確認書類と顔写真の撮影に使います。設定でカメラを許可してください。',
+    '本人確認書類と顔写真の撮影に使います。\n設定でカメラを許可してください。',
   takePhoto: '撮影する',
-  checkPhoto: 'ぼやけや光の反射がないか、ご確認ください。',
+  checkPhoto: 'ぼやけや光の反射はありませんか？',
   retake: '撮り直す',
   usePhoto: 'この写真を使う',
   submit: '提出する',
   privacyNote: '写真は暗号化して保管し、本人確認にのみ使います',
   discardTitle: '入力をやめますか？',
-  discardMessage: '入力した内容と写真は保存されません。',
+  discardMessage: '入力内容と写真は保存されません。',
   discardAction: 'やめる',
 };

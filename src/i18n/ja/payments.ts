@@ -13,7 +13,7 @@ export const scan = {
   torchOff: 'ライトを消す',
   showCodeInstead: 'コードを見せて支払う',
   cameraPurpose:
-    'QRコードの読み取りに使います。設定でカメラを許可してください。',
+    'QRコードの読み取りに使います。\n設定でカメラを許可してください。',
 };
 
 export const payments = {
@@ -21,7 +21,7 @@ export const payments = {
   confirmAmount: '金額の確認',
   fixedAmount: 'お店が指定した金額です',
   limit: '1回の上限 {{limit}}',
-  overLimit: 'この口座の上限（1回 {{limit}}）を超えています',
+  overLimit: '1回の上限 {{limit}} を超えています',
   pay: '支払う',
   scanToPay: 'スキャンして支払う',
 };
@@ -34,5 +34,5 @@ export const showCode = {
   pinDescription: '支払い用のコードを表示します',
   locked: 'ご本人の確認後に表示します',
   replacing: 'コードを更新しています',
-  offline: 'コードの発行には接続が必要です。接続が戻ると表示します。',
+  offline: '発行には接続が必要です。\n接続が戻ると表示します。',
 };

@@ -10,7 +10,7 @@ export const settings = {
   biometricsUnavailable: '端末に顔や指紋を登録すると使えます',
   biometricsPinDescription: '生体認証をオンにします',
   notifications: '通知',
-  notificationsDenied: '端末の設定でオフになっています',
+  notificationsDenied: '端末の設定がオフです',
   language: '言語',
   support: 'サポート',
   contactSupport: 'サポートに連絡する',
@@ -19,7 +19,7 @@ export const settings = {
   signOut: 'ログアウト',
   signOutTitle: 'ログアウトしますか？',
   signOutMessage:
-    'この端末のデータを消去します。再ログインには、SMS認証とパスコードが必要です。',
+    'この端末のデータを消去します。\n再ログインには、SMS認証と\nパスコードが必要です。',
   signOutPendingWarning:
     '結果を確認中のお取引があります。再ログイン後、履歴でご確認ください。',
   version: 'Jikapay バージョン {{version}}',
@@ -46,11 +46,10 @@ export const support = {
 export const deletion = {
   title: '退会',
   action: '退会する',
-  description:
-    '退会すると元に戻せません。同じ電話番号で、新しく登録し直すことはできます。',
+  description: '退会すると元に戻せません。\n同じ電話番号での再登録は可能です。',
   accounts: {
     title: '口座の連携を解除します',
-    description: '銀行口座と残高は、そのまま残ります',
+    description: '銀行口座と残高は残ります',
   },
   aliases: {
     title: '受け取り設定と送金先を削除します',

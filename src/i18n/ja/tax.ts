@@ -24,9 +24,9 @@ export const tax = {
     '領収証書は発行されません。すぐに納税証明書が必要な場合は、窓口でお支払いください。',
   pay: '納付する',
   alreadyPaidDescription:
-    'この納付書は、Jikapayや窓口などですでに納付されています',
-  inProgressDescription: '二重の納付を防ぐため、結果が出るまでお待ちください',
-  damagedDescription: '汚れや折れを避けて、もう一度読み取ってください',
+    'この納付書は、Jikapayや窓口などで\nすでに納付されています',
+  inProgressDescription: '二重の納付を防ぐため、\n結果が出るまでお待ちください',
+  damagedDescription: '汚れや折れを避けて、\nもう一度読み取ってください',
   scanAnother: '納付書を読み取る',
   scanNext: '次の納付書を読み取る',
   openReceipt: '納付の控えを保存・共有',

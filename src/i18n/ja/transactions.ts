@@ -1,5 +1,5 @@
 export const submission = {
-  compensation: '不正利用による損害は、各金融機関の補償制度の対象です',
+  compensation: '不正利用の損害は各金融機関の補償制度の対象です',
   descriptions: {
     payment: '{{name}}に {{amount}} を支払います',
     transfer: '{{name}} さんに {{amount}} を送ります',
@@ -7,9 +7,9 @@ export const submission = {
   },
   duplicateTitle: '処理中のお取引があります',
   duplicateMessage:
-    '{{name}} へのお取引は、まだ結果が出ていません。続けると二重払いになるおそれがあります。',
+    '{{name}}へのお取引は、まだ結果が出ていません。続けると二重払いになるおそれがあります。',
   duplicateAction: '別の取引として続ける',
-  refused: '{{reason}}\n口座からの引き落としはありません。',
+  refused: '{{reason}}\n引き落としはありません。',
 };
 
 export const transactions = {
@@ -67,13 +67,13 @@ export const results = {
   underReviewDescription: '安全のため、実行前に内容を確認しています',
   cancelHold: 'このお取引を取り消す',
   cancelHoldTitle: 'お取引を取り消しますか？',
-  cancelHoldMessage: '取り消すと、口座からの引き落としは行われません。',
+  cancelHoldMessage: '口座からの引き落としは\n行われません。',
   cancelHoldAction: '取り消す',
   keepWaiting: 'このまま待つ',
   cancelledTitle: 'お取引を取り消しました',
   failedTitle: '完了できませんでした',
   noMoneyMoved: '口座からの引き落としはありません',
-  notSentTitle: '未送信のため、引き落としはありません',
+  notSentTitle: '未送信のため、\n引き落としはありません',
   notSentReason:
     '通信が途切れ、お手続きは届きませんでした。もう一度お手続きしても、二重払いにはなりません。',
   useOtherAccount: '別の口座を使う',

@@ -13,7 +13,7 @@ export const transfers = {
   lookUp: '受取人を確認',
   checkRecipient: '受取人の確認',
   recipientName: '受取人のお名前',
-  checkName: '送りたい相手のお名前か、ご確認ください。',
+  checkName: 'お名前に間違いがないかご確認ください。',
   nameChanged:
     '前回の送金時（{{previousName}}）と名義が異なります。別の方でないか、ご確認ください。',
   confirmName: 'この方への金額を入力',
@@ -34,7 +34,7 @@ export const transfers = {
     search: '名前や番号で検索',
     denied: '連絡先へのアクセスが必要です',
     purpose:
-      '送金先を選ぶためだけに使います。連絡先が端末の外に送られることはありません。',
+      '送金先を選ぶためだけに使います。\n連絡先は端末の外に送信しません。',
   },
 };
 
@@ -45,7 +45,7 @@ export const payees = {
   emptyDescription: '送金した相手が、ここに保存されます',
   deleteLabel: '{{name}}を削除',
   deleteTitle: '送金先を削除しますか？',
-  deleteMessage: '{{name}} を一覧から削除します。取引履歴は残ります。',
+  deleteMessage: '{{name}} を削除します。\n取引履歴は残ります。',
 };
 
 export const aliases = {
@@ -59,9 +59,9 @@ export const aliases = {
   },
   email: 'メールアドレス',
   account: '受け取る口座',
-  nameDisclosure: '送る方の画面には、口座名義（カナ）が表示されます。',
+  nameDisclosure: '送る方の画面には、カナの口座名義が表示されます。',
   register: '登録する',
   registering: '登録中',
   remove: '登録を解除',
-  removeMessage: 'この宛先では、送金を受け取れなくなります。',
+  removeMessage: 'この宛先では、\n送金を受け取れなくなります。',
 };

@@ -81,14 +81,14 @@ const styles = StyleSheet.create({
   divider: {
     backgroundColor: colors.divider,
     height: 1,
-    left: spacing.md,
+    left: spacing.lg,
     position: 'absolute',
-    right: spacing.md,
+    right: spacing.lg,
   },
   handle: {
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
-  content: { flex: 1 },
+  content: { flex: 1, marginRight: -spacing.sm },
 });

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   list: {
     backgroundColor: colors.surface,
     borderRadius: radii.card,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });

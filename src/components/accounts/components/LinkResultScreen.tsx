@@ -8,22 +8,28 @@ import { describeAccount, QueryPlaceholder } from '../../common';
 import {
   Button,
   Card,
+  ClockIcon,
   DetailSkeleton,
   ErrorNotice,
+  type IconComponent,
   LandmarkIcon,
   ListItem,
   Screen,
   StatusHeader,
   TitleBar,
+  XIcon,
 } from '../../ui';
 import { useAccountLink, useOpenBankPage } from '../hooks/useAccountLink';
 
-const STATUS_TONES: Record<Schemas['AccountLink']['status'], Tone> = {
-  pending: 'accent',
-  linked: 'success',
-  refused: 'danger',
-  holderMismatch: 'danger',
-  expired: 'warning',
+const STATUS_ICONS: Record<
+  Schemas['AccountLink']['status'],
+  { icon: IconComponent; tone: Tone }
+> = {
+  pending: { icon: LandmarkIcon, tone: 'accent' },
+  linked: { icon: LandmarkIcon, tone: 'success' },
+  refused: { icon: XIcon, tone: 'danger' },
+  holderMismatch: { icon: XIcon, tone: 'danger' },
+  expired: { icon: ClockIcon, tone: 'warning' },
 };
 
 export function LinkResultScreen({
@@ -68,8 +74,7 @@ export function LinkResultScreen({
     >
       {link ? (
         <StatusHeader
-          icon={LandmarkIcon}
-          tone={STATUS_TONES[link.status]}
+          {...STATUS_ICONS[link.status]}
           isPulsing={link.status === 'pending'}
           title={t(`accounts.linkResults.${link.status}.title`)}
           description={t(`accounts.linkResults.${link.status}.description`)}

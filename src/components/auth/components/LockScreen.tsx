@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     justifyContent: 'flex-end',
+    paddingTop: spacing.sm,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
+import { formatPhone } from '../../../utils/formatNumbers';
 import { VerificationCodeForm } from '../../common';
 import { TitleBar } from '../../ui';
 import { useSmsSignIn } from '../hooks/useSmsSignIn';
@@ -17,7 +18,7 @@ export function SmsCodeScreen({
       header={
         <TitleBar title={t('verification.title')} onBack={navigation.goBack} />
       }
-      recipient={phone}
+      recipient={formatPhone(phone)}
       resendAfterSeconds={resendAfterSeconds}
       onVerify={(code) => verifyCode(phone, code)}
       onResend={() => requestCode(phone)}

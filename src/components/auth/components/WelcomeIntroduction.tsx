@@ -13,14 +13,20 @@ export function WelcomeIntroduction(): ReactElement {
   const isCompact = useIsCompactScreen();
   return (
     <View style={isCompact ? styles.compact : styles.regular}>
-      <Logo size={isCompact ? 48 : 72} />
-      <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
-        {t('auth.tagline')}
-      </AppText>
+      <View style={[styles.brand, isCompact && styles.compactBrand]}>
+        <Logo size={isCompact ? 56 : 72} />
+        <AppText
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {t('auth.tagline')}
+        </AppText>
+      </View>
       <View style={styles.features}>
         {FEATURE_TYPES.map((type) => (
           <View key={type} style={styles.feature}>
-            <IconTile icon={TYPE_ICONS[type]} />
+            <IconTile icon={TYPE_ICONS[type]} size={isCompact ? 32 : 40} />
             <AppText variant={isCompact ? 'label' : 'body'} color="secondary">
               {t(`auth.features.${type}`)}
             </AppText>
@@ -33,7 +39,13 @@ export function WelcomeIntroduction(): ReactElement {
 
 const styles = StyleSheet.create({
   regular: { gap: spacing.screen, paddingTop: 56 },
-  compact: { gap: spacing.md, paddingTop: spacing.md },
+  compact: { gap: spacing.lg, paddingTop: spacing.md },
+  brand: { gap: spacing.screen },
+  compactBrand: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   features: { gap: spacing.md },
   feature: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
 });

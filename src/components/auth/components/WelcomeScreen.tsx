@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { collectSubmitErrors } from '../../../api/describeError';
+import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import {
   createRequiredSchema,
@@ -58,6 +60,7 @@ export function WelcomeScreen({
               <Button
                 label={t('auth.requestCode')}
                 isLoading={submitting}
+                style={styles.button}
                 onPress={handleSubmit}
               />
               <Footnote text={t('auth.returningUser')} />
@@ -72,3 +75,7 @@ export function WelcomeScreen({
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.sm },
+});

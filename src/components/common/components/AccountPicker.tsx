@@ -1,9 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { colors, radii, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
-import { AppText, Card, ListItem, Sheet } from '../../ui';
-import { describeAccount } from '../utils/describeAccount';
+import { formatAccount, getAccountName } from '../../../utils/formatAccounts';
+import { AppText, Sheet, Touchable, useIsLargeText } from '../../ui';
 import { AccountRadioList } from './AccountRadioList';
+import { BankAvatar } from './BankAvatar';
 
 interface AccountPickerProps {
   account: LinkedAccount | undefined;
@@ -16,6 +20,8 @@ export const AccountPicker = memo(function AccountPickerCard({
   onSelect,
 }: AccountPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  const lineCount = useIsLargeText() ? undefined : 1;
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(accountId: string): void {
@@ -25,19 +31,30 @@ export const AccountPicker = memo(function AccountPickerCard({
 
   return (
     <>
-      <Card>
-        <ListItem
-          {...(account
-            ? describeAccount(t, account)
-            : { title: t('accounts.choose') })}
-          trailing={
-            <AppText variant="labelBold" color="accent">
-              {t('common.change')}
+      <Touchable
+        style={[styles.card, isCompact && styles.compactCard]}
+        onPress={() => setIsOpen(true)}
+      >
+        {account && <BankAvatar bank={account} />}
+        <View style={styles.texts}>
+          <AppText variant="bodyBold" numberOfLines={lineCount}>
+            {account ? getAccountName(account) : t('accounts.choose')}
+          </AppText>
+          {account && (
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={lineCount}
+              ellipsizeMode="middle"
+            >
+              {formatAccount(t, account)}
             </AppText>
-          }
-          onPress={() => setIsOpen(true)}
-        />
-      </Card>
+          )}
+        </View>
+        <AppText variant="labelBold" color="accent" maxFontSizeMultiplier={1.4}>
+          {t('common.change')}
+        </AppText>
+      </Touchable>
       {isOpen && (
         <Sheet title={t('accounts.choose')} onClose={() => setIsOpen(false)}>
           <AccountRadioList
@@ -48,4 +65,21 @@ export const AccountPicker = memo(function AccountPickerCard({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  compactCard: {
+    borderRadius: radii.control,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useReducer, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
 import { AmountText, AppText, Keypad, Screen } from '../../ui';
@@ -32,6 +33,7 @@ export function AmountForm({
   renderFooter,
 }: AmountFormProps): ReactElement {
   const [amountYen, pressKey] = useReducer(reduceAmount, initialAmountYen);
+  const isCompact = useIsCompactScreen();
   const isOverLimit = amountYen > maxAmountYen;
   const validColor = amountYen > 0 ? 'text' : 'muted';
   useAnnouncement(isOverLimit ? overLimitMessage : formatYen(amountYen));
@@ -39,32 +41,37 @@ export function AmountForm({
   return (
     <Screen
       header={header}
-      footer={renderFooter(amountYen, amountYen > 0 && !isOverLimit)}
+      footer={
+        <>
+          {!isFixed && <Keypad cornerKey="00" onKeyPress={pressKey} />}
+          {renderFooter(amountYen, amountYen > 0 && !isOverLimit)}
+        </>
+      }
     >
       <View style={styles.content}>
         {counterparty}
         <View style={styles.amount}>
           <AmountText
             amountYen={amountYen}
+            maxFontSize={isCompact ? 40 : 56}
             color={isOverLimit ? 'danger' : validColor}
           />
           {isOverLimit ? (
             <AppText
               role="alert"
-              variant="captionBold"
+              variant="labelBold"
               color="danger"
               align="center"
             >
               {overLimitMessage}
             </AppText>
           ) : (
-            <AppText variant="caption" color="muted" align="center">
+            <AppText variant="label" color="muted" align="center">
               {hint}
             </AppText>
           )}
         </View>
         {accountPicker}
-        {!isFixed && <Keypad cornerKey="00" onKeyPress={pressKey} />}
       </View>
     </Screen>
   );

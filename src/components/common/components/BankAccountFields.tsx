@@ -5,7 +5,7 @@ import { readItems } from '../../../api/client';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
-import { FormTextField, SegmentedControl, type ListItemProps } from '../../ui';
+import { FormTextField, SegmentedField, type ListItemProps } from '../../ui';
 import {
   JAPAN_POST_BANK_CODE,
   usesPassbook,
@@ -54,7 +54,7 @@ export function BankAccountFields(): ReactElement {
         onSelect={() => form.change('branch', undefined)}
       />
       {bankCode === JAPAN_POST_BANK_CODE && (
-        <SegmentedControl
+        <SegmentedField
           label={t('bank.japanPostFormat')}
           options={JAPAN_POST_FORMATS.map((value) => ({
             value,
@@ -81,7 +81,7 @@ export function BankAccountFields(): ReactElement {
           })}
         />
       )}
-      <SegmentedControl
+      <SegmentedField
         label={t('bank.accountType')}
         options={ACCOUNT_TYPES.map((value) => ({
           value,

@@ -1,20 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { usePermission } from '../../../hooks/usePermission';
-import { spacing } from '../../../theme';
-import { CameraOffIcon, EmptyState } from '../../ui';
+import { CameraOffIcon, EmptyState, Screen } from '../../ui';
 import { PermissionDenied } from './PermissionDenied';
 
 interface CameraGateProps {
   /** Why the screen needs the camera. */
   purpose: string;
+  /** The header and the footer of the screen that is shown without a camera. */
+  header?: ReactNode;
+  footer?: ReactNode;
   renderCamera: (onError: (error: Error) => void) => ReactElement;
 }
 
 /** Shows the camera once it is permitted, and otherwise what the user can do about it. */
 export function CameraGate({
   purpose,
+  header,
+  footer,
   renderCamera,
 }: CameraGateProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ export function CameraGate({
     return renderCamera(setCameraError);
   }
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <Screen header={header} footer={footer}>
       {permission === 'denied' && (
         <PermissionDenied
           icon={CameraOffIcon}
@@ -44,10 +47,6 @@ export function CameraGate({
           }}
         />
       )}
-    </ScrollView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
 import type { Transaction } from '../../../types/api';
-import { AppText, IconTile } from '../../ui';
+import { IconTile, NameText } from '../../ui';
 import { TYPE_ICONS } from '../utils/statusStyles';
 
 interface CounterpartyHeaderProps {
@@ -19,9 +19,10 @@ export function CounterpartyHeader({
   return (
     <View style={styles.header}>
       {!isCompact && <IconTile icon={TYPE_ICONS[type]} size={56} />}
-      <AppText variant={isCompact ? 'bodyBold' : 'heading'} align="center">
-        {name}
-      </AppText>
+      <NameText
+        name={name}
+        variants={isCompact ? ['bodyBold', 'labelBold'] : ['heading']}
+      />
     </View>
   );
 }

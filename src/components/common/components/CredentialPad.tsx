@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useMountEffect } from '../../../hooks/useMountEffect';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { signOut } from '../../../runtime/session';
-import { Confirmation, LockIcon, StatusHeader, TextButton } from '../../ui';
+import {
+  Confirmation,
+  KeyRoundIcon,
+  LockIcon,
+  StatusHeader,
+  TextButton,
+} from '../../ui';
 import type { CredentialPrompt } from '../hooks/useCredentialPrompt';
 import { PinPad } from './PinPad';
 
@@ -27,12 +33,19 @@ export function CredentialPad({
 
   if (isConfirmingReset) {
     return (
-      <Confirmation
-        message={t('pin.resetMessage')}
-        confirmLabel={t('pin.resetAction')}
-        onConfirm={() => signOut(runtime, { type: 'forgottenPin' })}
-        onCancel={() => setIsConfirmingReset(false)}
-      />
+      <>
+        <StatusHeader
+          icon={KeyRoundIcon}
+          tone="accent"
+          title={t('pin.resetTitle')}
+        />
+        <Confirmation
+          message={t('pin.resetMessage')}
+          confirmLabel={t('pin.resetAction')}
+          onConfirm={() => signOut(runtime, { type: 'forgottenPin' })}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      </>
     );
   }
   return (

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { colors, sizes, spacing } from '../../../theme';
 import { AppText, WifiOffIcon } from '../../ui';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const message = useIsOnline() ? undefined : t('common.offlineBanner');
   useAnnouncement(message);
   if (!message) {
@@ -15,10 +17,10 @@ export function OfflineBanner(): ReactElement | null {
   }
   return (
     <View style={styles.banner}>
-      <WifiOffIcon size={sizes.icon} color={colors.onFill} />
+      <WifiOffIcon size={isCompact ? 16 : sizes.icon} color={colors.onFill} />
       <AppText
         role="alert"
-        variant="labelBold"
+        variant={isCompact ? 'captionBold' : 'labelBold'}
         color="onFill"
         maxFontSizeMultiplier={1.4}
       >
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warning,
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
+    justifyContent: 'center',
+    padding: spacing.sm,
   },
 });

@@ -59,7 +59,7 @@ export function PinPad({
   return (
     <View style={styles.pad}>
       <View style={styles.status}>
-        <AppText variant="label" color="muted" align="center">
+        <AppText variant="label" color="secondary" align="center">
           {description}
         </AppText>
         <View
@@ -71,7 +71,7 @@ export function PinPad({
           style={styles.dots}
         >
           {isBusy ? (
-            <ActivityIndicator color={colors.accent} />
+            <ActivityIndicator aria-hidden color={colors.accent} />
           ) : (
             Array.from({ length: PIN_LENGTH }, (_, index) => (
               <View

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { EmptyState, SearchIcon, Sheet, TextField } from '../../ui';
 
 interface SearchSheetProps<Item> {
@@ -37,12 +37,18 @@ export function SearchSheet<Item>({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          trailing={
+            <View style={styles.icon}>
+              <SearchIcon size={sizes.icon} color={colors.muted} />
+            </View>
+          }
           onChangeText={onSearchTextChange}
         />
       </View>
       <FlashList
         data={items}
         renderItem={({ item }) => renderItem(item)}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.padded}
@@ -63,5 +69,6 @@ export function SearchSheet<Item>({
 }
 
 const styles = StyleSheet.create({
+  icon: { paddingRight: spacing.md },
   padded: { paddingBottom: spacing.sm, paddingHorizontal: spacing.screen },
 });

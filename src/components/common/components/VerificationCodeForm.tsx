@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
+import { typography } from '../../../theme';
 import { countDigits } from '../../../utils/text';
 import { AppText, Button, ErrorNotice, Screen, TextField } from '../../ui';
 import { ResendButton } from './ResendButton';
@@ -84,8 +86,10 @@ export function VerificationCodeForm({
         }
         editable={!isLocked}
         inputMode="numeric"
-        autoComplete="sms-otp"
+        // React Native maps it to `sms-otp` on Android.
+        autoComplete="one-time-code"
         textContentType="oneTimeCode"
+        style={styles.code}
         onChangeText={handleChangeText}
       />
       <ErrorNotice error={resending.error} />
@@ -97,3 +101,12 @@ export function VerificationCodeForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: {
+    fontFamily: typography.key.fontFamily,
+    fontSize: typography.key.fontSize,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
+});

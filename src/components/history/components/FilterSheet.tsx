@@ -55,7 +55,11 @@ export function FilterSheet({
   const accounts = useAccounts().data ?? [];
   const totals = useMonthlyTotals({}) ?? [];
   return (
-    <Sheet title={t('history.filter')} onClose={onClose}>
+    <Sheet
+      title={t('history.filter')}
+      footer={<Button label={t('history.showResults')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <FilterSection
         label={t('transactions.status')}
         options={STATUSES.map((value) => ({
@@ -83,7 +87,6 @@ export function FilterSheet({
         value={filter.month}
         onChange={(month) => onChange({ ...filter, month })}
       />
-      <Button label={t('history.showResults')} onPress={onClose} />
     </Sheet>
   );
 }

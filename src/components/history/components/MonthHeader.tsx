@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import { formatMonth } from '../../../utils/formatDates';
 import { formatYen } from '../../../utils/formatNumbers';
@@ -18,7 +19,7 @@ export function MonthHeader({ month, total }: MonthHeaderProps): ReactElement {
       title={formatMonth(t, month)}
       trailing={
         total && (
-          <View>
+          <View style={styles.totals}>
             <AppText variant="label" color="muted" align="right">
               {t('history.spent')}{' '}
               <AppText variant="labelBold">{formatYen(total.spentYen)}</AppText>
@@ -34,3 +35,7 @@ export function MonthHeader({ month, total }: MonthHeaderProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  totals: { paddingVertical: spacing.sm },
+});

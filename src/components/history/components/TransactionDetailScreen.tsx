@@ -49,6 +49,7 @@ export function TransactionDetailScreen({
   }
 
   const status = getDisplayStatus(transaction);
+  const amountColor = status === 'received' ? 'success' : 'text';
   const explanation = explainStatus(t, transaction);
   return (
     <Screen
@@ -63,7 +64,7 @@ export function TransactionDetailScreen({
         <AmountText
           amountYen={transaction.amountYen}
           maxFontSize={48}
-          color={STATUS_STYLES[status].isVoid ? 'muted' : 'text'}
+          color={STATUS_STYLES[status].isVoid ? 'muted' : amountColor}
         />
       </View>
       {explanation !== undefined && (

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import Svg, {
   Circle,
   Defs,
@@ -19,14 +24,30 @@ const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 interface AccountCardProps {
   account: LinkedAccount;
+  /** The distance from the card in view, in cards. */
+  offset: SharedValue<number>;
 }
 
-export function AccountCard({ account }: AccountCardProps): ReactElement {
+/** A card that is out of view is smaller and blank, so that its edge shows no cut-off text. */
+export function AccountCard({
+  account,
+  offset,
+}: AccountCardProps): ReactElement {
   const { t } = useTranslation();
   const gradient = getAccountGradient(account.bankCode);
   const gradientId = `gradient-${account.id}`;
+  const cardStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        scaleY: interpolate(Math.abs(offset.get()), [0, 1], [1, 0.9], 'clamp'),
+      },
+    ],
+  }));
+  const contentStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(Math.abs(offset.get()), [0.3, 0.9], [1, 0], 'clamp'),
+  }));
   return (
-    <View style={styles.card}>
+    <Animated.View style={[styles.card, cardStyle]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
@@ -37,16 +58,25 @@ export function AccountCard({ account }: AccountCardProps): ReactElement {
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         <Circle cx="100%" cy="0" r={120} fill={colors.highlight} />
       </Svg>
-      <View accessible style={styles.content}>
-        <View style={styles.row}>
-          <LandmarkIcon size={sizes.icon} color={colors.text} />
-          <AppText {...SINGLE_LINE} variant="bodyBold" style={styles.bankName}>
-            {account.bankName}
-          </AppText>
-          <AccountBadges account={account} />
+      <Animated.View accessible style={[styles.content, contentStyle]}>
+        <View style={styles.header}>
+          <View style={[styles.row, styles.bank]}>
+            <LandmarkIcon size={sizes.icon} color={colors.text} />
+            <AppText {...SINGLE_LINE} variant="bodyBold">
+              {account.bankName}
+            </AppText>
+          </View>
+          <View style={styles.badges}>
+            <AccountBadges account={account} />
+          </View>
         </View>
         <View>
-          <AppText {...SINGLE_LINE} variant="title">
+          <AppText
+            {...SINGLE_LINE}
+            variant="title"
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+          >
             {account.nickname || account.branchName}
           </AppText>
           <View style={styles.row}>
@@ -58,8 +88,8 @@ export function AccountCard({ account }: AccountCardProps): ReactElement {
             </AppText>
           </View>
         </View>
-      </View>
-    </View>
+      </Animated.View>
+    </Animated.View>
   );
 }
 
@@ -71,5 +101,7 @@ const styles = StyleSheet.create({
     padding: spacing.screen,
   },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  bankName: { flex: 1 },
+  header: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
+  bank: { flex: 1 },
+  badges: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 2 },
 });

@@ -53,16 +53,18 @@ export function AccountCarousel({
         ref={carouselRef}
         data={accounts}
         loop={false}
+        snapMode="nearest"
+        snapMomentum={0.2}
         scrollEnabled={hasSeveral}
         itemSize={cardWidth + spacing.md}
         style={{ width, height }}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index: itemIndex }) => (
+        renderItem={({ item, index: itemIndex, relativeProgress }) => (
           <View
             aria-hidden={itemIndex !== index}
             style={[styles.slide, { width: cardWidth }]}
           >
-            <AccountCard account={item} />
+            <AccountCard account={item} offset={relativeProgress} />
           </View>
         )}
         onConfigurePanGesture={configurePanGesture}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { spacing } from '../../../theme';
@@ -11,6 +12,7 @@ import {
   QrCodeIcon,
   ScanLineIcon,
   SendIcon,
+  useIsLargeText,
 } from '../../ui';
 
 interface MoneyActionsProps {
@@ -22,6 +24,8 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
   const actions = [
     {
@@ -59,7 +63,12 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
           icon={icon}
           variant={isPrimary ? 'primary' : 'secondary'}
           isDisabled={!isOnline}
-          style={[styles.action, isPrimary && styles.primaryAction]}
+          style={[
+            styles.action,
+            isCompact && !isLargeText && styles.stackedAction,
+            isLargeText && styles.fullWidthAction,
+            isPrimary && styles.primaryAction,
+          ]}
           onPress={() => runIfAbleToPay(openFlow)}
         />
       ))}
@@ -71,5 +80,7 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   action: { flexBasis: '40%', flexGrow: 1 },
+  stackedAction: { flexDirection: 'column', gap: 2, paddingBottom: spacing.xs },
+  fullWidthAction: { flexBasis: '100%' },
   primaryAction: { minHeight: 68 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../theme';
 import type { Schemas } from '../../../types/api';
-import { IdCardIcon, Notice, StatusHeader } from '../../ui';
+import { IdCardIcon, Notice, StatusHeader, XIcon } from '../../ui';
 
 const STATUS_TONES: Record<Schemas['KycStatus'], Tone> = {
   none: 'accent',
@@ -24,7 +24,7 @@ export function KycStatusHeader({
   return (
     <>
       <StatusHeader
-        icon={IdCardIcon}
+        icon={status === 'rejected' ? XIcon : IdCardIcon}
         tone={STATUS_TONES[status]}
         title={t(`kyc.statuses.${status}.title`)}
         description={t(`kyc.statuses.${status}.description`)}

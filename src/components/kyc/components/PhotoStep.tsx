@@ -51,6 +51,7 @@ export function PhotoStep({
         <AppText color="secondary">{t('kyc.checkPhoto')}</AppText>
         <Viewfinder>
           <Image
+            accessible
             aria-label={t(`kyc.steps.${kind}`)}
             source={{ uri: photo.uri }}
             resizeMode="contain"

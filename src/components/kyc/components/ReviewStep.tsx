@@ -28,6 +28,7 @@ export function ReviewStep({
   const values = {
     ...applicant,
     birthDate: formatCalendarDate(t, applicant.birthDate),
+    postalCode: applicant.postalCode.replace(/^\d{3}/, '$&-'),
   };
   return (
     <Screen

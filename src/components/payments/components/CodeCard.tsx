@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useServices } from '../../../hooks/useRuntime';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, typography } from '../../../theme';
 import { groupDigits } from '../../../utils/formatNumbers';
 import { AppText } from '../../ui';
 import type { TimedCode } from '../hooks/usePresentCode';
@@ -42,7 +42,7 @@ export function CodeCard({ code }: CodeCardProps): ReactElement {
         variant="code"
         color="onFill"
         allowFontScaling={false}
-        style={styles.digits}
+        style={[styles.digits, isCompact && styles.compactDigits]}
       >
         {groupDigits(code.token)}
       </AppText>
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
   },
   compactCard: { paddingBottom: spacing.sm, paddingTop: spacing.lg },
   digits: { marginTop: spacing.xs },
+  compactDigits: { fontSize: typography.body.fontSize },
 });

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     justifyContent: 'center',
     minHeight: 436,
-    padding: spacing.xl,
+    padding: spacing.md,
   },
   compactCard: { minHeight: 289 },
 });

@@ -8,7 +8,7 @@ import { spacing } from '../../../theme';
 import type { Transaction } from '../../../types/api';
 import { formatYen } from '../../../utils/formatNumbers';
 import { formatEntryTitle } from '../../../utils/transactions';
-import { AmountText, AppText, CheckIcon, StatusIcon } from '../../ui';
+import { AmountText, AppText, CheckIcon, NameText, StatusIcon } from '../../ui';
 
 interface CompletionHeaderProps {
   transaction: Transaction;
@@ -29,10 +29,14 @@ export function CompletionHeader({
         {title}
       </AppText>
       <View>
-        <AppText variant={isCompact ? 'heading' : 'title'} align="center">
-          {formatEntryTitle(t, transaction)}
-        </AppText>
-        <AmountText amountYen={transaction.amountYen} maxFontSize={64} />
+        <NameText
+          name={formatEntryTitle(t, transaction)}
+          variants={isCompact ? ['title', 'heading'] : ['display', 'title']}
+        />
+        <AmountText
+          amountYen={transaction.amountYen}
+          maxFontSize={isCompact ? 48 : 64}
+        />
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
 import type { TransactionOfType } from '../../../types/api';
 import { getNumberDetail, getTimeDetail } from '../../common';
@@ -22,6 +23,7 @@ export function PaymentCompleteResult({
   payment,
 }: PaymentCompleteResultProps): ReactElement {
   const { t } = useTranslation();
+  const gap = useIsCompactScreen() ? spacing.sm : spacing.lg;
   const [isFacingStaff, setIsFacingStaff] = useState(false);
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withTiming(isFacingStaff ? '180deg' : '0deg') }],
@@ -41,7 +43,7 @@ export function PaymentCompleteResult({
         </>
       }
     >
-      <Animated.View style={[styles.receipt, rotationStyle]}>
+      <Animated.View style={[styles.receipt, { gap }, rotationStyle]}>
         <CompletionHeader transaction={payment} />
         <DetailList
           valueVariant="number"
@@ -54,5 +56,5 @@ export function PaymentCompleteResult({
 }
 
 const styles = StyleSheet.create({
-  receipt: { flexGrow: 1, gap: spacing.lg, justifyContent: 'center' },
+  receipt: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -36,7 +36,7 @@ export function SubmissionResultScreen({
   if (transactionId === null) {
     return (
       <FailedResult
-        entry={submission}
+        entry={{ ...submission, state: 'notSent' }}
         title={t('results.notSentTitle')}
         reason={t('results.notSentReason')}
         retryRoute={retryRoute}

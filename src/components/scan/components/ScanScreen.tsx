@@ -42,62 +42,63 @@ export function ScanScreen({
     />
   );
 
-  return (
-    <Screen
-      isScrollable={false}
-      header={
-        <TitleBar
-          title={t(`scan.titles.${target}`)}
-          trailing={torchButton}
-          onClose={navigation.goBack}
+  const titleBarProps = {
+    title: t(`scan.titles.${target}`),
+    onClose: navigation.goBack,
+  };
+  const footer = (
+    <>
+      {errorMessage !== undefined && (
+        <Notice
+          tone="danger"
+          message={errorMessage}
+          action={{ label: t('scan.again'), onPress: resetScanner }}
         />
-      }
-      footer={
-        <>
-          {errorMessage !== undefined && (
-            <Notice
-              tone="danger"
-              message={errorMessage}
-              action={{ label: t('scan.again'), onPress: resetScanner }}
+      )}
+      {target === 'taxSlip' && errorMessage === undefined && (
+        <Notice message={t('tax.supportedTypes')} />
+      )}
+      {target === 'anyCode' && (
+        <Button
+          variant="secondary"
+          icon={QrCodeIcon}
+          label={t('scan.showCodeInstead')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.replace('ShowCode', { accountId })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <CameraGate
+      purpose={t('scan.cameraPurpose')}
+      header={<TitleBar {...titleBarProps} />}
+      footer={footer}
+      renderCamera={(onError) => (
+        <Screen
+          isScrollable={false}
+          header={<TitleBar {...titleBarProps} trailing={torchButton} />}
+          footer={footer}
+        >
+          <View style={StyleSheet.absoluteFill}>
+            <ScannerView
+              isActive={isFocused && isAppActive}
+              isTorchOn={isTorchOn}
+              onScan={handleScan}
+              onError={onError}
             />
-          )}
-          {target === 'anyCode' ? (
-            <Button
-              variant="secondary"
-              icon={QrCodeIcon}
-              label={t('scan.showCodeInstead')}
-              isDisabled={!isOnline}
-              onPress={() => navigation.replace('ShowCode', { accountId })}
-            />
-          ) : (
-            <Notice message={t('tax.supportedTypes')} />
-          )}
-        </>
-      }
-    >
-      <CameraGate
-        purpose={t('scan.cameraPurpose')}
-        renderCamera={(onError) => (
-          <>
-            <View style={StyleSheet.absoluteFill}>
-              <ScannerView
-                isActive={isFocused && isAppActive}
-                isTorchOn={isTorchOn}
-                onScan={handleScan}
-                onError={onError}
-              />
-            </View>
-            <ScanFrame
-              instruction={
-                isResolving
-                  ? t('scan.resolving')
-                  : t(`scan.instructions.${target}`)
-              }
-              isBusy={isResolving}
-            />
-          </>
-        )}
-      />
-    </Screen>
+          </View>
+          <ScanFrame
+            instruction={
+              isResolving
+                ? t('scan.resolving')
+                : t(`scan.instructions.${target}`)
+            }
+            isBusy={isResolving}
+          />
+        </Screen>
+      )}
+    />
   );
 }

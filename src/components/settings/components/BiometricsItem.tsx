@@ -1,13 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { DEVICE_QUERY } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { useBiometrics } from '../../../hooks/useBiometrics';
 import { useServices } from '../../../hooks/useRuntime';
+import { spacing } from '../../../theme';
 import { PinSheet } from '../../common';
-import { ScanFaceIcon, SwitchItem } from '../../ui';
+import { AppText, ScanFaceIcon, SwitchItem } from '../../ui';
 
 export function BiometricsItem(): ReactElement {
   const { t } = useTranslation();
@@ -35,13 +37,17 @@ export function BiometricsItem(): ReactElement {
       <SwitchItem
         icon={ScanFaceIcon}
         title={t('settings.biometrics')}
-        subtitle={
-          isUnavailable ? t('settings.biometricsUnavailable') : errorMessage
-        }
+        subtitle={errorMessage}
         isOn={isEnabled}
         isDisabled={isUnavailable || disabling.isPending}
         onChange={(isOn) => (isOn ? setIsEnrolling(true) : disabling.mutate())}
       />
+      {/* A disabled row is dimmed, so its reason stands outside it. */}
+      {isUnavailable && (
+        <AppText variant="caption" color="muted" style={styles.reason}>
+          {t('settings.biometricsUnavailable')}
+        </AppText>
+      )}
       {isEnrolling && (
         <PinSheet
           description={t('settings.biometricsPinDescription')}
@@ -52,3 +58,7 @@ export function BiometricsItem(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { paddingBottom: spacing.md },
+});

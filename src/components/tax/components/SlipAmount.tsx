@@ -13,14 +13,14 @@ interface SlipAmountProps {
 export function SlipAmount({ slip }: SlipAmountProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.summary}>
       <AppText variant="heading" align="center">
         {formatTaxType(t, slip)}
       </AppText>
       <AmountText amountYen={slip.amountYen} maxFontSize={48} />
       <View style={styles.note}>
-        <LockIcon size={12} color={colors.muted} />
-        <AppText variant="caption" color="muted">
+        <LockIcon size={14} color={colors.muted} />
+        <AppText variant="label" color="muted">
           {t('tax.fixedAmount')}
         </AppText>
       </View>
@@ -29,6 +29,7 @@ export function SlipAmount({ slip }: SlipAmountProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingTop: spacing.md },
   note: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefusalError } from '../../../api/errors';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatTaxTitle } from '../../../utils/formatTax';
 import { getSlipKey } from '../../../utils/transactions';
@@ -33,8 +34,10 @@ export function TaxConfirmScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
+  const isCompact = useIsCompactScreen();
   const slipQuery = useTaxSlip(qrPayload);
   const slip = slipQuery.data;
+  const receiptNotice = <Notice message={t('tax.noOfficialReceipt')} />;
   const header = (
     <TitleBar title={t('tax.confirmTitle')} onBack={navigation.goBack} />
   );
@@ -86,9 +89,11 @@ export function TaxConfirmScreen({
     >
       <SlipAmount slip={slip} />
       {slip.isPastDue && <Notice tone="warning" message={t('tax.pastDue')} />}
+      {/* A short screen would hide it below the details. */}
+      {isCompact && receiptNotice}
       <DetailList details={listSlipDetails(t, slip)} />
       <AccountPicker account={account} onSelect={selectAccount} />
-      <Notice message={t('tax.noOfficialReceipt')} />
+      {!isCompact && receiptNotice}
     </Screen>
   );
 }

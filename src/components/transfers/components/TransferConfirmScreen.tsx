@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { getRefusalCode } from '../../../api/errors';
 import { LIMITS } from '../../../api/limits';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatDestination } from '../../../utils/formatAccounts';
 import { getDestinationKey } from '../../../utils/transactions';
@@ -111,7 +112,7 @@ export function TransferConfirmScreen({
             />
           }
         >
-          <View>
+          <View style={styles.summary}>
             <AppText variant="heading" align="center">
               {resolvedName}
             </AppText>
@@ -126,15 +127,19 @@ export function TransferConfirmScreen({
               { label: t('transfers.fee'), value: t('transfers.noFee') },
             ]}
           />
+          <AccountPicker account={account} onSelect={selectAccount} />
+          <Notice message={t('transfers.irrevocable')} />
           <FormTextField
             name="message"
             label={t('transfers.optionalMessage')}
             maxCharacterCount={LIMITS.maxMessageLength}
           />
-          <AccountPicker account={account} onSelect={selectAccount} />
-          <Notice message={t('transfers.irrevocable')} />
         </Screen>
       )}
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: spacing.md },
+});
