@@ -85,7 +85,10 @@ export function createPreviewServices(): Services {
     camera: createFakeCameraService({
       sandboxUrl: location.origin,
       permission: new FakePermission(getPermissionSetting('camera')),
-      createPhoto: drawSamplePhoto,
+      createPhoto:
+        deviceSettings.get('camera') === 'failing'
+          ? () => Promise.reject(new Error('The camera setting is failing'))
+          : drawSamplePhoto,
     }),
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     contacts: new FakeContactService(getPermissionSetting('contacts')),

@@ -1,0 +1,37 @@
+import { test } from './support/fixtures';
+import { holdRequests } from './support/network';
+
+test('Scan and the codes that it rejects', async ({
+  app,
+  screens,
+  sandbox,
+  page,
+}) => {
+  const { errors, home, scan } = app.texts;
+  const merchant = await sandbox.createMerchant();
+  const closedMerchant = await sandbox.createMerchant({ isClosed: true });
+  await app.launchSignedIn(await sandbox.createUser());
+  await app.pressButton(home.scan);
+  await screens.captureState('scan', scan.instructions.anyCode);
+  await screens.captureOfflineState('scan');
+
+  await app.presentToCamera('not a payment code');
+  await screens.captureState('scan-unsupported', errors.UNSUPPORTED_CODE);
+
+  await app.presentToCamera(closedMerchant.qrPayload);
+  await screens.captureState('scan-closed-store', errors.MERCHANT_CLOSED);
+
+  await holdRequests(page, /\/api\/merchants\/resolve/);
+  await app.presentToCamera(merchant.qrPayload);
+  await screens.captureState('scan-resolving', scan.resolving);
+});
+
+test('Scan without the camera permission', async ({
+  app,
+  screens,
+  sandbox,
+}) => {
+  await app.launchSignedIn(await sandbox.createUser(), { camera: 'denied' });
+  await app.pressButton(app.texts.home.scan);
+  await screens.captureState('scan-denied', app.texts.common.cameraDenied);
+});
