@@ -73,6 +73,7 @@ function checkBundle(platform, outputDirectory) {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': path.join(outputDirectory, platform),
   });
 
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));

@@ -16,7 +16,7 @@ jest.mock('react-native', () => {
     removeListeners: jest.fn(),
   };
   reactNative.NativeModules.BugsnagReactNative = {
-    configure: () => ({ apiKey: 'a'.repeat(32) }),
+    configure: () => ({ apiKey: 'a'.repeat(32), enabledBreadcrumbTypes: [] }),
     resumeSessionOnStartup: jest.fn(),
     leaveBreadcrumb: jest.fn(),
     getPayloadInfo: () => ({ breadcrumbs: [] }),
@@ -90,8 +90,14 @@ describe('with an API key', () => {
   it.each([
     ['a thrown object', { pin: PIN }],
     ["an error's properties", Object.assign(new Error('Failed'), { pin: PIN })],
-    ['the message of a cause', new Error('Failed', { cause: new Error(PIN) })],
-    ['an object as a cause', new Error('Failed', { cause: { pin: PIN } })],
+    [
+      'the message of a cause',
+      Object.assign(new Error('Failed'), { cause: new Error(PIN) }),
+    ],
+    [
+      'an object as a cause',
+      Object.assign(new Error('Failed'), { cause: { pin: PIN } }),
+    ],
   ])('omits a PIN in %s', async (_title, error) => {
     const report = await captureReport(() => reportError(error));
 
