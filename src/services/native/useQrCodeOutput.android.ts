@@ -14,9 +14,10 @@ export function useQrCodeOutput(
   return useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
-      const qrPayload = barcodes[0]?.rawValue;
-      if (qrPayload) {
-        onScan(qrPayload);
+      for (const { rawValue } of barcodes) {
+        if (rawValue) {
+          onScan(rawValue);
+        }
       }
     },
     // An error concerns one frame, and scanning continues with the next.

@@ -15,9 +15,10 @@ export function useQrCodeOutput(
   return useObjectOutput({
     types: OBJECT_TYPES,
     onObjectsScanned(objects) {
-      const qrPayload = objects.find(isScannedCode)?.value;
-      if (qrPayload) {
-        onScan(qrPayload);
+      for (const { value } of objects.filter(isScannedCode)) {
+        if (value) {
+          onScan(value);
+        }
       }
     },
   });
