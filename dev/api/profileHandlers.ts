@@ -1,0 +1,95 @@
+import { createId, createKycCase } from './factories';
+import type { RouteHandlers } from './routes';
+import { createPage, getById, type FakeApiState } from './state';
+
+const CHALLENGE = { resendAfterSeconds: 60, expiresInSeconds: 300 };
+
+/** Sign-in, identity, accounts and aliases. Every code and credential is accepted. */
+export function createProfileHandlers(state: FakeApiState): RouteHandlers {
+  return {
+    'POST /auth/sms/start': () => CHALLENGE,
+    'POST /auth/sms/verify': () => state.signInProgress,
+    'POST /auth/pin': () => state.user,
+    'POST /auth/pin/verify': () => state.user,
+    'GET /auth/pin-reset': () => state.pinReset,
+    'POST /auth/pin-reset': () => {
+      state.pinReset.status = 'pending';
+      return state.pinReset;
+    },
+    'POST /auth/pin-reset/complete': () => state.user,
+    'POST /auth/restart': () => ({ token: createId(), nextStep: 'createPin' }),
+    'POST /auth/sign-out': () => undefined,
+
+    'GET /me': () => state.user,
+    'PATCH /me': ({ body }) => Object.assign(state.user, body),
+    'POST /me/deletion': () => undefined,
+    'PUT /me/pin': () => undefined,
+    'POST /me/pin/verify': () => undefined,
+    'POST /me/biometrics': () => ({ biometricSecret: state.biometricSecret }),
+    'DELETE /me/biometrics': () => undefined,
+
+    'POST /auth/applicants/normalize': ({ body }) => body,
+    'GET /auth/postal-codes/resolve': () => ({
+      address: '東京都千代田区千代田',
+    }),
+    'GET /kyc': () => state.kycCase,
+    'POST /kyc': () => {
+      state.user.kycStatus = 'pending';
+      state.kycCase = createKycCase();
+      return state.kycCase;
+    },
+
+    'GET /banks': () =>
+      createPage([
+        { bankCode: '0005', bankName: '三菱UFJ銀行' },
+        { bankCode: '9900', bankName: 'ゆうちょ銀行' },
+      ]),
+    'GET /banks/{bankCode}/branches': () =>
+      createPage([{ branchCode: '001', branchName: '本店' }]),
+    'POST /accounts/link': () => state.accountLink,
+    'POST /accounts/{id}/relink': () => state.accountLink,
+    'GET /account-links/{id}': ({ path }) =>
+      getById([state.accountLink], path.id),
+    'GET /accounts': () => createPage(state.accounts),
+    'PUT /accounts/order': ({ body }) => {
+      state.accounts = body.accountIds.map((id) => getById(state.accounts, id));
+      return createPage(state.accounts);
+    },
+    'PATCH /accounts/{id}': ({ path, body }) => {
+      if (body.isDefault) {
+        state.accounts = state.accounts.map((account) => ({
+          ...account,
+          isDefault: false,
+        }));
+      }
+      Object.assign(getById(state.accounts, path.id), body);
+      return createPage(state.accounts);
+    },
+    'DELETE /accounts/{id}': ({ path }) => {
+      state.accounts = state.accounts.filter(({ id }) => id !== path.id);
+      return createPage(state.accounts);
+    },
+
+    'GET /aliases': () => createPage(state.aliases),
+    'POST /aliases/email-verifications': () => CHALLENGE,
+    'POST /aliases': ({ body: { kind, accountId, email } }) => {
+      const value = email ?? state.user.phone;
+      state.aliases.push({
+        id: createId(),
+        kind,
+        value,
+        accountId,
+        verified: true,
+      });
+      return createPage(state.aliases);
+    },
+    'PATCH /aliases/{id}': ({ path, body }) => {
+      Object.assign(getById(state.aliases, path.id), body);
+      return createPage(state.aliases);
+    },
+    'DELETE /aliases/{id}': ({ path }) => {
+      state.aliases = state.aliases.filter(({ id }) => id !== path.id);
+      return createPage(state.aliases);
+    },
+  };
+}

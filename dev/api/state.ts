@@ -1,0 +1,108 @@
+import { RefusalError } from '../../src/api/errors';
+import type {
+  ErrorCode,
+  LinkedAccount,
+  Schemas,
+  Transaction,
+  User,
+} from '../../src/types/api';
+import {
+  createAccount,
+  createKycCase,
+  createTaxSlip,
+  getTimestamp,
+} from './factories';
+
+/** One user's records, and the results that lookups return. Callers change it directly. */
+export interface FakeApiState {
+  user: User;
+  accounts: LinkedAccount[];
+  aliases: Schemas['ReceiveAlias'][];
+  monthlyTotals: Schemas['MonthlyTotal'][];
+  payees: Schemas['Payee'][];
+  presentCodes: Schemas['PresentCode'][];
+  /** Newest first. */
+  transactions: Transaction[];
+  accountLink: Schemas['AccountLink'];
+  kycCase: Schemas['KycCase'];
+  merchant: Schemas['ResolvedMerchant'];
+  pinReset: Schemas['PinReset'];
+  recipient: Schemas['Recipient'];
+  signInProgress: Schemas['SignInProgress'];
+  taxSlip: Schemas['ResolvedTaxSlip'];
+  biometricSecret: string;
+  /** Overrides the fields of each submitted transaction, which otherwise completes. */
+  submissionOutcome: Partial<Schemas['TransactionBase']>;
+  /** The server's time minus the device's. */
+  clockOffsetMs: number;
+}
+
+/** Returns an approved user with two accounts and no transactions. */
+export function createInitialState(): FakeApiState {
+  return {
+    user: {
+      id: 'user',
+      phone: '+819011110001',
+      phoneVerified: true,
+      kycStatus: 'approved',
+      kycRejectReason: null,
+      biometricEnabled: false,
+      language: 'en',
+      createdAt: getTimestamp(),
+    },
+    accounts: [
+      createAccount({ id: 'main', nickname: 'Everyday', isDefault: true }),
+      createAccount({ id: 'second', nickname: 'Travel' }),
+    ],
+    aliases: [],
+    monthlyTotals: [],
+    payees: [],
+    presentCodes: [],
+    transactions: [],
+    accountLink: {
+      id: 'link',
+      accountId: 'second',
+      status: 'pending',
+      authorizationUrl: 'https://bank.example/authorize',
+    },
+    kycCase: createKycCase({ status: 'approved' }),
+    merchant: { merchantCode: 'bakery', storeName: 'Komugi Bakery' },
+    pinReset: { method: 'identityCase', status: 'none', rejectReason: null },
+    recipient: {
+      recipientId: 'recipient',
+      resolvedName: 'サトウ ハナコ',
+      previousName: null,
+      destination: { method: 'alias', aliasValue: 'hanako@example.com' },
+    },
+    signInProgress: { token: 'fake-session-token', nextStep: 'verifyPin' },
+    taxSlip: { ...createTaxSlip(), isPastDue: false },
+    biometricSecret: 'fake-biometric-secret',
+    submissionOutcome: {},
+    clockOffsetMs: 0,
+  };
+}
+
+/** Throws a 404 refusal with `code` if `record` is undefined. */
+export function requireRecord<Value>(
+  record: Value | undefined,
+  code: ErrorCode = 'NOT_FOUND'
+): Value {
+  if (record === undefined) {
+    throw new RefusalError(404, { code, message: 'No such record' });
+  }
+  return record;
+}
+
+export function getById<Value extends { id: string }>(
+  records: Value[],
+  id: string
+): Value {
+  return requireRecord(records.find((record) => record.id === id));
+}
+
+export function createPage<Item>(items: Item[]): {
+  items: Item[];
+  nextCursor: null;
+} {
+  return { items, nextCursor: null };
+}
