@@ -12,7 +12,7 @@ export type HttpTransport = (
   options: { signal: AbortSignal }
 ) => Promise<Response>;
 
-interface ApiClientOptions {
+export interface ApiClientOptions {
   apiUrl: string;
   transport: HttpTransport;
   timeoutMs?: number;
@@ -21,7 +21,12 @@ interface ApiClientOptions {
 }
 
 function isErrorBody(body: unknown): body is Schemas['Error'] {
-  return typeof body === 'object' && body !== null && 'code' in body;
+  return (
+    typeof body === 'object' &&
+    body !== null &&
+    'code' in body &&
+    typeof body.code === 'string'
+  );
 }
 
 /** A 4xx without the API's error body comes from a proxy, and proves nothing about the request. */
@@ -46,6 +51,9 @@ export function createApiClient({
   async function sendWithTimeout(
     request: Request
   ): Promise<Response | undefined> {
+    if (request.signal?.aborted) {
+      return undefined;
+    }
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     request.signal?.addEventListener('abort', () => controller.abort());

@@ -19,9 +19,10 @@ export function describeError(t: TFunction, error: unknown): string {
     remainingAttemptCount,
     retryAfterSeconds = 0,
   } = error.body;
+  // A newer server may send a code that this version has no text for.
   return (
     networkMessage ??
-    t(`errors.${code}`, {
+    t([`errors.${code}`, 'errors.INTERNAL_ERROR'], {
       remainingAttemptCount,
       seconds: retryAfterSeconds,
       minutes: Math.ceil(retryAfterSeconds / 60),

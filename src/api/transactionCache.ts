@@ -68,14 +68,20 @@ export function cacheTransaction(
   if (cached && getStage(cached) >= getStage(received)) {
     return cached;
   }
-  queryClient.setQueryData(queryKey, received);
+  const latest = selectLaterState(
+    findCachedTransaction(queryClient, received.id),
+    received
+  );
+  queryClient.setQueryData(queryKey, latest);
+  // A page request in flight would restore the pages that it started from.
+  queryClient.cancelQueries({ queryKey: queryKeys.allHistories });
   queryClient.setQueriesData<HistoryData>(
     { queryKey: queryKeys.allHistories },
-    (data) => data && replaceItem(data, received)
+    (data) => data && replaceItem(data, latest)
   );
   queryClient.setQueryData<HistoryData>(
     queryKeys.history({}),
-    (data) => data && insertItem(data, received)
+    (data) => data && insertItem(data, latest)
   );
 
   queryClient.invalidateQueries({ queryKey: queryKeys.allHistories });
@@ -83,5 +89,5 @@ export function cacheTransaction(
   if (received.type === 'transfer') {
     queryClient.invalidateQueries({ queryKey: queryKeys.payees });
   }
-  return received;
+  return latest;
 }

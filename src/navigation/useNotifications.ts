@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsAppActive } from '../hooks/useIsAppActive';
+import { AppState } from 'react-native';
 import { useMountEffect } from '../hooks/useMountEffect';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import { usePreferences, useRuntime } from '../hooks/useRuntime';
@@ -8,18 +8,25 @@ import type { LocalNotification } from '../services/NotificationService';
 import type { PushMessage } from '../services/PushService';
 import type { SubmissionState } from '../stores/submissionStore';
 import type { UserEvent } from '../types/api';
+import type { RootParamList } from '../types/navigation';
 import {
   createEventNotification,
   createNotSentNotification,
 } from './notificationContent';
 
+/** The route parameters by which a screen names the result that it shows. */
+type ResultParams = Partial<
+  RootParamList['ShowCode'] &
+    RootParamList['SubmissionResult'] &
+    RootParamList['TransactionResult']
+>;
+
 /** Shows a local notification for each push message, and for a submission that was not sent. */
 export function useNotifications(): void {
   const { t } = useTranslation();
-  const { services, submissionStore } = useRuntime();
+  const { services, sessionStore, submissionStore } = useRuntime();
   const { notifications, push, crashReports } = services;
   const navigation = useRootNavigation();
-  const isAppActive = useIsAppActive();
   const {
     areNotificationsEnabled,
     hasRequestedNotifications,
@@ -34,28 +41,49 @@ export function useNotifications(): void {
     }
   }
 
+  /** iOS stays `inactive` for a moment after the biometric check that authorized a payment. */
+  function isAppVisible(): boolean {
+    return (
+      AppState.currentState !== 'background' &&
+      !sessionStore.getState().isLocked
+    );
+  }
+
+  function getResultParams(): ResultParams {
+    return (navigation.getState().routes.at(-1)?.params ?? {}) as ResultParams;
+  }
+
+  function isSubmissionOnScreen(idempotencyKey: string | null): boolean {
+    return (
+      isAppVisible() &&
+      getResultParams().submission?.idempotencyKey === idempotencyKey
+    );
+  }
+
   /** A notification would cover the result screen that the user is showing or waiting for. */
   function isResultOnScreen({ type, transaction }: UserEvent): boolean {
     if (
-      !isAppActive ||
+      !isAppVisible() ||
       !transaction ||
       (type !== 'transactionCompleted' && type !== 'transactionFailed')
     ) {
       return false;
     }
-    const { name, params = {} } = navigation.getState().routes.at(-1) ?? {};
+    const { issuedCodeIds, transactionId } = getResultParams();
     const isSending = submissionStore
       .getState()
       .submissions.some(
         ({ idempotencyKey, state }) =>
           state === 'sending' && idempotencyKey === transaction.idempotencyKey
       );
-    const isCharge =
-      transaction.type === 'payment' && transaction.mode === 'present';
+    const isChargeOfIssuedCode =
+      transaction.type === 'payment' &&
+      issuedCodeIds?.some((id) => id === transaction.presentCodeId);
     return (
       isSending ||
-      (isCharge && name === 'ShowCode') ||
-      ('transactionId' in params && params.transactionId === transaction.id)
+      isSubmissionOnScreen(transaction.idempotencyKey) ||
+      isChargeOfIssuedCode ||
+      transactionId === transaction.id
     );
   }
 
@@ -67,14 +95,11 @@ export function useNotifications(): void {
 
   const handleSubmissionsChange = useEffectEvent(
     (current: SubmissionState, previous: SubmissionState) => {
-      const isResultOpen =
-        isAppActive &&
-        navigation.getState().routes.at(-1)?.name === 'SubmissionResult';
       for (const submission of current.submissions) {
         if (
           submission.state === 'notSent' &&
           !previous.submissions.includes(submission) &&
-          !isResultOpen
+          !isSubmissionOnScreen(submission.idempotencyKey)
         ) {
           showNotification(createNotSentNotification(t, submission));
         }
@@ -93,8 +118,10 @@ export function useNotifications(): void {
 
   useMountEffect(() => {
     if (!hasRequestedNotifications) {
-      updatePreferences({ hasRequestedNotifications: true });
-      notifications.requestPermission();
+      Promise.all([
+        updatePreferences({ hasRequestedNotifications: true }),
+        notifications.requestPermission(),
+      ]).catch((error: unknown) => crashReports.reportError(error));
     }
   });
 }

@@ -1,9 +1,9 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryKeys } from '../api/queryKeys';
-import { cacheTransaction } from '../api/transactionCache';
 import { useRuntime, useSessionStore } from '../hooks/useRuntime';
-import { endSession } from '../runtime/session';
+import type { Runtime } from '../runtime/Runtime';
+import { endRevokedSession } from '../runtime/session';
+import { applyPushedTransaction } from '../runtime/submissions';
 import type { UserEvent } from '../types/api';
 
 /** What an identity or account event can change. */
@@ -11,18 +11,16 @@ const PROFILE_QUERY_KEYS = [
   queryKeys.user,
   queryKeys.kycCase,
   queryKeys.accounts,
+  queryKeys.aliases,
   queryKeys.allAccountLinks,
 ];
 
-function applyEvent(
-  queryClient: QueryClient,
-  { transaction }: UserEvent
-): void {
+function applyEvent(runtime: Runtime, { transaction }: UserEvent): void {
   if (transaction) {
-    cacheTransaction(queryClient, transaction);
+    applyPushedTransaction(runtime, transaction);
   } else {
     PROFILE_QUERY_KEYS.forEach((queryKey) =>
-      queryClient.invalidateQueries({ queryKey })
+      runtime.queryClient.invalidateQueries({ queryKey })
     );
   }
 }
@@ -37,9 +35,9 @@ export function usePushUpdates(): void {
     () =>
       push.onMessage((message) => {
         if (message.type === 'sessionEnded') {
-          endSession(runtime, { type: 'revoked', code: message.code });
+          endRevokedSession(runtime, message.code);
         } else {
-          applyEvent(runtime.queryClient, message);
+          applyEvent(runtime, message);
         }
       }),
     [push, runtime]

@@ -62,9 +62,9 @@ export class ConnectivityMonitor {
 
   private async isServerReachable(): Promise<boolean> {
     const result = await this.api.GET('/health').catch(() => undefined);
-    const serverDate = result?.response.headers.get('Date');
-    if (serverDate) {
-      this.serverClockOffsetMs = Date.parse(serverDate) - Date.now();
+    const serverTimeMs = Date.parse(result?.response.headers.get('Date') ?? '');
+    if (!Number.isNaN(serverTimeMs)) {
+      this.serverClockOffsetMs = serverTimeMs - Date.now();
     }
     return result !== undefined;
   }

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { StoreApi } from 'zustand';
 import type { ApiClient } from '../api/client';
 import type { Services } from '../services';
@@ -11,7 +12,10 @@ import type { ConnectivityMonitor } from './ConnectivityMonitor';
 export interface Runtime {
   services: Services;
   api: ApiClient;
+  /** Like `api`, with a timeout that lets photos upload on a slow connection. */
+  uploadApi: ApiClient;
   queryClient: QueryClient;
+  persistOptions: PersistQueryClientOptions;
   connectivity: ConnectivityMonitor;
   sessionStore: StoreApi<SessionState>;
   submissionStore: StoreApi<SubmissionState>;

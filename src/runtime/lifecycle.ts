@@ -4,7 +4,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
-import { createApiClient } from '../api/client';
+import { createApiClient, type ApiClientOptions } from '../api/client';
 import { RefusalError, type UnknownOutcomeError } from '../api/errors';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
 import type { Services } from '../services';
@@ -14,7 +14,9 @@ import { loadSessionStore } from '../stores/sessionStore';
 import { loadSubmissionStore } from '../stores/submissionStore';
 import { ConnectivityMonitor } from './ConnectivityMonitor';
 import type { Runtime } from './Runtime';
-import { endSession, eraseUserData } from './session';
+import { endRevokedSession, eraseUserData } from './session';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 function handleApiError(
   runtime: Runtime,
@@ -22,8 +24,8 @@ function handleApiError(
 ): void {
   if (!(error instanceof RefusalError)) {
     runtime.connectivity.probeServer();
-  } else if (error.status === 401 && runtime.sessionStore.getState().session) {
-    endSession(runtime, { type: 'revoked', code: error.body.code });
+  } else if (error.status === 401) {
+    endRevokedSession(runtime, error.body.code);
   }
 }
 
@@ -35,26 +37,29 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     loadPreferenceStore(services),
   ]);
   const queryClient = createQueryClient();
+  const apiOptions: ApiClientOptions = {
+    apiUrl: services.config.apiUrl,
+    transport: services.transport,
+    getToken: () => sessionStore.getState().session?.token,
+    onError: (error) => handleApiError(runtime, error),
+  };
   const runtime: Runtime = {
     services,
     queryClient,
+    persistOptions: createPersistOptions(queryClient, services.storage),
     sessionStore,
     submissionStore,
     preferenceStore,
     connectivity: new ConnectivityMonitor(services),
-    api: createApiClient({
-      apiUrl: services.config.apiUrl,
-      transport: services.transport,
-      getToken: () => sessionStore.getState().session?.token,
-      onError: (error) => handleApiError(runtime, error),
-    }),
+    api: createApiClient(apiOptions),
+    uploadApi: createApiClient({ ...apiOptions, timeoutMs: UPLOAD_TIMEOUT_MS }),
   };
 
   if (sessionStore.getState().session) {
     // The library discards an unreadable cache, and the app then starts without one.
-    await persistQueryClientRestore(
-      createPersistOptions(queryClient, services.storage)
-    ).catch((error: unknown) => services.crashReports.reportError(error));
+    await persistQueryClientRestore(runtime.persistOptions).catch(
+      (error: unknown) => services.crashReports.reportError(error)
+    );
     await queryClient.invalidateQueries();
   } else {
     await eraseUserData(runtime);
@@ -64,13 +69,10 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
 
 /** Starts cache persistence, connectivity probes and refetching on resume. */
 export function startRuntime({
-  services,
-  queryClient,
+  persistOptions,
   connectivity,
 }: Runtime): Unsubscribe {
-  const stopPersisting = persistQueryClientSubscribe(
-    createPersistOptions(queryClient, services.storage)
-  );
+  const stopPersisting = persistQueryClientSubscribe(persistOptions);
   const stopProbing = connectivity.start();
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     // iOS is `inactive` during a biometric prompt, which is no reason to refetch.

@@ -2,8 +2,7 @@ import { createApiClient, readData, type ApiClient } from '../api/client';
 import { getRefusalCode } from '../api/errors';
 import { queryKeys } from '../api/queryKeys';
 import type { SignOutReason } from '../stores/sessionStore';
-import { STORAGE_KEYS } from '../stores/storageKeys';
-import type { User } from '../types/api';
+import type { ErrorCode, User } from '../types/api';
 import type { Runtime } from './Runtime';
 
 /** Finishes the PIN step. On a device with biometrics, the offer comes next. */
@@ -46,17 +45,19 @@ export async function submitNewPin(
 export async function eraseUserData({
   services,
   queryClient,
+  persistOptions,
   submissionStore,
 }: Runtime): Promise<void> {
   queryClient.clear();
   await Promise.all([
     submissionStore.getState().clearSubmissions(),
-    services.storage.removeItem(STORAGE_KEYS.queryCache),
+    // Unlike a removal of the key, this also drops the writes that `clear` has queued.
+    persistOptions.persister.removeClient(),
     services.notifications.clearNotifications(),
   ]).catch((error: unknown) => services.crashReports.reportError(error));
 }
 
-/** Returns to Welcome and erases the user from this device. It needs no connection. */
+/** Returns to Welcome and erases the user from this device. It needs no connection, and never rejects. */
 export async function endSession(
   runtime: Runtime,
   reason?: SignOutReason
@@ -64,7 +65,16 @@ export async function endSession(
   await Promise.all([
     runtime.sessionStore.getState().clearSession(reason),
     eraseUserData(runtime),
-  ]);
+  ]).catch((error: unknown) =>
+    runtime.services.crashReports.reportError(error)
+  );
+}
+
+/** Has no effect after the session has ended, so Welcome keeps the first reason. */
+export function endRevokedSession(runtime: Runtime, code: ErrorCode): void {
+  if (runtime.sessionStore.getState().session) {
+    endSession(runtime, { type: 'revoked', code });
+  }
 }
 
 /** Unlike `runtime.api`, this client keeps the token and its responses after the session has ended. */

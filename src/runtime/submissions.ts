@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { readData, type ApiClient } from '../api/client';
 import { getRefusalCode, RefusalError } from '../api/errors';
+import { queryKeys } from '../api/queryKeys';
 import { cacheTransaction } from '../api/transactionCache';
 import type { Credential, Transaction } from '../types/api';
 import type {
@@ -91,6 +92,25 @@ export async function sendSubmission(
     }
     reportFailedWrite(runtime, updateSubmission(idempotencyKey, 'unknown'));
     return { ...submission, state: 'unknown' };
+  }
+}
+
+/** Caches a pushed transaction. If its submission awaits the finalize call, this answers it. */
+export function applyPushedTransaction(
+  runtime: Runtime,
+  transaction: Transaction
+): void {
+  const { submissions, removeSubmission } = runtime.submissionStore.getState();
+  cacheTransaction(runtime.queryClient, transaction);
+  const submission = submissions.find(
+    ({ idempotencyKey }) => idempotencyKey === transaction.idempotencyKey
+  );
+  if (submission?.state === 'unknown') {
+    runtime.queryClient.setQueryData(
+      queryKeys.submission(submission.idempotencyKey),
+      transaction.id
+    );
+    reportFailedWrite(runtime, removeSubmission(submission.idempotencyKey));
   }
 }
 

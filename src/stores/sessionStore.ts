@@ -84,8 +84,11 @@ export async function loadSessionStore(
 
     async clearSession(signOutReason) {
       set({ ...TRANSIENT_STATE, session: null, signOutReason });
-      await storage.removeItem(STORAGE_KEYS.sessionMarker);
-      await deleteSecrets(services);
+      // Either removal alone signs the next launch out, so neither waits for the other.
+      await Promise.all([
+        storage.removeItem(STORAGE_KEYS.sessionMarker),
+        deleteSecrets(services),
+      ]);
     },
   }));
 }

@@ -8,7 +8,7 @@ import { STORAGE_KEYS } from './storageKeys';
 export interface SubmissionState {
   submissions: StoredSubmission[];
   addSubmission(submission: StoredSubmission): Promise<void>;
-  /** Has no effect on a submission that has been removed. */
+  /** Has no effect on a submission that has been removed, or whose state is `notSent`, which is final. */
   updateSubmission(
     idempotencyKey: string,
     state: StoredSubmission['state']
@@ -45,7 +45,8 @@ export async function loadSubmissionStore(
       updateSubmission: (idempotencyKey, state) =>
         saveSubmissions(
           get().submissions.map((submission) =>
-            submission.idempotencyKey === idempotencyKey
+            submission.idempotencyKey === idempotencyKey &&
+            submission.state !== 'notSent'
               ? { ...submission, state }
               : submission
           )

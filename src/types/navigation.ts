@@ -19,7 +19,10 @@ type RetryParamList = {
     merchant: Schemas['ResolvedMerchant'];
     amountYen?: number;
   };
-  ShowCode: AccountParams;
+  ShowCode: AccountParams & {
+    /** Set by the screen: the codes whose charges it shows itself. */
+    issuedCodeIds?: string[];
+  };
   TransferConfirm: AccountParams & {
     recipient: Schemas['Recipient'];
     amountYen: number;

@@ -18,12 +18,18 @@ export function useAccountOrder(accounts: LinkedAccount[]): AccountOrder {
     scope: { id: 'accountOrder' },
   });
 
+  function restoreOrder(): void {
+    queryClient.setQueryData(queryKeys.accounts, accounts);
+    // After a lost response, only the server knows which order it stored.
+    queryClient.invalidateQueries({ queryKey: queryKeys.accounts });
+  }
+
   function moveAccount(fromIndex: number, toIndex: number): void {
     const reorderedAccounts = moveItem(accounts, fromIndex, toIndex);
     queryClient.setQueryData(queryKeys.accounts, reorderedAccounts);
     mutate(
       reorderedAccounts.map(({ id }) => id),
-      { onError: () => queryClient.setQueryData(queryKeys.accounts, accounts) }
+      { onError: restoreOrder }
     );
   }
 

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
-import { getRefusalCode } from '../../../api/errors';
+import { getRefusalCode, RefusalError } from '../../../api/errors';
 import { useBiometrics } from '../../../hooks/useBiometrics';
+import { useHasDeadlinePassed } from '../../../hooks/useClock';
 import type { ErrorCode } from '../../../types/api';
 
 const LOCKOUT_CODES: (ErrorCode | undefined)[] = [
@@ -35,6 +36,13 @@ export interface CredentialPrompt {
   requestInitialBiometrics: () => void;
 }
 
+/** Returns Infinity unless `error` is a lockout that ends by itself. */
+function getLockoutDurationMs(error: Error | null): number {
+  return error instanceof RefusalError && error.body.code === 'PIN_LOCKED'
+    ? (error.body.retryAfterSeconds ?? Infinity) * 1000
+    : Infinity;
+}
+
 export function useCredentialPrompt({
   onPin,
   onBiometricSecret,
@@ -57,6 +65,17 @@ export function useCredentialPrompt({
       isRunningRef.current = false;
     },
   });
+
+  // The lock screen cannot be closed and reopened, so the pad has to return by itself.
+  const { reset: resetAttempt } = attempt;
+  const hasLockoutEnded = useHasDeadlinePassed(
+    attempt.submittedAt + getLockoutDurationMs(attempt.error)
+  );
+  useEffect(() => {
+    if (hasLockoutEnded) {
+      resetAttempt();
+    }
+  }, [hasLockoutEnded, resetAttempt]);
 
   function startAttempt(action: () => Promise<unknown>): void {
     if (!isRunningRef.current) {

@@ -35,6 +35,10 @@ export function useSubmission(
   const openResult = useOpenResult();
   const { entries } = useHistory();
 
+  function getSessionToken(): string | undefined {
+    return runtime.sessionStore.getState().session?.token;
+  }
+
   async function submit(credential: Credential): Promise<void> {
     const { id: accountId, bankName, accountNumberLast4 } = account;
     const summary = {
@@ -44,10 +48,12 @@ export function useSubmission(
       bankName,
       accountNumberLast4,
     };
-    openResult(
-      await sendSubmission(runtime, request, summary, credential),
-      retryRoute
-    );
+    const token = getSessionToken();
+    const result = await sendSubmission(runtime, request, summary, credential);
+    // Another user's finalize call would report this submission as not sent.
+    if (token === getSessionToken()) {
+      openResult(result, retryRoute);
+    }
   }
 
   const hasPendingDuplicate = entries.some(

@@ -33,7 +33,7 @@ export const STATUS_STYLES: Record<DisplayStatus, StatusStyle> = {
   completed: { tone: 'success', icon: CheckIcon, isVoid: false },
   received: { tone: 'success', icon: CheckIcon, isVoid: false },
   pending: { tone: 'warning', icon: ClockIcon, isVoid: false },
-  underReview: { tone: 'warning', icon: ShieldAlertIcon, isVoid: false },
+  underReview: { tone: 'secondary', icon: ShieldAlertIcon, isVoid: false },
   failed: { tone: 'danger', icon: XIcon, isVoid: true },
   notSent: { tone: 'danger', icon: XIcon, isVoid: true },
   refunded: { tone: 'accent', icon: Undo2Icon, isVoid: true },

@@ -9,7 +9,7 @@ import { createKycFormData, type KycDraft } from '../utils/kycDraft';
 export function useKycSubmission(
   purpose: RootParamList['KycForm']['purpose']
 ): UseMutationResult<void, Error, KycDraft> {
-  const { api, queryClient } = useRuntime();
+  const { uploadApi, queryClient } = useRuntime();
 
   async function submitDraft(draft: KycDraft): Promise<void> {
     // openapi-fetch sends FormData as it is, but the generated type describes its fields.
@@ -17,7 +17,7 @@ export function useKycSubmission(
       draft
     ) as unknown as Schemas['KycSubmission'];
     try {
-      await api.POST(purpose === 'signUp' ? '/kyc' : '/auth/pin-reset', {
+      await uploadApi.POST(purpose === 'signUp' ? '/kyc' : '/auth/pin-reset', {
         body,
       });
     } catch (error) {

@@ -1,9 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { readData } from '../../../api/client';
 import { getRefusalCode } from '../../../api/errors';
 import { queryKeys } from '../../../api/queryKeys';
-import { useHasDeadlinePassed } from '../../../hooks/useClock';
+import {
+  getWallClockOffsetMs,
+  useHasClockMovedBack,
+  useHasDeadlinePassed,
+} from '../../../hooks/useClock';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Credential, Schemas } from '../../../types/api';
@@ -15,6 +19,7 @@ export interface TimedCode extends Pick<
   lifetimeMs: number;
   /** The expiry on this phone's clock. */
   deadlineMs: number;
+  wallClockOffsetMs: number;
 }
 
 interface PresentCode {
@@ -33,9 +38,24 @@ async function requestTimedCode(
   sendRequest: () => Promise<Schemas['PresentCode']>
 ): Promise<TimedCode> {
   const requestedAtMs = Date.now();
+  const wallClockOffsetMs = getWallClockOffsetMs();
   const code = await sendRequest();
   const lifetimeMs = Date.parse(code.expiresAt) - Date.parse(code.issuedAt);
-  return { ...code, lifetimeMs, deadlineMs: requestedAtMs + lifetimeMs };
+  return {
+    ...code,
+    lifetimeMs,
+    deadlineMs: requestedAtMs + lifetimeMs,
+    wallClockOffsetMs,
+  };
+}
+
+/** Setting the clock back would postpone the deadline, so that also expires the code. */
+function useIsExpired(code: TimedCode | undefined): boolean {
+  const hasDeadlinePassed = useHasDeadlinePassed(code?.deadlineMs ?? Infinity);
+  const hasClockMovedBack = useHasClockMovedBack(
+    code?.wallClockOffsetMs ?? -Infinity
+  );
+  return hasDeadlinePassed || hasClockMovedBack;
 }
 
 /** Keeps a valid code for `accountId` while `isVisible`, and cancels it on unmount. */
@@ -47,8 +67,9 @@ export function usePresentCode(
   const isOnline = useIsOnline();
   const [codes, setCodes] = useState<TimedCode[]>([]);
   const [authorizedCodeId, setAuthorizedCodeId] = useState<string>();
+  const issuedCodeIds = useMemo(() => codes.map(({ id }) => id), [codes]);
   const latestCode = codes.at(-1);
-  const isExpired = useHasDeadlinePassed(latestCode?.deadlineMs ?? Infinity);
+  const isExpired = useIsExpired(latestCode);
 
   const {
     mutate: replaceCode,
@@ -67,8 +88,10 @@ export function usePresentCode(
       ),
     onSuccess: (code) => setCodes((earlierCodes) => [...earlierCodes, code]),
     // The cause may be a charge whose push message has not arrived.
-    onError: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.allHistories }),
+    // Returning the promise would keep the mutation pending while offline.
+    onError: () => {
+      queryClient.invalidateQueries({ queryKey: queryKeys.allHistories });
+    },
   });
 
   // After a failed request the server may have cancelled the latest code all the same.
@@ -87,6 +110,22 @@ export function usePresentCode(
     }
   }, [codeIdToReplace, replaceCode]);
 
+  const needsCredential =
+    !latestCode || getRefusalCode(error) === 'CREDENTIAL_REQUIRED';
+  const replacementError = needsCredential ? null : error;
+
+  // Another account or a restored connection may succeed where the last replacement failed.
+  const retryAfterError = useEffectEvent(() => {
+    if (replacementError) {
+      retryReplacement();
+    }
+  });
+  useEffect(() => {
+    if (isOnline) {
+      retryAfterError();
+    }
+  }, [accountId, isOnline]);
+
   // The server cancels the code's replacements with it. If the request is lost, the code expires.
   useEffect(() => {
     return () => {
@@ -100,6 +139,12 @@ export function usePresentCode(
     };
   }, [api, authorizedCodeId]);
 
+  function retryReplacement(): void {
+    if (latestCode) {
+      replaceCode(latestCode.id);
+    }
+  }
+
   async function authorize(credential: Credential): Promise<void> {
     const code = await requestTimedCode(() =>
       readData(
@@ -111,14 +156,12 @@ export function usePresentCode(
     resetReplacement();
   }
 
-  const needsCredential =
-    !latestCode || getRefusalCode(error) === 'CREDENTIAL_REQUIRED';
   return {
     code: isOutdated ? undefined : latestCode,
-    issuedCodeIds: codes.map(({ id }) => id),
+    issuedCodeIds,
     needsCredential,
-    replacementError: needsCredential ? null : error,
+    replacementError,
     authorize,
-    retryReplacement: () => latestCode && replaceCode(latestCode.id),
+    retryReplacement,
   };
 }
