@@ -1,11 +1,22 @@
-import type { Pool, PoolConnection, ResultSetHeader } from 'mysql2/promise';
-
-/** A connection inside a database transaction. */
-export type Connection = PoolConnection;
-
-export type Queryable = Pool | Connection;
+import type { ResultSetHeader } from 'mysql2/promise';
 
 export type SqlValue = string | number | boolean | Date | Buffer | null;
+
+/** mysql2 escapes a list as `a, b`, and a list of lists as `(a, b), (c, d)`. A prepared statement takes no list. */
+export type SqlList = (SqlValue | SqlList)[];
+
+export type QueryResult = [result: unknown, fields: unknown];
+
+/** A pool or a connection. */
+export interface Queryable {
+  execute(sql: string, values: SqlValue[]): Promise<QueryResult>;
+  query(sql: string, values?: SqlList): Promise<QueryResult>;
+}
+
+/** A connection inside a database transaction. */
+export interface Connection extends Queryable {
+  commit(): Promise<void>;
+}
 
 export async function selectRows<Row>(
   database: Queryable,
@@ -38,17 +49,23 @@ export async function selectRequiredRow<Row>(
   return row;
 }
 
-/** Expands the single `IN (?)` of `sql`, which a prepared statement cannot do. */
+/** Like `selectRows`, for `values` that include a list. */
+export async function selectRowsByList<Row>(
+  database: Queryable,
+  sql: string,
+  values: SqlList
+): Promise<Row[]> {
+  const [rows] = await database.query(sql, values);
+  return rows as Row[];
+}
+
+/** Expands the single `IN (?)` of `sql`. */
 export async function selectRowsByIds<Row>(
   database: Queryable,
   sql: string,
   ids: string[]
 ): Promise<Row[]> {
-  if (ids.length === 0) {
-    return [];
-  }
-  const [rows] = await database.query(sql, [ids]);
-  return rows as Row[];
+  return ids.length === 0 ? [] : selectRowsByList(database, sql, [ids]);
 }
 
 /** Returns the number of rows that the statement matched. */
@@ -57,22 +74,38 @@ export async function executeStatement(
   sql: string,
   values: SqlValue[]
 ): Promise<number> {
-  const [result] = await database.execute<ResultSetHeader>(sql, values);
-  return result.affectedRows;
+  const [result] = await database.execute(sql, values);
+  return (result as ResultSetHeader).affectedRows;
+}
+
+/** Like `executeStatement`, for `values` that include a list. */
+export async function executeListStatement(
+  database: Queryable,
+  sql: string,
+  values: SqlList
+): Promise<number> {
+  const [result] = await database.query(sql, values);
+  return (result as ResultSetHeader).affectedRows;
+}
+
+/** Expands the single `VALUES ?` of `sql`. */
+export async function insertRows(
+  database: Queryable,
+  sql: string,
+  rows: SqlValue[][]
+): Promise<void> {
+  await database.query(sql, [rows]);
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
-/** Returns false if the row would duplicate a unique key. */
-export async function insertUnlessDuplicate(
-  database: Queryable,
-  sql: string,
-  values: SqlValue[]
+async function catchDuplicateKey(
+  insertion: Promise<unknown>
 ): Promise<boolean> {
   try {
-    await executeStatement(database, sql, values);
+    await insertion;
     return true;
   } catch (error) {
     if (hasErrorCode(error, 'ER_DUP_ENTRY')) {
@@ -80,4 +113,22 @@ export async function insertUnlessDuplicate(
     }
     throw error;
   }
+}
+
+/** Returns false if the row would duplicate a unique key. */
+export function insertUnlessDuplicate(
+  database: Queryable,
+  sql: string,
+  values: SqlValue[]
+): Promise<boolean> {
+  return catchDuplicateKey(executeStatement(database, sql, values));
+}
+
+/** Inserts nothing and returns false if any row would duplicate a unique key. */
+export function insertRowsUnlessDuplicate(
+  database: Queryable,
+  sql: string,
+  rows: SqlValue[][]
+): Promise<boolean> {
+  return catchDuplicateKey(insertRows(database, sql, rows));
 }

@@ -2,7 +2,7 @@ import type { Config } from '../../config.js';
 import { decryptData } from '../../crypto.js';
 import type { Queryable } from '../../db/queries.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import { findUserAccount, type Account } from './repository.js';
+import { findAccount, type Account } from './repository.js';
 
 /** Another user's account is reported as missing. */
 export async function getUserAccount(
@@ -10,8 +10,8 @@ export async function getUserAccount(
   userId: string,
   accountId: string
 ): Promise<Account> {
-  const account = await findUserAccount(database, userId, accountId);
-  if (!account) {
+  const account = await findAccount(database, accountId);
+  if (account?.userId !== userId) {
     throw createNotFoundError('Account', accountId);
   }
   return account;

@@ -1,7 +1,7 @@
+import { batchLookups } from '../../db/batching.js';
 import {
   executeStatement,
   selectRequiredRow,
-  selectRow,
   selectRows,
   type Connection,
   type Queryable,
@@ -44,16 +44,10 @@ export function getAccount(
 }
 
 /** Finds removed accounts too. */
-export function findUserAccount(
-  database: Queryable,
-  userId: string,
-  accountId: string
-): Promise<Account | undefined> {
-  return selectRow(database, `${SELECT_ACCOUNT} WHERE id = ? AND user_id = ?`, [
-    accountId,
-    userId,
-  ]);
-}
+export const findAccount = batchLookups<Account>(
+  `${SELECT_ACCOUNT} WHERE id IN (?)`,
+  'id'
+);
 
 export function listAccounts(
   database: Queryable,

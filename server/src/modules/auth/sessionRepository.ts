@@ -1,8 +1,8 @@
+import { batchLookups } from '../../db/batching.js';
 import {
   executeStatement,
   insertUnlessDuplicate,
   selectRequiredRow,
-  selectRow,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
@@ -11,6 +11,7 @@ export type RevokeReason = 'signedOut' | 'replaced' | 'suspended';
 
 export interface Session {
   id: string;
+  tokenHash: string;
   userId: string;
   deviceId: string;
   revokeReason: RevokeReason | null;
@@ -22,19 +23,15 @@ export interface Session {
 }
 
 const SELECT_SESSION = `
-  SELECT sessions.id, user_id AS userId, device_id AS deviceId, revoke_reason AS revokeReason,
-    acknowledged_event_id AS acknowledgedEventId, expires_at AS expiresAt,
+  SELECT sessions.id, token_hash AS tokenHash, user_id AS userId, device_id AS deviceId,
+    revoke_reason AS revokeReason, acknowledged_event_id AS acknowledgedEventId, expires_at AS expiresAt,
     active_session_id AS activeSessionId, pin_hash AS pinHash
   FROM sessions JOIN users ON users.id = sessions.user_id`;
 
-export function findSessionByTokenHash(
-  database: Queryable,
-  tokenHash: string
-): Promise<Session | undefined> {
-  return selectRow(database, `${SELECT_SESSION} WHERE token_hash = ?`, [
-    tokenHash,
-  ]);
-}
+export const findSessionByTokenHash = batchLookups<Session>(
+  `${SELECT_SESSION} WHERE token_hash IN (?)`,
+  'tokenHash'
+);
 
 export function getSessionById(
   database: Queryable,
@@ -49,9 +46,10 @@ export function getSessionById(
 
 export async function insertSession(
   database: Queryable,
-  session: Pick<Session, 'id' | 'userId' | 'deviceId' | 'expiresAt'> & {
-    tokenHash: string;
-  }
+  session: Pick<
+    Session,
+    'id' | 'tokenHash' | 'userId' | 'deviceId' | 'expiresAt'
+  >
 ): Promise<void> {
   await executeStatement(
     database,

@@ -1,8 +1,8 @@
+import { batchWrites } from '../../db/batching.js';
 import {
-  executeStatement,
+  insertRows,
   selectRows,
   selectRowsByIds,
-  type Connection,
   type Queryable,
 } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
@@ -25,16 +25,18 @@ export interface NewEvent {
 }
 
 /** `connection` must hold the user lock, so that one user's event ids commit in order. */
-export async function insertEvent(
-  connection: Connection,
-  event: NewEvent
-): Promise<void> {
-  await executeStatement(
+export const insertEvent = batchWrites<NewEvent>((connection, events) =>
+  insertRows(
     connection,
-    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES (?, ?, ?, ?)',
-    [event.userId, event.type, event.transactionId ?? null, event.createdAt]
-  );
-}
+    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES ?',
+    events.map((event) => [
+      event.userId,
+      event.type,
+      event.transactionId ?? null,
+      event.createdAt,
+    ])
+  )
+);
 
 export function listEventsAfter(
   database: Queryable,

@@ -18,7 +18,8 @@ export async function detectFraud(
   if (details.type === 'refund') {
     return [];
   }
-  const activity = await getRecentActivity(connection, lockedUser.id, {
+  const activity = await getRecentActivity(connection, {
+    userId: lockedUser.id,
     countsSince: addMilliseconds(now, -FRAUD_THRESHOLDS.countWindowMs),
     sumsSince: addMilliseconds(now, -FRAUD_THRESHOLDS.sumWindowMs),
   });

@@ -1,7 +1,7 @@
+import { batchLookups } from '../../db/batching.js';
 import {
   executeStatement,
   insertUnlessDuplicate,
-  selectRow,
   type Queryable,
 } from '../../db/queries.js';
 
@@ -11,32 +11,25 @@ export interface Merchant {
   name: string;
   storeName: string;
   status: 'active' | 'closed';
+  apiKeyHash: string | null;
   chargesBlockedUntil: Date | null;
   createdAt: Date;
 }
 
 const SELECT_MERCHANT = `
   SELECT id, merchant_code AS merchantCode, name, store_name AS storeName, status,
-    charges_blocked_until AS chargesBlockedUntil, created_at AS createdAt
+    api_key_hash AS apiKeyHash, charges_blocked_until AS chargesBlockedUntil, created_at AS createdAt
   FROM merchants`;
 
-export function findMerchantByCode(
-  database: Queryable,
-  merchantCode: string
-): Promise<Merchant | undefined> {
-  return selectRow(database, `${SELECT_MERCHANT} WHERE merchant_code = ?`, [
-    merchantCode,
-  ]);
-}
+export const findMerchantByCode = batchLookups<Merchant>(
+  `${SELECT_MERCHANT} WHERE merchant_code IN (?)`,
+  'merchantCode'
+);
 
-export function findMerchantByApiKeyHash(
-  database: Queryable,
-  apiKeyHash: string
-): Promise<Merchant | undefined> {
-  return selectRow(database, `${SELECT_MERCHANT} WHERE api_key_hash = ?`, [
-    apiKeyHash,
-  ]);
-}
+export const findMerchantByApiKeyHash = batchLookups<Merchant>(
+  `${SELECT_MERCHANT} WHERE api_key_hash IN (?)`,
+  'apiKeyHash'
+);
 
 /** Returns false if the merchant code is taken. */
 export function insertMerchant(

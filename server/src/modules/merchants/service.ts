@@ -70,6 +70,7 @@ export async function createMerchant(
       LIMITS.maxNameLength
     ),
     status: 'active',
+    apiKeyHash: null,
     chargesBlockedUntil: null,
     createdAt: clock.now(),
   };

@@ -1,4 +1,6 @@
+import { batchGuardedWrites, batchLookups } from '../../db/batching.js';
 import {
+  executeListStatement,
   executeStatement,
   insertUnlessDuplicate,
   selectRow,
@@ -10,6 +12,7 @@ export interface PresentCode {
   id: string;
   userId: string;
   accountId: string;
+  tokenHash: string;
   status: 'active' | 'used' | 'expired' | 'cancelled';
   seriesId: string;
   replaceableUntil: Date;
@@ -17,8 +20,8 @@ export interface PresentCode {
 }
 
 const SELECT_CODE = `
-  SELECT id, user_id AS userId, account_id AS accountId, status, series_id AS seriesId,
-    replaceable_until AS replaceableUntil, expires_at AS expiresAt
+  SELECT id, user_id AS userId, account_id AS accountId, token_hash AS tokenHash, status,
+    series_id AS seriesId, replaceable_until AS replaceableUntil, expires_at AS expiresAt
   FROM present_codes`;
 
 const DEACTIVATED_STATUS =
@@ -31,14 +34,10 @@ export function findPresentCode(
   return selectRow(database, `${SELECT_CODE} WHERE id = ?`, [codeId]);
 }
 
-export function findPresentCodeByTokenHash(
-  database: Queryable,
-  tokenHash: string
-): Promise<PresentCode | undefined> {
-  return selectRow(database, `${SELECT_CODE} WHERE token_hash = ?`, [
-    tokenHash,
-  ]);
-}
+export const findPresentCodeByTokenHash = batchLookups<PresentCode>(
+  `${SELECT_CODE} WHERE token_hash IN (?)`,
+  'tokenHash'
+);
 
 export async function isSeriesUsed(
   connection: Connection,
@@ -55,8 +54,7 @@ export async function isSeriesUsed(
 /** Returns false if the token is taken. */
 export function insertPresentCode(
   connection: Connection,
-  code: PresentCode,
-  tokenHash: string
+  code: PresentCode
 ): Promise<boolean> {
   return insertUnlessDuplicate(
     connection,
@@ -67,7 +65,7 @@ export function insertPresentCode(
       code.id,
       code.userId,
       code.accountId,
-      tokenHash,
+      code.tokenHash,
       code.status,
       code.seriesId,
       code.replaceableUntil,
@@ -77,18 +75,20 @@ export function insertPresentCode(
 }
 
 /** Returns false unless the code was active and unexpired. */
-export async function markPresentCodeUsed(
-  connection: Connection,
-  codeId: string,
-  now: Date
-): Promise<boolean> {
-  const rowCount = await executeStatement(
+export const markPresentCodeUsed = batchGuardedWrites<{
+  codeId: string;
+  now: Date;
+}>(async (connection, uses) => {
+  const rowCount = await executeListStatement(
     connection,
-    "UPDATE present_codes SET status = 'used' WHERE id = ? AND status = 'active' AND expires_at > ?",
-    [codeId, now]
+    "UPDATE present_codes FORCE INDEX (PRIMARY) SET status = 'used' WHERE id IN (?) AND status = 'active' AND expires_at > ?",
+    [
+      uses.map(({ codeId }) => codeId),
+      new Date(Math.max(...uses.map(({ now }) => now.getTime()))),
+    ]
   );
-  return rowCount === 1;
-}
+  return rowCount === uses.length;
+});
 
 /** Deactivates the user's active code. Its series can still be continued. */
 export async function deactivatePresentCode(

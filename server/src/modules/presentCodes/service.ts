@@ -40,12 +40,6 @@ async function issueCode(
     await getUserAccount(connection, series.userId, series.accountId)
   );
   const now = clock.now();
-  const code: PresentCode = {
-    ...series,
-    id: generateId(),
-    status: 'active',
-    expiresAt: addMilliseconds(now, CODE_LIFETIME_MS),
-  };
   for (
     let attemptCount = 0;
     attemptCount < MAX_TOKEN_ATTEMPT_COUNT;
@@ -53,13 +47,14 @@ async function issueCode(
   ) {
     const token =
       config.PRESENT_CODE_PROVIDER_CODE + generateDigits(RANDOM_DIGIT_COUNT);
-    if (
-      await insertPresentCode(
-        connection,
-        code,
-        computeHmac(config.HMAC_KEY, token)
-      )
-    ) {
+    const code: PresentCode = {
+      ...series,
+      id: generateId(),
+      tokenHash: computeHmac(config.HMAC_KEY, token),
+      status: 'active',
+      expiresAt: addMilliseconds(now, CODE_LIFETIME_MS),
+    };
+    if (await insertPresentCode(connection, code)) {
       return {
         id: code.id,
         accountId: code.accountId,
@@ -158,7 +153,7 @@ export async function consumePresentCode(
   codeId: string,
   now: Date
 ): Promise<void> {
-  if (await markPresentCodeUsed(connection, codeId, now)) {
+  if (await markPresentCodeUsed(connection, { codeId, now })) {
     return;
   }
   const code = await findPresentCode(connection, codeId);

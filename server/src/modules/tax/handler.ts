@@ -14,7 +14,7 @@ export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
   async insertDetails(connection, transaction) {
     const slipKey = getSlipKey(parseSlipCode(transaction.details.qrPayload));
     // Two users hold different user locks, so the unique index decides between them.
-    if (!(await insertTaxPayment(connection, transaction, slipKey))) {
+    if (!(await insertTaxPayment(connection, { transaction, slipKey }))) {
       throw createSlipTakenError(
         await findSlipPaymentStatus(connection, slipKey)
       );

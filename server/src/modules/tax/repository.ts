@@ -1,6 +1,7 @@
+import { batchGuardedWrites } from '../../db/batching.js';
 import {
   executeStatement,
-  insertUnlessDuplicate,
+  insertRowsUnlessDuplicate,
   selectRow,
   type Connection,
   type Queryable,
@@ -25,18 +26,17 @@ export async function findSlipPaymentStatus(
 }
 
 /** Returns false if the slip has a payment that has not failed. */
-export function insertTaxPayment(
-  connection: Connection,
-  { id, details }: Transaction<TaxPaymentDetails>,
-  slipKey: string
-): Promise<boolean> {
-  return insertUnlessDuplicate(
+export const insertTaxPayment = batchGuardedWrites<{
+  transaction: Transaction<TaxPaymentDetails>;
+  slipKey: string;
+}>((connection, taxPayments) =>
+  insertRowsUnlessDuplicate(
     connection,
     `INSERT INTO tax_payments (transaction_id, reserved_slip_key, qr_payload, tax_type,
        includes_city_planning_tax, municipality_code, municipality_name, payment_number,
        fiscal_year, period, due_date)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
+     VALUES ?`,
+    taxPayments.map(({ transaction: { id, details }, slipKey }) => [
       id,
       slipKey,
       details.qrPayload,
@@ -48,9 +48,9 @@ export function insertTaxPayment(
       details.fiscalYear,
       details.period,
       details.dueDate,
-    ]
-  );
-}
+    ])
+  )
+);
 
 export async function releaseSlipReservation(
   connection: Connection,

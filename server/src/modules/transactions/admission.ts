@@ -16,7 +16,7 @@ import { insertFraudFlag, type FraudAction } from '../fraud/repository.js';
 import { getStrictestAction } from '../fraud/rules.js';
 import { detectFraud } from '../fraud/service.js';
 import { assertKycApproved } from '../kyc/service.js';
-import { lockUser, type User } from '../users/repository.js';
+import type { User } from '../users/repository.js';
 import { createTransaction } from './creation.js';
 import { findRefusal } from './eligibility.js';
 import { getHandler } from './handler.js';
@@ -119,9 +119,11 @@ async function admitAuthorizedRequest(
       createdAt: now,
     }
   );
-  const { parametersHash } = request;
+  const { callerId, idempotencyKey, parametersHash } = request;
   if (
-    !(await insertSubmission(connection, request, {
+    !(await insertSubmission(connection, {
+      callerId,
+      idempotencyKey,
       parametersHash,
       transactionId: transaction.id,
     }))
@@ -145,10 +147,10 @@ async function admitAuthorizedRequest(
 export async function admitTransaction(
   dependencies: Dependencies,
   connection: Connection,
+  lockedUser: User,
   request: AdmissionRequest
 ): Promise<Admission> {
-  const { draft, payer } = request;
-  const lockedUser = await lockUser(connection, draft.userId);
+  const { payer } = request;
   const now = dependencies.clock.now();
 
   function admitRequest(user: User): Promise<Admission> {

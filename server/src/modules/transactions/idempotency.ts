@@ -45,7 +45,8 @@ export async function finalizeSubmission(
 ): Promise<Transaction> {
   // The pipeline inserts into the same unique index, so exactly one of the two wins.
   await runInTransaction(pool, (connection) =>
-    insertSubmission(connection, key, {
+    insertSubmission(connection, {
+      ...key,
       parametersHash: null,
       transactionId: null,
     })

@@ -1,10 +1,10 @@
 import type { Connection } from '../../db/queries.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Outcome } from '../../types/gateway.js';
 import type { Transaction } from '../../types/transaction.js';
 import { insertEvent, type NewEvent } from '../events/repository.js';
-import { lockUser, type User } from '../users/repository.js';
+import type { User } from '../users/repository.js';
+import { runInGroupCommit } from './groupCommit.js';
 import { getHandler } from './handler.js';
 import { getTransaction, updateResult } from './repository.js';
 
@@ -89,25 +89,32 @@ export async function applyOutcome(
   if (outcome.status === 'processing') {
     return transaction;
   }
-  return runInTransaction(dependencies.pool, async (connection) => {
-    const user = await lockUser(connection, transaction.userId);
-    const result = mergeOutcome(transaction, outcome, dependencies.clock.now());
-    if (await updateResult(connection, result)) {
-      await publishResult(dependencies, connection, result, user);
-      return result;
-    }
-
-    const stored = await getTransaction(connection, transaction.id);
-    if ((stored.status === 'failed') !== (result.status === 'failed')) {
-      dependencies.logger.error(
-        {
-          transactionId: stored.id,
-          storedStatus: stored.status,
-          outcomeStatus: outcome.status,
-        },
-        'Outcome contradicts the stored result'
+  return runInGroupCommit(
+    dependencies.pool,
+    transaction.userId,
+    async (connection, user) => {
+      const result = mergeOutcome(
+        transaction,
+        outcome,
+        dependencies.clock.now()
       );
+      if (await updateResult(connection, result)) {
+        await publishResult(dependencies, connection, result, user);
+        return result;
+      }
+
+      const stored = await getTransaction(connection, transaction.id);
+      if ((stored.status === 'failed') !== (result.status === 'failed')) {
+        dependencies.logger.error(
+          {
+            transactionId: stored.id,
+            storedStatus: stored.status,
+            outcomeStatus: outcome.status,
+          },
+          'Outcome contradicts the stored result'
+        );
+      }
+      return stored;
     }
-    return stored;
-  });
+  );
 }

@@ -1,5 +1,4 @@
 import { computeHash } from '../../crypto.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
@@ -8,6 +7,7 @@ import { hashCredential } from '../auth/credentialService.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { admitTransaction, type TransactionDraft } from './admission.js';
 import { dispatchTransaction } from './dispatch.js';
+import { runInGroupCommit } from './groupCommit.js';
 import { findReplay, type IdempotentRequest } from './idempotency.js';
 
 export interface UserCaller {
@@ -53,10 +53,15 @@ async function executeSubmission(
           ),
         }
       : undefined;
-  const { transaction, account } = await runInTransaction(
+  const { transaction, account } = await runInGroupCommit(
     dependencies.pool,
-    (connection) =>
-      admitTransaction(dependencies, connection, { ...request, draft, payer })
+    draft.userId,
+    (connection, user) =>
+      admitTransaction(dependencies, connection, user, {
+        ...request,
+        draft,
+        payer,
+      })
   );
   const isReleased =
     transaction.status === 'pending' && !transaction.isUnderReview;

@@ -1,7 +1,9 @@
+import { batchGuardedWrites } from '../../db/batching.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
+  executeListStatement,
   executeStatement,
-  insertUnlessDuplicate,
+  insertRowsUnlessDuplicate,
   selectRequiredRow,
   selectRow,
   selectRows,
@@ -106,62 +108,62 @@ export async function hasPendingTransactions(
 }
 
 /** Returns false if the transaction number is taken. */
-export function insertTransaction(
-  connection: Connection,
-  transaction: Transaction
-): Promise<boolean> {
-  return insertUnlessDuplicate(
-    connection,
-    `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
-       amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
-       reconcile_at, created_at, completed_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      transaction.id,
-      transaction.transactionNumber,
-      transaction.details.type,
-      transaction.userId,
-      transaction.accountId,
-      transaction.idempotencyKey,
-      transaction.amountYen,
-      transaction.status,
-      transaction.isUnderReview,
-      transaction.reviewExpiresAt,
-      transaction.failureCode,
-      transaction.networkRef,
-      transaction.reconcileAt,
-      transaction.createdAt,
-      transaction.completedAt,
-    ]
-  );
-}
+export const insertTransaction = batchGuardedWrites<Transaction>(
+  (connection, transactions) =>
+    insertRowsUnlessDuplicate(
+      connection,
+      `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
+         amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
+         reconcile_at, created_at, completed_at)
+       VALUES ?`,
+      transactions.map((transaction) => [
+        transaction.id,
+        transaction.transactionNumber,
+        transaction.details.type,
+        transaction.userId,
+        transaction.accountId,
+        transaction.idempotencyKey,
+        transaction.amountYen,
+        transaction.status,
+        transaction.isUnderReview,
+        transaction.reviewExpiresAt,
+        transaction.failureCode,
+        transaction.networkRef,
+        transaction.reconcileAt,
+        transaction.createdAt,
+        transaction.completedAt,
+      ])
+    )
+);
 
 /**
  * Stores a network's result. Returns false unless the row was pending and
  * released, or was completed and is now `returned`.
  */
-export async function updateResult(
-  connection: Connection,
-  result: Transaction
-): Promise<boolean> {
-  const rowCount = await executeStatement(
-    connection,
-    `UPDATE transactions
-     SET status = ?, failure_code = ?, failure_message = ?, network_ref = ?,
-       completed_at = COALESCE(completed_at, ?), reconcile_at = NULL
-     WHERE id = ? AND NOT is_under_review AND (status = 'pending' OR (status = 'completed' AND ?))`,
-    [
-      result.status,
-      result.failureCode,
-      result.failureMessage,
-      result.networkRef,
-      result.completedAt,
-      result.id,
-      result.status === 'returned',
-    ]
-  );
-  return rowCount === 1;
-}
+export const updateResult = batchGuardedWrites<Transaction>(
+  async (connection, results) => {
+    const rowCount = await executeListStatement(
+      connection,
+      `UPDATE (VALUES ${results.map(() => 'ROW(?)').join()})
+         AS new (id, status, failure_code, failure_message, network_ref, completed_at)
+       STRAIGHT_JOIN transactions AS old FORCE INDEX (PRIMARY) ON old.id = new.id
+       SET old.status = new.status, old.failure_code = new.failure_code,
+         old.failure_message = new.failure_message, old.network_ref = new.network_ref,
+         old.completed_at = COALESCE(old.completed_at, new.completed_at), old.reconcile_at = NULL
+       WHERE NOT old.is_under_review
+         AND (old.status = 'pending' OR (old.status = 'completed' AND new.status = 'returned'))`,
+      results.map((result) => [
+        result.id,
+        result.status,
+        result.failureCode,
+        result.failureMessage,
+        result.networkRef,
+        result.completedAt,
+      ])
+    );
+    return rowCount === results.length;
+  }
+);
 
 /** Ends the review. Returns false unless the row was under review. */
 export async function updateReviewDecision(

@@ -1,8 +1,5 @@
-import {
-  executeStatement,
-  selectRow,
-  type Queryable,
-} from '../../db/queries.js';
+import { batchLookups } from '../../db/batching.js';
+import { executeStatement, type Queryable } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
 
 export interface Recipient {
@@ -16,19 +13,13 @@ export interface Recipient {
   expiresAt: Date;
 }
 
-export function findRecipient(
-  database: Queryable,
-  recipientId: string
-): Promise<Recipient | undefined> {
-  return selectRow(
-    database,
-    `SELECT id, user_id AS userId, destination, destination_hash AS destinationHash,
-       resolved_name AS resolvedName, recipient_token AS recipientToken,
-       first_transfer_at AS firstTransferAt, expires_at AS expiresAt
-     FROM recipients WHERE id = ?`,
-    [recipientId]
-  );
-}
+export const findRecipient = batchLookups<Recipient>(
+  `SELECT id, user_id AS userId, destination, destination_hash AS destinationHash,
+     resolved_name AS resolvedName, recipient_token AS recipientToken,
+     first_transfer_at AS firstTransferAt, expires_at AS expiresAt
+   FROM recipients WHERE id IN (?)`,
+  'id'
+);
 
 export async function insertRecipient(
   database: Queryable,

@@ -2,6 +2,7 @@ import {
   executeStatement,
   selectRequiredRow,
   selectRow,
+  selectRowsByIds,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
@@ -51,6 +52,18 @@ export function lockUser(
     connection,
     `${SELECT_USER} WHERE id = ? FOR UPDATE`,
     [userId]
+  );
+}
+
+/** Like `lockUser`, but skips the users that another database transaction has locked. */
+export function lockAvailableUsers(
+  connection: Connection,
+  userIds: string[]
+): Promise<User[]> {
+  return selectRowsByIds(
+    connection,
+    `${SELECT_USER} WHERE id IN (?) FOR UPDATE SKIP LOCKED`,
+    userIds
   );
 }
 
