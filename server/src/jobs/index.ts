@@ -6,10 +6,27 @@ import { purgeExpiredRows } from './purge.js';
 import { reconcileDueTransactions } from './reconciler.js';
 import type { Job } from './scheduler.js';
 
+// Each gateway has its own jobs, so that one that hangs delays only its own batches.
+const RECONCILER_JOBS = (['bank', 'transfer', 'tax'] as const).map(
+  (network): Job => ({
+    name: `reconciler:${network}`,
+    intervalMs: SECOND_MS,
+    run: (dependencies) => reconcileDueTransactions(dependencies, network),
+  })
+);
+
+export const OUTBOX_JOBS = (['bank', 'transfer', 'sms'] as const).map(
+  (gateway): Job => ({
+    name: `outbox:${gateway}`,
+    intervalMs: SECOND_MS,
+    run: (dependencies) => runOutboxTasks(dependencies, gateway),
+  })
+);
+
 export const JOBS: Job[] = [
-  { name: 'reconciler', intervalMs: SECOND_MS, run: reconcileDueTransactions },
+  ...RECONCILER_JOBS,
   { name: 'holdExpiry', intervalMs: SECOND_MS, run: expireHolds },
   { name: 'accountLinks', intervalMs: SECOND_MS, run: refreshPendingLinks },
-  { name: 'outbox', intervalMs: SECOND_MS, run: runOutboxTasks },
+  ...OUTBOX_JOBS,
   { name: 'purge', intervalMs: MINUTE_MS, run: purgeExpiredRows },
 ];

@@ -10,6 +10,15 @@ import {
 import { addMilliseconds, getBackoffMs } from '../time.js';
 import { processBatch } from './scheduler.js';
 
+type OutboxGateway = 'bank' | 'transfer' | 'sms';
+
+const TASK_GATEWAYS: Record<OutboxTask['type'], OutboxGateway> = {
+  sendSms: 'sms',
+  revokeAuthorization: 'bank',
+  registerAlias: 'transfer',
+  deregisterAlias: 'transfer',
+};
+
 async function sendNotice(
   { gateways, clock, logger }: Dependencies,
   { recipient, text, expiresAtMs }: Extract<OutboxTask, { type: 'sendSms' }>
@@ -38,14 +47,18 @@ function executeTask(
   }
 }
 
-/** Repeats each due task with backoff until its gateway confirms it. */
+/** Repeats each due task of `gateway` with backoff until the gateway confirms it. */
 export async function runOutboxTasks(
-  dependencies: Dependencies
+  dependencies: Dependencies,
+  gateway: OutboxGateway
 ): Promise<void> {
   const { pool, config, clock } = dependencies;
+  const taskTypes = Object.entries(TASK_GATEWAYS)
+    .filter(([, taskGateway]) => taskGateway === gateway)
+    .map(([taskType]) => taskType);
   const now = clock.now();
   const claimedRows = await runInTransaction(pool, async (connection) => {
-    const rows = await lockDueOutboxRows(connection, now);
+    const rows = await lockDueOutboxRows(connection, taskTypes, now);
     for (const { id, attemptCount } of rows) {
       // The gateway timeout keeps another instance from repeating a call in flight.
       const delayMs =

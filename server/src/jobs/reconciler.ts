@@ -6,18 +6,23 @@ import {
   scheduleReconciliation,
 } from '../modules/transactions/queueRepository.js';
 import { addMilliseconds, getBackoffMs } from '../time.js';
+import type { Network } from '../types/gateway.js';
 import { processBatch } from './scheduler.js';
 
-/** Asks the networks about pending transactions until they answer. Age never fails a transaction. */
+/** Asks `network` about its pending transactions until it answers. Age never fails a transaction. */
 export async function reconcileDueTransactions(
-  dependencies: Dependencies
+  dependencies: Dependencies,
+  network: Network
 ): Promise<void> {
+  const types = Object.entries(dependencies.transactionHandlers)
+    .filter(([, handler]) => handler.network === network)
+    .map(([type]) => type);
   const now = dependencies.clock.now();
   // Scheduling the next attempt first claims the row and survives a crash.
   const claimedRows = await runInTransaction(
     dependencies.pool,
     async (connection) => {
-      const rows = await lockDueTransactions(connection, now);
+      const rows = await lockDueTransactions(connection, types, now);
       for (const { id, attemptCount } of rows) {
         await scheduleReconciliation(
           connection,

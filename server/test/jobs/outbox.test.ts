@@ -33,7 +33,7 @@ describe('the outbox job, with one queued SMS notice', () => {
   });
 
   it('sends it once when several instances run at the same time', async () => {
-    await runConcurrently(4, () => runOutboxTasks(server.dependencies));
+    await runConcurrently(4, () => runOutboxTasks(server.dependencies, 'sms'));
 
     expect(await listMessages(user.phone)).toHaveLength(1);
   });
@@ -43,7 +43,7 @@ describe('the outbox job, with one queued SMS notice', () => {
     await flushOutbox();
     endOutage();
 
-    await runOutboxTasks(server.dependencies);
+    await runOutboxTasks(server.dependencies, 'sms');
 
     expect(await listMessages(user.phone)).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import type { Settings } from '../../dev/sandbox/state.js';
-import { runOutboxTasks } from '../../src/jobs/outbox.js';
+import { OUTBOX_JOBS } from '../../src/jobs/index.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { advanceClock, listMessages } from './sandbox.js';
 import { selectStoredRows } from './storedRows.js';
@@ -27,7 +27,9 @@ async function hasDueTasks() {
 /** Attempts every due task once, however many batches that takes. */
 export async function flushOutbox() {
   while (await hasDueTasks()) {
-    await runOutboxTasks(server.dependencies);
+    for (const job of OUTBOX_JOBS) {
+      await job.run(server.dependencies);
+    }
   }
 }
 

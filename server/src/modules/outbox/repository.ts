@@ -1,6 +1,6 @@
 import {
   executeStatement,
-  selectRows,
+  selectRowsByList,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
@@ -31,13 +31,14 @@ export async function insertOutboxTask(
 
 export function lockDueOutboxRows(
   connection: Connection,
+  taskTypes: string[],
   now: Date
 ): Promise<OutboxRow[]> {
-  return selectRows(
+  return selectRowsByList(
     connection,
     `SELECT id, task, attempt_count AS attemptCount FROM outbox_tasks
-     WHERE run_at <= ? ORDER BY run_at LIMIT 100 FOR UPDATE SKIP LOCKED`,
-    [now]
+     WHERE run_at <= ? AND task->>'$.type' IN (?) ORDER BY run_at LIMIT 100 FOR UPDATE SKIP LOCKED`,
+    [now, taskTypes]
   );
 }
 

@@ -1,19 +1,21 @@
 import {
   executeStatement,
   selectRows,
+  selectRowsByList,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
 
 export function lockDueTransactions(
   connection: Connection,
+  types: string[],
   now: Date
 ): Promise<{ id: string; attemptCount: number }[]> {
-  return selectRows(
+  return selectRowsByList(
     connection,
     `SELECT id, reconcile_attempt_count AS attemptCount FROM transactions
-     WHERE reconcile_at <= ? ORDER BY reconcile_at LIMIT 100 FOR UPDATE SKIP LOCKED`,
-    [now]
+     WHERE reconcile_at <= ? AND type IN (?) ORDER BY reconcile_at LIMIT 100 FOR UPDATE SKIP LOCKED`,
+    [now, types]
   );
 }
 
