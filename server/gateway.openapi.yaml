@@ -210,6 +210,7 @@ components:
     Network: { type: string, enum: [bank, transfer, tax] }
     AccountType: { type: string, enum: [ordinary, current, savings] }
     RefusalCode:
+      description: The server treats a refusal with any other code as `DECLINED`.
       type: string
       enum: [INSUFFICIENT_FUNDS, BANK_LIMIT_EXCEEDED, BANK_UNAVAILABLE, CONSENT_REVOKED, RECIPIENT_UNAVAILABLE, TAX_SLIP_ALREADY_PAID, TAX_SLIP_REFUSED, NOT_RECEIVED, DECLINED]
     Outcome:
@@ -217,7 +218,10 @@ components:
         - type: object
           required: [status, networkRef]
           properties:
-            status: { type: string, enum: [accepted, returned] }
+            status:
+              description: Only the transfer network reports `returned`, when the receiving bank rejects a transfer. From another network it is unreadable.
+              type: string
+              enum: [accepted, returned]
             networkRef: { type: string, maxLength: 64 }
         - type: object
           required: [status, code]

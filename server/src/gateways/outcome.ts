@@ -9,17 +9,20 @@ const outcomeSchema: z.ZodType<Outcome> = z.discriminatedUnion('status', [
   }),
   z.object({
     status: z.literal('refused'),
-    code: z.enum([
-      'INSUFFICIENT_FUNDS',
-      'BANK_LIMIT_EXCEEDED',
-      'BANK_UNAVAILABLE',
-      'CONSENT_REVOKED',
-      'RECIPIENT_UNAVAILABLE',
-      'TAX_SLIP_ALREADY_PAID',
-      'TAX_SLIP_REFUSED',
-      'NOT_RECEIVED',
-      'DECLINED',
-    ]),
+    // The refusal is final even if its code is outside the contract.
+    code: z
+      .enum([
+        'INSUFFICIENT_FUNDS',
+        'BANK_LIMIT_EXCEEDED',
+        'BANK_UNAVAILABLE',
+        'CONSENT_REVOKED',
+        'RECIPIENT_UNAVAILABLE',
+        'TAX_SLIP_ALREADY_PAID',
+        'TAX_SLIP_REFUSED',
+        'NOT_RECEIVED',
+        'DECLINED',
+      ])
+      .catch('DECLINED'),
     message: z.string().max(500).optional(),
   }),
   z.object({ status: z.literal('processing') }),

@@ -42,6 +42,17 @@ describe('a gateway client', () => {
     expect(await gateway.finalizeReference('reference')).toEqual(ACCEPTED);
   });
 
+  it('reads a refusal with an unknown code as DECLINED', async () => {
+    const gateway = await createBankGateway((_request, response) =>
+      response.json({ status: 'refused', code: 'ACCOUNT_FROZEN' })
+    );
+
+    expect(await gateway.finalizeReference('reference')).toEqual({
+      status: 'refused',
+      code: 'DECLINED',
+    });
+  });
+
   it.each([
     ['a 5xx status', (response) => response.status(500).json(ACCEPTED)],
     [
