@@ -31,6 +31,11 @@ body,
   font-family: NotoSansJP-Regular, sans-serif;
 }
 
+/* As in Yoga, an icon keeps its size beside a long text. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A text field draws its own focus border. */
 input,
 textarea {

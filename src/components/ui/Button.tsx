@@ -38,7 +38,8 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const palette = VARIANTS[variant];
-  const minHeight = useIsCompactScreen() ? sizes.compactControl : sizes.control;
+  const isCompact = useIsCompactScreen();
+  const minHeight = isCompact ? sizes.compactControl : sizes.control;
   return (
     <Touchable
       aria-busy={isLoading}
@@ -57,7 +58,7 @@ export function Button({
         <Icon size={sizes.icon} color={colors[palette.icon]} />
       )}
       <AppText
-        variant={Icon ? 'bodyBold' : 'heading'}
+        variant={Icon || isCompact ? 'bodyBold' : 'heading'}
         color={palette.label}
         align="center"
       >

@@ -15,6 +15,8 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   footer?: ReactNode;
   /** Set it to false if `children` has its own list. */
   isScrollable?: boolean;
+  /** Centres short content vertically. */
+  isCentered?: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isCentered,
   refreshControl,
   children,
 }: ScreenProps): ReactElement {
@@ -43,6 +46,7 @@ export function Screen({
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
+            isCentered && styles.centeredContent,
             !hasFixedFooter && bottomInset,
           ]}
           onLayout={({ nativeEvent }) =>
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xs,
   },
+  centeredContent: { justifyContent: 'center', paddingBottom: spacing.xxl },
   footer: {
     borderTopColor: colors.background,
     borderTopWidth: 1,

@@ -51,6 +51,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     padding: spacing.xs,
   },
-  segment: { borderRadius: radii.badge, flex: 1, justifyContent: 'center' },
+  segment: {
+    borderRadius: radii.badge,
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   selectedSegment: { backgroundColor: colors.border },
 });

@@ -30,7 +30,7 @@ export const auth = {
 
 export const verification = {
   title: 'Enter the code',
-  sentTo: 'Enter the 6-digit code we sent to {{recipient}}.',
+  sentTo: 'Enter the 6-digit code we sent to\n{{recipient}}.',
   code: 'Verification code',
   hint: "It's valid for 5 minutes. Never share it.",
   verify: 'Verify',

@@ -24,7 +24,7 @@ export const common = {
   noMatchesDescription: 'Try fewer letters or another spelling',
   offlineBanner: "You're offline. You can't pay or send.",
   offlineTitle: 'No connection',
-  offlineDescription: "This will load by itself when you're back online",
+  offlineDescription: "This will load when you're back online",
   lastUpdated: 'Last updated {{time}}',
   cameraDenied: 'Camera access is needed',
   cameraFailed: "The camera didn't start",

@@ -14,7 +14,7 @@ export const history = {
   spent: 'Spent',
   received: 'Received',
   emptyTitle: 'No transactions yet',
-  emptyDescription: 'Your payments and transfers will appear here',
+  emptyDescription: 'Payments and transfers will appear here',
   noMatchTitle: 'No matching transactions',
   noMatchDescription: 'Try other filters',
   olderOffline: "Older transactions will load when you're back online.",

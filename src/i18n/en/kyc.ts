@@ -40,7 +40,7 @@ export const kyc = {
     entered: 'Entered',
     taken: 'Taken',
     review: 'Review',
-    received: 'Sent {{time}}',
+    received: 'Sent: {{time}}',
     approved: 'Approved',
   },
   fields: {
@@ -52,7 +52,7 @@ export const kyc = {
   },
   hints: {
     fullName: 'As on your ID, in kanji or Latin letters',
-    fullNameKana: 'As on your bank account, e.g. ヤマダ タロウ',
+    fullNameKana: 'As at your bank, e.g. ヤマダ タロウ',
     birthDate: 'Year, month, day, e.g. 19900405',
     postalCode: 'Fills in your address',
     address: 'Include the block, building and room',

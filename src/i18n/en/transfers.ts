@@ -1,9 +1,9 @@
 export const transfers = {
   method: 'Send by',
   methods: {
-    alias: 'Phone or e-mail',
-    account: 'Bank account',
-    providerId: 'Payment service',
+    alias: 'Phone or\ne-mail',
+    account: 'Bank\naccount',
+    providerId: 'Payment\nservice',
   },
   alias: 'Mobile number or e-mail address',
   provider: 'Provider',

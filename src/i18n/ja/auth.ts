@@ -6,13 +6,13 @@ export const auth = {
     taxPayment: '地方税は、納付書を読み取るだけ',
   },
   agreement:
-    '続けると、利用規約とプライバシーポリシーに同意したものとみなします。',
+    '続けると、利用規約とプライバシーポリシーに\n同意したものとみなします。',
   phone: '携帯電話番号',
   requestCode: '認証コードを受け取る',
   returningUser: '機種変更の方も、こちらから続けられます',
   signInPin: '6桁のパスコードを入力してください',
   signOutReasons: {
-    deleted: '退会が完了しました。ご利用ありがとうございました。',
+    deleted: '退会が完了しました。\nご利用ありがとうございました。',
     forgottenPin:
       'パスコードを再設定します。ご登録の携帯電話番号をご入力ください。',
   },
@@ -31,7 +31,7 @@ export const auth = {
 
 export const verification = {
   title: '認証コードを入力',
-  sentTo: '{{recipient}} に届いた6桁のコードを入力してください。',
+  sentTo: '{{recipient}} に届いた\n6桁のコードを入力してください。',
   code: '認証コード',
   hint: '5分間有効です。誰にも教えないでください。',
   verify: '認証する',
@@ -43,8 +43,7 @@ export const pin = {
   enterTitle: 'パスコードを入力',
   createTitle: 'パスコードを設定',
   enterCurrent: '現在のパスコードを入力してください',
-  enterNew:
-    '6桁の数字を決めてください。\nキャッシュカードの番号は避けましょう。',
+  enterNew: 'キャッシュカードとは別の\n6桁の数字を設定してください',
   repeatNew: '確認のため、もう一度入力してください',
   mismatch: '一致しません。最初からご入力ください',
   progress: '6桁中{{digitCount}}桁を入力済み',
@@ -53,7 +52,7 @@ export const pin = {
   forgotten: 'パスコードをお忘れの方',
   lockedTitle: 'パスコードをロックしました',
   changedTitle: 'パスコードを変更しました',
-  changedDescription: '次回から新しいパスコードを使います',
+  changedDescription: '次回から、新しいパスコードを\nお使いください',
   resetTitle: 'パスコードの再設定',
   resetMessage: 'SMS認証と本人確認が必要です。\nいったんログアウトします。',
   resetAction: 'ログアウトして再設定',

@@ -18,7 +18,7 @@ export const errors = {
   FIELD_REQUIRED: '入力してください',
   TEXT_TOO_LONG: '文字数が上限を超えています',
   INVALID_CHARACTERS: '使えない文字が含まれています',
-  INVALID_PHONE: '060・070・080・090で始まる11桁の番号を入力してください',
+  INVALID_PHONE: '060・070・080・090で始まる\n11桁の番号を入力してください',
   INVALID_EMAIL: 'メールアドレスの形式をご確認ください',
   INVALID_KANA: 'カタカナかひらがなで入力してください',
   INVALID_BIRTH_DATE: '正しい生年月日を入力してください（例: 19900405）',
@@ -49,7 +49,7 @@ export const errors = {
   KYC_NOT_APPROVED: '本人確認の完了後にご利用いただけます',
   KYC_ALREADY_SUBMITTED: '本人確認は提出済みです',
   PENDING_TRANSACTIONS_EXIST:
-    '処理中のお取引があります。結果が出てから退会できます。',
+    '処理中のお取引があります。\n結果が出てから退会できます。',
   ACCOUNT_LIMIT_REACHED:
     '登録できる口座は8件までです。\n追加には、登録の解除が必要です。',
   ACCOUNT_ALREADY_LINKED: 'この口座は登録済みです',
@@ -57,7 +57,7 @@ export const errors = {
     'この口座はご利用いただけません。\n別の口座をお選びください。',
   DEFAULT_ACCOUNT_NOT_REMOVABLE:
     'メイン口座を解除するには、先に別の口座をメインにしてください。',
-  BANK_UNAVAILABLE: 'この金融機関は、一時的にご利用いただけません',
+  BANK_UNAVAILABLE: 'この金融機関は、一時的に\nご利用いただけません',
   IDEMPOTENCY_KEY_REUSED:
     'お手続きを受け付けられませんでした。もう一度お試しください',
   SUBMISSION_NOT_RECEIVED: 'お手続きは届いていません',
@@ -67,7 +67,7 @@ export const errors = {
   BANK_LIMIT_EXCEEDED: '金融機関の利用上限を超えています',
   UNSUPPORTED_CODE: '対応していないコードです',
   MERCHANT_NOT_FOUND: 'このお店では、まだJikapayを使えません',
-  MERCHANT_CLOSED: 'このお店は、Jikapayの取り扱いを終了しました',
+  MERCHANT_CLOSED: 'このお店は、Jikapayの\n取り扱いを終了しました',
   AMOUNT_MISMATCH: 'お店が指定した金額と異なります',
   PRESENT_CODE_INVALID: 'このコードは使えません',
   PRESENT_CODE_EXPIRED: 'コードの有効期限が切れました',

@@ -17,7 +17,7 @@ export const history = {
   emptyDescription: 'お支払いや送金がここに表示されます',
   noMatchTitle: '該当する取引はありません',
   noMatchDescription: '条件を変えてお試しください',
-  olderOffline: 'これより前の取引は、接続が戻ると表示されます。',
+  olderOffline: '以前の取引は、接続が戻ると表示されます。',
   detailTitle: '取引の詳細',
   copyNumber: '取引番号 {{number}} をコピー',
   copied: 'コピーしました',

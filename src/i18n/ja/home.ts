@@ -16,7 +16,7 @@ export const prerequisites = {
   },
   pending: {
     title: '本人確認の審査中です',
-    description: '口座の登録とお支払いは、審査完了後にご利用いただけます。',
+    description: '口座の登録とお支払いは、\n審査完了後にご利用いただけます。',
     action: '審査状況を見る',
   },
   rejected: {

@@ -67,11 +67,11 @@ export const kyc = {
   },
   bothSides: '表面と裏面を撮影します',
   frontOnly: '表面のみ撮影します',
-  myNumberWarning: '個人番号のある裏面は、撮影しないでください。',
+  myNumberWarning: '個人番号のある裏面は\n撮影しないでください。',
   photoInstructions: {
     idFrontImage: '顔写真の面を枠に合わせてください。',
     idBackImage: '裏面を枠に合わせてください。',
-    selfieImage: 'マスクや帽子を外し、顔を枠に合わせてください。',
+    selfieImage: 'マスクや帽子を外し、\n顔を枠に合わせてください。',
   },
   cameraPurpose:
     '本人確認書類と顔写真の撮影に使います。\n設定でカメラを許可してください。',

@@ -53,7 +53,7 @@ export const deletion = {
   },
   aliases: {
     title: '受け取り設定と送金先を削除します',
-    description: '電話番号やメールアドレスでは受け取れなくなります',
+    description: '電話番号やメールでの受け取りが止まります',
   },
   records: {
     title: '履歴は見られなくなります',

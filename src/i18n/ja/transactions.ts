@@ -83,7 +83,7 @@ export const results = {
 export const failures = {
   INSUFFICIENT_FUNDS: '口座の残高が不足しています',
   BANK_LIMIT_EXCEEDED: '金融機関の利用上限を超えています',
-  BANK_UNAVAILABLE: 'この金融機関は、一時的にご利用いただけません',
+  BANK_UNAVAILABLE: 'この金融機関は、一時的に\nご利用いただけません',
   CONSENT_REVOKED: '金融機関との連携が解除されています',
   RECIPIENT_UNAVAILABLE: '送金先の口座は、現在受け取れません',
   TAX_SLIP_ALREADY_PAID: 'この納付書は、すでに納付済みです',

@@ -64,6 +64,7 @@ export function LinkResultScreen({
 
   return (
     <Screen
+      isCentered
       header={
         <TitleBar
           title={t('accounts.linkTitle')}

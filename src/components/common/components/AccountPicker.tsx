@@ -5,6 +5,7 @@ import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { colors, radii, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
 import { formatAccount, getAccountName } from '../../../utils/formatAccounts';
+import { maskAccountNumber } from '../../../utils/formatNumbers';
 import { AppText, Sheet, Touchable, useIsLargeText } from '../../ui';
 import { AccountRadioList } from './AccountRadioList';
 import { BankAvatar } from './BankAvatar';
@@ -47,7 +48,9 @@ export const AccountPicker = memo(function AccountPickerCard({
               numberOfLines={lineCount}
               ellipsizeMode="middle"
             >
-              {formatAccount(t, account)}
+              {isCompact
+                ? `${account.bankName} ${maskAccountNumber(account.accountNumberLast4)}`
+                : formatAccount(t, account)}
             </AppText>
           )}
         </View>

@@ -12,8 +12,7 @@ interface AmountFormProps {
   counterparty: ReactNode;
   accountPicker: ReactNode;
   initialAmountYen?: number;
-  /** Hides the keypad. */
-  isFixed?: boolean;
+  isKeypadHidden?: boolean;
   maxAmountYen: number;
   hint: string;
   overLimitMessage: string;
@@ -26,7 +25,7 @@ export function AmountForm({
   counterparty,
   accountPicker,
   initialAmountYen = 0,
-  isFixed,
+  isKeypadHidden,
   maxAmountYen,
   hint,
   overLimitMessage,
@@ -43,7 +42,7 @@ export function AmountForm({
       header={header}
       footer={
         <>
-          {!isFixed && <Keypad cornerKey="00" onKeyPress={pressKey} />}
+          {!isKeypadHidden && <Keypad cornerKey="00" onKeyPress={pressKey} />}
           {renderFooter(amountYen, amountYen > 0 && !isOverLimit)}
         </>
       }

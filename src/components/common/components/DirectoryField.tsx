@@ -44,6 +44,11 @@ export function DirectoryField<Item>({
     staleTime: Infinity,
   });
 
+  function handlePress(): void {
+    setSearchText('');
+    setIsOpen(true);
+  }
+
   function handleSelect(item: Item): void {
     setIsOpen(false);
     input.onChange(item);
@@ -57,7 +62,7 @@ export function DirectoryField<Item>({
         value={input.value ? describeItem(input.value).title : undefined}
         placeholder={t('common.choose')}
         error={getVisibleError(meta)}
-        onPress={() => setIsOpen(true)}
+        onPress={handlePress}
       />
       {isOpen && (
         <SearchSheet

@@ -61,14 +61,25 @@ export function ApplicantStep({
         collectSubmitErrors(t, APPLICANT_FIELDS, normalizeApplicant(values))
       }
     >
-      {({ handleSubmit, submitting, submitFailed, submitError }) => (
+      {({
+        handleSubmit,
+        submitting,
+        submitFailed,
+        submitError,
+        hasValidationErrors,
+        hasSubmitErrors,
+        dirtySinceLastSubmit,
+      }) => (
         <Screen
           footer={
             <>
               <FormError />
-              {submitFailed && !submitError && (
-                <Footnote text={t('kyc.checkFields')} />
-              )}
+              {submitFailed &&
+                !submitError &&
+                (hasValidationErrors ||
+                  (hasSubmitErrors && !dirtySinceLastSubmit)) && (
+                  <Footnote text={t('kyc.checkFields')} />
+                )}
               <Button
                 label={t('common.next')}
                 isLoading={submitting}

@@ -44,6 +44,7 @@ export function PinResetScreen({
   if (method === 'restart') {
     return (
       <Screen
+        isCentered
         header={header}
         footer={
           <Button

@@ -57,7 +57,7 @@ export function EnterAmountScreen({
         <AccountPicker account={account} onSelect={selectAccount} />
       }
       initialAmountYen={merchant.amountYen ?? route.params.amountYen}
-      isFixed={isFixed}
+      isKeypadHidden={isFixed || account?.status === 'suspended'}
       maxAmountYen={limitYen ?? Infinity}
       hint={isFixed ? t('payments.fixedAmount') : limitHint}
       overLimitMessage={t('payments.overLimit', {

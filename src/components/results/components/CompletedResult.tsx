@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
 import {
@@ -50,19 +51,21 @@ export function CompletedResult({
       }
     >
       <CompletionHeader transaction={transaction} />
-      <DetailList
-        details={[
-          ...details,
-          getAccountDetail(t, transaction),
-          getTimeDetail(t, transaction),
-        ]}
-      />
-      {isTax && (
-        <TextButton
-          label={t('tax.openReceipt')}
-          onPress={() => navigation.navigate('TaxReceipt', { transactionId })}
+      <View>
+        <DetailList
+          details={[
+            ...details,
+            getAccountDetail(t, transaction),
+            getTimeDetail(t, transaction),
+          ]}
         />
-      )}
+        {isTax && (
+          <TextButton
+            label={t('tax.openReceipt')}
+            onPress={() => navigation.navigate('TaxReceipt', { transactionId })}
+          />
+        )}
+      </View>
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ export function ChangePinScreen({
 
   return (
     <Screen
+      isCentered
       header={
         <TitleBar title={t('settings.changePin')} onBack={navigation.goBack} />
       }

@@ -45,6 +45,7 @@ export function TaxConfirmScreen({
   if (slipQuery.error instanceof RefusalError) {
     return (
       <Screen
+        isCentered
         header={header}
         footer={
           <Button

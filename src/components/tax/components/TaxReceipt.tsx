@@ -36,11 +36,13 @@ export function TaxReceipt({ payment }: TaxReceiptProps): ReactElement {
       <AppText variant="heading" color="onFill" align="center">
         {formatTaxType(t, payment)}
       </AppText>
-      <AmountText
-        amountYen={payment.amountYen}
-        color="onFill"
-        maxFontSize={48}
-      />
+      <View style={styles.amount}>
+        <AmountText
+          amountYen={payment.amountYen}
+          color="onFill"
+          maxFontSize={48}
+        />
+      </View>
       {details.map(({ label, value }) => (
         <View key={label} style={styles.row}>
           <AppText variant="label" color="paperMuted">
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingVertical: spacing.sm,
   },
+  amount: { marginBottom: spacing.lg },
   value: { flexGrow: 1 },
 });
