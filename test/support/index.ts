@@ -1,0 +1,3 @@
+export * from './app';
+export * from './controls';
+export * from './flows';
