@@ -1,6 +1,7 @@
 import type { Pool } from 'mysql2/promise';
 import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from './config.js';
+import { batchLookups } from './db/batching.js';
 import { getDatabaseName } from './db/pool.js';
 import { ApiError } from './errors.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
@@ -74,4 +75,21 @@ export async function consumeRateLimit(
     }
     throw rejection;
   }
+}
+
+const findRateLimitRow = batchLookups<{
+  key: string;
+  points: number;
+  expire: number;
+}>('SELECT `key`, points, expire FROM rate_limits WHERE `key` IN (?)', 'key');
+
+/** Reads the same count as `limiter.get`, with one query for concurrent calls. */
+export async function getConsumedPoints(
+  pool: Pool,
+  limiter: RateLimiterMySQL,
+  key: string
+): Promise<number> {
+  const row = await findRateLimitRow(pool, limiter.getKey(key));
+  // The rate limiter reads the system time, not the injected clock.
+  return row && row.expire > Date.now() ? row.points : 0;
 }

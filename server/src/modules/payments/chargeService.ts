@@ -1,6 +1,7 @@
 import { computeHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { getConsumedPoints } from '../../rateLimits.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
 import type { RequestBody } from '../../types/api.js';
@@ -43,10 +44,10 @@ async function lookUpPresentCode(
   );
   // Concurrent requests all read `merchant` before the block, so a known token checks the count too.
   const limiter = rateLimiters.unknownPresentCodesPerMerchant;
-  const usage = code
-    ? await limiter.get(merchant.id)
-    : await limiter.penalty(merchant.id);
-  if (usage && usage.consumedPoints > limiter.points) {
+  const consumedPoints = code
+    ? await getConsumedPoints(pool, limiter, merchant.id)
+    : (await limiter.penalty(merchant.id)).consumedPoints;
+  if (consumedPoints > limiter.points) {
     const blockedUntil = addMilliseconds(now, CHARGE_BLOCK_DURATION_MS);
     await blockCharges(pool, merchant.id, blockedUntil);
     throw createChargesBlockedError(blockedUntil, now);
