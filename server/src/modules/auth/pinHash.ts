@@ -10,8 +10,8 @@ export const ARGON2_OPTIONS = {
   parallelism: 1,
 };
 
-// Leaves one of libuv's four threads for DNS lookups and image encoding.
-const limitConcurrency = pLimit(3);
+// No hash queues behind libuv's four threads, so a DNS lookup or an image waits for one hash at most.
+const limitConcurrency = pLimit(4);
 const MAX_QUEUE_LENGTH = 500;
 
 function enqueueHash<Result>(
