@@ -64,7 +64,11 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     backgroundColor: colors.highlight,
     borderRadius: radii.pill,

@@ -12,11 +12,13 @@ interface NameTextProps {
 
 /** A centred name in the first of `variants` that fits on one line. In the last one, it wraps. */
 export function NameText({ name, variants }: NameTextProps): ReactElement {
-  const lineWidth = useWindowDimensions().width - 2 * spacing.screen;
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = width - 2 * spacing.screen;
   // A full-width character is as wide as its font size.
   const fittingVariant = variants.find(
     (variant) =>
-      countCharacters(name) * typography[variant].fontSize <= lineWidth
+      countCharacters(name) * typography[variant].fontSize * fontScale <=
+      lineWidth
   );
 
   return (

@@ -89,6 +89,7 @@ export function VerificationCodeForm({
         // React Native maps it to `sms-otp` on Android.
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
+        maxFontSizeMultiplier={1.4}
         style={styles.code}
         onChangeText={handleChangeText}
       />

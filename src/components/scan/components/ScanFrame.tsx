@@ -20,8 +20,8 @@ export function ScanFrame({
   const size = useIsCompactScreen() ? 180 : 260;
   return (
     <View style={styles.container}>
-      <View>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
+      <View style={[styles.frame, { height: size, width: size }]}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
             d={CORNERS_PATH}
             fill="none"
@@ -40,7 +40,7 @@ export function ScanFrame({
         )}
       </View>
       <View style={styles.instruction}>
-        <AppText align="center" maxFontSizeMultiplier={1.4}>
+        <AppText align="center" maxFontSizeMultiplier={1.2}>
           {instruction}
         </AppText>
       </View>
@@ -54,9 +54,12 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.screen,
     justifyContent: 'center',
+    overflow: 'hidden',
     paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
     pointerEvents: 'none',
   },
+  frame: { flexShrink: 1 },
   instruction: {
     backgroundColor: colors.backdrop,
     borderRadius: radii.control,

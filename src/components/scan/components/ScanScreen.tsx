@@ -15,6 +15,7 @@ import {
   QrCodeIcon,
   Screen,
   TitleBar,
+  useIsLargeText,
 } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
 import { ScanFrame } from './ScanFrame';
@@ -29,6 +30,7 @@ export function ScanScreen({
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isResolving, errorMessage, handleScan, resetScanner } =
     useCodeRouting(accountId);
@@ -55,7 +57,7 @@ export function ScanScreen({
           action={{ label: t('scan.again'), onPress: resetScanner }}
         />
       )}
-      {target === 'taxSlip' && errorMessage === undefined && (
+      {target === 'taxSlip' && errorMessage === undefined && !isLargeText && (
         <Notice message={t('tax.supportedTypes')} />
       )}
       {target === 'anyCode' && (

@@ -10,7 +10,7 @@ import {
   BANK_ACCOUNT_TEXT_FIELDS,
   INITIAL_BANK_ACCOUNT_VALUES,
 } from '../../common';
-import { Button, FormError, Screen, TitleBar } from '../../ui';
+import { Button, FormError, Screen, TitleBar, useIsLargeText } from '../../ui';
 import {
   createQueryFromValues,
   resolveRecipient,
@@ -43,6 +43,7 @@ export function SendScreen({
   const { t } = useTranslation();
   const { api } = useRuntime();
   const { accountId } = route.params;
+  const isLargeText = useIsLargeText();
   const [lookup, setLookup] = useState<Lookup>();
 
   async function lookUpRecipient(values: DestinationValues): Promise<void> {
@@ -96,12 +97,14 @@ export function SendScreen({
                   isLoading={submitting}
                   onPress={handleSubmit}
                 />
+                {/* With large text the footer scrolls, and the button belongs next to the fields. */}
+                {isLargeText && <RecentPayees accountId={accountId} />}
               </>
             )
           }
         >
           <DestinationFields />
-          <RecentPayees accountId={accountId} />
+          {!isLargeText && <RecentPayees accountId={accountId} />}
         </Screen>
       )}
     </Form>
