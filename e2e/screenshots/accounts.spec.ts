@@ -20,6 +20,7 @@ test('the account list and its menu', async ({ app, screens, sandbox }) => {
 
   await app.pressButton(accounts.rename);
   await screens.captureState('accounts-rename', accounts.nicknameHint);
+  await screens.captureKeyboardState('accounts-rename', accounts.nickname);
 
   await app.fillField(accounts.nickname, 'あ'.repeat(21));
   await screens.captureState('accounts-rename-invalid', errors.TEXT_TOO_LONG);
@@ -40,7 +41,7 @@ test('the limit of eight accounts', async ({ app, screens, sandbox }) => {
   await screens.captureState('accounts-limit', errors.ACCOUNT_LIMIT_REACHED);
 });
 
-test('the Link Account form', async ({ app, screens, sandbox }) => {
+test('the Link Account form', async ({ app, screens, sandbox, page }) => {
   const { accounts, bank, common, errors } = app.texts;
   await app.launchSignedIn(await sandbox.createUser({ accountCount: 0 }));
   await app.openTab('Accounts');
@@ -51,6 +52,7 @@ test('the Link Account form', async ({ app, screens, sandbox }) => {
     await app.pressButton(`${bank.bank}: ${common.choose}`);
   });
   await screens.captureState('link-banks', 'みずほ銀行');
+  await screens.captureKeyboardState('link-banks', bank.searchLabel);
 
   await app.fillField(bank.searchLabel, 'zzzz');
   await screens.captureState('link-banks-no-match', common.noMatches);
@@ -68,6 +70,15 @@ test('the Link Account form', async ({ app, screens, sandbox }) => {
   await app.fillField(bank.passbookCode, '10530');
   await app.fillField(bank.passbookNumber, '12345671');
   await screens.captureState('link-form-japan-post', bank.passbookCodeHint);
+
+  await page.route('**/api/accounts/link', (route) =>
+    route.fulfill({ status: 409, json: { code: 'ACCOUNT_ALREADY_LINKED' } })
+  );
+  await app.pressButton(accounts.continueToBank);
+  await screens.captureState(
+    'link-form-duplicate',
+    errors.ACCOUNT_ALREADY_LINKED
+  );
 });
 
 test('the results of linking', async ({ app, screens, sandbox }) => {

@@ -2,6 +2,7 @@ import {
   enableBiometrics,
   generatePhone,
   requestSmsCode,
+  submitIdentity,
   verifyPhone,
 } from '../support/flows';
 import { test } from './support/fixtures';
@@ -21,9 +22,13 @@ test('Welcome and the SMS code', async ({ app, screens, sandbox, page }) => {
   await app.fillField(auth.phone, '03-1234');
   await app.pressButton(auth.requestCode);
   await screens.captureState('auth-welcome-invalid', errors.INVALID_PHONE);
+  await screens.captureKeyboardState('auth-welcome', auth.phone);
 
   await requestSmsCode(app, phone);
   await screens.captureState('auth-code', verification.hint);
+
+  await app.fillField(verification.code, '4829');
+  await screens.captureKeyboardState('auth-code', verification.code);
 
   const wrongCode =
     (await sandbox.readLatestCode(phone)) === '000000' ? '000001' : '000000';
@@ -113,6 +118,19 @@ test('the lock screen and a forgotten PIN', async ({
 
   await verifyPhone(app, sandbox, user.phone);
   await screens.captureState('auth-pin-reset', pin.resetAfterReview);
+
+  await sandbox.post('/settings', { isReviewerEnabled: false });
+  await submitIdentity(app);
+  await screens.captureState(
+    'auth-pin-reset-pending',
+    app.texts.kyc.statuses.pending.title
+  );
+
+  await sandbox.post('/kyc-decisions', {
+    userId: user.userId,
+    status: 'approved',
+  });
+  await screens.captureState('auth-pin-reset-approved', pin.enterNew);
 });
 
 test('a session that another phone replaced', async ({

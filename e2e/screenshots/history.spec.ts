@@ -1,4 +1,5 @@
 import { test } from './support/fixtures';
+import { holdRequests } from './support/network';
 
 test('the list and its filters', async ({ app, screens, sandbox, page }) => {
   const { history, transactions } = app.texts;
@@ -16,6 +17,36 @@ test('the list and its filters', async ({ app, screens, sandbox, page }) => {
   await page.getByRole('radio', { name: transactions.statuses.failed }).click();
   await app.pressButton(history.showResults);
   await screens.captureState('history-no-match', history.noMatchTitle);
+});
+
+test('the next page', async ({ app, screens, sandbox, page }) => {
+  const user = await sandbox.createUser({ hasHistory: true });
+  const { body: shortPage } = await sandbox.callApi(
+    user.token,
+    'GET',
+    '/history?limit=2'
+  );
+  await page.route(/\/api\/history\?/, (route) =>
+    route.fulfill({ json: shortPage })
+  );
+  await app.launchSignedIn(user);
+  const failRequests = await holdRequests(page, /\/api\/history\?.*cursor=/);
+  await app.openTab('History');
+  await app
+    .getText(new RegExp(`^${app.texts.history.spent}`))
+    .first()
+    .waitFor();
+  await screens.captureState(
+    'history-next-page-loading',
+    page.getByRole('progressbar')
+  );
+
+  failRequests();
+  await screens.captureState(
+    'history-next-page-error',
+    app.texts.common.loadFailed
+  );
+  await screens.captureOfflineState('history-next-page');
 });
 
 test('an empty History', async ({ app, screens, sandbox }) => {

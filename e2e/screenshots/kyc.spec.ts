@@ -22,6 +22,8 @@ test('the identity form', async ({ app, screens, sandbox, page }) => {
     '神奈川県横浜市中区本町6丁目50番地の10 みなとみらいレジデンス1203号室'
   );
   await app.fillField(kyc.fields.postalCode, '2310005');
+  await screens.captureKeyboardState('kyc-applicant', kyc.fields.address);
+
   await app.pressButton(common.back);
   await screens.captureState('kyc-discard', kyc.discardTitle);
 

@@ -2,6 +2,7 @@ import {
   fillBankAccount,
   lookUpAlias,
   sendToRecipient,
+  verifyPhone,
 } from '../support/flows';
 import { test } from './support/fixtures';
 import { toPattern } from './support/texts';
@@ -20,6 +21,7 @@ test('the three ways to address a transfer', async ({
   await app.fillField(transfers.alias, 'nobody@example.com');
   await app.pressButton(transfers.lookUp);
   await screens.captureState('send-unregistered', errors.ALIAS_NOT_REGISTERED);
+  await screens.captureKeyboardState('send', transfers.alias);
 
   await app.pressButton(transfers.contacts.pick);
   await screens.captureState('send-contacts', '佐藤 花子');
@@ -85,6 +87,11 @@ test('a completed transfer that is returned', async ({
     transfers.optionalMessage,
     '旅行の立て替え分です。ありがとう！'
   );
+  await screens.captureKeyboardState(
+    'transfer-confirm',
+    transfers.optionalMessage
+  );
+
   await app.pressButton(transfers.send);
   await app.enterPin(user.pin);
   await screens.captureState(
@@ -123,6 +130,23 @@ test('a held transfer that is cancelled', async ({ app, screens, sandbox }) => {
 
   await app.pressButton(results.cancelHoldAction);
   await screens.captureState('result-cancelled', results.cancelledTitle);
+});
+
+test('a large transfer from a new phone, which is blocked', async ({
+  app,
+  screens,
+  sandbox,
+}) => {
+  const user = await sandbox.createUser();
+  await app.launch({ deviceId: 'new-phone', biometrics: 'unsupported' });
+  await verifyPhone(app, sandbox, user.phone);
+  await app.enterPin(user.pin);
+  await lookUpAlias(app, 'hanako@example.com');
+  await sendToRecipient(app, 60_000, user.pin);
+  await screens.captureState(
+    'result-blocked',
+    app.texts.failures.FRAUD_BLOCKED
+  );
 });
 
 test('an expired confirmation and a changed name', async ({

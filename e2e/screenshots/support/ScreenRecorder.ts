@@ -9,6 +9,8 @@ import {
 } from './audits';
 import { holdRequests } from './network';
 
+const KEYBOARD_HEIGHT = 260;
+
 /** Runs in the page. Lists and animations apply their layout one frame after they mount. */
 async function waitForLayout() {
   await document.fonts.ready;
@@ -43,6 +45,17 @@ export class ScreenRecorder {
       ...(await findSmallTouchTargets(page)),
     ];
     expect.soft(findings, name).toEqual([]);
+  }
+
+  /** The browser has no on-screen keyboard, so the viewport shrinks by the height of one. */
+  async captureKeyboardState(name: string, fieldLabel: string) {
+    const { page } = this.app;
+    const field = page.getByRole('textbox', { name: fieldLabel, exact: true });
+    const { width, height } = page.viewportSize();
+    await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+    await field.click();
+    await this.captureState(`${name}-keyboard`, field);
+    await page.setViewportSize({ width, height });
   }
 
   async captureOfflineState(name: string) {
