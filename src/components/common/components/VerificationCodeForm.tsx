@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { typography } from '../../../theme';
 import { countDigits } from '../../../utils/text';
 import { AppText, Button, ErrorNotice, Screen, TextField } from '../../ui';
@@ -53,6 +54,8 @@ export function VerificationCodeForm({
     },
   });
   const isLocked = getRefusalCode(verification.error) === 'CODE_LOCKED';
+  // Above the keyboard, a short screen fits either the instruction or the error.
+  const hasRoomForInstruction = !useIsCompactScreen() || !verification.error;
 
   function handleChangeText(text: string): void {
     setCode(text);
@@ -73,9 +76,11 @@ export function VerificationCodeForm({
         />
       }
     >
-      <AppText color="secondary">
-        {t('verification.sentTo', { recipient })}
-      </AppText>
+      {hasRoomForInstruction && (
+        <AppText color="secondary">
+          {t('verification.sentTo', { recipient })}
+        </AppText>
+      )}
       <TextField
         autoFocus
         label={t('verification.code')}

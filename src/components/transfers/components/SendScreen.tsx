@@ -47,11 +47,11 @@ export function SendScreen({
   const [lookup, setLookup] = useState<Lookup>();
 
   async function lookUpRecipient(values: DestinationValues): Promise<void> {
+    Keyboard.dismiss();
     setLookup({
       values,
       recipient: await resolveRecipient(api, createQueryFromValues(values)),
     });
-    Keyboard.dismiss();
   }
 
   /** The name stands beside the button that confirms it, however small the screen is. */
