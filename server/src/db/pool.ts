@@ -2,6 +2,11 @@ import mysql, { type ConnectionOptions, type Pool } from 'mysql2/promise';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
+// Under REPEATABLE READ, a read before the user lock would fix a stale snapshot for the checks after it.
+// Under the mode NO_BACKSLASH_ESCAPES, mysql2's escaping of lists would let text become SQL.
+const SESSION_SETTINGS_SQL =
+  "SET SESSION transaction_isolation = 'READ-COMMITTED', sql_mode = 'TRADITIONAL,ONLY_FULL_GROUP_BY'";
+
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
@@ -27,16 +32,12 @@ export function createPool(databaseUrl: string, connectionLimit: number): Pool {
     typeCast: (field, readValue) =>
       field.type === 'TINY' ? readValue() === 1 : readValue(),
   });
-  // Under REPEATABLE READ, a read before the user lock would fix a stale snapshot for the checks after it.
   pool.pool.on('connection', (connection) => {
-    connection.query(
-      'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
-      (error) => {
-        if (error) {
-          connection.destroy();
-        }
+    connection.query(SESSION_SETTINGS_SQL, (error) => {
+      if (error) {
+        connection.destroy();
       }
-    );
+    });
   });
   return pool;
 }
