@@ -6,6 +6,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import { CredentialPad, useCredentialPrompt } from '../../common';
 import { AppText, Logo, Screen } from '../../ui';
+import { useExitOnBack } from '../hooks/useExitOnBack';
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,8 @@ export function LockScreen(): ReactElement {
     onPin: unlockWithPin,
     onBiometricSecret: async () => unlockApp(),
   });
+
+  useExitOnBack();
 
   function unlockApp(): void {
     sessionStore.setState({ isLocked: false });
