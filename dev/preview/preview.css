@@ -92,3 +92,9 @@ textarea {
 .notification strong {
   display: block;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, a list measures its rows as empty and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,6 @@
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { createProxyOptions } from './proxy.ts';
+import { createProxyOptions } from './proxy.mts';
 
 const {
   HOST = '127.0.0.1',

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { expect } from '@playwright/test';
 import type { AppPage } from './AppPage';
 import type { SandboxClient } from './SandboxClient';
 
@@ -64,11 +65,21 @@ export async function pickDirectoryItem(
   itemName: RegExp
 ) {
   await app.pressButton(new RegExp(`^${fieldLabel}:`));
+  const sheet = app.page.getByRole('dialog');
+  await sheet
+    .getByRole('button', { name: /\d{3}$/ })
+    .first()
+    .waitFor();
+  // The unfiltered rows stay until the results replace them, and the list reuses their elements.
+  const searchResponse = app.page.waitForResponse((response) =>
+    response.url().includes(encodeURIComponent(searchText))
+  );
   await app.fillField(app.texts.bank.searchLabel, searchText);
-  await app.page
-    .getByRole('dialog')
-    .getByRole('button', { name: itemName })
-    .click();
+  const { items } = await (await searchResponse).json();
+  await expect
+    .poll(() => sheet.getByRole('button', { name: /\d{3}$/ }).count())
+    .toBeLessThanOrEqual(items.length);
+  await sheet.getByRole('button', { name: itemName }).click();
 }
 
 export async function fillBankAccount(

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { createProxyOptions } from '../../dev/preview/proxy';
 
 /** Starts the real server and the sandbox on a temporary database, and serves the built preview. */
 export async function startStack() {
@@ -20,6 +19,7 @@ export async function startStack() {
   const { apiUrl, sandboxUrl } = JSON.parse(addressLine);
 
   const { preview } = await import('vite');
+  const { createProxyOptions } = await import('../../dev/preview/proxy.mts');
   const previewServer = await preview({
     configFile: false,
     logLevel: 'silent',

@@ -128,6 +128,8 @@ export function HistoryList({
       ListFooterComponent={query.hasNextPage ? renderFooter() : undefined}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
+      // A fast fling mounts extra rows, which the list would otherwise keep.
+      maxItemsInRecyclePool={20}
     />
   );
 }
