@@ -4,7 +4,7 @@ import { migrateDatabase } from '../src/db/migrations.js';
 import { getConnectionOptions, getDatabaseName } from '../src/db/pool.js';
 import { createDevEnvironment } from './environment.js';
 
-export class DatabaseUnreachableError extends Error {
+class DatabaseUnreachableError extends Error {
   constructor(databaseUrl: string, cause: unknown) {
     const reason =
       cause instanceof Error && 'code' in cause ? cause.code : cause;
@@ -33,7 +33,7 @@ async function executeOnServer(
 }
 
 /** Creates the database if it is absent, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+async function prepareDatabase(databaseUrl: string): Promise<void> {
   await executeOnServer(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ??');
   await migrateDatabase(databaseUrl);
 }

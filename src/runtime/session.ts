@@ -58,7 +58,7 @@ export async function eraseUserData({
 }
 
 /** Returns to Welcome and erases the user from this device. It needs no connection, and never rejects. */
-export async function endSession(
+async function endSession(
   runtime: Runtime,
   reason?: SignOutReason
 ): Promise<void> {

@@ -1,4 +1,4 @@
-export function formatInteger(value: number): string {
+function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 

@@ -1,19 +1,11 @@
 import type { FieldRenderProps } from 'react-final-form';
-import {
-  string,
-  ValidationError,
-  type Schema,
-  type StringSchema,
-} from 'yup';
+import { string, ValidationError, type Schema, type StringSchema } from 'yup';
 import { countCharacters } from './text';
 
 export type FieldErrors = Record<string, string>;
 
 /** Adapts a yup schema to react-final-form's `validate`. */
-export function validateValues(
-  schema: Schema,
-  values: object
-): FieldErrors {
+export function validateValues(schema: Schema, values: object): FieldErrors {
   try {
     schema.validateSync(values, { abortEarly: false });
     return {};

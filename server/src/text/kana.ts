@@ -12,7 +12,7 @@ function toCombiningMarks(text: string): string {
 }
 
 /** Converts hiragana and half-width katakana to katakana, and any dash to ー. */
-export function normalizeKana(text: string): string {
+function normalizeKana(text: string): string {
   return toCombiningMarks(text)
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))
