@@ -2,6 +2,7 @@ import express, { Router, type Express } from 'express';
 import helmet from 'helmet';
 import { createAuthentication } from './authentication.js';
 import type { Dependencies } from './dependencies.js';
+import { disableCaching } from './http/cacheControl.js';
 import { handleError } from './http/errorHandler.js';
 import type { ApiResponse } from './http/operation.js';
 import { createRequestLogger } from './http/requestLogger.js';
@@ -67,10 +68,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use((_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(disableCaching);
   app.use('/webhooks', createWebhookRouter(dependencies));
   app.use(createAuthentication(dependencies));
   app.use(createRequestValidator());

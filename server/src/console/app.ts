@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import type { Registry } from 'prom-client';
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
+import { disableCaching } from '../http/cacheControl.js';
 import { createRequestLogger } from '../http/requestLogger.js';
 import { MAX_BODY_BYTES } from '../http/requestValidator.js';
 import { addAuditRoutes } from './audit/routes.js';
@@ -84,10 +85,7 @@ export function createConsoleApp(
   app.use(createRequestLogger(logger));
   app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
   app.use('/assets', express.static(ASSET_DIRECTORY));
-  app.use((_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(disableCaching);
   app.get('/metrics', async (_request, response) => {
     const metricsText = await metricsRegistry.metrics();
     response.type(metricsRegistry.contentType).send(metricsText);
