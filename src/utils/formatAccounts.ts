@@ -27,6 +27,12 @@ export function formatAccount(
   return `${account.bankName} ${t(`bank.accountTypes.${account.accountType}`)} ${maskAccountNumber(account.accountNumberLast4)}`;
 }
 
+export function formatShortAccount(
+  account: Pick<LinkedAccount, 'bankName' | 'accountNumberLast4'>
+): string {
+  return `${account.bankName} ${maskAccountNumber(account.accountNumberLast4)}`;
+}
+
 export function formatDestination(
   t: TFunction,
   destination: Destination

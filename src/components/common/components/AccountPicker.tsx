@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { colors, radii, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
-import { formatAccount, getAccountName } from '../../../utils/formatAccounts';
-import { maskAccountNumber } from '../../../utils/formatNumbers';
+import {
+  formatAccount,
+  formatShortAccount,
+  getAccountName,
+} from '../../../utils/formatAccounts';
 import { AppText, Sheet, Touchable, useIsLargeText } from '../../ui';
 import { AccountRadioList } from './AccountRadioList';
 import { BankAvatar } from './BankAvatar';
@@ -49,7 +52,7 @@ export const AccountPicker = memo(function AccountPickerCard({
               ellipsizeMode="middle"
             >
               {isCompact
-                ? `${account.bankName} ${maskAccountNumber(account.accountNumberLast4)}`
+                ? formatShortAccount(account)
                 : formatAccount(t, account)}
             </AppText>
           )}

@@ -1,12 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { Schemas, Transaction } from '../../../types/api';
-import { formatDestination } from '../../../utils/formatAccounts';
+import {
+  formatDestination,
+  formatShortAccount,
+} from '../../../utils/formatAccounts';
 import {
   formatCalendarDate,
   formatRelativeTime,
   formatTimestamp,
 } from '../../../utils/formatDates';
-import { groupDigits, maskAccountNumber } from '../../../utils/formatNumbers';
+import { groupDigits } from '../../../utils/formatNumbers';
 import { formatFiscalPeriod } from '../../../utils/formatTax';
 import {
   getDisplayStatus,
@@ -14,13 +17,10 @@ import {
 } from '../../../utils/transactions';
 import type { Detail } from '../../ui';
 
-export function getAccountDetail(
-  t: TFunction,
-  { bankName, accountNumberLast4 }: HistoryEntry
-): Detail {
+export function getAccountDetail(t: TFunction, entry: HistoryEntry): Detail {
   return {
     label: t('transactions.account'),
-    value: `${bankName} ${maskAccountNumber(accountNumberLast4)}`,
+    value: formatShortAccount(entry),
   };
 }
 
