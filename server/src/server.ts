@@ -6,6 +6,7 @@ import { createPool } from './db/pool.js';
 import type { Dependencies } from './dependencies.js';
 import { createGateways } from './gateways/index.js';
 import { startHttpListener } from './http/listener.js';
+import { createMessageClasses } from './http/messageClasses.js';
 import { JOBS } from './jobs/index.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
@@ -52,10 +53,12 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, eventWatcher } = dependencies;
   const metricsRegistry = createMetricsRegistry(dependencies);
+  const app = createApp(dependencies);
   const api = await startHttpListener(
-    measureRequests(metricsRegistry, createApp(dependencies)),
+    measureRequests(metricsRegistry, app),
     config.HOST,
-    config.PORT
+    config.PORT,
+    createMessageClasses(app)
   );
   const operatorConsole = await startHttpListener(
     createConsoleApp(dependencies, metricsRegistry),

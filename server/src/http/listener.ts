@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
+import type { MessageClasses } from './messageClasses.js';
 
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -16,10 +17,11 @@ export interface HttpListener {
 export async function startHttpListener(
   handleRequest: RequestListener,
   host: string,
-  port: number
+  port: number,
+  messageClasses: MessageClasses = {}
 ): Promise<HttpListener> {
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    { ...messageClasses, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     handleRequest
   );
   const sockets = new Set<Socket>();
