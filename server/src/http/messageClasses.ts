@@ -13,7 +13,9 @@ export type MessageClasses = Pick<
  */
 export function createMessageClasses(app: Express): MessageClasses {
   class AppRequest extends IncomingMessage {}
-  class AppResponse extends ServerResponse {}
+  class AppResponse<
+    Message extends IncomingMessage,
+  > extends ServerResponse<Message> {}
 
   Object.setPrototypeOf(AppRequest.prototype, app.request);
   Object.setPrototypeOf(AppResponse.prototype, app.response);
