@@ -7,8 +7,11 @@ const MIGRATION_PATTERN = fileURLToPath(
   new URL('../../migrations/*.sql', import.meta.url)
 );
 
-/** Applies the pending migrations and returns their count. */
-export async function migrateDatabase(databaseUrl: string): Promise<number> {
+/** Applies the pending migrations up to `targetVersion`, and returns their count. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  targetVersion = 'max'
+): Promise<number> {
   const connection = await mysql.createConnection({
     ...getConnectionOptions(databaseUrl),
     multipleStatements: true,
@@ -26,7 +29,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<number> {
         return { rows };
       },
     });
-    const appliedMigrations = await postgrator.migrate();
+    const appliedMigrations = await postgrator.migrate(targetVersion);
     return appliedMigrations.length;
   } finally {
     await connection.end();

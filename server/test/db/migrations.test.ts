@@ -11,6 +11,26 @@ const MIGRATION_COUNT = readdirSync(
   new URL('../../migrations', import.meta.url)
 ).length;
 
+const SELECT_TRANSACTIONS = 'SELECT * FROM transactions ORDER BY id';
+
+/** Inserts a payment and its refund, in the schema of version 7. */
+async function insertTransactions(pool) {
+  await pool.query(
+    "INSERT INTO users (id, phone, language, created_at) VALUES ('user', '+819011110001', 'ja', '2026-12-01')"
+  );
+  await pool.query(
+    `INSERT INTO linked_accounts (id, user_id, bank_code, bank_name, branch_code, branch_name,
+       account_type, account_number_last4, encrypted_account_number, fingerprint, sort_order)
+     VALUES ('account', 'user', '0001', 'みずほ銀行', '001', '東京営業部', 'ordinary', '4567', '', '', 0)`
+  );
+  await pool.query(
+    `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, amount_yen,
+       status, is_under_review, created_at)
+     VALUES ('payment', '000000000001', 'payment', 'user', 'account', 1200, 'refunded', FALSE, '2026-12-02'),
+       ('refund', '000000000002', 'refund', 'user', 'account', 1200, 'completed', FALSE, '2026-12-03')`
+  );
+}
+
 describe('migrateDatabase', () => {
   const serverUrl = new URL('/', createDevEnvironment().DATABASE_URL).href;
   const pool = createPool(serverUrl, 1);
@@ -43,6 +63,18 @@ describe('migrateDatabase', () => {
     );
 
     expect(appliedCounts.sort()).toEqual([0, 0, MIGRATION_COUNT]);
+  });
+
+  it('keeps the transactions that version 7 stored', async () => {
+    await migrateDatabase(databaseUrl, '7');
+    await pool.query('USE ??', [databaseName]);
+    await insertTransactions(pool);
+    const storedRows = await selectRows(pool, SELECT_TRANSACTIONS);
+
+    await migrateDatabase(databaseUrl);
+
+    expect(storedRows).toHaveLength(2);
+    expect(await selectRows(pool, SELECT_TRANSACTIONS)).toEqual(storedRows);
   });
 
   it('gives every table the binary collation, which distinguishes voiced kana', async () => {

@@ -117,6 +117,37 @@ describe('GET /history', () => {
     );
   });
 
+  it("lists nothing for another user's account", async () => {
+    const otherUser = await createUser();
+    await postPayment(otherUser, merchant);
+
+    expect(
+      await listAmountsYen({ accountId: otherUser.accountIds[0] })
+    ).toEqual([]);
+  });
+
+  it('pages a filtered list in time order across types and statuses', async () => {
+    await postPayment(user, merchant, { amountYen: 100 });
+    vi.advanceTimersByTime(1);
+    await sendTransfer(user);
+    vi.advanceTimersByTime(1);
+    await injectFault(user, 'unavailable');
+    await postPayment(user, merchant, { amountYen: 200 });
+    vi.advanceTimersByTime(1);
+    await postPayment(user, merchant, { amountYen: 300 });
+    const query = { accountId: user.accountIds[0], limit: 2 };
+    const { body: firstPage } = await user.api.get('/history').query(query);
+
+    const { body: lastPage } = await user.api
+      .get('/history')
+      .query({ ...query, cursor: firstPage.nextCursor });
+
+    expect([firstPage, lastPage]).toMatchObject([
+      { items: [{ amountYen: 300 }, { amountYen: 200 }] },
+      { items: [{ amountYen: 5000 }, { amountYen: 100 }], nextCursor: null },
+    ]);
+  });
+
   it('keeps the transactions of a removed account', async () => {
     const accountId = user.accountIds[1];
     const { body: payment } = await postPayment(user, merchant, { accountId });

@@ -5,7 +5,7 @@ import type { RequestQuery, Schemas } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
 import { listTransactions } from '../transactions/repository.js';
 import {
-  getHistoryConditions,
+  getPageConditions,
   listMonthlyTotals,
   type HistoryFilter,
 } from './repository.js';
@@ -30,9 +30,9 @@ export function getHistoryPage(
   userId: string,
   query: HistoryQuery
 ): Promise<Page<Transaction>> {
-  const conditions = getHistoryConditions(createFilter(userId, query));
+  const filter = createFilter(userId, query);
   return loadPage(query, (pageRequest) =>
-    listTransactions(pool, conditions, pageRequest)
+    listTransactions(pool, getPageConditions(filter, pageRequest), pageRequest)
   );
 }
 

@@ -101,7 +101,8 @@ export async function hasPendingTransactions(
 ): Promise<boolean> {
   const row = await selectRow(
     connection,
-    "SELECT id FROM transactions WHERE user_id = ? AND status = 'pending' AND type <> 'refund' LIMIT 1",
+    `SELECT id FROM transactions
+     WHERE user_id = ? AND history_type IN ('payment', 'transfer', 'taxPayment') AND status = 'pending' LIMIT 1`,
     [userId]
   );
   return row !== undefined;
