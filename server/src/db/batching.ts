@@ -1,10 +1,20 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { selectRowsByIds, type Connection, type Queryable } from './queries.js';
 
 const MAX_BATCH_SIZE = 100;
 /** Bounds how long a slow batch delays the next one. */
-const MAX_WAIT_MS = 20;
+const MAX_WAIT_MS = 10;
+
+/** Resolves when `batch` settles, or after `MAX_WAIT_MS`. */
+function waitForBatch(batch: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, MAX_WAIT_MS);
+    void Promise.allSettled([batch]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
 
 /**
  * Returns a function whose concurrent calls on one `database` share a call of
@@ -27,10 +37,7 @@ export function batchCalls<Database extends Queryable, Input, Output>(
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
         batchScheduleFn: (dispatch) => {
-          void Promise.race([
-            Promise.allSettled([previousBatch]),
-            sleep(MAX_WAIT_MS),
-          ]).then(() => setImmediate(dispatch));
+          void waitForBatch(previousBatch).then(() => setImmediate(dispatch));
         },
       }
     );

@@ -1,12 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.js';
-import { runInGroupCommit } from '../../src/modules/transactions/groupCommit.js';
+import { createGroupCommit } from '../../src/modules/transactions/groupCommit.js';
 import { getUser, lockUser } from '../../src/modules/users/repository.js';
 import { createUser } from '../support/clients.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { server, useTestServer } from '../support/testServer.js';
 
 useTestServer();
+
+const runInGroupCommit = createGroupCommit();
 
 let pool;
 let userIds;

@@ -14,6 +14,12 @@ interface Member {
 
 type GroupResults = Map<Member, { value: unknown }>;
 
+type RunInGroupCommit = <Result>(
+  pool: Pool,
+  userId: string,
+  callback: UserLockCallback<Result>
+) => Promise<Result>;
+
 class GroupRollbackError extends Error {
   constructor(readonly successfulMembers: Member[]) {
     super('A callback or a statement of the group failed');
@@ -66,31 +72,34 @@ async function commitGroup(
   }
 }
 
-const joinGroup = batchCalls(async (pool: Pool, members: Member[]) => {
-  const results = await commitGroup(pool, members);
-  return members.map((member) => results.get(member));
-});
-
 /**
- * Runs `callback` under the user lock, and resolves after the commit. Concurrent
- * calls for different users share one database transaction, in which their
- * batched repository calls share statements.
+ * Returns a function that runs `callback` under the user lock, and resolves after
+ * the commit. Its concurrent calls for different users share one database
+ * transaction, in which their batched repository calls share statements. Create
+ * one for each kind of callback, so that no call waits for another kind's statements.
  *
  * A group only ever commits whole. A callback that throws or commits in a group,
  * or whose user is already locked, runs in a database transaction of its own,
  * and the caller sees only that run. So `callback` must have no effect outside
  * `connection`.
  */
-export async function runInGroupCommit<Result>(
-  pool: Pool,
-  userId: string,
-  callback: UserLockCallback<Result>
-): Promise<Result> {
-  const result = await joinGroup(pool, { userId, callback });
-  if (result) {
-    return result.value as Result;
-  }
-  return runInTransaction(pool, async (connection) =>
-    callback(connection, await lockUser(connection, userId))
-  );
+export function createGroupCommit(): RunInGroupCommit {
+  const joinGroup = batchCalls(async (pool: Pool, members: Member[]) => {
+    const results = await commitGroup(pool, members);
+    return members.map((member) => results.get(member));
+  });
+
+  return async function runInGroupCommit<Result>(
+    pool: Pool,
+    userId: string,
+    callback: UserLockCallback<Result>
+  ): Promise<Result> {
+    const result = await joinGroup(pool, { userId, callback });
+    if (result) {
+      return result.value as Result;
+    }
+    return runInTransaction(pool, async (connection) =>
+      callback(connection, await lockUser(connection, userId))
+    );
+  };
 }

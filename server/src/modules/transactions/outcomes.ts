@@ -4,11 +4,13 @@ import type { Outcome } from '../../types/gateway.js';
 import type { Transaction } from '../../types/transaction.js';
 import { insertEvent, type NewEvent } from '../events/repository.js';
 import type { User } from '../users/repository.js';
-import { runInGroupCommit } from './groupCommit.js';
+import { createGroupCommit } from './groupCommit.js';
 import { getHandler } from './handler.js';
 import { getTransaction, updateResult } from './repository.js';
 
 type FinalOutcome = Exclude<Outcome, { status: 'processing' }>;
+
+const runInGroupCommit = createGroupCommit();
 
 function getResultEvent({
   id,

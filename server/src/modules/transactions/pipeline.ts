@@ -7,7 +7,7 @@ import { hashCredential } from '../auth/credentialService.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { admitTransaction, type TransactionDraft } from './admission.js';
 import { dispatchTransaction } from './dispatch.js';
-import { runInGroupCommit } from './groupCommit.js';
+import { createGroupCommit } from './groupCommit.js';
 import { findReplay, type IdempotentRequest } from './idempotency.js';
 
 export interface UserCaller {
@@ -35,6 +35,8 @@ export interface SubmissionResult {
   transaction: Transaction;
   isReplay: boolean;
 }
+
+const runInGroupCommit = createGroupCommit();
 
 async function executeSubmission(
   dependencies: Dependencies,
