@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Config } from '../../config.js';
@@ -10,11 +11,22 @@ export const ARGON2_OPTIONS = {
   parallelism: 1,
 };
 
-// No hash queues behind libuv's four threads, so a DNS lookup or an image waits for one hash at most.
-const limitConcurrency = pLimit(4);
+// Each of libuv's four threads has its next hash ready, and a DNS lookup or an image waits for two at most.
+const limitConcurrency = pLimit(8);
 const MAX_QUEUE_LENGTH = 500;
+const RELEASE_INTERVAL_MS = 80;
 
-function enqueueHash<Result>(
+let nextRelease: Promise<void> | undefined;
+
+/** Concurrent calls resolve together, within `RELEASE_INTERVAL_MS`. */
+function waitForRelease(): Promise<void> {
+  nextRelease ??= sleep(RELEASE_INTERVAL_MS).then(() => {
+    nextRelease = undefined;
+  });
+  return nextRelease;
+}
+
+async function enqueueHash<Result>(
   computeHash: () => Promise<Result>
 ): Promise<Result> {
   if (limitConcurrency.pendingCount >= MAX_QUEUE_LENGTH) {
@@ -24,7 +36,13 @@ function enqueueHash<Result>(
       { retryAfterSeconds: 5 }
     );
   }
-  return limitConcurrency(computeHash);
+  const result = await limitConcurrency(computeHash);
+  // A queue means that the CPU is saturated. Requests that continue together
+  // share their statements, which leaves more of it to the hashes.
+  if (limitConcurrency.pendingCount > 0) {
+    await waitForRelease();
+  }
+  return result;
 }
 
 function isWeakPin(pin: string): boolean {

@@ -1,0 +1,23 @@
+import { describe, expect, it } from 'vitest';
+import { createDevEnvironment } from '../../dev/environment.js';
+import { hashNewPin, verifyPinHash } from '../../src/modules/auth/pinHash.js';
+
+const config = { PIN_HASH_SECRET: createDevEnvironment().PIN_HASH_SECRET };
+
+describe('verifyPinHash', () => {
+  it('gives each queued check its own result', async () => {
+    const pinHash = await hashNewPin(config, '135790');
+    const expectedResults = Array.from(
+      { length: 30 },
+      (_, index) => index % 3 === 0
+    );
+
+    const results = await Promise.all(
+      expectedResults.map((isCorrect) =>
+        verifyPinHash(config, pinHash, isCorrect ? '135790' : '246801')
+      )
+    );
+
+    expect(results).toEqual(expectedResults);
+  });
+});
