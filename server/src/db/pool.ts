@@ -29,8 +29,6 @@ export function createPool(databaseUrl: string, connectionLimit: number): Pool {
     dateStrings: ['DATE'],
     decimalNumbers: true,
     trace: false,
-    typeCast: (field, readValue) =>
-      field.type === 'TINY' ? readValue() === 1 : readValue(),
   });
   pool.pool.on('connection', (connection) => {
     connection.query(SESSION_SETTINGS_SQL, (error) => {

@@ -1,4 +1,4 @@
-import type { ResultSetHeader } from 'mysql2/promise';
+import mysql, { type FieldPacket, type ResultSetHeader } from 'mysql2/promise';
 
 export type SqlValue = string | number | boolean | Date | Buffer | null;
 
@@ -18,13 +18,25 @@ export interface Connection extends Queryable {
   commit(): Promise<void>;
 }
 
+/** Converts the BOOLEAN columns. mysql2's `typeCast` would allocate closures for every column of every result. */
+function readRows<Row>([result, fields]: QueryResult): Row[] {
+  const rows = result as Record<string, unknown>[];
+  for (const { name, columnType } of fields as FieldPacket[]) {
+    if (columnType === mysql.Types.TINY) {
+      for (const row of rows) {
+        row[name] = row[name] === 1;
+      }
+    }
+  }
+  return rows as Row[];
+}
+
 export async function selectRows<Row>(
   database: Queryable,
   sql: string,
   values: SqlValue[] = []
 ): Promise<Row[]> {
-  const [rows] = await database.execute(sql, values);
-  return rows as Row[];
+  return readRows(await database.execute(sql, values));
 }
 
 export async function selectRow<Row>(
@@ -55,8 +67,7 @@ export async function selectRowsByList<Row>(
   sql: string,
   values: SqlList
 ): Promise<Row[]> {
-  const [rows] = await database.query(sql, values);
-  return rows as Row[];
+  return readRows(await database.query(sql, values));
 }
 
 /** Expands the single `IN (?)` of `sql`. */
