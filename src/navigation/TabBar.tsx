@@ -10,7 +10,7 @@ import {
   SettingsIcon,
   Touchable,
 } from '../components/ui';
-import { colors, sizes, spacing } from '../theme';
+import { colors, maxFontScales, sizes, spacing } from '../theme';
 
 const TABS = [
   { name: 'Home', icon: HouseIcon },
@@ -42,7 +42,7 @@ export function TabBar({
             <AppText
               variant={isSelected ? 'captionBold' : 'caption'}
               color={color}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScales.fixed}
             >
               {t(`tabs.${name}`)}
             </AppText>

@@ -70,6 +70,15 @@ export const sizes = {
 
 export const opacities = { pressed: 0.6, disabled: 0.38 };
 
+/** The limits of the system's text size. */
+export const maxFontScales = {
+  body: 2,
+  /** For text that shares one line with other content: bars, chips and badges. */
+  compact: 1.4,
+  /** For text in an area that cannot grow: keys, tabs and the camera view. */
+  fixed: 1.2,
+};
+
 const fonts = {
   regular: 'NotoSansJP-Regular',
   bold: 'NotoSansJP-Bold',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
+  maxFontScales,
   typography,
   type ColorName,
   type TextVariant,
@@ -22,7 +23,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       // Both strategies avoid a last line of one or two characters.
       lineBreakStrategyIOS="standard"
       textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}

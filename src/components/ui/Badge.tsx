@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '../../theme';
+import { maxFontScales, radii, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 
 interface BadgeProps {
@@ -11,7 +11,11 @@ interface BadgeProps {
 export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
-      <AppText variant="captionBold" color={tone} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="captionBold"
+        color={tone}
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
         {label}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { colors, radii, spacing } from '../../theme';
+import { colors, maxFontScales, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SelectionProps } from './SegmentedControl';
 import { Touchable } from './Touchable';
@@ -33,7 +33,7 @@ function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
           variant={isSelected ? 'labelBold' : 'label'}
           color={isSelected ? 'onFill' : 'secondary'}
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {label}
         </AppText>

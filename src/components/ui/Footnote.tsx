@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { maxFontScales } from '../../theme';
 import { AppText } from './AppText';
 
 interface FootnoteProps {
@@ -12,7 +13,7 @@ export function Footnote({ text }: FootnoteProps): ReactElement {
       variant="caption"
       color="muted"
       align="center"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={maxFontScales.compact}
     >
       {text}
     </AppText>

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { colors, sizes } from '../../theme';
+import { colors, maxFontScales, sizes } from '../../theme';
 import { AppText } from './AppText';
 import { DeleteIcon, ScanFaceIcon } from './icons';
 import { Touchable } from './Touchable';
@@ -33,7 +33,7 @@ function renderKeyFace(key: KeypadKey): ReactNode {
       return <ScanFaceIcon size={28} color={colors.accent} />;
     default:
       return (
-        <AppText variant="key" maxFontSizeMultiplier={1.2}>
+        <AppText variant="key" maxFontSizeMultiplier={maxFontScales.fixed}>
           {key}
         </AppText>
       );

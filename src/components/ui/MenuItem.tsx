@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, sizes } from '../../theme';
 import { AppText } from './AppText';
 import { ChevronRightIcon, type IconComponent } from './icons';
 import { ListItem, type ListItemProps } from './ListItem';
-import { useIsLargeText } from './useIsLargeText';
 
 interface MenuItemProps extends Pick<
   ListItemProps,

@@ -6,8 +6,8 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
-import { useIsLargeText } from './useIsLargeText';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   header?: ReactNode;

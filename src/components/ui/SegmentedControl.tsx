@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, maxFontScales, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
               variant={isSelected ? 'labelBold' : 'label'}
               color={isSelected ? 'text' : 'muted'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScales.compact}
             >
               {option.label}
             </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, type TextVariant } from '../../theme';
+import { maxFontScales, sizes, spacing, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
 
 interface TabTitleBarProps {
@@ -22,7 +22,7 @@ export function TabTitleBar({
       <AppText
         role="heading"
         variant={titleVariant}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.title}
       >
         {title}

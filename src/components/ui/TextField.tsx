@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, spacing, typography } from '../../theme';
+import { colors, maxFontScales, spacing, typography } from '../../theme';
 import { countCharacters } from '../../utils/text';
 import { FieldFrame } from './FieldFrame';
 
@@ -44,7 +44,7 @@ export function TextField({
         aria-label={label}
         value={value}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.body}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         style={[styles.input, style]}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { maxFontScales, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ChevronLeftIcon, XIcon } from './icons';
@@ -42,7 +42,7 @@ export function TitleBar({
         role="heading"
         variant="heading"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.title}
       >
         {title}

@@ -39,4 +39,3 @@ export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { TitleBar } from './TitleBar';
 export { Touchable } from './Touchable';
-export { useIsLargeText } from './useIsLargeText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { spacing } from '../../../theme';
+import { maxFontScales, spacing } from '../../../theme';
 import { TYPE_ICONS } from '../../common';
 import { AppText, IconTile, Logo } from '../../ui';
 
@@ -18,7 +18,7 @@ export function WelcomeIntroduction(): ReactElement {
         <AppText
           role="heading"
           variant={isCompact ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {t('auth.tagline')}
         </AppText>

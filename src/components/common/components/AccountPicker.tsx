@@ -2,14 +2,15 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { colors, radii, spacing } from '../../../theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { colors, maxFontScales, radii, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
 import {
   formatAccount,
   formatShortAccount,
   getAccountName,
 } from '../../../utils/formatAccounts';
-import { AppText, Sheet, Touchable, useIsLargeText } from '../../ui';
+import { AppText, Sheet, Touchable } from '../../ui';
 import { AccountRadioList } from './AccountRadioList';
 import { BankAvatar } from './BankAvatar';
 
@@ -57,7 +58,11 @@ export const AccountPicker = memo(function AccountPickerCard({
             </AppText>
           )}
         </View>
-        <AppText variant="labelBold" color="accent" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="labelBold"
+          color="accent"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {t('common.change')}
         </AppText>
       </Touchable>

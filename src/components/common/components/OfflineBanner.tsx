@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, maxFontScales, sizes, spacing } from '../../../theme';
 import { AppText, WifiOffIcon } from '../../ui';
 
 export function OfflineBanner(): ReactElement | null {
@@ -22,7 +22,7 @@ export function OfflineBanner(): ReactElement | null {
         role="alert"
         variant={isCompact ? 'captionBold' : 'labelBold'}
         color="onFill"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.compact}
       >
         {message}
       </AppText>

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/formatDates';
@@ -12,7 +13,7 @@ import {
   isTransaction,
   type HistoryEntry,
 } from '../../../utils/transactions';
-import { AppText, IconTile, ListItem, useIsLargeText } from '../../ui';
+import { AppText, IconTile, ListItem } from '../../ui';
 import { STATUS_STYLES, TYPE_ICONS } from '../utils/statusStyles';
 import { StatusBadge } from './StatusBadge';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { typography } from '../../../theme';
+import { maxFontScales, typography } from '../../../theme';
 import { countDigits } from '../../../utils/text';
 import { AppText, Button, ErrorNotice, Screen, TextField } from '../../ui';
 import { ResendButton } from './ResendButton';
@@ -94,7 +94,7 @@ export function VerificationCodeForm({
         // React Native maps it to `sms-otp` on Android.
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.code}
         onChangeText={handleChangeText}
       />

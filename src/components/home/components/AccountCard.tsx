@@ -13,14 +13,17 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
 import { getAccountGradient } from '../../../utils/formatAccounts';
 import { maskAccountNumber } from '../../../utils/formatNumbers';
 import { AccountBadges } from '../../common';
 import { AppText, LandmarkIcon } from '../../ui';
 
-const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const SINGLE_LINE = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxFontScales.compact,
+};
 
 interface AccountCardProps {
   account: LinkedAccount;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { spacing } from '../../../theme';
@@ -12,7 +13,6 @@ import {
   QrCodeIcon,
   ScanLineIcon,
   SendIcon,
-  useIsLargeText,
 } from '../../ui';
 
 interface MoneyActionsProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors, sizes } from '../../../theme';
+import { colors, maxFontScales, sizes } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { AppText, Card, CircleCheckIcon, ClockIcon, ListItem } from '../../ui';
@@ -53,7 +53,11 @@ export function KycChecklist({ kycCase }: KycChecklistProps): ReactElement {
             )
           }
           trailing={
-            <AppText variant="label" color="muted" maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="label"
+              color="muted"
+              maxFontSizeMultiplier={maxFontScales.fixed}
+            >
               {state}
             </AppText>
           }

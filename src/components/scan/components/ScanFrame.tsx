@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, maxFontScales, radii, spacing } from '../../../theme';
 import { AppText } from '../../ui';
 
 const CORNERS_PATH =
@@ -40,7 +40,7 @@ export function ScanFrame({
         )}
       </View>
       <View style={styles.instruction}>
-        <AppText align="center" maxFontSizeMultiplier={1.2}>
+        <AppText align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
           {instruction}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../types/navigation';
@@ -15,7 +16,6 @@ import {
   QrCodeIcon,
   Screen,
   TitleBar,
-  useIsLargeText,
 } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
 import { ScanFrame } from './ScanFrame';

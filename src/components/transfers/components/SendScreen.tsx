@@ -3,6 +3,7 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { collectSubmitErrors } from '../../../api/describeError';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
@@ -10,7 +11,7 @@ import {
   BANK_ACCOUNT_TEXT_FIELDS,
   INITIAL_BANK_ACCOUNT_VALUES,
 } from '../../common';
-import { Button, FormError, Screen, TitleBar, useIsLargeText } from '../../ui';
+import { Button, FormError, Screen, TitleBar } from '../../ui';
 import {
   createQueryFromValues,
   resolveRecipient,
