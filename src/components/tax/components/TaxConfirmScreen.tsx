@@ -37,6 +37,9 @@ export function TaxConfirmScreen({
   const isCompact = useIsCompactScreen();
   const slipQuery = useTaxSlip(qrPayload);
   const slip = slipQuery.data;
+  const accountPicker = (
+    <AccountPicker account={account} onSelect={selectAccount} />
+  );
   const receiptNotice = <Notice message={t('tax.noOfficialReceipt')} />;
   const header = (
     <TitleBar title={t('tax.confirmTitle')} onBack={navigation.goBack} />
@@ -89,11 +92,12 @@ export function TaxConfirmScreen({
       }
     >
       <SlipAmount slip={slip} />
+      {/* A short screen would hide the account and the notice below the details. */}
+      {isCompact && accountPicker}
       {slip.isPastDue && <Notice tone="warning" message={t('tax.pastDue')} />}
-      {/* A short screen would hide it below the details. */}
       {isCompact && receiptNotice}
       <DetailList details={listSlipDetails(t, slip)} />
-      <AccountPicker account={account} onSelect={selectAccount} />
+      {!isCompact && accountPicker}
       {!isCompact && receiptNotice}
     </Screen>
   );
