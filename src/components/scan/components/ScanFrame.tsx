@@ -9,7 +9,7 @@ const CORNERS_PATH =
   'M1 22V11A10 10 0 0 1 11 1H22M78 1H89A10 10 0 0 1 99 11V22M99 78V89A10 10 0 0 1 89 99H78M22 99H11A10 10 0 0 1 1 89V78';
 
 interface ScanFrameProps {
-  instruction: string;
+  instruction: string | undefined;
   isBusy: boolean;
 }
 
@@ -39,11 +39,13 @@ export function ScanFrame({
           />
         )}
       </View>
-      <View style={styles.instruction}>
-        <AppText align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
-          {instruction}
-        </AppText>
-      </View>
+      {instruction !== undefined && (
+        <View style={styles.instruction}>
+          <AppText align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
+            {instruction}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }

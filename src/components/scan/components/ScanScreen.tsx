@@ -34,6 +34,11 @@ export function ScanScreen({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isResolving, errorMessage, handleScan, resetScanner } =
     useCodeRouting(accountId);
+  // With large text, an error leaves room for the frame only.
+  const isErrorOnly = isLargeText && errorMessage !== undefined;
+  const instruction = isResolving
+    ? t('scan.resolving')
+    : t(`scan.instructions.${target}`);
 
   const torchButton = (
     <IconButton
@@ -60,7 +65,7 @@ export function ScanScreen({
       {target === 'taxSlip' && errorMessage === undefined && !isLargeText && (
         <Notice message={t('tax.supportedTypes')} />
       )}
-      {target === 'anyCode' && (
+      {target === 'anyCode' && !isErrorOnly && (
         <Button
           variant="secondary"
           icon={QrCodeIcon}
@@ -92,11 +97,7 @@ export function ScanScreen({
             />
           </View>
           <ScanFrame
-            instruction={
-              isResolving
-                ? t('scan.resolving')
-                : t(`scan.instructions.${target}`)
-            }
+            instruction={isErrorOnly ? undefined : instruction}
             isBusy={isResolving}
           />
         </Screen>
