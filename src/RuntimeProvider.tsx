@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { I18nContext } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Logo } from './components/ui';
+import { StyleSheet } from 'react-native';
+import { LoadingView, Logo } from './components/ui';
 import { RuntimeContext } from './hooks/useRuntime';
 import { loadRuntime, startRuntime } from './runtime/lifecycle';
 import type { Runtime } from './runtime/Runtime';
@@ -49,9 +49,9 @@ export function RuntimeProvider({
 
   if (!runtime) {
     return (
-      <View style={styles.launchScreen}>
+      <LoadingView style={styles.launchScreen}>
         <Logo size={96} />
-      </View>
+      </LoadingView>
     );
   }
   return (

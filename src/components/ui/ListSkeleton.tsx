@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import { Card } from './Card';
+import { LoadingView } from './LoadingView';
 import { Skeleton } from './Skeleton';
 
 interface ListSkeletonProps {
@@ -12,9 +12,8 @@ interface ListSkeletonProps {
 export function ListSkeleton({
   rowCount = 3,
 }: ListSkeletonProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <LoadingView>
       <Card>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -26,7 +25,7 @@ export function ListSkeleton({
           </View>
         ))}
       </Card>
-    </View>
+    </LoadingView>
   );
 }
 

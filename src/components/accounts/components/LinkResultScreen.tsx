@@ -9,13 +9,13 @@ import {
   Button,
   Card,
   ClockIcon,
-  DetailSkeleton,
   ErrorNotice,
   type IconComponent,
   LandmarkIcon,
   ListItem,
   Screen,
   StatusHeader,
+  StatusSkeleton,
   TitleBar,
   XIcon,
 } from '../../ui';
@@ -81,7 +81,7 @@ export function LinkResultScreen({
           description={t(`accounts.linkResults.${link.status}.description`)}
         />
       ) : (
-        <QueryPlaceholder query={linkQuery} skeleton={<DetailSkeleton />} />
+        <QueryPlaceholder query={linkQuery} skeleton={<StatusSkeleton />} />
       )}
       {account && (
         <Card>

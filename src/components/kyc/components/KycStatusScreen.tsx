@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../hooks/useUser';
 import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder } from '../../common';
-import { Button, DetailSkeleton, Notice, Screen, TitleBar } from '../../ui';
+import { Button, Notice, Screen, StatusSkeleton, TitleBar } from '../../ui';
 import { useKycCase } from '../hooks/useKycCase';
 import { KycChecklist } from './KycChecklist';
 import { KycRequirements } from './KycRequirements';
@@ -58,7 +58,7 @@ export function KycStatusScreen({
       {status ? (
         <KycStatusHeader status={status} rejectReason={kycCase?.rejectReason} />
       ) : (
-        <QueryPlaceholder query={caseQuery} skeleton={<DetailSkeleton />} />
+        <QueryPlaceholder query={caseQuery} skeleton={<StatusSkeleton />} />
       )}
       {needsSubmission ? (
         <KycRequirements />

@@ -6,12 +6,12 @@ import type { ScreenProps } from '../../../types/navigation';
 import { NewPinPad, QueryPlaceholder } from '../../common';
 import {
   Button,
-  DetailSkeleton,
   ErrorNotice,
   KeyRoundIcon,
   Notice,
   Screen,
   StatusHeader,
+  StatusSkeleton,
   TitleBar,
 } from '../../ui';
 import { usePinReset } from '../hooks/usePinReset';
@@ -35,7 +35,7 @@ export function PinResetScreen({
   if (!query.data) {
     return (
       <Screen header={header}>
-        <QueryPlaceholder query={query} skeleton={<DetailSkeleton />} />
+        <QueryPlaceholder query={query} skeleton={<StatusSkeleton />} />
       </Screen>
     );
   }

@@ -9,7 +9,7 @@ import {
   explainStatus,
   QueryPlaceholder,
 } from '../../common';
-import { DetailSkeleton, Screen } from '../../ui';
+import { Screen, StatusSkeleton } from '../../ui';
 import { CompletedResult } from './CompletedResult';
 import { ExitButton } from './ExitButton';
 import { FailedResult } from './FailedResult';
@@ -36,7 +36,7 @@ export function TransactionResult({
   if (!transaction) {
     return (
       <Screen footer={historyButton}>
-        <QueryPlaceholder query={query} skeleton={<DetailSkeleton />} />
+        <QueryPlaceholder query={query} skeleton={<StatusSkeleton />} />
       </Screen>
     );
   }
