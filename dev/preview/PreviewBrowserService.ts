@@ -6,6 +6,9 @@ import { HandlerSet } from '../fakes/HandlerSet';
 export class PreviewBrowserService implements BrowserService {
   private readonly appLinkHandlers = new HandlerSet<string>();
 
+  /** The first subscriber receives `launchUrl`, as after a cold start from a link. */
+  constructor(private launchUrl: string | null) {}
+
   async openPage(url: string): Promise<void> {
     window.open(url);
   }
@@ -46,6 +49,14 @@ export class PreviewBrowserService implements BrowserService {
   }
 
   onAppLink(handler: (url: string) => void): Unsubscribe {
+    setTimeout(() => this.emitLaunchUrl());
     return this.appLinkHandlers.subscribe(handler);
+  }
+
+  private emitLaunchUrl(): void {
+    if (this.launchUrl) {
+      this.appLinkHandlers.emit(this.launchUrl);
+      this.launchUrl = null;
+    }
   }
 }

@@ -81,7 +81,7 @@ export function createPreviewServices(): Services {
       restoreBrightness: () =>
         documentElement.removeAttribute('data-brightness'),
     },
-    browser: new PreviewBrowserService(),
+    browser: new PreviewBrowserService(deviceSettings.get('link')),
     camera: createFakeCameraService({
       sandboxUrl: location.origin,
       permission: new FakePermission(getPermissionSetting('camera')),
