@@ -3,7 +3,7 @@ import { selectRowsByIds, type Connection, type Queryable } from './queries.js';
 
 const MAX_BATCH_SIZE = 100;
 /** Bounds how long a slow batch delays the next one. */
-const MAX_WAIT_MS = 10;
+const MAX_WAIT_MS = 20;
 
 /** Resolves when `batch` settles, or after `MAX_WAIT_MS`. */
 function waitForBatch(batch: Promise<unknown>): Promise<void> {
