@@ -10,6 +10,7 @@ import {
   fillField,
   getButton,
   launchSignedIn,
+  openAppLink,
   openTab,
   pressButton,
   queryAlert,
@@ -110,6 +111,19 @@ describe('linking', () => {
       { path: { id: 'second' } },
     ]);
   });
+});
+
+test('a link result never shows its account as still linking', async () => {
+  const account = getById(api.state.accounts, api.state.accountLink.accountId);
+  account.status = 'linking';
+  await launchSignedIn();
+  account.status = 'active';
+  api.state.accountLink.status = 'linked';
+  api.setFault('GET /accounts', { mode: 'delay', delayMs: 1000 });
+
+  await openAppLink('jikapay://account-links/link');
+
+  expect(screen.queryByText(en.accounts.statuses.linking)).toBeNull();
 });
 
 describe("an account's menu", () => {

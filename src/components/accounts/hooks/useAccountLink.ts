@@ -25,7 +25,8 @@ export function useAccountLink(id: string): UseQueryResult<AccountLink> {
       api.GET('/account-links/{id}', { params: { path: { id } } })
     );
     if (link.status !== 'pending') {
-      queryClient.invalidateQueries({ queryKey: queryKeys.accounts });
+      // The result shows the account, whose cached status is still `linking`.
+      await queryClient.invalidateQueries({ queryKey: queryKeys.accounts });
     }
     return link;
   }
