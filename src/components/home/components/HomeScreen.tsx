@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAccounts } from '../../../hooks/useAccounts';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { radii } from '../../../theme';
 import { QueryPlaceholder, usePullToRefresh } from '../../common';
@@ -11,6 +12,7 @@ import { SetupCard } from './SetupCard';
 
 export function HomeScreen(): ReactElement {
   const { queryClient } = useRuntime();
+  const isOnline = useIsOnline();
   const accountsQuery = useAccounts();
   const refreshControl = usePullToRefresh(() =>
     queryClient.refetchQueries({ type: 'active' })
@@ -25,6 +27,9 @@ export function HomeScreen(): ReactElement {
         ),
     [accountsQuery.data]
   );
+
+  // The recent transactions would repeat the same message below the accounts'.
+  const isUnavailable = !accounts && (accountsQuery.isError || !isOnline);
 
   function renderAccounts(): ReactElement {
     if (!accounts) {
@@ -64,7 +69,7 @@ export function HomeScreen(): ReactElement {
     >
       {renderAccounts()}
       <MoneyActions accountId={accounts?.[accountIndex]?.id} />
-      <RecentTransactions />
+      {!isUnavailable && <RecentTransactions />}
     </Screen>
   );
 }
