@@ -26,7 +26,7 @@ import {
   TextButton,
   TitleBar,
 } from '../../ui';
-import { TransactionAction } from './TransactionAction';
+import { useTransactionAction } from '../hooks/useTransactionAction';
 import { TransactionNumber } from './TransactionNumber';
 
 export function TransactionDetailScreen({
@@ -36,6 +36,7 @@ export function TransactionDetailScreen({
   const { t } = useTranslation();
   const query = useTransaction(route.params.transactionId);
   const transaction = query.data;
+  const action = useTransactionAction(transaction);
   const header = (
     <TitleBar title={t('history.detailTitle')} onBack={navigation.goBack} />
   );
@@ -52,10 +53,7 @@ export function TransactionDetailScreen({
   const amountColor = status === 'received' ? 'success' : 'text';
   const explanation = explainStatus(t, transaction);
   return (
-    <Screen
-      header={header}
-      footer={<TransactionAction transaction={transaction} />}
-    >
+    <Screen header={header} footer={action}>
       <View>
         <CounterpartyHeader
           type={transaction.type}

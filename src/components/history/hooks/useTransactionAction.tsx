@@ -6,17 +6,17 @@ import type { Transaction } from '../../../types/api';
 import { CancelHoldButton } from '../../common';
 import { Button, ReceiptTextIcon, SendIcon } from '../../ui';
 
-interface TransactionActionProps {
-  transaction: Transaction;
-}
-
-export function TransactionAction({
-  transaction,
-}: TransactionActionProps): ReactElement | null {
+/** Returns the button of the transaction's next step, if it has one. */
+export function useTransactionAction(
+  transaction: Transaction | undefined
+): ReactElement | undefined {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
 
+  if (!transaction) {
+    return undefined;
+  }
   if (transaction.isUnderReview) {
     return <CancelHoldButton transactionId={transaction.id} />;
   }
@@ -48,5 +48,5 @@ export function TransactionAction({
       />
     );
   }
-  return null;
+  return undefined;
 }
