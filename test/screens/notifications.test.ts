@@ -151,6 +151,12 @@ describe('deep links', () => {
     expect(screen.getByText(en.errors.NOT_FOUND)).toBeOnTheScreen();
   });
 
+  test('to an unknown transaction offer no retry', async () => {
+    await openAppLink('jikapay://transactions/unknown');
+
+    expect(screen.queryByRole('button', { name: en.common.retry })).toBeNull();
+  });
+
   test('to an unknown resource are ignored', async () => {
     await openAppLink('jikapay://payments/1?amountYen=1200');
 

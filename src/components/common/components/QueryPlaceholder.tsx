@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
+import { getRefusalCode } from '../../../api/errors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { CircleAlertIcon, EmptyState, WifiOffIcon } from '../../ui';
 
@@ -27,12 +28,14 @@ export function QueryPlaceholder({
     );
   }
   if (query.error) {
+    const canRetry = getRefusalCode(query.error) !== 'NOT_FOUND';
+    const retryAction = { label: t('common.retry'), onPress: query.refetch };
     return (
       <EmptyState
         icon={CircleAlertIcon}
         title={t('common.loadFailed')}
         description={describeError(t, query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
+        action={canRetry ? retryAction : undefined}
       />
     );
   }
