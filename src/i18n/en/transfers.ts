@@ -25,7 +25,7 @@ export const transfers = {
   noFee: 'No fee',
   message: 'Message',
   optionalMessage: 'Message (optional)',
-  irrevocable: "A transfer can't be recalled once it's sent.",
+  irrevocable: "Transfers can't be undone.",
   send: 'Send money',
   sendAgain: 'Send again',
   contacts: {
