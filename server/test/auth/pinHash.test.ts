@@ -20,4 +20,15 @@ describe('verifyPinHash', () => {
 
     expect(results).toEqual(expectedResults);
   });
+
+  it('answers a check although every check queued behind it throws', async () => {
+    const pinHash = await hashNewPin(config, '135790');
+    const pinHashes = [pinHash, ...Array(20).fill('malformed')];
+
+    const [result] = await Promise.allSettled(
+      pinHashes.map((storedHash) => verifyPinHash(config, storedHash, '135790'))
+    );
+
+    expect(result).toEqual({ status: 'fulfilled', value: true });
+  });
 });

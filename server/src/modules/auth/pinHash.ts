@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Config } from '../../config.js';
@@ -14,19 +13,27 @@ export const ARGON2_OPTIONS = {
 // Each of libuv's four threads has its next hash ready, and a DNS lookup or an image waits for two at most.
 const limitConcurrency = pLimit(8);
 const MAX_QUEUE_LENGTH = 500;
-const RELEASE_INTERVAL_MS = 80;
+const RELEASE_GROUP_SIZE = 16;
 
-let nextRelease: Promise<void> | undefined;
+const releaseCallbacks: (() => void)[] = [];
 
-/** Concurrent calls resolve together, within `RELEASE_INTERVAL_MS`. */
+/**
+ * While hashes are queued, the CPU is saturated. Finished ones then resolve in
+ * groups, so that their requests share statements and leave more of it to the queue.
+ */
 function waitForRelease(): Promise<void> {
-  nextRelease ??= sleep(RELEASE_INTERVAL_MS).then(() => {
-    nextRelease = undefined;
+  return new Promise((resolve) => {
+    releaseCallbacks.push(resolve);
+    if (
+      limitConcurrency.pendingCount === 0 ||
+      releaseCallbacks.length === RELEASE_GROUP_SIZE
+    ) {
+      releaseCallbacks.splice(0).forEach((release) => release());
+    }
   });
-  return nextRelease;
 }
 
-async function enqueueHash<Result>(
+function enqueueHash<Result>(
   computeHash: () => Promise<Result>
 ): Promise<Result> {
   if (limitConcurrency.pendingCount >= MAX_QUEUE_LENGTH) {
@@ -36,13 +43,7 @@ async function enqueueHash<Result>(
       { retryAfterSeconds: 5 }
     );
   }
-  const result = await limitConcurrency(computeHash);
-  // A queue means that the CPU is saturated. Requests that continue together
-  // share their statements, which leaves more of it to the hashes.
-  if (limitConcurrency.pendingCount > 0) {
-    await waitForRelease();
-  }
-  return result;
+  return limitConcurrency(computeHash).finally(waitForRelease);
 }
 
 function isWeakPin(pin: string): boolean {
