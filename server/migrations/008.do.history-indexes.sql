@@ -1,4 +1,4 @@
--- Each combination of History's filters is one ordered range of these indexes.
+-- History merges one time-ordered range of these indexes for each type and status.
 -- The last two columns let the monthly totals skip the rows.
 ALTER TABLE transactions
   ADD KEY user_history (user_id, history_type, status, created_at, id, type, amount_yen),
