@@ -1,21 +1,12 @@
+import { readdirSync } from 'node:fs';
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import { defineConfig } from 'eslint/config';
 
-const FEATURES = [
-  'accounts',
-  'auth',
-  'history',
-  'home',
-  'kyc',
-  'payments',
-  'results',
-  'scan',
-  'settings',
-  'tax',
-  'transfers',
-].map((feature) => `src/components/${feature}`);
+const FEATURES = readdirSync(`${import.meta.dirname}/src/components`)
+  .filter((name) => !['common', 'ui'].includes(name))
+  .map((feature) => `src/components/${feature}`);
 
 /** Top to bottom. A layer imports only lower layers. */
 const LAYERS = [
@@ -39,14 +30,19 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-contacts',
   'react-native-device-info',
   'react-native-haptic-feedback',
+  'react-native-image-picker',
   'react-native-inappbrowser-reborn',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-nfc-manager',
   'react-native-nitro-*',
   'react-native-screen-brightness',
+  'react-native-sensitive-info',
   'react-native-share',
+  'react-native-sound',
   'react-native-view-shot',
   'react-native-vision-camera*',
+  'rn-qr-generator',
 ];
 
 const importZones = [
