@@ -1,15 +1,20 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNativeNotificationService } from './NativeNotificationService';
 
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
+  ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
   AndroidStyle: { BIGTEXT: 1 },
   EventType: { DISMISSED: 0, PRESS: 1 },
   default: {
+    cancelAllNotifications: jest.fn(),
+    cancelTriggerNotifications: jest.fn(),
+    createTriggerNotification: jest.fn(),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(),
+    getTriggerNotificationIds: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
   },
@@ -58,6 +63,64 @@ describe('showNotification', () => {
       title: 'A&B',
       body: '<b>Hi</b>',
     });
+  });
+});
+
+describe('scheduleNotifications', () => {
+  const triggerAtMs = Date.now() + 3_600_000;
+  const scheduledNotification = { ...NOTIFICATION, triggerAtMs };
+
+  beforeEach(() => {
+    jest.clearAllMocks();
+    mockNotifee.getTriggerNotificationIds.mockResolvedValue([
+      'payees:1',
+      'taxSlips:1',
+    ]);
+  });
+
+  it('sets an inexact alarm that carries the app link', async () => {
+    await createNativeNotificationService().scheduleNotifications('payees', [
+      scheduledNotification,
+    ]);
+
+    expect(mockNotifee.createTriggerNotification.mock.lastCall).toMatchObject([
+      { id: 'payees:1', data: { url: APP_LINK } },
+      {
+        timestamp: triggerAtMs,
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    ]);
+  });
+
+  it('cancels the earlier triggers of its own group only', async () => {
+    await createNativeNotificationService().scheduleNotifications('payees', []);
+
+    expect(mockNotifee.cancelTriggerNotifications).toHaveBeenCalledWith([
+      'payees:1',
+    ]);
+  });
+
+  it('skips a time that has passed', async () => {
+    await createNativeNotificationService().scheduleNotifications('payees', [
+      { ...NOTIFICATION, triggerAtMs: Date.now() },
+    ]);
+
+    expect(mockNotifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+
+  it('finishes before a later clearNotifications cancels everything', async () => {
+    const notifications = createNativeNotificationService();
+
+    await Promise.all([
+      notifications.scheduleNotifications('payees', [scheduledNotification]),
+      notifications.clearNotifications(),
+    ]);
+
+    const [creationOrder = Infinity] =
+      mockNotifee.createTriggerNotification.mock.invocationCallOrder;
+    const [cancellationOrder] =
+      mockNotifee.cancelAllNotifications.mock.invocationCallOrder;
+    expect(cancellationOrder).toBeGreaterThan(creationOrder);
   });
 });
 

@@ -1,7 +1,9 @@
 import notifee, {
+  AlarmType,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
@@ -11,6 +13,7 @@ import { Platform } from 'react-native';
 import type {
   LocalNotification,
   NotificationService,
+  ScheduledNotification,
 } from '../NotificationService';
 import type { PermissionStatus } from '../types';
 
@@ -55,10 +58,42 @@ function convertNotification({
   };
 }
 
+async function replaceTriggers(
+  group: string,
+  notifications: ScheduledNotification[]
+): Promise<void> {
+  const idPrefix = `${group}:`;
+  const triggerIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(
+    triggerIds.filter((id) => id.startsWith(idPrefix))
+  );
+  for (const { id, triggerAtMs, ...content } of notifications) {
+    // Notifee rejects a timestamp in the past.
+    if (triggerAtMs > Date.now()) {
+      await notifee.createTriggerNotification(
+        convertNotification({ ...content, id: idPrefix + id }),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: triggerAtMs,
+          // An inexact alarm needs no permission, and this type also fires in Doze.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        }
+      );
+    }
+  }
+}
+
 export function createNativeNotificationService(): NotificationService {
   const pressedIds = new Set<string>();
   let pressHandler: ((url: string) => void) | undefined;
   let pendingUrl: string | undefined;
+  let latestUpdate = Promise.resolve();
+
+  /** Runs updates in order, so that no trigger is created after a sign-out has removed them. */
+  function enqueueUpdate(update: () => Promise<void>): Promise<void> {
+    latestUpdate = latestUpdate.then(update, update);
+    return latestUpdate;
+  }
 
   function flushPendingUrl(): void {
     const url = pendingUrl;
@@ -103,9 +138,13 @@ export function createNativeNotificationService(): NotificationService {
       await notifee.displayNotification(convertNotification(notification));
     },
 
-    async clearNotifications() {
+    scheduleNotifications(group, notifications) {
+      return enqueueUpdate(() => replaceTriggers(group, notifications));
+    },
+
+    clearNotifications() {
       pendingUrl = undefined;
-      await notifee.cancelDisplayedNotifications();
+      return enqueueUpdate(() => notifee.cancelAllNotifications());
     },
 
     onNotificationPress(handler) {
