@@ -12,13 +12,19 @@ export const colors = {
 
   text: '#ffffff',
   secondary: '#cccccc',
-  muted: '#999999',
+  muted: '#aaaaaa',
   onFill: '#1a1a1a',
 
   accent: '#81b0ff',
   success: '#4caf50',
   warning: '#ff9500',
   danger: '#ff6b6b',
+
+  amber: '#f2b866',
+  mint: '#6fd3a8',
+  violet: '#bb9cf5',
+  rose: '#f59ab5',
+  cyan: '#6fcbe0',
 
   // For codes and receipts, which are dark on white.
   paper: '#ffffff',
@@ -28,6 +34,34 @@ export const colors = {
 };
 
 export type ColorName = keyof typeof colors;
+
+/** These tell kinds of things apart, and never carry a status. */
+export const categoryColors = [
+  'accent',
+  'amber',
+  'mint',
+  'violet',
+  'rose',
+  'cyan',
+] as const satisfies ColorName[];
+
+export type CategoryColor = (typeof categoryColors)[number];
+
+/** Returns `color` at 15% opacity, for the area behind an icon of that colour. */
+export function getTint(color: ColorName): string {
+  return `${colors[color]}26`;
+}
+
+/** Illustrations use these beside `colors`. */
+export const illustrationColors = {
+  halo: '#1f2d45',
+  outline: '#4a5670',
+  screen: '#0f0f0f',
+  paleBlue: '#cfe0ff',
+  cream: '#f4ead8',
+  sand: '#c9bfa5',
+  brown: '#8a6a3c',
+};
 
 export const tones = {
   accent: { foreground: colors.accent, background: colors.accentSurface },
@@ -94,8 +128,11 @@ export const typography = {
   bodyBold: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 24 },
   label: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 22 },
   labelBold: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 22 },
-  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
-  captionBold: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
+  captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 19 },
+  // Only badges and tabs are smaller than a caption.
+  tag: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
+  tagBold: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 18 },
   amount: {
     fontFamily: fonts.numericBold,
     fontSize: 56,

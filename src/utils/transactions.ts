@@ -9,6 +9,27 @@ export type HistoryEntry = Transaction | StoredSubmission;
 export type DisplayStatus =
   Transaction['status'] | 'underReview' | 'received' | 'notSent';
 
+/** The other side of a transaction. Without `category` or `taxType`, it has its type's general icon. */
+export interface Counterparty {
+  type: Transaction['type'];
+  name: string;
+  category?: MerchantCategory;
+  taxType?: Schemas['TaxSlip']['taxType'];
+}
+
+export type MerchantCategory =
+  | 'restaurant'
+  | 'cafe'
+  | 'grocery'
+  | 'convenience'
+  | 'drugstore'
+  | 'books'
+  | 'fashion'
+  | 'beauty'
+  | 'transport'
+  | 'leisure'
+  | 'other';
+
 export function isTransaction(entry: HistoryEntry): entry is Transaction {
   return 'id' in entry;
 }
@@ -41,6 +62,17 @@ export function formatEntryTitle(t: TFunction, entry: HistoryEntry): string {
     case 'taxPayment':
       return formatTaxTitle(t, entry);
   }
+}
+
+export function getCounterparty(
+  t: TFunction,
+  entry: HistoryEntry
+): Counterparty {
+  return {
+    type: entry.type,
+    name: formatEntryTitle(t, entry),
+    taxType: 'taxType' in entry ? entry.taxType : undefined,
+  };
 }
 
 export function getDestinationKey(destination: Destination): string {

@@ -11,7 +11,7 @@ import {
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'left' | 'center' | 'right';
 }
 
 export function AppText({

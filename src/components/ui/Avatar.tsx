@@ -1,28 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { categoryColors, colors, radii, type CategoryColor } from '../../theme';
 import { getInitial } from '../../utils/text';
 import { AppText } from './AppText';
 
+const FONT_SIZE_RATIO = 0.42;
+
 interface AvatarProps {
   name: string;
-  /** Makes it a filled square, for a bank. A person is a circle. */
+  size?: number;
+  /** Makes it a filled square, for a bank. A person is a circle, coloured by `name`. */
   fillColor?: string;
 }
 
-export function Avatar({ name, fillColor }: AvatarProps): ReactElement {
+function getNameColor(name: string): CategoryColor {
+  const hash = [...name].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0
+  );
+  return categoryColors[hash % categoryColors.length] ?? 'accent';
+}
+
+export function Avatar({
+  name,
+  size = 40,
+  fillColor,
+}: AvatarProps): ReactElement {
   return (
     <View
       aria-hidden
       style={[
         styles.avatar,
-        fillColor ? { backgroundColor: fillColor } : styles.person,
+        !fillColor && styles.person,
+        {
+          backgroundColor: fillColor ?? colors[getNameColor(name)],
+          height: size,
+          width: size,
+        },
       ]}
     >
       <AppText
         variant="bodyBold"
-        color={fillColor ? 'text' : 'accent'}
+        color={fillColor ? 'text' : 'onFill'}
         allowFontScaling={false}
+        style={{ fontSize: size * FONT_SIZE_RATIO, lineHeight: size }}
       >
         {getInitial(name)}
       </AppText>
@@ -34,9 +55,7 @@ const styles = StyleSheet.create({
   avatar: {
     alignItems: 'center',
     borderRadius: radii.control,
-    height: 40,
     justifyContent: 'center',
-    width: 40,
   },
-  person: { backgroundColor: colors.accentSurface, borderRadius: radii.pill },
+  person: { borderRadius: radii.pill },
 });

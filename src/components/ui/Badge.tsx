@@ -12,7 +12,7 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
       <AppText
-        variant="captionBold"
+        variant="tagBold"
         color={tone}
         maxFontSizeMultiplier={maxFontScales.compact}
       >

@@ -5,14 +5,19 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconComponent } from './icons';
 
-interface EmptyStateProps {
-  icon: IconComponent;
+/** An empty list has an illustration. An error or a request has an icon. */
+type Graphic =
+  | { illustration: ReactElement; icon?: undefined }
+  | { icon: IconComponent; illustration?: undefined };
+
+type EmptyStateProps = Graphic & {
   title: string;
   description?: string;
   action?: ComponentProps<typeof Button>;
-}
+};
 
 export function EmptyState({
+  illustration,
   icon: Icon,
   title,
   description,
@@ -20,9 +25,12 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
-        <Icon size={40} color={colors.accent} />
-      </View>
+      {illustration}
+      {Icon && (
+        <View style={styles.circle}>
+          <Icon size={40} color={colors.accent} />
+        </View>
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

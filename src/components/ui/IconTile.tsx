@@ -1,20 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { colors, getTint, type ColorName } from '../../theme';
 import type { IconComponent } from './icons';
 
-interface IconTileProps {
+const RADIUS_RATIO = 0.3;
+
+export interface IconTileProps {
   icon: IconComponent;
+  color?: ColorName;
   size?: number;
 }
 
 export function IconTile({
   icon: Icon,
+  color = 'accent',
   size = 40,
 }: IconTileProps): ReactElement {
   return (
-    <View style={[styles.tile, { height: size, width: size }]}>
-      <Icon size={size / 2} color={colors.accent} />
+    <View
+      style={[
+        styles.tile,
+        {
+          backgroundColor: getTint(color),
+          borderRadius: size * RADIUS_RATIO,
+          height: size,
+          width: size,
+        },
+      ]}
+    >
+      <Icon size={size / 2} color={colors[color]} />
     </View>
   );
 }
@@ -22,8 +36,6 @@ export function IconTile({
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
-    backgroundColor: colors.accentSurface,
-    borderRadius: radii.control,
     justifyContent: 'center',
   },
 });

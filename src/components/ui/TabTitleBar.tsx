@@ -27,7 +27,7 @@ export function TabTitleBar({
       >
         {title}
       </AppText>
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   title: { flexGrow: 1, flexShrink: 0 },
+  trailing: { alignItems: 'center', flexDirection: 'row', flexShrink: 1 },
 });

@@ -5,6 +5,20 @@ export const home = {
   payTax: 'Pay Tax',
   recent: 'Recent activity',
   nextAccount: 'Next account (showing {{pageNumber}} of {{pageCount}})',
+  attention: {
+    suspended: {
+      title: 'An account is suspended',
+      description: 'Relink {{account}} to use it',
+    },
+    underReview: {
+      title: "We're checking a transaction",
+      description: 'Nothing has left your account yet',
+    },
+    pending: {
+      title: 'A result is on its way',
+      description: 'Wait for it before you pay again',
+    },
+  },
 };
 
 export const prerequisites = {

@@ -2,9 +2,23 @@ export const home = {
   scan: 'スキャン',
   showCode: 'コード表示',
   send: '送金',
-  payTax: '税金の支払い',
+  payTax: '税金',
   recent: '最近の取引',
   nextAccount: '次の口座を表示（{{pageCount}}件中{{pageNumber}}件目を表示中）',
+  attention: {
+    suspended: {
+      title: '利用停止中の口座があります',
+      description: '{{account}} を再連携してください',
+    },
+    underReview: {
+      title: '確認中のお取引があります',
+      description: 'まだ引き落としはされていません',
+    },
+    pending: {
+      title: '結果待ちのお取引があります',
+      description: '再度のお支払いはせず、お待ちください',
+    },
+  },
 };
 
 export const prerequisites = {

@@ -2,25 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
-import type { Transaction } from '../../../types/api';
-import { IconTile, NameText } from '../../ui';
-import { TYPE_ICONS } from '../utils/statusStyles';
+import type { Counterparty } from '../../../utils/transactions';
+import { NameText } from '../../ui';
+import { CounterpartyIcon } from './CounterpartyIcon';
 
-interface CounterpartyHeaderProps {
-  type: Transaction['type'];
-  name: string;
-}
-
-export function CounterpartyHeader({
-  type,
-  name,
-}: CounterpartyHeaderProps): ReactElement {
+export function CounterpartyHeader(counterparty: Counterparty): ReactElement {
   const isCompact = useIsCompactScreen();
   return (
     <View style={styles.header}>
-      {!isCompact && <IconTile icon={TYPE_ICONS[type]} size={56} />}
+      {!isCompact && <CounterpartyIcon {...counterparty} size={56} />}
       <NameText
-        name={name}
+        name={counterparty.name}
         variants={isCompact ? ['bodyBold', 'labelBold'] : ['heading']}
       />
     </View>

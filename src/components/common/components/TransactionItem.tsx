@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useOpenEntry } from '../../../hooks/useOpenEntry';
 import { spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
-  formatEntryTitle,
+  getCounterparty,
   getDisplayStatus,
-  isTransaction,
   type HistoryEntry,
 } from '../../../utils/transactions';
-import { AppText, IconTile, ListItem } from '../../ui';
-import { STATUS_STYLES, TYPE_ICONS } from '../utils/statusStyles';
+import { AppText, ListItem } from '../../ui';
+import { STATUS_STYLES } from '../utils/statusStyles';
+import { CounterpartyIcon } from './CounterpartyIcon';
 import { StatusBadge } from './StatusBadge';
 
 interface TransactionItemProps {
@@ -25,24 +25,17 @@ export const TransactionItem = memo(function TransactionRow({
   entry,
 }: TransactionItemProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const openEntry = useOpenEntry();
   const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText();
+  const counterparty = getCounterparty(t, entry);
   const status = getDisplayStatus(entry);
   const { tone, isVoid } = STATUS_STYLES[status];
-
-  function handlePress(): void {
-    if (isTransaction(entry)) {
-      navigation.navigate('TransactionDetail', { transactionId: entry.id });
-    } else {
-      navigation.navigate('SubmissionResult', { submission: entry });
-    }
-  }
 
   const summary = (
     <View style={isLargeText ? styles.summaryRow : styles.summary}>
       {status === 'received' ? (
-        <AppText variant="number" color="success">
+        <AppText variant="number" color="mint">
           +{formatYen(entry.amountYen)}
         </AppText>
       ) : (
@@ -66,17 +59,17 @@ export const TransactionItem = memo(function TransactionRow({
 
   return (
     <ListItem
-      title={formatEntryTitle(t, entry)}
+      title={counterparty.name}
       titleVariant={isCompact ? 'label' : 'body'}
       titleAccessory={isLargeText && summary}
       subtitle={formatRelativeTime(t, entry.createdAt)}
       leading={
         !isLargeText && (
-          <IconTile icon={TYPE_ICONS[entry.type]} size={isCompact ? 32 : 40} />
+          <CounterpartyIcon {...counterparty} size={isCompact ? 32 : 40} />
         )
       }
       trailing={!isLargeText && summary}
-      onPress={handlePress}
+      onPress={() => openEntry(entry)}
     />
   );
 });

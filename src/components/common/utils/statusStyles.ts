@@ -1,25 +1,13 @@
 import type { Tone } from '../../../theme';
-import type { Transaction } from '../../../types/api';
 import type { DisplayStatus } from '../../../utils/transactions';
 import {
-  ArrowDownLeftIcon,
   CheckIcon,
   ClockIcon,
-  FileTextIcon,
-  SendIcon,
   ShieldAlertIcon,
-  StoreIcon,
   Undo2Icon,
   XIcon,
   type IconComponent,
 } from '../../ui';
-
-export const TYPE_ICONS: Record<Transaction['type'], IconComponent> = {
-  payment: StoreIcon,
-  transfer: SendIcon,
-  incomingTransfer: ArrowDownLeftIcon,
-  taxPayment: FileTextIcon,
-};
 
 interface StatusStyle {
   tone: Tone;

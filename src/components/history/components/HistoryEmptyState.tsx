@@ -7,9 +7,9 @@ import { isFilterEmpty } from '../../../utils/historyFilter';
 import { usePrerequisites } from '../../common';
 import {
   EmptyState,
-  ReceiptTextIcon,
+  ReceiptIllustration,
   ScanLineIcon,
-  SearchIcon,
+  SearchIllustration,
 } from '../../ui';
 
 interface HistoryEmptyStateProps {
@@ -29,7 +29,7 @@ export function HistoryEmptyState({
   if (!isFilterEmpty(filter)) {
     return (
       <EmptyState
-        icon={SearchIcon}
+        illustration={<SearchIllustration />}
         title={t('history.noMatchTitle')}
         description={t('history.noMatchDescription')}
         action={{ label: t('history.clearFilter'), onPress: onClearFilter }}
@@ -39,7 +39,7 @@ export function HistoryEmptyState({
   return (
     <>
       <EmptyState
-        icon={ReceiptTextIcon}
+        illustration={<ReceiptIllustration />}
         title={t('history.emptyTitle')}
         description={t('history.emptyDescription')}
         action={{

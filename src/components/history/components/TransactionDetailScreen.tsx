@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTransaction } from '../../../hooks/useTransaction';
 import type { ScreenProps } from '../../../types/navigation';
-import {
-  formatEntryTitle,
-  getDisplayStatus,
-} from '../../../utils/transactions';
+import { getCounterparty, getDisplayStatus } from '../../../utils/transactions';
 import {
   CounterpartyHeader,
   explainStatus,
@@ -19,15 +16,18 @@ import {
 } from '../../common';
 import {
   AmountText,
+  Card,
   DetailList,
   DetailSkeleton,
+  MenuItem,
   Notice,
   Screen,
-  TextButton,
+  ShieldAlertIcon,
   TitleBar,
 } from '../../ui';
 import { useTransactionAction } from '../hooks/useTransactionAction';
 import { TransactionNumber } from './TransactionNumber';
+import { TransactionTiles } from './TransactionTiles';
 
 export function TransactionDetailScreen({
   navigation,
@@ -50,15 +50,12 @@ export function TransactionDetailScreen({
   }
 
   const status = getDisplayStatus(transaction);
-  const amountColor = status === 'received' ? 'success' : 'text';
+  const amountColor = status === 'received' ? 'mint' : 'text';
   const explanation = explainStatus(t, transaction);
   return (
     <Screen header={header} footer={action}>
       <View>
-        <CounterpartyHeader
-          type={transaction.type}
-          name={formatEntryTitle(t, transaction)}
-        />
+        <CounterpartyHeader {...getCounterparty(t, transaction)} />
         <AmountText
           amountYen={transaction.amountYen}
           maxFontSize={48}
@@ -71,6 +68,7 @@ export function TransactionDetailScreen({
           message={explanation}
         />
       )}
+      <TransactionTiles transaction={transaction} />
       <DetailList
         details={[
           {
@@ -86,10 +84,13 @@ export function TransactionDetailScreen({
           },
         ]}
       />
-      <TextButton
-        label={t('history.reportProblem')}
-        onPress={() => navigation.navigate('Support')}
-      />
+      <Card>
+        <MenuItem
+          icon={ShieldAlertIcon}
+          title={t('history.reportProblem')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
 import { CancelHoldButton } from '../../common';
-import { Button, ReceiptTextIcon, SendIcon } from '../../ui';
+import { Button, SendIcon } from '../../ui';
 
 /** Returns the button of the transaction's next step, if it has one. */
 export function useTransactionAction(
@@ -21,7 +21,8 @@ export function useTransactionAction(
     return <CancelHoldButton transactionId={transaction.id} />;
   }
   if (transaction.type === 'transfer' && transaction.status !== 'pending') {
-    const { destination, resolvedName, accountId } = transaction;
+    const { destination, resolvedName, accountId, amountYen, message } =
+      transaction;
     return (
       <Button
         icon={SendIcon}
@@ -32,18 +33,9 @@ export function useTransactionAction(
             destination,
             previousName: resolvedName,
             accountId,
+            amountYen,
+            message,
           })
-        }
-      />
-    );
-  }
-  if (transaction.type === 'taxPayment' && transaction.status === 'completed') {
-    return (
-      <Button
-        icon={ReceiptTextIcon}
-        label={t('tax.openReceipt')}
-        onPress={() =>
-          navigation.navigate('TaxReceipt', { transactionId: transaction.id })
         }
       />
     );

@@ -6,6 +6,7 @@ import { radii } from '../../../theme';
 import { QueryPlaceholder, usePullToRefresh } from '../../common';
 import { Logo, Screen, Skeleton, TabTitleBar } from '../../ui';
 import { ACCOUNT_CARD_HEIGHT, AccountCarousel } from './AccountCarousel';
+import { AttentionRow } from './AttentionRow';
 import { MoneyActions } from './MoneyActions';
 import { RecentTransactions } from './RecentTransactions';
 import { SetupCard } from './SetupCard';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
     >
       {renderAccounts()}
       <MoneyActions accountId={accounts?.[accountIndex]?.id} />
+      <AttentionRow />
       {!isUnavailable && <RecentTransactions />}
     </Screen>
   );

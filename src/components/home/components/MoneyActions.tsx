@@ -8,11 +8,13 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { spacing } from '../../../theme';
 import { usePrerequisites } from '../../common';
 import {
+  ActionTiles,
   Button,
   FileTextIcon,
   QrCodeIcon,
   ScanLineIcon,
   SendIcon,
+  type TileAction,
 } from '../../ui';
 
 interface MoneyActionsProps {
@@ -27,60 +29,61 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
   const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText();
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
-  const actions = [
-    {
-      label: t('home.scan'),
-      icon: ScanLineIcon,
-      isPrimary: true,
-      openFlow: () => navigate('Scan', { accountId, target: 'anyCode' }),
-    },
-    {
-      label: t('home.showCode'),
-      icon: QrCodeIcon,
-      isPrimary: true,
-      openFlow: () => navigate('ShowCode', { accountId }),
-    },
+  const gapStyle = isCompact ? styles.compactGap : styles.gap;
+  const buttonStyle = isLargeText ? styles.fullWidthButton : styles.button;
+
+  /** A money flow needs a connection, an approved identity and an active account. */
+  function guardMoneyFlow(
+    openFlow: () => void
+  ): Pick<TileAction, 'isDisabled' | 'onPress'> {
+    return { isDisabled: !isOnline, onPress: () => runIfAbleToPay(openFlow) };
+  }
+
+  const tileActions: TileAction[] = [
     {
       label: t('home.send'),
       icon: SendIcon,
-      isPrimary: false,
-      openFlow: () => navigate('Send', { accountId }),
+      color: 'mint',
+      ...guardMoneyFlow(() => navigate('Send', { accountId })),
     },
     {
       label: t('home.payTax'),
       icon: FileTextIcon,
-      isPrimary: false,
-      openFlow: () => navigate('Scan', { accountId, target: 'taxSlip' }),
+      color: 'violet',
+      ...guardMoneyFlow(() =>
+        navigate('Scan', { accountId, target: 'taxSlip' })
+      ),
     },
   ];
 
   return (
-    <View style={styles.grid}>
-      {actions.map(({ label, icon, isPrimary, openFlow }) => (
+    <View style={gapStyle}>
+      <View style={[styles.buttons, gapStyle]}>
         <Button
-          key={label}
-          label={label}
-          icon={icon}
-          variant={isPrimary ? 'primary' : 'secondary'}
-          isDisabled={!isOnline}
-          style={[
-            styles.action,
-            isCompact && !isLargeText && styles.stackedAction,
-            isLargeText && styles.fullWidthAction,
-            isPrimary && styles.primaryAction,
-          ]}
-          onPress={() => runIfAbleToPay(openFlow)}
+          label={t('home.scan')}
+          icon={ScanLineIcon}
+          style={buttonStyle}
+          {...guardMoneyFlow(() =>
+            navigate('Scan', { accountId, target: 'anyCode' })
+          )}
         />
-      ))}
+        <Button
+          label={t('home.showCode')}
+          icon={QrCodeIcon}
+          style={buttonStyle}
+          {...guardMoneyFlow(() => navigate('ShowCode', { accountId }))}
+        />
+      </View>
+      <ActionTiles actions={tileActions} />
       {prerequisiteSheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexBasis: '40%', flexGrow: 1 },
-  stackedAction: { flexDirection: 'column', gap: 2, paddingBottom: spacing.xs },
-  fullWidthAction: { flexBasis: '100%' },
-  primaryAction: { minHeight: 68 },
+  gap: { gap: spacing.md },
+  compactGap: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexBasis: '40%', flexGrow: 1, minHeight: 60 },
+  fullWidthButton: { flexBasis: '100%' },
 });

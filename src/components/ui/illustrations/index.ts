@@ -1,0 +1,3 @@
+export * from './emptyStates';
+export { Illustration } from './Illustration';
+export * from './shapes';
