@@ -40,7 +40,7 @@ export function TabBar({
           >
             <Icon size={sizes.largeIcon} color={colors[color]} />
             <AppText
-              variant={isSelected ? 'captionBold' : 'caption'}
+              variant={isSelected ? 'tagBold' : 'tag'}
               color={color}
               maxFontSizeMultiplier={maxFontScales.fixed}
             >

@@ -6,6 +6,7 @@ export { BankAccountFields } from './components/BankAccountFields';
 export { CameraGate } from './components/CameraGate';
 export { CancelHoldButton } from './components/CancelHoldButton';
 export { CounterpartyHeader } from './components/CounterpartyHeader';
+export { CounterpartyIcon } from './components/CounterpartyIcon';
 export { CrashScreen } from './components/CrashScreen';
 export { CredentialPad } from './components/CredentialPad';
 export { LastUpdated } from './components/LastUpdated';
@@ -30,9 +31,10 @@ export {
   validateBankAccount,
   toBankAccountInput,
 } from './utils/bankAccountForm';
+export { CATEGORY_STYLES, TAX_STYLES } from './utils/categoryStyles';
 export { describeAccount } from './utils/describeAccount';
 export { readResendDelay } from './utils/readResendDelay';
-export { TYPE_ICONS, STATUS_STYLES } from './utils/statusStyles';
+export { STATUS_STYLES } from './utils/statusStyles';
 export {
   getAccountDetail,
   getTimeDetail,

@@ -1,3 +1,4 @@
+export { type TileAction, ActionTiles } from './ActionTiles';
 export { AmountText } from './AmountText';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
@@ -15,7 +16,8 @@ export { FormError } from './FormError';
 export { FormTextField } from './FormTextField';
 export { IconButton } from './IconButton';
 export * from './icons';
-export { IconTile } from './IconTile';
+export { type IconTileProps, IconTile } from './IconTile';
+export * from './illustrations';
 export { type KeypadKey, Keypad } from './Keypad';
 export { type ListItemProps, ListItem } from './ListItem';
 export { ListSkeleton } from './ListSkeleton';

@@ -1,10 +1,6 @@
 export const auth = {
   tagline: 'Pay straight\nfrom your bank.',
-  features: {
-    payment: 'Pay in stores, with no top-up',
-    transfer: 'Send to family and friends, any time',
-    taxPayment: 'Pay local tax by scanning the slip',
-  },
+  introduction: 'Stores, transfers and local tax. No top-up.',
   agreement:
     'By continuing, you accept the Terms of Service and the Privacy Policy.',
   phone: 'Mobile number',

@@ -1,10 +1,6 @@
 export const auth = {
   tagline: '銀行口座から、\nじかに払える。',
-  features: {
-    payment: 'お店で、チャージなしでお支払い',
-    transfer: '家族や友だちへ、いつでも送金',
-    taxPayment: '地方税は、納付書を読み取るだけ',
-  },
+  introduction: 'お店も、送金も、地方税も。\nチャージは不要です。',
   agreement:
     '続けると、利用規約とプライバシーポリシーに\n同意したものとみなします。',
   phone: '携帯電話番号',
