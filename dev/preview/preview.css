@@ -73,6 +73,18 @@ textarea {
   flex: 1;
   border: 0;
 }
+.card-picker {
+  position: fixed;
+  top: calc(env(safe-area-inset-top) + 4px);
+  left: 56px;
+  z-index: 10001;
+  width: calc(100% - 112px);
+  min-height: 44px;
+  padding: 0 12px;
+  border-radius: 16px;
+  font: inherit;
+  font-size: 13px;
+}
 .notification {
   position: fixed;
   top: calc(env(safe-area-inset-top) + 8px);
