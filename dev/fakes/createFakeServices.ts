@@ -6,6 +6,7 @@ import { FakeBrowserService } from './FakeBrowserService';
 import { FakeContactService } from './FakeContactService';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetworkService } from './FakeNetworkService';
+import { FakeNfcService } from './FakeNfcService';
 import { FakeNotificationService } from './FakeNotificationService';
 import { FakePushService } from './FakePushService';
 import {
@@ -21,6 +22,7 @@ export interface FakeServices extends Services {
   contacts: FakeContactService;
   keychain: FakeKeyValueStore;
   network: FakeNetworkService;
+  nfc: FakeNfcService;
   notifications: FakeNotificationService;
   push: FakePushService;
   storage: FakeKeyValueStore;
@@ -55,6 +57,7 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
     haptics: { playFeedback: () => undefined },
     keychain,
     network: new FakeNetworkService(),
+    nfc: new FakeNfcService(),
     notifications: new FakeNotificationService(),
     push: new FakePushService(),
     share: { shareViewAsImage: async () => undefined },

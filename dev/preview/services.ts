@@ -4,6 +4,7 @@ import type { DeviceService } from '../../src/services/DeviceService';
 import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import { LongPollPushService } from '../../src/services/LongPollPushService';
 import type { NetworkService } from '../../src/services/NetworkService';
+import type { NfcStatus } from '../../src/services/NfcService';
 import { version } from '../../package.json';
 import {
   FakeBiometricService,
@@ -16,6 +17,7 @@ import { downloadViewAsImage } from './downloadViewAsImage';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { PreviewBarcodeView } from './PreviewBarcodeView';
 import { PreviewBrowserService } from './PreviewBrowserService';
+import { PreviewNfcService } from './PreviewNfcService';
 import { PreviewNotificationService } from './PreviewNotificationService';
 
 /** The query string sets the device's state: `?camera=denied&biometrics=cancelled`. */
@@ -99,6 +101,9 @@ export function createPreviewServices(): Services {
     },
     keychain,
     network,
+    nfc: new PreviewNfcService(
+      (deviceSettings.get('nfc') ?? 'enabled') as NfcStatus
+    ),
     notifications: new PreviewNotificationService(
       getPermissionSetting('notifications')
     ),

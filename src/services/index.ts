@@ -11,6 +11,7 @@ import type { DeviceService } from './DeviceService';
 import type { HapticService } from './HapticService';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkService } from './NetworkService';
+import type { NfcService } from './NfcService';
 import type { NotificationService } from './NotificationService';
 import type { PushService } from './PushService';
 import type { ShareService } from './ShareService';
@@ -39,6 +40,7 @@ export interface Services {
   /** Encrypted. On iOS it survives a reinstall. */
   keychain: KeyValueStore;
   network: NetworkService;
+  nfc: NfcService;
   notifications: NotificationService;
   push: PushService;
   share: ShareService;

@@ -14,6 +14,7 @@ import { createNativeDeviceService } from './NativeDeviceService';
 import { createNativeHapticService } from './NativeHapticService';
 import { createNativeKeychainStore } from './NativeKeychainStore';
 import { createNativeNetworkService } from './NativeNetworkService';
+import { createNativeNfcService } from './NativeNfcService';
 import { createNativeNotificationService } from './NativeNotificationService';
 import { createNativeShareService } from './NativeShareService';
 import { readAppConfig } from './config';
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     haptics: createNativeHapticService(),
     keychain: createNativeKeychainStore(),
     network: createNativeNetworkService(),
+    nfc: createNativeNfcService(),
     notifications: createNativeNotificationService(),
     push: new LongPollPushService(config.apiUrl, fetch, device),
     share: createNativeShareService(),
