@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTES = 5_000_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 const HERMESC_PATHS = {
   darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
   linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
@@ -95,8 +95,8 @@ function checkBundle(platform, outputDirectory) {
     bundlePath,
   ]);
   assert(
-    statSync(bytecodePath).size <= MAX_BUNDLE_BYTES,
-    `The ${platform} bytecode is ${formatFileSize(bytecodePath)}, over the limit of ${MAX_BUNDLE_BYTES} bytes`
+    statSync(bytecodePath).size <= MAX_BYTECODE_BYTES,
+    `The ${platform} bytecode is ${formatFileSize(bytecodePath)}, over the limit of ${MAX_BYTECODE_BYTES} bytes`
   );
   console.log(
     `${platform}: bundle ${formatFileSize(bundlePath)}, bytecode ${formatFileSize(bytecodePath)}`

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-const STORE_NAME =
+const MERCHANT_NAME =
   '北海道産直海鮮と炭火焼きの店 さかなや本舗 横浜みなとみらいランドマークタワー店';
 const NICKNAME = '家族みんなの旅行と帰省のための積み立て用';
 const BANK_BRANCH = { bankCode: '0485', branchCode: '001' };
@@ -13,7 +13,7 @@ test('the longest names and a large amount', async ({
 }) => {
   const { accounts, common, history, home, payments, pin, results } = app.texts;
   const user = await sandbox.createUser({ accountCount: 0 });
-  const merchant = await sandbox.createMerchant({ storeName: STORE_NAME });
+  const merchant = await sandbox.createMerchant({ storeName: MERCHANT_NAME });
   const { body: link } = await sandbox.callApi(
     user.token,
     'POST',
@@ -46,7 +46,7 @@ test('the longest names and a large amount', async ({
   await app.pressButton(common.done);
   await screens.captureState('long-home', NICKNAME);
 
-  await app.getText(STORE_NAME).click();
+  await app.getText(MERCHANT_NAME).click();
   await screens.captureState('long-detail', history.reportProblem);
 
   await app.pressButton(common.back);

@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -9,7 +10,9 @@ import { LockScreen, useAutoLock } from '../components/auth';
 import { OfflineBanner } from '../components/common';
 import { useSessionStore } from '../hooks/useRuntime';
 import { colors } from '../theme';
+import type { RootParamList } from '../types/navigation';
 import { RootNavigator } from './RootNavigator';
+import { useAppLinks } from './useAppLinks';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -25,7 +28,9 @@ const NAVIGATION_THEME: Theme = {
 /** The lock screen covers the navigator without unmounting it, so a flow continues after unlocking. */
 export function AppShell(): ReactElement {
   const isLocked = useSessionStore((state) => state.isLocked);
+  const navigation = useNavigationContainerRef<RootParamList>();
   useAutoLock();
+  useAppLinks(navigation);
   return (
     <>
       <OfflineBanner />
@@ -35,6 +40,7 @@ export function AppShell(): ReactElement {
           style={[styles.fill, isLocked && styles.covered]}
         >
           <NavigationContainer
+            ref={navigation}
             theme={NAVIGATION_THEME}
             documentTitle={{ enabled: false }}
           >

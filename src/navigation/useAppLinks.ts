@@ -1,42 +1,38 @@
-import { useEffect } from 'react';
-import {
-  useRootNavigation,
-  type RootNavigation,
-} from '../hooks/useRootNavigation';
-import { useServices } from '../hooks/useRuntime';
-import { APP_LINK_PREFIX } from '../services/BrowserService';
+import { useEffect, useState } from 'react';
+import { useServices, useSessionStore } from '../hooks/useRuntime';
+import { parseAppLink, type AppLink } from '../utils/appLinks';
+import { LINK_ROUTES, type LinkNavigation } from './linkRoutes';
+import { selectStage } from './stage';
 
-const APP_LINK_PATTERN = new RegExp(
-  `^${APP_LINK_PREFIX}([a-z-]+)(?:/([\\w-]+))?`
-);
-
-/** Any app can send a link, so a link only opens a screen, which asks the server. */
-function openAppLink(navigation: RootNavigation, url: string): void {
-  const [, resource, id] = APP_LINK_PATTERN.exec(url) ?? [];
-  if (resource === 'account-links' && id) {
-    navigation.navigate('LinkResult', { linkId: id });
-  } else if (resource === 'transactions' && id) {
-    navigation.navigate('TransactionDetail', { transactionId: id });
-  } else if (resource === 'kyc') {
-    navigation.navigate('KycStatus');
-  } else if (resource === 'accounts') {
-    navigation.navigate('Tabs', { screen: 'Accounts' }, { pop: true });
-  } else if (resource === 'history') {
-    navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
-  }
-}
-
-/** Opens the screens that deep links and notifications point to. */
-export function useAppLinks(): void {
+/** Opens links and notification taps. The latest one waits until the app is signed in and unlocked. */
+export function useAppLinks(navigation: LinkNavigation): void {
   const { browser, notifications } = useServices();
-  const navigation = useRootNavigation();
+  const isSignedIn = useSessionStore(selectStage) === 'signedIn';
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const [pendingLink, setPendingLink] = useState<AppLink>();
+
   useEffect(
-    () => browser.onAppLink((url) => openAppLink(navigation, url)),
-    [browser, navigation]
+    () => browser.onAppLink((url) => setPendingLink(parseAppLink(url))),
+    [browser]
   );
   useEffect(
     () =>
-      notifications.onNotificationPress((url) => openAppLink(navigation, url)),
-    [notifications, navigation]
+      notifications.onNotificationPress((url) =>
+        setPendingLink(parseAppLink(url))
+      ),
+    [notifications]
+  );
+
+  useEffect(() => {
+    if (pendingLink && isSignedIn && !isLocked) {
+      setPendingLink(undefined);
+      LINK_ROUTES[pendingLink.pattern]?.(navigation, pendingLink);
+    }
+  }, [navigation, pendingLink, isSignedIn, isLocked]);
+
+  // A link that waited behind one user's lock must not open for the next user.
+  useEffect(
+    () => (isSignedIn ? () => setPendingLink(undefined) : undefined),
+    [isSignedIn]
   );
 }

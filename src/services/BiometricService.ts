@@ -9,7 +9,7 @@ export type BiometricResult =
   | { status: 'cancelled' }
   | { status: 'unavailable' };
 
-/** Stores one secret that the device releases only after a biometric check. */
+/** Stores one secret that can be read only after a biometric check. */
 export interface BiometricService {
   isSupported(): Promise<boolean>;
   /** Resolves to false if the user cancels the prompt that Android shows. */

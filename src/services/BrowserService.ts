@@ -1,7 +1,5 @@
 import type { Unsubscribe } from './types';
 
-export const APP_LINK_PREFIX = 'jikapay://';
-
 export interface BrowserService {
   openPage(url: string): Promise<void>;
   /** Resolves when the page redirects to an app link or the user dismisses it. */

@@ -8,19 +8,15 @@ import {
   advanceTime,
   api,
   emitPushEvent,
-  getButton,
   launchSignedIn,
   listNotificationTitles,
-  openAppLink,
   openTab,
   pressControl,
   queryHeading,
   REQUEST_TIMEOUT_MS,
-  restartApp,
   runAndFlush,
   services,
   setAppState,
-  signOut,
   submitPayment,
 } from '../support';
 
@@ -126,48 +122,5 @@ describe("the notification of the user's own payment", () => {
     await emitCompletion();
 
     expect(listNotificationTitles()).toEqual(['Transaction completed']);
-  });
-});
-
-describe('deep links', () => {
-  test('open their screen on a cold start', async () => {
-    api.state.accountLink.status = 'linked';
-    services.browser.launchUrl = 'jikapay://account-links/link';
-
-    await restartApp();
-
-    expect(queryHeading('Your account is linked')).toBeOnTheScreen();
-  });
-
-  test('cannot assert the result of a link', async () => {
-    await openAppLink('jikapay://account-links/link?status=linked');
-
-    expect(queryHeading('Waiting for your bank')).toBeOnTheScreen();
-  });
-
-  test('to an unknown transaction show an error', async () => {
-    await openAppLink('jikapay://transactions/unknown');
-
-    expect(screen.getByText(en.errors.NOT_FOUND)).toBeOnTheScreen();
-  });
-
-  test('to an unknown transaction offer no retry', async () => {
-    await openAppLink('jikapay://transactions/unknown');
-
-    expect(screen.queryByRole('button', { name: en.common.retry })).toBeNull();
-  });
-
-  test('to an unknown resource are ignored', async () => {
-    await openAppLink('jikapay://payments/1?amountYen=1200');
-
-    expect(queryHeading('Recent activity')).toBeOnTheScreen();
-  });
-
-  test('are ignored while signed out', async () => {
-    await signOut();
-
-    await openAppLink('jikapay://history');
-
-    expect(getButton('Send me a code')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { AppState, Linking } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
-import { APP_LINK_PREFIX, type BrowserService } from '../BrowserService';
+import { APP_LINK_PREFIX } from '../../utils/appLinks';
+import type { BrowserService } from '../BrowserService';
 
 function waitUntilResumed(): Promise<void> {
   return new Promise((resolve) => {

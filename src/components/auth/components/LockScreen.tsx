@@ -12,7 +12,7 @@ export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const { api, sessionStore } = useRuntime();
   const isOnline = useIsOnline();
-  // The keychain releases the secret only after a biometric check, so that needs no connection.
+  // Reading the secret takes a biometric check, so that needs no connection.
   const prompt = useCredentialPrompt({
     onPin: unlockWithPin,
     onBiometricSecret: async () => unlockApp(),

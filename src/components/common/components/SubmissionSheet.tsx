@@ -19,7 +19,7 @@ export function SubmissionSheet({
   onClose,
 }: SubmissionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { hasPendingDuplicate, submit } = useSubmission(draft, account);
+  const { hasPendingDuplicate, submitDraft } = useSubmission(draft, account);
   const duplicateQuestion = {
     title: t('submission.duplicateTitle'),
     message: t('submission.duplicateMessage', { name: draft.title }),
@@ -32,8 +32,8 @@ export function SubmissionSheet({
         amount: formatYen(draft.amountYen),
       })}
       question={hasPendingDuplicate ? duplicateQuestion : undefined}
-      onPin={(pin) => submit({ pin })}
-      onBiometricSecret={(biometricSecret) => submit({ biometricSecret })}
+      onPin={(pin) => submitDraft({ pin })}
+      onBiometricSecret={(biometricSecret) => submitDraft({ biometricSecret })}
       onOtherError={onRefusal}
       onClose={onClose}
     />

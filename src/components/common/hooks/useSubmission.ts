@@ -20,10 +20,10 @@ export interface SubmissionDraft extends Pick<
 }
 
 interface Submission {
-  /** True if an earlier submission to the same store, payee or slip has no result yet. */
+  /** True if an earlier submission to the same merchant, payee or slip has no result yet. */
   hasPendingDuplicate: boolean;
   /** Opens the result screen, or rejects if the request was refused. */
-  submit: (credential: Credential) => Promise<void>;
+  submitDraft: (credential: Credential) => Promise<void>;
 }
 
 /** Submits a payment, a transfer or a tax payment. */
@@ -39,7 +39,7 @@ export function useSubmission(
     return runtime.sessionStore.getState().session?.token;
   }
 
-  async function submit(credential: Credential): Promise<void> {
+  async function submitDraft(credential: Credential): Promise<void> {
     const { id: accountId, bankName, accountNumberLast4 } = account;
     const summary = {
       ...draft,
@@ -61,5 +61,5 @@ export function useSubmission(
       matchesFilter(entry, { status: 'pending' }) &&
       getCounterpartyKey(entry) === draft.counterpartyKey
   );
-  return { hasPendingDuplicate, submit };
+  return { hasPendingDuplicate, submitDraft };
 }

@@ -39,7 +39,7 @@ export function ShowCodeScreen({
     issuedCodeIds,
     needsCredential,
     replacementError,
-    authorize,
+    issueCode,
     retryReplacement,
   } = usePresentCode(account?.id ?? '', isVisible);
   useChargeResult(issuedCodeIds);
@@ -105,9 +105,9 @@ export function ShowCodeScreen({
       {needsCredential && isAccountActive && isFocused && (
         <PinSheet
           description={t('showCode.pinDescription')}
-          onPin={(pin) => authorize({ pin })}
+          onPin={(pin) => issueCode({ pin })}
           onBiometricSecret={(biometricSecret) =>
-            authorize({ biometricSecret })
+            issueCode({ biometricSecret })
           }
           onClose={navigation.goBack}
         />

@@ -25,11 +25,11 @@ export interface TimedCode extends Pick<
 interface PresentCode {
   /** Defined only while it is unexpired and belongs to the selected account. */
   code: TimedCode | undefined;
-  /** Every code that this screen has shown. A store can charge one just before its replacement. */
+  /** Every code that this screen has shown. A merchant can charge one just before its replacement. */
   issuedCodeIds: string[];
   needsCredential: boolean;
   replacementError: Error | null;
-  authorize: (credential: Credential) => Promise<void>;
+  issueCode: (credential: Credential) => Promise<void>;
   retryReplacement: () => void;
 }
 
@@ -145,7 +145,7 @@ export function usePresentCode(
     }
   }
 
-  async function authorize(credential: Credential): Promise<void> {
+  async function issueCode(credential: Credential): Promise<void> {
     const code = await requestTimedCode(() =>
       readData(
         api.POST('/present-codes', { body: { accountId, ...credential } })
@@ -161,7 +161,7 @@ export function usePresentCode(
     issuedCodeIds,
     needsCredential,
     replacementError,
-    authorize,
+    issueCode,
     retryReplacement,
   };
 }

@@ -8,7 +8,7 @@ import type { RetryRoute } from '../../../types/navigation';
 import type { HistoryEntry } from '../../../utils/transactions';
 import { AccountRadioList } from '../../common';
 import { Button, Sheet } from '../../ui';
-import { getRemedy } from '../utils/getRemedy';
+import { getRecoveryAction } from '../utils/getRecoveryAction';
 import { ExitButton } from './ExitButton';
 import { ResultLayout } from './ResultLayout';
 
@@ -33,7 +33,7 @@ export function FailedResult({
   const navigation = useRootNavigation();
   const { data: accounts = [] } = useAccounts();
   const [isChoosingAccount, setIsChoosingAccount] = useState(false);
-  const remedy = failureCode ? getRemedy(failureCode) : 'retry';
+  const recoveryAction = failureCode ? getRecoveryAction(failureCode) : 'retry';
   const hasOtherAccount = accounts.some(
     ({ id, status }) => id !== entry.accountId && status === 'active'
   );
@@ -49,8 +49,8 @@ export function FailedResult({
     }
   }
 
-  function renderRemedy(): ReactElement | undefined {
-    if (remedy === 'support') {
+  function renderRecoveryAction(): ReactElement | undefined {
+    if (recoveryAction === 'support') {
       return (
         <Button
           label={t('settings.contactSupport')}
@@ -58,10 +58,10 @@ export function FailedResult({
         />
       );
     }
-    if (remedy === 'none' || !retryRoute) {
+    if (recoveryAction === 'none' || !retryRoute) {
       return undefined;
     }
-    if (remedy === 'otherAccount' && hasOtherAccount) {
+    if (recoveryAction === 'otherAccount' && hasOtherAccount) {
       return (
         <Button
           label={t('results.useOtherAccount')}
@@ -86,7 +86,7 @@ export function FailedResult({
         notice={reason}
         footer={
           <>
-            {renderRemedy()}
+            {renderRecoveryAction()}
             <ExitButton
               variant="secondary"
               label={t('common.goHome')}

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { queryKeys } from '../api/queryKeys';
-import { useRuntime, useSessionStore } from '../hooks/useRuntime';
-import type { Runtime } from '../runtime/Runtime';
-import { endRevokedSession } from '../runtime/session';
-import { applyPushedTransaction } from '../runtime/submissions';
-import type { UserEvent } from '../types/api';
+import { queryKeys } from '../../../api/queryKeys';
+import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
+import type { Runtime } from '../../../runtime/Runtime';
+import { endRevokedSession } from '../../../runtime/session';
+import { applyPushedTransaction } from '../../../runtime/submissions';
+import type { UserEvent } from '../../../types/api';
 
 /** What an identity or account event can change. */
 const PROFILE_QUERY_KEYS = [

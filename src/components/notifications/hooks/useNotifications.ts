@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useMountEffect } from '../hooks/useMountEffect';
-import { useRootNavigation } from '../hooks/useRootNavigation';
-import { usePreferences, useRuntime } from '../hooks/useRuntime';
-import type { LocalNotification } from '../services/NotificationService';
-import type { PushMessage } from '../services/PushService';
-import type { SubmissionState } from '../stores/submissionStore';
-import type { UserEvent } from '../types/api';
-import type { RootParamList } from '../types/navigation';
+import { useMountEffect } from '../../../hooks/useMountEffect';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { usePreferences, useRuntime } from '../../../hooks/useRuntime';
+import type { LocalNotification } from '../../../services/NotificationService';
+import type { PushMessage } from '../../../services/PushService';
+import type { SubmissionState } from '../../../stores/submissionStore';
+import type { UserEvent } from '../../../types/api';
+import type { RootParamList } from '../../../types/navigation';
 import {
   createEventNotification,
   createNotSentNotification,
-} from './notificationContent';
+} from '../utils/notificationContent';
 
 /** The route parameters by which a screen names the result that it shows. */
 type ResultParams = Partial<

@@ -1,10 +1,13 @@
 import type { TFunction } from 'i18next';
-import { APP_LINK_PREFIX } from '../services/BrowserService';
-import type { LocalNotification } from '../services/NotificationService';
-import type { UserEvent } from '../types/api';
-import type { StoredSubmission } from '../types/submission';
-import { formatYen } from '../utils/formatNumbers';
-import { formatEntryTitle, type HistoryEntry } from '../utils/transactions';
+import type { LocalNotification } from '../../../services/NotificationService';
+import type { UserEvent } from '../../../types/api';
+import type { StoredSubmission } from '../../../types/submission';
+import { createAppLink } from '../../../utils/appLinks';
+import { formatYen } from '../../../utils/formatNumbers';
+import {
+  formatEntryTitle,
+  type HistoryEntry,
+} from '../../../utils/transactions';
 
 function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
   return `${formatEntryTitle(t, entry)} ${formatYen(entry.amountYen)}`;
@@ -24,7 +27,7 @@ export function createEventNotification(
         id,
         title: t(`notifications.titles.${type}`),
         body: t(`notifications.bodies.${type}`),
-        url: `${APP_LINK_PREFIX}kyc`,
+        url: createAppLink('kyc'),
       };
     case 'accountLinked':
     case 'accountLinkFailed':
@@ -33,7 +36,7 @@ export function createEventNotification(
         id,
         title: t(`notifications.titles.${type}`),
         body: t(`notifications.bodies.${type}`),
-        url: `${APP_LINK_PREFIX}accounts`,
+        url: createAppLink('accounts'),
       };
     default:
       return transaction
@@ -41,7 +44,7 @@ export function createEventNotification(
             id,
             title: t(`notifications.titles.${type}`),
             body: summarizeEntry(t, transaction),
-            url: `${APP_LINK_PREFIX}transactions/${transaction.id}`,
+            url: createAppLink(`transactions/${transaction.id}`),
           }
         : undefined;
   }
@@ -55,6 +58,6 @@ export function createNotSentNotification(
     id: submission.idempotencyKey,
     title: t('results.notSentTitle'),
     body: summarizeEntry(t, submission),
-    url: `${APP_LINK_PREFIX}history`,
+    url: createAppLink('history'),
   };
 }

@@ -1,8 +1,8 @@
 import type { Schemas } from '../../../types/api';
 
-type Remedy = 'otherAccount' | 'retry' | 'support' | 'none';
+type RecoveryAction = 'otherAccount' | 'retry' | 'support' | 'none';
 
-const REMEDIES: Record<Schemas['FailureCode'], Remedy> = {
+const RECOVERY_ACTIONS: Record<Schemas['FailureCode'], RecoveryAction> = {
   INSUFFICIENT_FUNDS: 'otherAccount',
   BANK_LIMIT_EXCEEDED: 'otherAccount',
   BANK_UNAVAILABLE: 'otherAccount',
@@ -22,6 +22,8 @@ const REMEDIES: Record<Schemas['FailureCode'], Remedy> = {
 };
 
 /** Returns the next step that the result screen offers after a failure. */
-export function getRemedy(failureCode: Schemas['FailureCode']): Remedy {
-  return REMEDIES[failureCode];
+export function getRecoveryAction(
+  failureCode: Schemas['FailureCode']
+): RecoveryAction {
+  return RECOVERY_ACTIONS[failureCode];
 }

@@ -1,0 +1,2 @@
+export { useNotifications } from './hooks/useNotifications';
+export { usePushUpdates } from './hooks/usePushUpdates';
