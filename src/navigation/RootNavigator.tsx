@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LinkAccountScreen, LinkResultScreen } from '../components/accounts';
 import {
@@ -37,73 +37,57 @@ import {
   TransferConfirmScreen,
 } from '../components/transfers';
 import { useSessionStore } from '../hooks/useRuntime';
-import type { Session, SessionState } from '../stores/sessionStore';
-import type { RootParamList } from '../types/navigation';
+import type { RootParamList, ScreenProps } from '../types/navigation';
 import { SignedInRoot } from './SignedInRoot';
+import { selectStage, type Stage } from './stage';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-type Stage = Session['step'] | 'signedOut' | 'offerBiometrics';
+type ScreenName = keyof RootParamList;
 
-function selectStage({ session, enrollmentPin }: SessionState): Stage {
-  return enrollmentPin ? 'offerBiometrics' : (session?.step ?? 'signedOut');
-}
+/** Metro's inline requires evaluate a module where its export is first read, so a screen loads when it first opens. */
+type ScreenLoaders = {
+  [Name in ScreenName]?: () => ComponentType<ScreenProps<Name>>;
+};
 
 /** A screen exists only in its stage, so neither Back nor a link can reach it from another. */
-const STAGE_SCREENS: Record<Stage, ReactElement> = {
-  signedOut: (
-    <>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SmsCode" component={SmsCodeScreen} />
-    </>
-  ),
-  createPin: <Stack.Screen name="CreatePin" component={CreatePinScreen} />,
-  verifyPin: <Stack.Screen name="SignInPin" component={SignInPinScreen} />,
-  resetPin: (
-    <>
-      <Stack.Screen name="PinReset" component={PinResetScreen} />
-      <Stack.Screen name="KycForm" component={KycFormScreen} />
-    </>
-  ),
-  offerBiometrics: (
-    <Stack.Screen name="BiometricOffer" component={BiometricOfferScreen} />
-  ),
-  signedIn: (
-    <>
-      <Stack.Screen name="Tabs" component={SignedInRoot} />
-      <Stack.Screen name="KycStatus" component={KycStatusScreen} />
-      <Stack.Screen name="KycForm" component={KycFormScreen} />
-      <Stack.Screen name="LinkAccount" component={LinkAccountScreen} />
-      <Stack.Screen name="LinkResult" component={LinkResultScreen} />
-      <Stack.Screen name="Scan" component={ScanScreen} />
-      <Stack.Screen name="EnterAmount" component={EnterAmountScreen} />
-      <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
-      <Stack.Screen name="Send" component={SendScreen} />
-      <Stack.Screen name="SendAgain" component={SendAgainScreen} />
-      <Stack.Screen name="TransferAmount" component={TransferAmountScreen} />
-      <Stack.Screen name="TransferConfirm" component={TransferConfirmScreen} />
-      <Stack.Screen name="Payees" component={PayeesScreen} />
-      <Stack.Screen name="ReceiveSettings" component={ReceiveSettingsScreen} />
-      <Stack.Screen name="AddAlias" component={AddAliasScreen} />
-      <Stack.Screen name="TaxConfirm" component={TaxConfirmScreen} />
-      <Stack.Screen name="TaxReceipt" component={TaxReceiptScreen} />
-      <Stack.Screen
-        name="TransactionResult"
-        component={TransactionResultScreen}
-      />
-      <Stack.Screen
-        name="SubmissionResult"
-        component={SubmissionResultScreen}
-      />
-      <Stack.Screen
-        name="TransactionDetail"
-        component={TransactionDetailScreen}
-      />
-      <Stack.Screen name="ChangePin" component={ChangePinScreen} />
-      <Stack.Screen name="Support" component={SupportScreen} />
-      <Stack.Screen name="DeleteUser" component={DeleteUserScreen} />
-    </>
-  ),
+const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
+  signedOut: {
+    Welcome: () => WelcomeScreen,
+    SmsCode: () => SmsCodeScreen,
+  },
+  createPin: { CreatePin: () => CreatePinScreen },
+  verifyPin: { SignInPin: () => SignInPinScreen },
+  resetPin: {
+    PinReset: () => PinResetScreen,
+    KycForm: () => KycFormScreen,
+  },
+  offerBiometrics: { BiometricOffer: () => BiometricOfferScreen },
+  signedIn: {
+    Tabs: () => SignedInRoot,
+    KycStatus: () => KycStatusScreen,
+    KycForm: () => KycFormScreen,
+    LinkAccount: () => LinkAccountScreen,
+    LinkResult: () => LinkResultScreen,
+    Scan: () => ScanScreen,
+    EnterAmount: () => EnterAmountScreen,
+    ShowCode: () => ShowCodeScreen,
+    Send: () => SendScreen,
+    SendAgain: () => SendAgainScreen,
+    TransferAmount: () => TransferAmountScreen,
+    TransferConfirm: () => TransferConfirmScreen,
+    Payees: () => PayeesScreen,
+    ReceiveSettings: () => ReceiveSettingsScreen,
+    AddAlias: () => AddAliasScreen,
+    TaxConfirm: () => TaxConfirmScreen,
+    TaxReceipt: () => TaxReceiptScreen,
+    TransactionResult: () => TransactionResultScreen,
+    SubmissionResult: () => SubmissionResultScreen,
+    TransactionDetail: () => TransactionDetailScreen,
+    ChangePin: () => ChangePinScreen,
+    Support: () => SupportScreen,
+    DeleteUser: () => DeleteUserScreen,
+  },
 };
 
 export function RootNavigator(): ReactElement {
@@ -111,7 +95,13 @@ export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {STAGE_SCREENS[stage]}
+      {Object.entries(STAGE_SCREENS[stage]).map(([name, loadScreen]) => (
+        <Stack.Screen
+          key={name}
+          name={name as ScreenName}
+          getComponent={loadScreen as () => ComponentType}
+        />
+      ))}
     </Stack.Navigator>
   );
 }

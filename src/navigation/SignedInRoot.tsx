@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
+import { useNotifications, usePushUpdates } from '../components/notifications';
 import { useLanguageSync } from '../components/settings';
 import { useBackgroundFinalization } from '../hooks/useFinalization';
 import { TabNavigator } from './TabNavigator';
-import { useAppLinks } from './useAppLinks';
 import { useLaunchRoute } from './useLaunchRoute';
-import { useNotifications } from './useNotifications';
-import { usePushUpdates } from './usePushUpdates';
 
 /** A component of its own, so that its state changes do not render the tabs. */
 function SessionEffects(): null {
@@ -14,7 +12,6 @@ function SessionEffects(): null {
   useBackgroundFinalization();
   useLanguageSync();
   useLaunchRoute();
-  useAppLinks();
   return null;
 }
 

@@ -12,7 +12,7 @@ export interface SubmissionSummary extends Pick<
 > {
   type: MoneyRequest['type'];
   title: string;
-  /** Equal for submissions to the same store, payee or slip. */
+  /** Equal for submissions to the same merchant, payee or slip. */
   counterpartyKey: string;
 }
 
