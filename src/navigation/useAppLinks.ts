@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices, useSessionStore } from '../hooks/useRuntime';
 import { parseAppLink, type AppLink } from '../utils/appLinks';
-import { LINK_ROUTES, type LinkNavigation } from './linkRoutes';
+import { openAppLink, type LinkNavigation } from '../utils/linkRoutes';
 import { selectStage } from './stage';
 
 /** Opens links and notification taps. The latest one waits until the app is signed in and unlocked. */
@@ -26,7 +26,7 @@ export function useAppLinks(navigation: LinkNavigation): void {
   useEffect(() => {
     if (pendingLink && isSignedIn && !isLocked) {
       setPendingLink(undefined);
-      LINK_ROUTES[pendingLink.pattern]?.(navigation, pendingLink);
+      openAppLink(navigation, pendingLink);
     }
   }, [navigation, pendingLink, isSignedIn, isLocked]);
 

@@ -1,8 +1,8 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import type { NavigationProp } from '@react-navigation/native';
 import type { RootParamList } from '../types/navigation';
-import type { AppLink } from '../utils/appLinks';
+import type { AppLink } from './appLinks';
 
-export type LinkNavigation = NavigationContainerRef<RootParamList>;
+export type LinkNavigation = Pick<NavigationProp<RootParamList>, 'navigate'>;
 
 type LinkHandler = (navigation: LinkNavigation, link: AppLink) => void;
 
@@ -10,7 +10,7 @@ type LinkHandler = (navigation: LinkNavigation, link: AppLink) => void;
  * The screen of each `jikapay://` link, web link and notification, by `AppLink.pattern`.
  * Any app can send a link, so a link only opens a screen, which asks the server.
  */
-export const LINK_ROUTES: Record<string, LinkHandler> = {
+const LINK_ROUTES: Record<string, LinkHandler> = {
   'account-links/:id': (navigation, { id }) =>
     navigation.navigate('LinkResult', { linkId: id }),
   'accounts': (navigation) =>
@@ -21,3 +21,8 @@ export const LINK_ROUTES: Record<string, LinkHandler> = {
   'transactions/:id': (navigation, { id }) =>
     navigation.navigate('TransactionDetail', { transactionId: id }),
 };
+
+/** Ignores a link that has no route. */
+export function openAppLink(navigation: LinkNavigation, link: AppLink): void {
+  LINK_ROUTES[link.pattern]?.(navigation, link);
+}
