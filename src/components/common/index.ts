@@ -12,6 +12,7 @@ export { CredentialPad } from './components/CredentialPad';
 export { LastUpdated } from './components/LastUpdated';
 export { NewPinPad } from './components/NewPinPad';
 export { OfflineBanner } from './components/OfflineBanner';
+export { PagedList } from './components/PagedList';
 export { PermissionDenied } from './components/PermissionDenied';
 export { PinSheet } from './components/PinSheet';
 export { QueryPlaceholder } from './components/QueryPlaceholder';
