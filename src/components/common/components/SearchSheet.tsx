@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../../theme';
-import { EmptyState, SearchIcon, Sheet, TextField } from '../../ui';
+import { spacing } from '../../../theme';
+import { EmptyState, SearchField, SearchIcon, Sheet } from '../../ui';
 
 interface SearchSheetProps<Item> {
   title: string;
@@ -31,17 +31,9 @@ export function SearchSheet<Item>({
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <View style={styles.padded}>
-        <TextField
+        <SearchField
           label={searchLabel}
           value={searchText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            <View style={styles.icon}>
-              <SearchIcon size={sizes.icon} color={colors.muted} />
-            </View>
-          }
           onChangeText={onSearchTextChange}
         />
       </View>
@@ -69,6 +61,5 @@ export function SearchSheet<Item>({
 }
 
 const styles = StyleSheet.create({
-  icon: { paddingRight: spacing.md },
   padded: { paddingBottom: spacing.sm, paddingHorizontal: spacing.screen },
 });
