@@ -5,6 +5,7 @@ import { FakeBrightnessService } from './FakeBrightnessService';
 import { FakeBrowserService } from './FakeBrowserService';
 import { FakeContactService } from './FakeContactService';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeMapService } from './FakeMapService';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakeNfcService } from './FakeNfcService';
 import { FakeNotificationService } from './FakeNotificationService';
@@ -21,6 +22,7 @@ export interface FakeServices extends Services {
   camera: HeadlessCameraService;
   contacts: FakeContactService;
   keychain: FakeKeyValueStore;
+  maps: FakeMapService;
   network: FakeNetworkService;
   nfc: FakeNfcService;
   notifications: FakeNotificationService;
@@ -56,6 +58,7 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
     },
     haptics: { playFeedback: () => undefined },
     keychain,
+    maps: new FakeMapService(),
     network: new FakeNetworkService(),
     nfc: new FakeNfcService(),
     notifications: new FakeNotificationService(),

@@ -100,6 +100,11 @@ export function createPreviewServices(): Services {
       playFeedback: (feedback) => console.debug(`Haptic feedback: ${feedback}`),
     },
     keychain,
+    maps: {
+      openAddress: async (address) => {
+        window.open(`https://maps.apple.com/?q=${encodeURIComponent(address)}`);
+      },
+    },
     network,
     nfc: new PreviewNfcService(
       (deviceSettings.get('nfc') ?? 'enabled') as NfcStatus

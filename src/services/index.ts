@@ -10,6 +10,7 @@ import type { CrashReportService } from './CrashReportService';
 import type { DeviceService } from './DeviceService';
 import type { HapticService } from './HapticService';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MapService } from './MapService';
 import type { NetworkService } from './NetworkService';
 import type { NfcService } from './NfcService';
 import type { NotificationService } from './NotificationService';
@@ -39,6 +40,7 @@ export interface Services {
   haptics: HapticService;
   /** Encrypted. On iOS it survives a reinstall. */
   keychain: KeyValueStore;
+  maps: MapService;
   network: NetworkService;
   nfc: NfcService;
   notifications: NotificationService;

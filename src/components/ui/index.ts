@@ -30,6 +30,7 @@ export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { RadioItem } from './RadioItem';
 export { Screen } from './Screen';
+export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { type SelectionProps, SegmentedControl } from './SegmentedControl';
 export { SegmentedField } from './SegmentedField';

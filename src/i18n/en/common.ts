@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   change: 'Change',
   choose: 'Choose',
+  clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
   deleteDigit: 'Delete digit',

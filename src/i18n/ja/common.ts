@@ -3,6 +3,7 @@ export const common = {
   cancel: 'キャンセル',
   change: '変更',
   choose: '選択してください',
+  clearSearch: '検索をクリア',
   close: '閉じる',
   delete: '削除する',
   deleteDigit: '1文字削除',

@@ -13,6 +13,7 @@ import { createNativeCrashReportService } from './NativeCrashReportService';
 import { createNativeDeviceService } from './NativeDeviceService';
 import { createNativeHapticService } from './NativeHapticService';
 import { createNativeKeychainStore } from './NativeKeychainStore';
+import { createNativeMapService } from './NativeMapService';
 import { createNativeNetworkService } from './NativeNetworkService';
 import { createNativeNfcService } from './NativeNfcService';
 import { createNativeNotificationService } from './NativeNotificationService';
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     device,
     haptics: createNativeHapticService(),
     keychain: createNativeKeychainStore(),
+    maps: createNativeMapService(),
     network: createNativeNetworkService(),
     nfc: createNativeNfcService(),
     notifications: createNativeNotificationService(),
