@@ -1,27 +1,27 @@
-import * as Keychain from 'react-native-keychain';
 import { createNativeBiometricService } from './NativeBiometricService';
 
-jest.mock('react-native-keychain', () => {
-  require('react-native').NativeModules.RNKeychainManager = {};
-  return {
-    ...jest.requireActual('react-native-keychain'),
-    getGenericPassword: jest.fn(),
-    setGenericPassword: jest.fn(),
-    resetGenericPassword: jest.fn(),
-  };
-});
+const mockNativeStore = {
+  getItem: jest.fn(),
+  setItem: jest.fn(),
+  deleteItem: jest.fn(),
+};
+
+jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-nitro-modules', () => ({
+  getHybridObjectConstructor: () => jest.fn(() => mockNativeStore),
+}));
 
 const PROMPT = { title: 'Confirm payment', cancelLabel: 'Cancel' };
-const { AUTH_CANCELED, BIOMETRIC_LOCKOUT, INTERNAL_ERROR } =
-  Keychain.ERROR_CODE;
-const keychain = jest.mocked(Keychain);
+const CANCELLATION = new Error(
+  '[E_AUTH_CANCELED] Authentication prompt canceled by the user.'
+);
 const biometrics = createNativeBiometricService();
+
+beforeEach(jest.clearAllMocks);
 
 describe('readSecret', () => {
   it('returns the secret after a successful check', async () => {
-    keychain.getGenericPassword.mockResolvedValue({
-      password: 'secret',
-    } as Keychain.UserCredentials);
+    mockNativeStore.getItem.mockResolvedValue({ value: 'secret' });
 
     expect(await biometrics.readSecret(PROMPT)).toEqual({
       status: 'verified',
@@ -30,23 +30,27 @@ describe('readSecret', () => {
   });
 
   it('reports a cancelled prompt', async () => {
-    keychain.getGenericPassword.mockRejectedValue({ code: AUTH_CANCELED });
+    mockNativeStore.getItem.mockRejectedValue(CANCELLATION);
 
     expect(await biometrics.readSecret(PROMPT)).toEqual({
       status: 'cancelled',
     });
   });
 
-  it('reports a missing secret as unavailable', async () => {
-    keychain.getGenericPassword.mockResolvedValue(false);
+  // iOS returns null, and Android an item without a value.
+  it.each([null, { key: 'secret' }])(
+    'reports the missing secret %j as unavailable',
+    async (item) => {
+      mockNativeStore.getItem.mockResolvedValue(item);
 
-    expect(await biometrics.readSecret(PROMPT)).toEqual({
-      status: 'unavailable',
-    });
-  });
+      expect(await biometrics.readSecret(PROMPT)).toEqual({
+        status: 'unavailable',
+      });
+    }
+  );
 
-  it('reports a locked-out sensor as unavailable', async () => {
-    keychain.getGenericPassword.mockRejectedValue({ code: BIOMETRIC_LOCKOUT });
+  it('reports a key that a new fingerprint invalidated as unavailable', async () => {
+    mockNativeStore.getItem.mockRejectedValue(new Error('[E_KEY_INVALIDATED]'));
 
     expect(await biometrics.readSecret(PROMPT)).toEqual({
       status: 'unavailable',
@@ -55,15 +59,40 @@ describe('readSecret', () => {
 });
 
 describe('saveSecret', () => {
+  it('asks for a key that only the enrolled biometrics unlock', async () => {
+    const accessControl = 'biometryCurrentSet';
+    mockNativeStore.setItem.mockResolvedValue({ metadata: { accessControl } });
+
+    expect(await biometrics.saveSecret('secret', PROMPT)).toBe(true);
+    expect(mockNativeStore.setItem.mock.lastCall).toMatchObject([
+      { value: 'secret', accessControl },
+    ]);
+  });
+
+  it.each(['devicePasscode', 'none'])(
+    'deletes a secret that the library stored under %s',
+    async (accessControl) => {
+      mockNativeStore.setItem.mockImplementation(async () => {
+        mockNativeStore.deleteItem.mockClear();
+        return { metadata: { accessControl } };
+      });
+
+      await expect(biometrics.saveSecret('secret', PROMPT)).rejects.toThrow(
+        accessControl
+      );
+      expect(mockNativeStore.deleteItem).toHaveBeenCalled();
+    }
+  );
+
   it('resolves to false when the prompt is cancelled', async () => {
-    keychain.setGenericPassword.mockRejectedValue({ code: AUTH_CANCELED });
+    mockNativeStore.setItem.mockRejectedValue(CANCELLATION);
 
     expect(await biometrics.saveSecret('secret', PROMPT)).toBe(false);
   });
 
   it('rejects on any other error', async () => {
-    const error = { code: INTERNAL_ERROR };
-    keychain.setGenericPassword.mockRejectedValue(error);
+    const error = new Error('Keystore operation failed');
+    mockNativeStore.setItem.mockRejectedValue(error);
 
     await expect(biometrics.saveSecret('secret', PROMPT)).rejects.toBe(error);
   });

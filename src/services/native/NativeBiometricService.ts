@@ -1,47 +1,64 @@
-import * as Keychain from 'react-native-keychain';
+import { getSupportedBiometryType } from 'react-native-keychain';
+import {
+  deleteItem,
+  getItem,
+  isAuthenticationCanceledError,
+  setItem,
+  type AccessControl,
+  type SensitiveInfoOptions,
+} from 'react-native-sensitive-info';
 import type { BiometricPrompt, BiometricService } from '../BiometricService';
 
-const SERVICE = 'jp.jikapay.app.biometrics';
+const SERVICE = 'jp.jikapay.app.biometricSecret';
+const SECRET_KEY = 'secret';
 
-function createOptions(prompt: BiometricPrompt): Keychain.GetOptions {
+/** Under these, each read takes a biometric check, and a new face or fingerprint invalidates the secret. */
+const BIOMETRIC_ONLY_CONTROLS: AccessControl[] = [
+  'biometryCurrentSet',
+  'secureEnclaveBiometry',
+];
+
+function createOptions(prompt: BiometricPrompt): SensitiveInfoOptions {
   return {
     service: SERVICE,
-    accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+    accessControl: 'biometryCurrentSet',
     authenticationPrompt: { title: prompt.title, cancel: prompt.cancelLabel },
   };
 }
 
-function isCancellation(error: unknown): boolean {
-  return (
-    error instanceof Object &&
-    'code' in error &&
-    error.code === Keychain.ERROR_CODE.AUTH_CANCELED
-  );
+async function deleteSecret(): Promise<void> {
+  await deleteItem(SECRET_KEY, { service: SERVICE });
 }
 
-async function deleteSecret(): Promise<void> {
-  await Keychain.resetGenericPassword({ service: SERVICE });
+async function writeSecret(
+  secret: string,
+  prompt: BiometricPrompt
+): Promise<void> {
+  const { metadata } = await setItem(SECRET_KEY, secret, createOptions(prompt));
+  // While the sensor is unavailable, the library selects the screen lock or no check at all.
+  if (!BIOMETRIC_ONLY_CONTROLS.includes(metadata.accessControl)) {
+    await deleteSecret();
+    throw new Error(
+      `accessControl is ${metadata.accessControl}, which takes no biometric check`
+    );
+  }
 }
 
 export function createNativeBiometricService(): BiometricService {
   return {
+    // react-native-sensitive-info also counts Android's weak sensors, which cannot unlock a key.
     async isSupported() {
-      return Boolean(await Keychain.getSupportedBiometryType());
+      return Boolean(await getSupportedBiometryType());
     },
 
     async saveSecret(secret, prompt) {
       // Android reuses an existing Keystore key, which may have been invalidated.
       await deleteSecret();
       try {
-        await Keychain.setGenericPassword(SERVICE, secret, {
-          ...createOptions(prompt),
-          accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-          // Without `storage`, Android selects an unauthenticated cipher while the sensor is unavailable.
-          storage: Keychain.STORAGE_TYPE.AES_GCM,
-        });
+        await writeSecret(secret, prompt);
         return true;
       } catch (error) {
-        if (isCancellation(error)) {
+        if (isAuthenticationCanceledError(error)) {
           return false;
         }
         throw error;
@@ -50,12 +67,13 @@ export function createNativeBiometricService(): BiometricService {
 
     async readSecret(prompt) {
       try {
-        const item = await Keychain.getGenericPassword(createOptions(prompt));
-        return item
-          ? { status: 'verified', secret: item.password }
+        const item = await getItem(SECRET_KEY, createOptions(prompt));
+        return item?.value
+          ? { status: 'verified', secret: item.value }
           : { status: 'unavailable' };
       } catch (error) {
-        return { status: isCancellation(error) ? 'cancelled' : 'unavailable' };
+        const isCancelled = isAuthenticationCanceledError(error);
+        return { status: isCancelled ? 'cancelled' : 'unavailable' };
       }
     },
 
