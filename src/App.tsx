@@ -9,6 +9,7 @@ import {
   SafeAreaView,
 } from 'react-native-safe-area-context';
 import { CrashScreen } from './components/common';
+import { DoubleTapGuard } from './components/ui';
 import { createI18n } from './i18n';
 import { AppShell } from './navigation/AppShell';
 import { RuntimeProvider } from './RuntimeProvider';
@@ -42,6 +43,7 @@ export function App({ services }: AppProps): ReactElement {
           </SafeAreaView>
         </KeyboardAvoidingView>
       </SafeAreaProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -65,6 +65,7 @@ export const Keypad = memo(function KeypadGrid({
             key ? (
               <Touchable
                 key={key}
+                isRepeatable
                 aria-label={labels[key] ?? key}
                 disabled={isDisabled}
                 style={styles.key}

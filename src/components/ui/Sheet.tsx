@@ -15,6 +15,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionStore } from '../../hooks/useRuntime';
 import { colors, radii, spacing } from '../../theme';
+import { acceptTap, DoubleTapGuard } from './DoubleTapGuard';
 import { TitleBar } from './TitleBar';
 
 const SLIDE_DISTANCE = 160;
@@ -72,7 +73,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={handleClose}
+          onPress={(event) => acceptTap(event) && handleClose()}
         />
         <Animated.View
           style={[
@@ -98,6 +99,7 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }
