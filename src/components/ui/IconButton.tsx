@@ -9,6 +9,7 @@ interface IconButtonProps {
   label: string;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -17,12 +18,14 @@ export function IconButton({
   label,
   color = 'text',
   isDisabled,
+  isRepeatable,
   onPress,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={styles.button}
       onPress={() => onPress()}
     >

@@ -10,6 +10,7 @@ export { ChipGroup } from './ChipGroup';
 export { Confirmation } from './Confirmation';
 export { type Detail, DetailList } from './DetailList';
 export { DetailSkeleton } from './DetailSkeleton';
+export { DoubleTapGuard, guardLatestTap } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';
 export { Footnote } from './Footnote';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, radii, spacing, typography } from '../../../theme';
-import { AppText, Keypad, type KeypadKey } from '../../ui';
+import { AppText, guardLatestTap, Keypad, type KeypadKey } from '../../ui';
 
 const PIN_LENGTH = 6;
 
@@ -52,6 +52,7 @@ export function PinPad({
     digitsRef.current = isComplete ? '' : digits;
     setDigitCount(digitsRef.current.length);
     if (isComplete) {
+      guardLatestTap();
       handlersRef.current.onComplete(digits);
     }
   }, []);
