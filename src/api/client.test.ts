@@ -17,6 +17,11 @@ function createClient(options?: Partial<ApiClientOptions>): ApiClient {
   });
 }
 
+/** Returns another token once a request has been sent. */
+function getChangingToken(): string {
+  return api.listRequests('GET /me').length === 0 ? 'first' : 'second';
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
   api = new FakeApi();
@@ -96,25 +101,16 @@ test('does not send a request whose signal is already aborted', async () => {
 });
 
 test('discards a response that arrives after the token has changed', async () => {
-  const getToken = jest
-    .fn()
-    .mockReturnValueOnce('first')
-    .mockReturnValue('second');
-
-  await expect(createClient({ getToken }).GET('/me')).rejects.toThrow(
-    UnknownOutcomeError
-  );
+  await expect(
+    createClient({ getToken: getChangingToken }).GET('/me')
+  ).rejects.toThrow(UnknownOutcomeError);
 });
 
 test("does not report a 401 of the previous session's token", async () => {
-  const getToken = jest
-    .fn()
-    .mockReturnValueOnce('first')
-    .mockReturnValue('second');
   const onError = jest.fn();
   api.setFault('GET /me', createRefusal('UNAUTHENTICATED', { status: 401 }));
 
-  await createClient({ getToken, onError })
+  await createClient({ getToken: getChangingToken, onError })
     .GET('/me')
     .catch(() => undefined);
 

@@ -2,6 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import type { Schemas } from '../types/api';
 import { RefusalError, UnknownOutcomeError } from './errors';
 import type { paths } from './schema';
+import { isRepeatableWrite, type WriteRecovery } from './WriteRecovery';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -16,6 +17,8 @@ export interface ApiClientOptions {
   apiUrl: string;
   transport: HttpTransport;
   timeoutMs?: number;
+  /** Without it, no request is ever repeated. */
+  writeRecovery?: WriteRecovery;
   getToken?: () => string | undefined;
   onError?: (error: RefusalError | UnknownOutcomeError) => void;
 }
@@ -34,16 +37,20 @@ async function createError(
   response: Response | undefined
 ): Promise<RefusalError | UnknownOutcomeError> {
   const body: unknown = await response?.json().catch(() => undefined);
-  return response && response.status < 500 && isErrorBody(body)
+  if (!response || !isErrorBody(body)) {
+    return new UnknownOutcomeError(response?.status);
+  }
+  return response.status < 500
     ? new RefusalError(response.status, body)
-    : new UnknownOutcomeError(response?.status);
+    : new UnknownOutcomeError(response.status, body.code);
 }
 
-/** Returns a client that never retries, and throws for every response but a 2xx. */
+/** Returns a client that throws for every response but a 2xx. */
 export function createApiClient({
   apiUrl,
   transport,
   timeoutMs = DEFAULT_TIMEOUT_MS,
+  writeRecovery,
   getToken,
   onError,
 }: ApiClientOptions): ApiClient {
@@ -64,22 +71,36 @@ export function createApiClient({
     return response;
   }
 
-  async function sendRequest(request: Request): Promise<Response> {
-    const token = getToken?.();
-    if (token) {
-      request.headers.set('Authorization', `Bearer ${token}`);
-    }
-    const response = await sendWithTimeout(request);
-    // A response to a session that has since ended must not reach the next user's cache.
+  /** A session that has ended sends no repeat, and its responses must not reach the next user's cache. */
+  function assertSameSession(token: string | undefined): void {
     if (token !== getToken?.()) {
       throw new UnknownOutcomeError();
     }
+  }
+
+  async function sendOnce(
+    request: Request,
+    token: string | undefined
+  ): Promise<Response> {
+    assertSameSession(token);
+    const response = await sendWithTimeout(request);
+    assertSameSession(token);
     if (response?.ok) {
       return response;
     }
     const error = await createError(response);
     onError?.(error);
     throw error;
+  }
+
+  function sendRequest(request: Request): Promise<Response> {
+    const token = getToken?.();
+    if (token) {
+      request.headers.set('Authorization', `Bearer ${token}`);
+    }
+    return writeRecovery && isRepeatableWrite(request)
+      ? writeRecovery.sendWrite(request, (copy) => sendOnce(copy, token))
+      : sendOnce(request, token);
   }
 
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });

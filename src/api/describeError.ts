@@ -1,10 +1,17 @@
 import { FORM_ERROR } from 'final-form';
 import type { TFunction } from 'i18next';
 import type { FieldErrors } from '../utils/validation';
-import { RefusalError, UnknownOutcomeError } from './errors';
+import {
+  RefusalError,
+  UnconfirmedWriteError,
+  UnknownOutcomeError,
+} from './errors';
 
 /** Returns the text that the user sees for `error`. */
 export function describeError(t: TFunction, error: unknown): string {
+  if (error instanceof UnconfirmedWriteError) {
+    return t('errors.unconfirmedWrite');
+  }
   if (error instanceof UnknownOutcomeError) {
     return error.status
       ? t('errors.GATEWAY_UNAVAILABLE')

@@ -14,16 +14,24 @@ export class RefusalError extends Error {
 
 /** A timeout, a network error or a 5xx. The request may or may not have taken effect. */
 export class UnknownOutcomeError extends Error {
-  override readonly name = 'UnknownOutcomeError';
+  override readonly name: string = 'UnknownOutcomeError';
 
-  /** `status` is undefined if no response arrived. */
-  constructor(readonly status?: number) {
+  /** `status` is undefined if no response arrived, and `code` unless the API itself sent it. */
+  constructor(
+    readonly status?: number,
+    readonly code?: ErrorCode
+  ) {
     super(
       status
         ? `The server responded with status ${status}`
         : 'No response arrived'
     );
   }
+}
+
+/** Neither a write nor its repeat was answered. */
+export class UnconfirmedWriteError extends UnknownOutcomeError {
+  override readonly name = 'UnconfirmedWriteError';
 }
 
 export function getRefusalCode(error: unknown): ErrorCode | undefined {

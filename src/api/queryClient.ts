@@ -4,10 +4,11 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { STORAGE_KEYS } from '../stores/storageKeys';
 import { RefusalError } from './errors';
+import { parseQueryCache } from './storedQueries';
 
 export const STALE_TIME_MS = 30_000;
 
-/** Spread into the options of a query that must be readable offline. */
+/** Spread into the options of a query that must be readable offline. It needs a schema in `storedQueries.ts`. */
 export const PERSISTED_QUERY = {
   gcTime: Infinity,
   meta: { isPersisted: true },
@@ -48,6 +49,7 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({
       storage,
       key: STORAGE_KEYS.queryCache,
+      deserialize: parseQueryCache,
     }),
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -7,12 +7,14 @@ import { AppState } from 'react-native';
 import { createApiClient, type ApiClientOptions } from '../api/client';
 import { RefusalError, type UnknownOutcomeError } from '../api/errors';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
+import { WriteRecovery } from '../api/WriteRecovery';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/types';
 import { loadPreferenceStore } from '../stores/preferenceStore';
 import { loadSessionStore } from '../stores/sessionStore';
 import { loadSubmissionStore } from '../stores/submissionStore';
 import { ConnectivityMonitor } from './ConnectivityMonitor';
+import { sendPendingSignOut } from './pendingSignOut';
 import type { Runtime } from './Runtime';
 import { endRevokedSession, eraseUserData } from './session';
 
@@ -40,6 +42,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const apiOptions: ApiClientOptions = {
     apiUrl: services.config.apiUrl,
     transport: services.transport,
+    writeRecovery: new WriteRecovery(queryClient),
     getToken: () => sessionStore.getState().session?.token,
     onError: (error) => handleApiError(runtime, error),
   };
@@ -67,13 +70,18 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   return runtime;
 }
 
-/** Starts cache persistence, connectivity probes and refetching on resume. */
+/** Starts cache persistence, connectivity probes, refetching on resume and the delivery of a sign-out. */
 export function startRuntime({
+  services,
   persistOptions,
   connectivity,
 }: Runtime): Unsubscribe {
   const stopPersisting = persistQueryClientSubscribe(persistOptions);
   const stopProbing = connectivity.start();
+  const stopSendingSignOuts = onlineManager.subscribe(
+    (isOnline) => isOnline && sendPendingSignOut(services)
+  );
+  sendPendingSignOut(services);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     // iOS is `inactive` during a biometric prompt, which is no reason to refetch.
     focusManager.setFocused(state !== 'background');
@@ -84,6 +92,7 @@ export function startRuntime({
   return () => {
     stopPersisting();
     stopProbing();
+    stopSendingSignOuts();
     appStateSubscription.remove();
   };
 }

@@ -1,8 +1,9 @@
-import { createApiClient, readData, type ApiClient } from '../api/client';
-import { getRefusalCode } from '../api/errors';
+import { readData } from '../api/client';
+import { getRefusalCode, UnknownOutcomeError } from '../api/errors';
 import { queryKeys } from '../api/queryKeys';
 import type { SignOutReason } from '../stores/sessionStore';
 import type { ErrorCode, User } from '../types/api';
+import { queueSignOut } from './pendingSignOut';
 import type { Runtime } from './Runtime';
 
 /** Finishes the PIN step. On a device with biometrics, the offer comes next. */
@@ -17,7 +18,9 @@ export async function completeSignIn(
     enrollmentPin: supportsBiometrics ? pin : undefined,
     shouldOpenKyc: user.kycStatus === 'none',
   });
-  await sessionStore.getState().updateSession({ step: 'signedIn' });
+  await sessionStore
+    .getState()
+    .updateSession({ step: 'signedIn', unconfirmedWrite: undefined });
 }
 
 /** Sets the PIN of a sign-up or of an approved reset, and signs in. */
@@ -37,7 +40,9 @@ export async function submitNewPin(
       throw error;
     }
     // An earlier attempt set the PIN although its response was lost.
-    await runtime.sessionStore.getState().updateSession({ step: 'verifyPin' });
+    await runtime.sessionStore
+      .getState()
+      .updateSession({ step: 'verifyPin', unconfirmedWrite: 'newPin' });
   }
 }
 
@@ -47,10 +52,12 @@ export async function eraseUserData({
   queryClient,
   persistOptions,
   submissionStore,
+  preferenceStore,
 }: Runtime): Promise<void> {
   queryClient.clear();
   await Promise.all([
     submissionStore.getState().clearSubmissions(),
+    preferenceStore.getState().resetPreferences(),
     // Unlike a removal of the key, this also drops the writes that `clear` has queued.
     persistOptions.persister.removeClient(),
     services.notifications.clearNotifications(),
@@ -62,8 +69,9 @@ async function endSession(
   runtime: Runtime,
   reason?: SignOutReason
 ): Promise<void> {
+  const user = runtime.queryClient.getQueryData<User>(queryKeys.user);
   await Promise.all([
-    runtime.sessionStore.getState().clearSession(reason),
+    runtime.sessionStore.getState().clearSession(reason, user?.phone),
     eraseUserData(runtime),
   ]).catch((error: unknown) =>
     runtime.services.crashReports.reportError(error)
@@ -72,33 +80,49 @@ async function endSession(
 
 /** Has no effect after the session has ended, so Welcome keeps the first reason. */
 export function endRevokedSession(runtime: Runtime, code: ErrorCode): void {
-  if (runtime.sessionStore.getState().session) {
-    endSession(runtime, { type: 'revoked', code });
+  const { session } = runtime.sessionStore.getState();
+  if (session) {
+    const isDeleted =
+      session.unconfirmedWrite === 'deletion' && code === 'UNAUTHENTICATED';
+    endSession(
+      runtime,
+      isDeleted ? { type: 'deleted' } : { type: 'revoked', code }
+    );
   }
-}
-
-/** Unlike `runtime.api`, this client keeps the token and its responses after the session has ended. */
-function createDetachedClient({ services, sessionStore }: Runtime): ApiClient {
-  const token = sessionStore.getState().session?.token;
-  return createApiClient({
-    apiUrl: services.config.apiUrl,
-    transport: services.transport,
-    getToken: () => token,
-  });
 }
 
 export function signOut(
   runtime: Runtime,
   reason?: SignOutReason
 ): Promise<void> {
-  // If this request is lost, no copy of the token remains and the server expires it.
-  createDetachedClient(runtime)
-    .POST('/auth/sign-out')
-    .catch(() => undefined);
+  const { session } = runtime.sessionStore.getState();
+  if (session) {
+    queueSignOut(runtime.services, session.token);
+  }
   return endSession(runtime, reason);
 }
 
+/** The deletion revokes the token, so another call's 401 may be the only sign that it happened. */
 export async function deleteUser(runtime: Runtime, pin: string): Promise<void> {
-  await createDetachedClient(runtime).POST('/me/deletion', { body: { pin } });
+  const { updateSession } = runtime.sessionStore.getState();
+  await updateSession({ unconfirmedWrite: 'deletion' });
+  try {
+    await runtime.api.POST('/me/deletion', { body: { pin } });
+  } catch (error) {
+    if (!(error instanceof UnknownOutcomeError)) {
+      await updateSession({ unconfirmedWrite: undefined });
+    }
+    throw error;
+  }
   await endSession(runtime, { type: 'deleted' });
+}
+
+/** A response also proves that an unconfirmed deletion did not happen. */
+export async function fetchUser({ api, sessionStore }: Runtime): Promise<User> {
+  const { session, updateSession } = sessionStore.getState();
+  const user = await readData(api.GET('/me'));
+  if (session?.unconfirmedWrite) {
+    await updateSession({ unconfirmedWrite: undefined });
+  }
+  return user;
 }

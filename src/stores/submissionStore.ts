@@ -1,7 +1,8 @@
+import { array, number, object, string, type ObjectSchema } from 'yup';
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import type { StoredSubmission } from '../types/submission';
-import { readJson, writeJson } from './jsonStorage';
+import { parseStoredValue, readJson, writeJson } from './jsonStorage';
 import { STORAGE_KEYS } from './storageKeys';
 
 /** Each action changes `submissions` at once, and resolves when the change is in storage. */
@@ -17,19 +18,40 @@ export interface SubmissionState {
   clearSubmissions(): Promise<void>;
 }
 
-/** A request that was in flight when the app closed has an unknown outcome. */
-function restoreSubmission(submission: StoredSubmission): StoredSubmission {
-  return submission.state === 'sending'
-    ? { ...submission, state: 'unknown' }
-    : submission;
+const submissionSchema: ObjectSchema<StoredSubmission> = object({
+  idempotencyKey: string().required(),
+  createdAt: string().required(),
+  state: string()
+    .oneOf(['sending', 'unknown', 'notSent'] as const)
+    .required(),
+  type: string()
+    .oneOf(['payment', 'transfer', 'taxPayment'] as const)
+    .required(),
+  title: string().defined(),
+  counterpartyKey: string().defined(),
+  amountYen: number().required(),
+  accountId: string().required(),
+  bankName: string().required(),
+  accountNumberLast4: string().required(),
+});
+
+/** Drops an invalid record. A request that was in flight when the app closed has an unknown outcome. */
+function restoreSubmission(record: unknown): StoredSubmission[] {
+  const submission = parseStoredValue(submissionSchema, record);
+  if (!submission) {
+    return [];
+  }
+  const state = submission.state === 'sending' ? 'unknown' : submission.state;
+  return [{ ...submission, state }];
 }
 
 export async function loadSubmissionStore(
   storage: KeyValueStore
 ): Promise<StoreApi<SubmissionState>> {
-  const storedSubmissions = await readJson<StoredSubmission[]>(
+  const storedSubmissions = await readJson(
     storage,
-    STORAGE_KEYS.submissions
+    STORAGE_KEYS.submissions,
+    array()
   );
 
   return createStore<SubmissionState>((set, get) => {
@@ -39,7 +61,7 @@ export async function loadSubmissionStore(
     }
 
     return {
-      submissions: storedSubmissions?.map(restoreSubmission) ?? [],
+      submissions: storedSubmissions?.flatMap(restoreSubmission) ?? [],
       addSubmission: (submission) =>
         saveSubmissions([submission, ...get().submissions]),
       updateSubmission: (idempotencyKey, state) =>

@@ -3,9 +3,13 @@ export function countCharacters(text: string): number {
   return [...text.trim()].length;
 }
 
-/** Counts half-width and full-width digits. */
+/** Returns the half-width and full-width digits of `text`, all half-width. */
+export function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}
+
 export function countDigits(text: string): number {
-  return text.match(/[0-9０-９]/g)?.length ?? 0;
+  return extractDigits(text).length;
 }
 
 export function getInitial(text: string): string {

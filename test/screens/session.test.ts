@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createIncomingTransfer, createPayment } from '../../dev/api/factories';
 import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
-import { STORAGE_KEYS } from '../../src/stores/storageKeys';
+import {
+  KEYCHAIN_PENDING_SIGN_OUT_KEY,
+  STORAGE_KEYS,
+} from '../../src/stores/storageKeys';
 import {
   api,
   captureCrashReports,
@@ -74,12 +77,14 @@ describe('with a session', () => {
       expect(services.push.registeredToken).toBeUndefined();
     });
 
-    test('erases the keychain while offline', async () => {
+    test('keeps only the token to revoke in the keychain while offline', async () => {
       await setConnected(false);
 
       await signOut();
 
-      expect(services.keychain.items.size).toBe(0);
+      expect([...services.keychain.items.keys()]).toEqual([
+        KEYCHAIN_PENDING_SIGN_OUT_KEY,
+      ]);
     });
 
     test('erases the stored cache at once while offline', async () => {

@@ -7,6 +7,8 @@ export const auth = {
   requestCode: 'Send me a code',
   returningUser: 'New phone? Sign in the same way.',
   signInPin: 'Enter the 6-digit PIN you set for Jikapay',
+  pinAlreadySet:
+    'The PIN you entered earlier was saved.\nEnter it to continue.',
   signOutReasons: {
     deleted: 'Your account has been deleted. Thank you for using Jikapay.',
     forgottenPin: 'To reset your PIN, enter your registered mobile number.',
@@ -47,6 +49,10 @@ export const pin = {
   biometricPrompt: "Confirm it's you",
   forgotten: 'Forgot your PIN?',
   lockedTitle: 'Your PIN is locked',
+  unconfirmedTitle: "We couldn't confirm the result",
+  unconfirmedDescription:
+    "Your new PIN may already be set. Check the result once you're connected.",
+  checkResult: 'Check the result',
   changedTitle: 'Your PIN is changed',
   changedDescription: 'Use the new PIN from now on',
   resetTitle: 'Reset your PIN',

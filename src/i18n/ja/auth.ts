@@ -7,6 +7,8 @@ export const auth = {
   requestCode: '認証コードを受け取る',
   returningUser: '機種変更の方も、こちらから続けられます',
   signInPin: '6桁のパスコードを入力してください',
+  pinAlreadySet:
+    '設定は完了していました。先ほど最初に\n設定したパスコードを入力してください',
   signOutReasons: {
     deleted: '退会が完了しました。\nご利用ありがとうございました。',
     forgottenPin:
@@ -47,6 +49,10 @@ export const pin = {
   biometricPrompt: 'Jikapayのご本人確認',
   forgotten: 'パスコードをお忘れの方',
   lockedTitle: 'パスコードをロックしました',
+  unconfirmedTitle: '結果を確認できませんでした',
+  unconfirmedDescription:
+    '新しいパスコードが、すでに\n設定されている可能性があります。\n接続が戻ったら、結果をご確認ください。',
+  checkResult: '結果を確認する',
   changedTitle: 'パスコードを変更しました',
   changedDescription: '次回から、新しいパスコードを\nお使いください',
   resetTitle: 'パスコードの再設定',

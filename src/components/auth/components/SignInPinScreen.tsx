@@ -10,6 +10,9 @@ export function SignInPinScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const updateSession = useSessionStore((state) => state.updateSession);
+  const isPinJustSet = useSessionStore(
+    (state) => state.session?.unconfirmedWrite === 'newPin'
+  );
   const prompt = useCredentialPrompt({ onPin: verifyPin });
 
   async function verifyPin(pin: string): Promise<void> {
@@ -29,7 +32,9 @@ export function SignInPinScreen(): ReactElement {
       }
     >
       <CredentialPad
-        description={t('auth.signInPin')}
+        description={
+          isPinJustSet ? t('auth.pinAlreadySet') : t('auth.signInPin')
+        }
         prompt={prompt}
         onForgottenPin={() => updateSession({ step: 'resetPin' })}
       />

@@ -1,11 +1,17 @@
 import { readData } from '../../../api/client';
 import { usePreferences, useRuntime } from '../../../hooks/useRuntime';
+import { extractDigits } from '../../../utils/text';
 import { readResendDelay } from '../../common';
 
 interface SmsSignIn {
   /** Resolves to the seconds until the next code can be requested. */
   requestCode: (phone: string) => Promise<number>;
   verifyCode: (phone: string, code: string) => Promise<void>;
+}
+
+/** The last ten digits of a mobile number are the same in every notation. */
+function isSamePhone(first: string, second: string): boolean {
+  return extractDigits(first).slice(-10) === extractDigits(second).slice(-10);
 }
 
 export function useSmsSignIn(): SmsSignIn {
@@ -25,9 +31,12 @@ export function useSmsSignIn(): SmsSignIn {
         body: { phone, code, deviceId, language },
       })
     );
-    const { signOutReason, startSession } = sessionStore.getState();
+    const { signOutReason, signedOutPhone, startSession } =
+      sessionStore.getState();
     const isResettingPin =
-      nextStep === 'verifyPin' && signOutReason?.type === 'forgottenPin';
+      nextStep === 'verifyPin' &&
+      isSamePhone(phone, signedOutPhone ?? phone) &&
+      signOutReason?.type === 'forgottenPin';
     await startSession(token, isResettingPin ? 'resetPin' : nextStep);
   }
 

@@ -42,7 +42,10 @@ export function ChangePinScreen({
         <CredentialPad description={t('pin.enterCurrent')} prompt={prompt} />
       )}
       {step.name === 'new' && (
-        <NewPinPad onSubmit={(newPin) => changePin(step.currentPin, newPin)} />
+        <NewPinPad
+          currentPin={step.currentPin}
+          onSubmit={(newPin) => changePin(step.currentPin, newPin)}
+        />
       )}
       {step.name === 'done' && (
         <StatusHeader
