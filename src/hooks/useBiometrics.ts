@@ -38,9 +38,10 @@ export function useBiometrics(): Biometrics {
   }
 
   async function disableBiometrics(): Promise<void> {
-    await api.DELETE('/me/biometrics');
     await updateSession({ hasBiometrics: false });
     await services.biometrics.deleteSecret();
+    // No copy of the secret remains, so biometrics are off even if this request fails.
+    await api.DELETE('/me/biometrics').catch(() => undefined);
   }
 
   return {

@@ -1,4 +1,4 @@
-/** The keys of unencrypted storage. A change of format takes a new version and a migration. */
+/** The keys of unencrypted storage. A change of format that a schema's defaults cannot migrate takes a new version. */
 export const STORAGE_KEYS = {
   sessionMarker: 'jikapay.sessionMarker.v1',
   submissions: 'jikapay.submissions.v1',
@@ -7,3 +7,4 @@ export const STORAGE_KEYS = {
 };
 
 export const KEYCHAIN_SESSION_KEY = 'jikapay.session.v1';
+export const KEYCHAIN_PENDING_SIGN_OUT_KEY = 'jikapay.pendingSignOut.v1';

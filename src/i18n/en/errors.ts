@@ -1,5 +1,7 @@
 export const errors = {
   noResponse: "We couldn't connect. Check your signal and try again.",
+  unconfirmedWrite:
+    "We couldn't confirm the result. Check your signal and try again.",
   INVALID_REQUEST: "That input wasn't accepted. Check its length and format.",
   NOT_FOUND: "We couldn't find that. It may have been removed.",
   PAYLOAD_TOO_LARGE: "That's too large. Shorten the text or retake the photo.",
@@ -35,6 +37,7 @@ export const errors = {
   PIN_LOCKED: 'Five wrong PINs in a row. Try again in about {{minutes}} min.',
   PIN_RESET_REQUIRED: 'Too many wrong PINs. You need to reset your PIN.',
   PIN_TOO_WEAK: 'Avoid one repeated digit or a run like 123456',
+  PIN_UNCHANGED: 'Choose a PIN different from your current one',
   PIN_ALREADY_SET: 'You already have a PIN',
   PIN_RESET_NOT_ALLOWED: 'To reset your PIN, start again with an SMS code',
   BIOMETRIC_SECRET_INVALID: "Biometrics didn't work. Enter your PIN.",

@@ -1,5 +1,7 @@
 export const errors = {
   noResponse: '通信できませんでした。\n電波の良い場所でお試しください。',
+  unconfirmedWrite:
+    '結果を確認できませんでした。\n電波の良い場所でお試しください。',
   INVALID_REQUEST:
     '入力内容を受け付けられませんでした。長さや形式をご確認ください',
   NOT_FOUND: 'お探しの情報が見つかりません。\n削除された可能性があります。',
@@ -42,6 +44,7 @@ export const errors = {
     '5回続けて一致しませんでした。\n約{{minutes}}分後にお試しください。',
   PIN_RESET_REQUIRED: '間違いが続いたため、\nパスコードの再設定が必要です',
   PIN_TOO_WEAK: '同じ数字の繰り返しや連番は使えません',
+  PIN_UNCHANGED: '現在とは別のパスコードにしてください',
   PIN_ALREADY_SET: 'パスコードは設定済みです',
   PIN_RESET_NOT_ALLOWED: '再設定するには、SMS認証からやり直してください',
   BIOMETRIC_SECRET_INVALID:
