@@ -75,7 +75,27 @@ test('does not insert a transaction that belongs on a later page', () => {
   expect(getHistory()).toHaveLength(1);
 });
 
-test('does not insert a transaction into a filtered list', () => {
+test('inserts a transaction into a list whose filter it matches', () => {
+  const payment = createPayment();
+  setHistory([], null, { type: 'payment' });
+
+  cacheTransaction(queryClient, payment);
+
+  expect(getHistory({ type: 'payment' })).toEqual([payment]);
+});
+
+test('keeps the refetch of a list that was waiting for one', async () => {
+  setHistory([]);
+  await queryClient.invalidateQueries();
+
+  cacheTransaction(queryClient, createPayment());
+
+  expect(queryClient.getQueryState(queryKeys.history({}))).toMatchObject({
+    isInvalidated: true,
+  });
+});
+
+test('does not insert a transaction into a list whose filter excludes it', () => {
   setHistory([], null, { type: 'transfer' });
 
   cacheTransaction(queryClient, createPayment());

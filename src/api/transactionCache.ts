@@ -1,5 +1,12 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import type { Schemas, Transaction } from '../types/api';
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
+import type { HistoryFilter, Schemas, Transaction } from '../types/api';
+import { compareByNewest, matchesFilter } from '../utils/historyFilter';
+import { keepFirstPage } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 export type HistoryData = InfiniteData<Schemas['TransactionPage']>;
@@ -11,17 +18,11 @@ function getStage({ status, isUnderReview }: Transaction): number {
     : { pending: 1, completed: 2, failed: 2, refunded: 3, returned: 3 }[status];
 }
 
-function selectLaterState(
-  cached: Transaction | undefined,
-  received: Transaction
-): Transaction {
-  return cached && getStage(cached) > getStage(received) ? cached : received;
-}
-
 export function listHistoryItems(data: HistoryData | undefined): Transaction[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** Returns the latest state that the transaction's own query or any list holds. */
 export function findCachedTransaction(
   queryClient: QueryClient,
   transactionId: string
@@ -29,63 +30,137 @@ export function findCachedTransaction(
   return queryClient
     .getQueriesData<HistoryData>({ queryKey: queryKeys.allHistories })
     .flatMap(([, data]) => listHistoryItems(data))
-    .find(({ id }) => id === transactionId);
+    .filter(({ id }) => id === transactionId)
+    .concat(
+      queryClient.getQueryData<Transaction>(
+        queryKeys.transaction(transactionId)
+      ) ?? []
+    )
+    .sort((left, right) => getStage(right) - getStage(left))[0];
 }
 
-function replaceItem(data: HistoryData, transaction: Transaction): HistoryData {
-  const pages = data.pages.map((page) => ({
+function updatePages(
+  data: HistoryData,
+  updateItems: (items: Transaction[], pageIndex: number) => Transaction[]
+): HistoryData {
+  const pages = data.pages.map((page, pageIndex) => ({
     ...page,
-    items: page.items.map((item) =>
-      item.id === transaction.id ? selectLaterState(item, transaction) : item
-    ),
+    items: updateItems(page.items, pageIndex),
   }));
   return { ...data, pages };
 }
 
-/** Adds the transaction if it belongs on the first page and is missing from it. */
-function insertItem(data: HistoryData, transaction: Transaction): HistoryData {
-  const [firstPage, ...laterPages] = data.pages;
-  if (!firstPage || firstPage.items.some(({ id }) => id === transaction.id)) {
-    return data;
+/** A transaction that belongs on a page that is not loaded is left out. */
+function upsertItem(data: HistoryData, transaction: Transaction): HistoryData {
+  if (listHistoryItems(data).some(({ id }) => id === transaction.id)) {
+    return updatePages(data, (items) =>
+      items.map((item) => (item.id === transaction.id ? transaction : item))
+    );
   }
-  const items = [transaction, ...firstPage.items].sort(
-    (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt)
+  const targetPageIndex = data.pages.findIndex(
+    ({ items, nextCursor }) =>
+      nextCursor === null ||
+      items.some((item) => compareByNewest(transaction, item) <= 0)
   );
-  const belongsOnLaterPage =
-    firstPage.nextCursor !== null && items.at(-1) === transaction;
-  return belongsOnLaterPage
-    ? data
-    : { ...data, pages: [{ ...firstPage, items }, ...laterPages] };
+  return updatePages(data, (items, pageIndex) =>
+    pageIndex === targetPageIndex
+      ? [transaction, ...items].sort(compareByNewest)
+      : items
+  );
 }
 
-/** Shows a transaction's new state on every screen at once, and returns the latest known state. */
+function applyToList(
+  data: HistoryData,
+  filter: HistoryFilter,
+  transaction: Transaction
+): HistoryData {
+  return matchesFilter(transaction, filter)
+    ? upsertItem(data, transaction)
+    : updatePages(data, (items) =>
+        items.filter(({ id }) => id !== transaction.id)
+      );
+}
+
+function updateList(
+  queryClient: QueryClient,
+  { queryKey, state }: Query,
+  transaction: Transaction
+): void {
+  const [, filter] = queryKey as ReturnType<typeof queryKeys.history>;
+  // A request in flight would restore the pages that it started from, so it starts again.
+  const needsRefetch = state.isInvalidated || state.fetchStatus !== 'idle';
+  queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData<HistoryData>(
+    queryKey,
+    (data) => data && applyToList(data, filter, transaction),
+    { updatedAt: state.dataUpdatedAt }
+  );
+  if (needsRefetch) {
+    queryClient.invalidateQueries({ queryKey, exact: true });
+  }
+}
+
+function invalidateTotals(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: queryKeys.allMonthlyTotals,
+  });
+}
+
+/** A result that a list finds before its push message also changes the totals. */
+export function invalidateTotalsOnChange(
+  queryClient: QueryClient,
+  fetchedItems: Transaction[]
+): void {
+  const hasChanged = fetchedItems.some((item) => {
+    const cached = findCachedTransaction(queryClient, item.id);
+    return cached && getStage(cached) < getStage(item);
+  });
+  if (hasChanged) {
+    invalidateTotals(queryClient);
+  }
+}
+
+/** Refetches the totals, and the first page of every list. */
+export function refreshHistory(queryClient: QueryClient): Promise<unknown> {
+  const lists = { queryKey: queryKeys.allHistories };
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll(lists)) {
+    queryClient.setQueryData<HistoryData>(
+      queryKey,
+      (data) => data && keepFirstPage(data),
+      { updatedAt: state.dataUpdatedAt }
+    );
+  }
+  return Promise.all([
+    queryClient.invalidateQueries(lists),
+    invalidateTotals(queryClient),
+  ]);
+}
+
+/** Shows a transaction's new state on every screen without downloading a list, and returns the latest known state. */
 export function cacheTransaction(
   queryClient: QueryClient,
   received: Transaction
 ): Transaction {
   const queryKey = queryKeys.transaction(received.id);
-  const cached = queryClient.getQueryData<Transaction>(queryKey);
-  if (cached && getStage(cached) >= getStage(received)) {
-    return cached;
+  const applied = queryClient.getQueryData<Transaction>(queryKey);
+  const cached = findCachedTransaction(queryClient, received.id);
+  const latest = replaceEqualDeep(
+    applied,
+    cached && getStage(cached) > getStage(received) ? cached : received
+  );
+  if (latest === applied) {
+    return latest;
   }
-  const latest = selectLaterState(
-    findCachedTransaction(queryClient, received.id),
-    received
-  );
-  queryClient.setQueryData(queryKey, latest);
-  // A page request in flight would restore the pages that it started from.
-  queryClient.cancelQueries({ queryKey: queryKeys.allHistories });
-  queryClient.setQueriesData<HistoryData>(
-    { queryKey: queryKeys.allHistories },
-    (data) => data && replaceItem(data, latest)
-  );
-  queryClient.setQueryData<HistoryData>(
-    queryKeys.history({}),
-    (data) => data && insertItem(data, latest)
-  );
 
-  queryClient.invalidateQueries({ queryKey: queryKeys.allHistories });
-  queryClient.invalidateQueries({ queryKey: queryKeys.allMonthlyTotals });
+  queryClient.setQueryData(queryKey, latest);
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.allHistories })
+    .forEach((list) => updateList(queryClient, list, latest));
+
+  invalidateTotals(queryClient);
   if (received.type === 'transfer') {
     queryClient.invalidateQueries({ queryKey: queryKeys.payees });
   }

@@ -15,11 +15,11 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
   const { api, queryClient } = useRuntime();
   return useQuery({
     queryKey: queryKeys.transaction(id),
-    queryFn: async () =>
+    queryFn: async ({ signal }) =>
       cacheTransaction(
         queryClient,
         await readData(
-          api.GET('/transactions/{id}', { params: { path: { id } } })
+          api.GET('/transactions/{id}', { params: { path: { id } }, signal })
         )
       ),
     initialData: () => findCachedTransaction(queryClient, id),

@@ -27,6 +27,13 @@ export function matchesFilter(
   );
 }
 
+export function compareByNewest(
+  left: HistoryEntry,
+  right: HistoryEntry
+): number {
+  return Date.parse(right.createdAt) - Date.parse(left.createdAt);
+}
+
 /** Adds the submissions that have no server row with their idempotency key. */
 export function mergeSubmissions(
   transactions: Transaction[],
@@ -43,7 +50,5 @@ export function mergeSubmissions(
   if (unansweredSubmissions.length === 0) {
     return transactions;
   }
-  return [...unansweredSubmissions, ...transactions].sort(
-    (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt)
-  );
+  return [...unansweredSubmissions, ...transactions].sort(compareByNewest);
 }

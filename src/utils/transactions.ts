@@ -7,7 +7,7 @@ import { formatTaxTitle } from './formatTax';
 export type HistoryEntry = Transaction | StoredSubmission;
 
 export type DisplayStatus =
-  Transaction['status'] | 'underReview' | 'received' | 'notSent';
+  Transaction['status'] | 'underReview' | 'received' | 'cancelled' | 'notSent';
 
 /** The other side of a transaction. Without `category` or `taxType`, it has its type's general icon. */
 export interface Counterparty {
@@ -44,6 +44,9 @@ export function getDisplayStatus(entry: HistoryEntry): DisplayStatus {
   }
   if (entry.isUnderReview) {
     return 'underReview';
+  }
+  if (entry.failureCode === 'CANCELLED') {
+    return 'cancelled';
   }
   return entry.type === 'incomingTransfer' ? 'received' : entry.status;
 }

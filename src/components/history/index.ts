@@ -1,2 +1,3 @@
 export { HistoryScreen } from './components/HistoryScreen';
+export { ReceiptScreen } from './components/ReceiptScreen';
 export { TransactionDetailScreen } from './components/TransactionDetailScreen';

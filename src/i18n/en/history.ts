@@ -17,8 +17,18 @@ export const history = {
   emptyDescription: 'Payments and transfers will appear here',
   noMatchTitle: 'No matching transactions',
   noMatchDescription: 'Try other filters',
-  olderOffline: "Older transactions will load when you're back online.",
   detailTitle: 'Transaction',
+  receipt: {
+    open: 'Save receipt',
+    title: 'Receipt',
+    headings: {
+      payment: 'Jikapay payment receipt',
+      transfer: 'Jikapay transfer receipt',
+      incomingTransfer: 'Jikapay record of money received',
+    },
+    disclaimer:
+      'This is a record of the transaction, not an official receipt (領収書).',
+  },
   copyNumber: 'Copy transaction number {{number}}',
   copied: 'Copied',
   reportProblem: 'Problem with this transaction?',

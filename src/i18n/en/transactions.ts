@@ -20,6 +20,7 @@ export const transactions = {
   number: 'Transaction no.',
   status: 'Status',
   time: 'Time',
+  completionTime: 'Completed at',
   modes: {
     scan: 'Scan',
     present: 'Show Code',
@@ -36,6 +37,7 @@ export const transactions = {
     pending: 'Pending',
     underReview: 'Under review',
     failed: 'Failed',
+    cancelled: 'Cancelled',
     notSent: 'Not sent',
     refunded: 'Refunded',
     returned: 'Returned',

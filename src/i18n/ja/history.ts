@@ -17,8 +17,17 @@ export const history = {
   emptyDescription: 'お支払いや送金がここに表示されます',
   noMatchTitle: '該当する取引はありません',
   noMatchDescription: '条件を変えてお試しください',
-  olderOffline: '以前の取引は、接続が戻ると表示されます。',
   detailTitle: '取引の詳細',
+  receipt: {
+    open: '控えを保存',
+    title: '取引の控え',
+    headings: {
+      payment: 'Jikapay お支払いの控え',
+      transfer: 'Jikapay 送金の控え',
+      incomingTransfer: 'Jikapay 受け取りの控え',
+    },
+    disclaimer: 'この控えはお取引の記録であり、領収書ではありません。',
+  },
   copyNumber: '取引番号 {{number}} をコピー',
   copied: 'コピーしました',
   reportProblem: 'このお取引でお困りの方',

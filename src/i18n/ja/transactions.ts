@@ -19,6 +19,7 @@ export const transactions = {
   number: '取引番号',
   status: '状況',
   time: '日時',
+  completionTime: '完了日時',
   modes: {
     scan: 'スキャン',
     present: 'コード表示',
@@ -35,6 +36,7 @@ export const transactions = {
     pending: '処理中',
     underReview: '確認中',
     failed: '不成立',
+    cancelled: '取消済み',
     notSent: '未送信',
     refunded: '返金済み',
     returned: '返却済み',

@@ -1,4 +1,5 @@
 import type { View } from 'react-native';
+import Share from 'react-native-share';
 import { releaseCapture } from 'react-native-view-shot';
 import { createNativeShareService } from './NativeShareService';
 
@@ -16,4 +17,17 @@ it('deletes the image only after the receiving app has had time to read it', asy
   jest.runAllTimers();
 
   expect(releaseCapture).toHaveBeenCalledWith('file:///cache/receipt.png');
+});
+
+it('shares a CSV file with its byte order mark', async () => {
+  const content = Uint8Array.of(0xef, 0xbb, 0xbf, 0x61).buffer;
+
+  await createNativeShareService().shareCsv(content, 'history');
+
+  expect(Share.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      urls: ['data:text/csv;base64,77u/YQ=='],
+      filenames: ['history.csv'],
+    })
+  );
 });

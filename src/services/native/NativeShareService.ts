@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { ShareService } from '../ShareService';
@@ -14,6 +15,22 @@ export function createNativeShareService(): ShareService {
       } finally {
         setTimeout(() => releaseCapture(url), FILE_RETENTION_MS);
       }
+    },
+    async shareCsv(content, fileName) {
+      await Share.open({
+        // Unlike `url` and `filename`, the lists give a file the same name on both platforms.
+        urls: [
+          `data:text/csv;base64,${fromByteArray(new Uint8Array(content))}`,
+        ],
+        filenames: [`${fileName}.csv`],
+        type: 'text/csv',
+        // The library's Android file provider serves only the internal cache directory.
+        useInternalStorage: true,
+        failOnCancel: false,
+      });
+    },
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
     },
   };
 }

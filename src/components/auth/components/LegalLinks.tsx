@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
-import { AppText, TextButton } from '../../ui';
+import { Footnote, TextButton } from '../../ui';
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation();
   const { browser, config } = useServices();
   return (
-    <View style={styles.container}>
-      <AppText variant="caption" color="muted">
-        {t('auth.agreement')}
-      </AppText>
+    <View>
+      <Footnote text={t('auth.agreement')} />
       <View style={styles.links}>
         <TextButton
           role="link"
@@ -35,6 +33,10 @@ export function LegalLinks(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: 'auto' },
-  links: { columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap' },
+  links: {
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
 });

@@ -14,6 +14,7 @@ import { Button, Footnote, FormError, FormTextField, Screen } from '../../ui';
 import { useSmsSignIn } from '../hooks/useSmsSignIn';
 import { LegalLinks } from './LegalLinks';
 import { SignOutNotice } from './SignOutNotice';
+import { WelcomeHeader } from './WelcomeHeader';
 import { WelcomeIntroduction } from './WelcomeIntroduction';
 
 interface PhoneValues {
@@ -45,6 +46,7 @@ export function WelcomeScreen({
     >
       {({ handleSubmit, submitting }) => (
         <Screen
+          header={<WelcomeHeader />}
           footer={
             <>
               <FormTextField

@@ -23,6 +23,7 @@ export const STATUS_STYLES: Record<DisplayStatus, StatusStyle> = {
   pending: { tone: 'warning', icon: ClockIcon, isVoid: false },
   underReview: { tone: 'secondary', icon: ShieldAlertIcon, isVoid: false },
   failed: { tone: 'danger', icon: XIcon, isVoid: true },
+  cancelled: { tone: 'secondary', icon: XIcon, isVoid: true },
   notSent: { tone: 'danger', icon: XIcon, isVoid: true },
   refunded: { tone: 'accent', icon: Undo2Icon, isVoid: true },
   returned: { tone: 'accent', icon: Undo2Icon, isVoid: true },

@@ -17,6 +17,8 @@ import {
 } from '../../../utils/transactions';
 import type { Detail } from '../../ui';
 
+const LATE_COMPLETION_MS = 60_000;
+
 export function getAccountDetail(t: TFunction, entry: HistoryEntry): Detail {
   return {
     label: t('transactions.account'),
@@ -24,14 +26,34 @@ export function getAccountDetail(t: TFunction, entry: HistoryEntry): Detail {
   };
 }
 
+/** A transaction is dated by its creation, in every list and on every screen. */
 export function getTimeDetail(
   t: TFunction,
-  { completedAt, createdAt }: Transaction
+  { createdAt }: Transaction
 ): Detail {
   return {
     label: t('transactions.time'),
-    value: formatTimestamp(completedAt ?? createdAt),
+    value: formatTimestamp(createdAt),
   };
+}
+
+/** Lists when money moved later than the transaction's own time. */
+export function listSettlementDetails(
+  t: TFunction,
+  transaction: Transaction
+): Detail[] {
+  const { createdAt, completedAt } = transaction;
+  const details: Detail[] = [];
+  if (
+    completedAt &&
+    Date.parse(completedAt) - Date.parse(createdAt) > LATE_COMPLETION_MS
+  ) {
+    details.push({
+      label: t('transactions.completionTime'),
+      value: formatTimestamp(completedAt),
+    });
+  }
+  return details;
 }
 
 export function getNumberDetail(
@@ -104,6 +126,7 @@ export function explainStatus(
   const status = getDisplayStatus(transaction);
   switch (status) {
     case 'failed':
+    case 'cancelled':
       return t('submission.refused', {
         reason: describeFailure(t, transaction),
       });

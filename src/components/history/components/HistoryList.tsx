@@ -1,22 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { keepFirstPage } from '../../../api/queryClient';
-import { queryKeys } from '../../../api/queryKeys';
-import type { HistoryData } from '../../../api/transactionCache';
+import { StyleSheet } from 'react-native';
+import { refreshHistory } from '../../../api/transactionCache';
 import { useHistory } from '../../../hooks/useHistory';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { colors, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import type { HistoryFilter } from '../../../types/api';
 import {
   LastUpdated,
+  loadNextPage,
+  NextPageFooter,
   QueryPlaceholder,
   TransactionItem,
   usePullToRefresh,
 } from '../../common';
-import { ListSkeleton, Notice, Screen } from '../../ui';
+import { CardRow, ListSkeleton, Screen } from '../../ui';
 import { useMonthlyTotals } from '../hooks/useMonthlyTotals';
 import { groupByMonth, type HistoryRow } from '../utils/groupByMonth';
 import { HistoryEmptyState } from './HistoryEmptyState';
@@ -31,28 +30,12 @@ export function HistoryList({
   filter,
   onClearFilter,
 }: HistoryListProps): ReactElement {
-  const { t } = useTranslation();
   const { queryClient } = useRuntime();
   const isOnline = useIsOnline();
   const { query, entries } = useHistory(filter);
   const totals = useMonthlyTotals(filter);
   const rows = useMemo(() => groupByMonth(entries), [entries]);
-  const refreshControl = usePullToRefresh(refreshList);
-
-  function refreshList(): Promise<unknown> {
-    queryClient.setQueryData<HistoryData>(
-      queryKeys.history(filter),
-      (data) => data && keepFirstPage(data)
-    );
-    queryClient.invalidateQueries({ queryKey: queryKeys.allMonthlyTotals });
-    return query.refetch();
-  }
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  }
+  const refreshControl = usePullToRefresh(() => refreshHistory(queryClient));
 
   function renderRow(row: HistoryRow): ReactElement {
     if (row.type === 'month') {
@@ -64,34 +47,10 @@ export function HistoryList({
       );
     }
     return (
-      <View
-        style={[
-          styles.row,
-          row.isFirst && styles.firstRow,
-          row.isLast && styles.lastRow,
-        ]}
-      >
-        <View style={!row.isFirst && styles.divider}>
-          <TransactionItem entry={row.entry} />
-        </View>
-      </View>
+      <CardRow isFirst={row.isFirst} isLast={row.isLast}>
+        <TransactionItem entry={row.entry} />
+      </CardRow>
     );
-  }
-
-  function renderFooter(): ReactElement {
-    if (!isOnline) {
-      return <Notice message={t('history.olderOffline')} />;
-    }
-    if (query.isFetchNextPageError) {
-      return (
-        <Notice
-          tone="danger"
-          message={t('common.loadFailed')}
-          action={{ label: t('common.retry'), onPress: loadNextPage }}
-        />
-      );
-    }
-    return <ListSkeleton rowCount={2} />;
   }
 
   if (rows.length === 0) {
@@ -125,8 +84,8 @@ export function HistoryList({
           <LastUpdated updatedAtMs={query.dataUpdatedAt} />
         ) : undefined
       }
-      ListFooterComponent={query.hasNextPage ? renderFooter() : undefined}
-      onEndReached={loadNextPage}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={2}
       // A fast fling mounts extra rows, which the list would otherwise keep.
       maxItemsInRecyclePool={20}
@@ -140,15 +99,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
   },
-  row: { backgroundColor: colors.surface, paddingHorizontal: spacing.lg },
-  firstRow: {
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-    marginBottom: spacing.md,
-  },
-  divider: { borderTopColor: colors.divider, borderTopWidth: 1 },
 });

@@ -9,6 +9,7 @@ import {
   explainStatus,
   getAccountDetail,
   getTimeDetail,
+  listSettlementDetails,
   listTypeDetails,
   QueryPlaceholder,
   STATUS_STYLES,
@@ -76,6 +77,7 @@ export function TransactionDetailScreen({
             value: <StatusBadge status={status} />,
           },
           getTimeDetail(t, transaction),
+          ...listSettlementDetails(t, transaction),
           getAccountDetail(t, transaction),
           ...listTypeDetails(t, transaction),
           {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
-import { ActionTiles, ReceiptTextIcon, type TileAction } from '../../ui';
+import { ActionTiles, ShareIcon, type TileAction } from '../../ui';
+import { getReceiptTexts } from '../utils/getReceiptTexts';
 
 interface TransactionTilesProps {
   transaction: Transaction;
@@ -13,14 +14,14 @@ export function TransactionTiles({
 }: TransactionTilesProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
-  const { id: transactionId, type, status } = transaction;
+  const { id: transactionId, status } = transaction;
   const actions: TileAction[] = [
     {
-      label: t('tax.openReceipt'),
-      icon: ReceiptTextIcon,
+      label: getReceiptTexts(t, transaction).openLabel,
+      icon: ShareIcon,
       color: 'accent',
-      isHidden: type !== 'taxPayment' || status !== 'completed',
-      onPress: () => navigate('TaxReceipt', { transactionId }),
+      isHidden: status === 'pending' || status === 'failed',
+      onPress: () => navigate('Receipt', { transactionId }),
     },
   ];
   return <ActionTiles actions={actions} />;
