@@ -63,7 +63,11 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
     nfc: new FakeNfcService(),
     notifications: new FakeNotificationService(),
     push: new FakePushService(),
-    share: { shareViewAsImage: async () => undefined },
+    share: {
+      shareViewAsImage: async () => undefined,
+      shareCsv: async () => undefined,
+      shareText: async () => undefined,
+    },
     storage: new FakeKeyValueStore(),
   };
 }

@@ -13,12 +13,12 @@ import {
 import { createFakeCameraService } from '../fakes/FakeCameraService';
 import { FakeContactService } from '../fakes/FakeContactService';
 import { FakePermission } from '../fakes/FakePermission';
-import { downloadViewAsImage } from './downloadViewAsImage';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { PreviewBarcodeView } from './PreviewBarcodeView';
 import { PreviewBrowserService } from './PreviewBrowserService';
 import { PreviewNfcService } from './PreviewNfcService';
 import { PreviewNotificationService } from './PreviewNotificationService';
+import { previewShareService } from './PreviewShareService';
 
 /** The query string sets the device's state: `?camera=denied&biometrics=cancelled`. */
 const deviceSettings = new URLSearchParams(location.search);
@@ -113,7 +113,7 @@ export function createPreviewServices(): Services {
       getPermissionSetting('notifications')
     ),
     push: new LongPollPushService(apiUrl, transport, device),
-    share: { shareViewAsImage: downloadViewAsImage },
+    share: previewShareService,
     storage: createLocalStore('storage:'),
   };
 }

@@ -9,7 +9,7 @@ import {
   SmsCodeScreen,
   WelcomeScreen,
 } from '../components/auth';
-import { TransactionDetailScreen } from '../components/history';
+import { ReceiptScreen, TransactionDetailScreen } from '../components/history';
 import {
   KycFormScreen,
   KycStatusScreen,
@@ -26,7 +26,7 @@ import {
   DeleteUserScreen,
   SupportScreen,
 } from '../components/settings';
-import { TaxConfirmScreen, TaxReceiptScreen } from '../components/tax';
+import { TaxConfirmScreen } from '../components/tax';
 import {
   AddAliasScreen,
   PayeesScreen,
@@ -80,7 +80,7 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     ReceiveSettings: () => ReceiveSettingsScreen,
     AddAlias: () => AddAliasScreen,
     TaxConfirm: () => TaxConfirmScreen,
-    TaxReceipt: () => TaxReceiptScreen,
+    Receipt: () => ReceiptScreen,
     TransactionResult: () => TransactionResultScreen,
     SubmissionResult: () => SubmissionResultScreen,
     TransactionDetail: () => TransactionDetailScreen,

@@ -65,7 +65,7 @@ export type RootParamList = RetryParamList & {
   Payees: AccountParams;
   ReceiveSettings: undefined;
   AddAlias: { kind: Schemas['AliasKind'] };
-  TaxReceipt: { transactionId: string };
+  Receipt: { transactionId: string };
   TransactionResult: { transactionId: string; retryRoute?: RetryRoute };
   SubmissionResult: { submission: StoredSubmission; retryRoute?: RetryRoute };
   TransactionDetail: { transactionId: string };

@@ -11,6 +11,7 @@ export { CrashScreen } from './components/CrashScreen';
 export { CredentialPad } from './components/CredentialPad';
 export { LastUpdated } from './components/LastUpdated';
 export { NewPinPad } from './components/NewPinPad';
+export { loadNextPage, NextPageFooter } from './components/NextPageFooter';
 export { OfflineBanner } from './components/OfflineBanner';
 export { PagedList } from './components/PagedList';
 export { PermissionDenied } from './components/PermissionDenied';
@@ -40,6 +41,7 @@ export {
   getAccountDetail,
   getTimeDetail,
   getNumberDetail,
+  listSettlementDetails,
   listSlipDetails,
   listTypeDetails,
   describeFailure,

@@ -1,2 +1,1 @@
 export { TaxConfirmScreen } from './components/TaxConfirmScreen';
-export { TaxReceiptScreen } from './components/TaxReceiptScreen';

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { spacing } from '../../../theme';
-import { CardRow, ListSkeleton, Notice, Screen } from '../../ui';
+import { CardRow, ListSkeleton, Screen } from '../../ui';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { LastUpdated } from './LastUpdated';
+import { loadNextPage, NextPageFooter } from './NextPageFooter';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface PagedListProps<Item> {
@@ -25,33 +25,10 @@ export function PagedList<Item>({
   getKey,
   renderItem,
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(() => query.refetch());
   const items = query.data;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  }
-
-  function renderNextPagePlaceholder(): ReactElement {
-    if (!isOnline) {
-      return <Notice message={t('common.offlineDescription')} />;
-    }
-    if (query.isFetchNextPageError) {
-      return (
-        <Notice
-          tone="danger"
-          message={t('common.loadFailed')}
-          action={{ label: t('common.retry'), onPress: loadNextPage }}
-        />
-      );
-    }
-    return <ListSkeleton rowCount={2} />;
-  }
 
   if (!items?.length) {
     return (
@@ -88,10 +65,10 @@ export function PagedList<Item>({
       }
       ListFooterComponent={
         <View style={{ paddingBottom: insets.bottom }}>
-          {query.hasNextPage && renderNextPagePlaceholder()}
+          <NextPageFooter query={query} />
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
     />
   );

@@ -62,7 +62,7 @@ export function CompletedResult({
         {isTax && (
           <TextButton
             label={t('tax.openReceipt')}
-            onPress={() => navigation.navigate('TaxReceipt', { transactionId })}
+            onPress={() => navigation.navigate('Receipt', { transactionId })}
           />
         )}
       </View>

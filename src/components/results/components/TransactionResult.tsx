@@ -52,11 +52,12 @@ export function TransactionResult({
     case 'pending':
       return <PendingResult entry={transaction} />;
     case 'failed':
+    case 'cancelled':
       return (
         <FailedResult
           entry={transaction}
           title={
-            transaction.failureCode === 'CANCELLED'
+            status === 'cancelled'
               ? t('results.cancelledTitle')
               : t('results.failedTitle')
           }
