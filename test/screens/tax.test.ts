@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
 import {
+  advanceTime,
   api,
   enterPin,
   getButton,
@@ -92,6 +93,35 @@ describe('the confirmation', () => {
     await scanTaxSlip();
 
     expect(screen.getByText(networkMessage)).toBeOnTheScreen();
+  });
+});
+
+describe('a slip whose payment is pending', () => {
+  beforeEach(async () => {
+    api.setFault(
+      'GET /tax-slips/resolve',
+      createRefusal('TAX_SLIP_IN_PROGRESS')
+    );
+    await scanTaxSlip();
+  });
+
+  test('changes to Already paid when the payment completes', async () => {
+    api.setFault(
+      'GET /tax-slips/resolve',
+      createRefusal('TAX_SLIP_ALREADY_PAID')
+    );
+
+    await advanceTime(3000);
+
+    expect(queryHeading('Already paid')).toBeOnTheScreen();
+  });
+
+  test('becomes payable when the payment fails', async () => {
+    api.clearFault('GET /tax-slips/resolve');
+
+    await advanceTime(3000);
+
+    expect(getButton('Pay tax')).toBeEnabled();
   });
 });
 

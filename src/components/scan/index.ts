@@ -1,1 +1,2 @@
+export { PhotoCodesScreen } from './components/PhotoCodesScreen';
 export { ScanScreen } from './components/ScanScreen';

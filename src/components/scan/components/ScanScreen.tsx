@@ -1,24 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useServices } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../types/navigation';
-import { CameraGate } from '../../common';
-import {
-  Button,
-  FlashlightIcon,
-  IconButton,
-  Notice,
-  QrCodeIcon,
-  Screen,
-  TitleBar,
-} from '../../ui';
+import { Button, ImageIcon, Notice, QrCodeIcon } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
-import { ScanFrame } from './ScanFrame';
+import { Scanner } from './Scanner';
 
 export function ScanScreen({
   navigation,
@@ -26,44 +13,35 @@ export function ScanScreen({
 }: ScreenProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
   const { accountId, target } = route.params;
-  const { ScannerView } = useServices().camera;
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const { isResolving, errorMessage, handleScan, resetScanner } =
-    useCodeRouting(accountId);
+  const routing = useCodeRouting(accountId);
+  const { isResolving, isPickingPhoto, errorMessage } = routing;
   // With large text, an error leaves room for the frame only.
   const isErrorOnly = isLargeText && errorMessage !== undefined;
   const instruction = isResolving
     ? t('scan.resolving')
     : t(`scan.instructions.${target}`);
 
-  const torchButton = (
-    <IconButton
-      icon={FlashlightIcon}
-      color={isTorchOn ? 'accent' : 'text'}
-      label={isTorchOn ? t('scan.torchOff') : t('scan.torchOn')}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
-
-  const titleBarProps = {
-    title: t(`scan.titles.${target}`),
-    onClose: navigation.goBack,
-  };
   const footer = (
     <>
       {errorMessage !== undefined && (
         <Notice
           tone="danger"
           message={errorMessage}
-          action={{ label: t('scan.again'), onPress: resetScanner }}
+          action={{ label: t('scan.again'), onPress: routing.resetScanner }}
         />
       )}
       {target === 'taxSlip' && errorMessage === undefined && !isLargeText && (
         <Notice message={t('tax.supportedTypes')} />
+      )}
+      {!isErrorOnly && (
+        <Button
+          variant="secondary"
+          icon={ImageIcon}
+          label={t('scan.photo.pick')}
+          onPress={routing.pickPhoto}
+        />
       )}
       {target === 'anyCode' && !isErrorOnly && (
         <Button
@@ -78,30 +56,14 @@ export function ScanScreen({
   );
 
   return (
-    <CameraGate
-      purpose={t('scan.cameraPurpose')}
-      header={<TitleBar {...titleBarProps} />}
+    <Scanner
+      title={t(`scan.titles.${target}`)}
+      instruction={isErrorOnly ? undefined : instruction}
+      isBusy={isResolving || isPickingPhoto}
+      isPaused={isPickingPhoto}
       footer={footer}
-      renderCamera={(onError) => (
-        <Screen
-          isScrollable={false}
-          header={<TitleBar {...titleBarProps} trailing={torchButton} />}
-          footer={footer}
-        >
-          <View style={StyleSheet.absoluteFill}>
-            <ScannerView
-              isActive={isFocused && isAppActive}
-              isTorchOn={isTorchOn}
-              onScan={handleScan}
-              onError={onError}
-            />
-          </View>
-          <ScanFrame
-            instruction={isErrorOnly ? undefined : instruction}
-            isBusy={isResolving}
-          />
-        </Screen>
-      )}
+      onScan={routing.handleScan}
+      onClose={navigation.goBack}
     />
   );
 }

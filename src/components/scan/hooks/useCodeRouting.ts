@@ -2,16 +2,22 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readData } from '../../../api/client';
 import { describeError } from '../../../api/describeError';
+import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { classifyCode } from '../utils/classifyCode';
+import { classifyCode, listSupportedCodes } from '../utils/classifyCode';
+import { resolveMerchant } from '../utils/resolveMerchant';
 
 interface CodeRouting {
   isResolving: boolean;
+  isPickingPhoto: boolean;
   errorMessage: string | undefined;
+  /** Opens the screen for the payload's kind of code. */
+  openCode: (qrPayload: string) => void;
+  /** Like `openCode`, but ignores a rejected code that stays in the camera's view. */
   handleScan: (qrPayload: string) => void;
+  pickPhoto: () => void;
   /** Clears the error, so that the same code is read again. */
   resetScanner: () => void;
 }
@@ -25,10 +31,11 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
   const isBusyRef = useRef(false);
   const rejectedPayloadsRef = useRef(new Set<string>());
   const merchantLookup = useMutation({
-    mutationFn: (qrPayload: string) =>
-      readData(
-        api.GET('/merchants/resolve', { params: { query: { qrPayload } } })
-      ),
+    mutationFn: (qrPayload: string) => resolveMerchant(api, qrPayload),
+  });
+  const { isPickingPhoto, pickPhoto } = usePhotoPicker({
+    onDecode: openPhotoCodes,
+    onError: setErrorMessage,
   });
 
   const resetScanner = useCallback(() => {
@@ -45,9 +52,8 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
     setErrorMessage(message);
   }
 
-  function handleScan(scannedText: string): void {
-    const qrPayload = scannedText.trim();
-    if (isBusyRef.current || rejectedPayloadsRef.current.has(qrPayload)) {
+  function openCode(qrPayload: string): void {
+    if (isBusyRef.current) {
       return;
     }
     isBusyRef.current = true;
@@ -58,7 +64,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
       case 'taxSlip':
         navigation.navigate('TaxConfirm', { qrPayload, accountId });
         break;
-      case 'store':
+      case 'merchant':
         merchantLookup.mutate(qrPayload, {
           onSuccess: (merchant) =>
             navigation.navigate('EnterAmount', {
@@ -74,10 +80,29 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
     }
   }
 
+  function openPhotoCodes(qrPayloads: string[]): void {
+    const [qrPayload, ...otherPayloads] = listSupportedCodes(qrPayloads);
+    setErrorMessage(undefined);
+    if (qrPayload && otherPayloads.length === 0) {
+      openCode(qrPayload);
+    } else {
+      navigation.navigate('PhotoCodes', { qrPayloads, accountId });
+    }
+  }
+
+  function handleScan(qrPayload: string): void {
+    if (!rejectedPayloadsRef.current.has(qrPayload)) {
+      openCode(qrPayload);
+    }
+  }
+
   return {
     isResolving: merchantLookup.isPending,
+    isPickingPhoto,
     errorMessage,
+    openCode,
     handleScan,
+    pickPhoto,
     resetScanner,
   };
 }

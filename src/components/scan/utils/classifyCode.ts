@@ -1,13 +1,20 @@
+import { isTaxSlipCode } from '../../../utils/taxSlips';
+
 const EMVCO_PREFIX = '000201';
-const TAX_SLIP_PREFIX = '00020101021227960005138000183';
 
 /** Only routes the payload. The server parses it. */
 export function classifyCode(
   qrPayload: string
-): 'taxSlip' | 'store' | 'unsupported' {
+): 'taxSlip' | 'merchant' | 'unsupported' {
   // An eL-QR code also has the EMVCo prefix.
-  if (qrPayload.startsWith(TAX_SLIP_PREFIX)) {
+  if (isTaxSlipCode(qrPayload)) {
     return 'taxSlip';
   }
-  return qrPayload.startsWith(EMVCO_PREFIX) ? 'store' : 'unsupported';
+  return qrPayload.startsWith(EMVCO_PREFIX) ? 'merchant' : 'unsupported';
+}
+
+export function listSupportedCodes(qrPayloads: string[]): string[] {
+  return qrPayloads.filter(
+    (qrPayload) => classifyCode(qrPayload) !== 'unsupported'
+  );
 }

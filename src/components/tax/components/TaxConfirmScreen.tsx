@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefusalError } from '../../../api/errors';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useTaxSlip } from '../../../hooks/useTaxSlip';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatTaxTitle } from '../../../utils/formatTax';
 import { getSlipKey } from '../../../utils/transactions';
@@ -21,7 +22,6 @@ import {
   Screen,
   TitleBar,
 } from '../../ui';
-import { useTaxSlip } from '../hooks/useTaxSlip';
 import { SlipAmount } from './SlipAmount';
 import { SlipRefusal } from './SlipRefusal';
 
@@ -45,7 +45,7 @@ export function TaxConfirmScreen({
     <TitleBar title={t('tax.confirmTitle')} onBack={navigation.goBack} />
   );
 
-  if (slipQuery.error instanceof RefusalError) {
+  if (slip instanceof RefusalError) {
     return (
       <Screen
         isCentered
@@ -63,7 +63,7 @@ export function TaxConfirmScreen({
           />
         }
       >
-        <SlipRefusal refusal={slipQuery.error} />
+        <SlipRefusal refusal={slip} />
       </Screen>
     );
   }

@@ -1,0 +1,89 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../../api/describeError';
+import { RefusalError } from '../../../api/errors';
+import { queryKeys } from '../../../api/queryKeys';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useTaxSlip } from '../../../hooks/useTaxSlip';
+import { colors, sizes } from '../../../theme';
+import { formatYen } from '../../../utils/formatNumbers';
+import { formatTaxTitle } from '../../../utils/formatTax';
+import {
+  ChevronRightIcon,
+  FileTextIcon,
+  IconTile,
+  ListItem,
+  StoreIcon,
+  type IconComponent,
+  type ListItemProps,
+} from '../../ui';
+import { classifyCode } from '../utils/classifyCode';
+import { resolveMerchant } from '../utils/resolveMerchant';
+
+interface CodeItemProps extends ListItemProps {
+  icon: IconComponent;
+}
+
+function CodeItem({ icon, ...listItemProps }: CodeItemProps): ReactElement {
+  return (
+    <ListItem
+      {...listItemProps}
+      leading={<IconTile icon={icon} />}
+      trailing={<ChevronRightIcon size={sizes.icon} color={colors.muted} />}
+    />
+  );
+}
+
+interface PhotoCodeItemProps {
+  qrPayload: string;
+  onPress: () => void;
+}
+
+function TaxSlipItem({ qrPayload, onPress }: PhotoCodeItemProps): ReactElement {
+  const { t } = useTranslation();
+  const slip = useTaxSlip(qrPayload).data;
+  const texts =
+    !slip || slip instanceof RefusalError
+      ? {
+          title: t('scan.photo.taxSlip'),
+          subtitle: slip && describeError(t, slip),
+        }
+      : {
+          title: formatTaxTitle(t, slip),
+          subtitle: `${formatYen(slip.amountYen)} · ${slip.municipalityName}`,
+        };
+  return <CodeItem {...texts} icon={FileTextIcon} onPress={onPress} />;
+}
+
+function MerchantItem({
+  qrPayload,
+  onPress,
+}: PhotoCodeItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const { data: merchant } = useQuery({
+    queryKey: queryKeys.merchantCode(qrPayload),
+    queryFn: () => resolveMerchant(api, qrPayload),
+  });
+  return (
+    <CodeItem
+      icon={StoreIcon}
+      title={merchant?.storeName ?? t('scan.photo.merchant')}
+      subtitle={merchant?.amountYen ? formatYen(merchant.amountYen) : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Names a code by what the server knows of it, so that codes of one kind can be told apart. */
+export function PhotoCodeItem(props: PhotoCodeItemProps): ReactElement | null {
+  switch (classifyCode(props.qrPayload)) {
+    case 'taxSlip':
+      return <TaxSlipItem {...props} />;
+    case 'merchant':
+      return <MerchantItem {...props} />;
+    case 'unsupported':
+      return null;
+  }
+}
