@@ -9,6 +9,7 @@ import { FakeMapService } from './FakeMapService';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakeNfcService } from './FakeNfcService';
 import { FakeNotificationService } from './FakeNotificationService';
+import { FakePhotoLibraryService } from './FakePhotoLibraryService';
 import { FakePushService } from './FakePushService';
 import {
   createHeadlessCameraService,
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   network: FakeNetworkService;
   nfc: FakeNfcService;
   notifications: FakeNotificationService;
+  photoLibrary: FakePhotoLibraryService;
   push: FakePushService;
   storage: FakeKeyValueStore;
 }
@@ -62,6 +64,7 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
     network: new FakeNetworkService(),
     nfc: new FakeNfcService(),
     notifications: new FakeNotificationService(),
+    photoLibrary: new FakePhotoLibraryService(),
     push: new FakePushService(),
     share: {
       shareViewAsImage: async () => undefined,

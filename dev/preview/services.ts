@@ -14,6 +14,7 @@ import { createFakeCameraService } from '../fakes/FakeCameraService';
 import { FakeContactService } from '../fakes/FakeContactService';
 import { FakePermission } from '../fakes/FakePermission';
 import { drawSamplePhoto } from './drawSamplePhoto';
+import { pickQrCodes } from './pickQrCodes';
 import { PreviewBarcodeView } from './PreviewBarcodeView';
 import { PreviewBrowserService } from './PreviewBrowserService';
 import { PreviewNfcService } from './PreviewNfcService';
@@ -112,6 +113,7 @@ export function createPreviewServices(): Services {
     notifications: new PreviewNotificationService(
       getPermissionSetting('notifications')
     ),
+    photoLibrary: { pickQrCodes },
     push: new LongPollPushService(apiUrl, transport, device),
     share: previewShareService,
     storage: createLocalStore('storage:'),

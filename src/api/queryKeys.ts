@@ -18,6 +18,7 @@ export const queryKeys = {
   branches: (bankCode: string, query: string) =>
     ['branches', bankCode, query] as const,
   history: (filter: HistoryFilter) => ['history', filter] as const,
+  merchantCode: (qrPayload: string) => ['merchantCode', qrPayload] as const,
   monthlyTotals: (filter: HistoryFilter) => ['monthlyTotals', filter] as const,
   permission: (serviceName: string) => ['permission', serviceName] as const,
   recipient: (destinationKey: string) => ['recipient', destinationKey] as const,

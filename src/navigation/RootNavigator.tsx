@@ -20,7 +20,7 @@ import {
   SubmissionResultScreen,
   TransactionResultScreen,
 } from '../components/results';
-import { ScanScreen } from '../components/scan';
+import { PhotoCodesScreen, ScanScreen } from '../components/scan';
 import {
   ChangePinScreen,
   DeleteUserScreen,
@@ -70,6 +70,7 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     LinkAccount: () => LinkAccountScreen,
     LinkResult: () => LinkResultScreen,
     Scan: () => ScanScreen,
+    PhotoCodes: () => PhotoCodesScreen,
     EnterAmount: () => EnterAmountScreen,
     ShowCode: () => ShowCodeScreen,
     Send: () => SendScreen,

@@ -14,6 +14,7 @@ import type { MapService } from './MapService';
 import type { NetworkService } from './NetworkService';
 import type { NfcService } from './NfcService';
 import type { NotificationService } from './NotificationService';
+import type { PhotoLibraryService } from './PhotoLibraryService';
 import type { PushService } from './PushService';
 import type { ShareService } from './ShareService';
 
@@ -44,6 +45,7 @@ export interface Services {
   network: NetworkService;
   nfc: NfcService;
   notifications: NotificationService;
+  photoLibrary: PhotoLibraryService;
   push: PushService;
   share: ShareService;
   /** Not encrypted, so it never holds a PIN, token or biometric secret. A reinstall erases it. */

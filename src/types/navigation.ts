@@ -50,6 +50,7 @@ export type RootParamList = RetryParamList & {
   LinkAccount: undefined;
   LinkResult: { linkId: string };
   Scan: AccountParams & { target: 'anyCode' | 'taxSlip' };
+  PhotoCodes: AccountParams & { qrPayloads: string[] };
   Send: AccountParams;
   SendAgain: AccountParams & {
     destination: Destination;

@@ -33,6 +33,8 @@ export { default as FlashlightIcon } from 'lucide-react-native/icons/flashlight'
 export { default as GripVerticalIcon } from 'lucide-react-native/icons/grip-vertical';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as IdCardIcon } from 'lucide-react-native/icons/id-card';
+export { default as ImageIcon } from 'lucide-react-native/icons/image';
+export { default as ImageOffIcon } from 'lucide-react-native/icons/image-off';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as KeyRoundIcon } from 'lucide-react-native/icons/key-round';
 export { default as LandmarkIcon } from 'lucide-react-native/icons/landmark';

@@ -6,7 +6,8 @@ import { errors } from './errors';
 import { history } from './history';
 import { home, prerequisites } from './home';
 import { kyc } from './kyc';
-import { payments, scan, showCode } from './payments';
+import { payments, showCode } from './payments';
+import { scan } from './scan';
 import { deletion, settings, support } from './settings';
 import { tax } from './tax';
 import {

@@ -1,21 +1,3 @@
-export const scan = {
-  titles: {
-    anyCode: 'Scan',
-    taxSlip: 'Pay Tax',
-  },
-  instructions: {
-    anyCode: "Fit a store's or a tax slip's\nQR code in the frame",
-    taxSlip: "Fit the slip's eL-QR code\nin the frame",
-  },
-  resolving: 'Looking up the store',
-  again: 'Scan again',
-  torchOn: 'Turn on the light',
-  torchOff: 'Turn off the light',
-  showCodeInstead: 'Show my code instead',
-  cameraPurpose:
-    "It's used to read QR codes. Allow it in your phone's settings.",
-};
-
 export const payments = {
   enterAmount: 'Enter Amount',
   confirmAmount: 'Check Amount',

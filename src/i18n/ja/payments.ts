@@ -1,21 +1,3 @@
-export const scan = {
-  titles: {
-    anyCode: 'スキャン',
-    taxSlip: '税金の支払い',
-  },
-  instructions: {
-    anyCode: 'お店や納付書のQRコードを\n枠に合わせてください',
-    taxSlip: '納付書の「eL-QR」を\n枠に合わせてください',
-  },
-  resolving: 'お店を確認しています',
-  again: 'もう一度読み取る',
-  torchOn: 'ライトをつける',
-  torchOff: 'ライトを消す',
-  showCodeInstead: 'コードを見せて支払う',
-  cameraPurpose:
-    'QRコードの読み取りに使います。\n設定でカメラを許可してください。',
-};
-
 export const payments = {
   enterAmount: '金額を入力',
   confirmAmount: '金額の確認',

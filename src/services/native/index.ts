@@ -17,6 +17,7 @@ import { createNativeMapService } from './NativeMapService';
 import { createNativeNetworkService } from './NativeNetworkService';
 import { createNativeNfcService } from './NativeNfcService';
 import { createNativeNotificationService } from './NativeNotificationService';
+import { createNativePhotoLibraryService } from './NativePhotoLibraryService';
 import { createNativeShareService } from './NativeShareService';
 import { readAppConfig } from './config';
 
@@ -44,6 +45,7 @@ export function createNativeServices(): Services {
     network: createNativeNetworkService(),
     nfc: createNativeNfcService(),
     notifications: createNativeNotificationService(),
+    photoLibrary: createNativePhotoLibraryService(),
     push: new LongPollPushService(config.apiUrl, fetch, device),
     share: createNativeShareService(),
     storage: createAsyncStorage('jikapay'),
