@@ -37,11 +37,11 @@ export function createMaxLengthSchema(
     );
 }
 
-/** Shows a validation error once the field has a value or a submit has failed, and a server error until the next edit. */
+/** Shows a validation error once the field has a value or has been part of a failed submit, and a server error until the next edit. */
 export function getVisibleError(
   meta: FieldRenderProps['meta']
 ): string | undefined {
-  if (meta.error && (meta.dirty || meta.submitFailed)) {
+  if (meta.error && (meta.dirty || meta.touched)) {
     return meta.error;
   }
   return meta.dirtySinceLastSubmit ? undefined : meta.submitError;

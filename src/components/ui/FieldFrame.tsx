@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 
@@ -22,9 +23,10 @@ export function FieldFrame({
   isFocused,
   children,
 }: FieldFrameProps): ReactElement {
+  const { viewRef } = useScrollIntoView(error);
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label" color="muted">
           {label}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useField } from 'react-final-form';
+import { View } from 'react-native';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { getVisibleError } from '../../utils/validation';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -13,7 +15,15 @@ export function FormTextField({
   onChangeText,
   ...textFieldProps
 }: FormTextFieldProps): ReactElement {
-  const { input, meta } = useField<string>(name);
+  const { viewRef, scrollIntoView } = useScrollIntoView();
+  const { input, meta } = useField<string>(name, { beforeSubmit: revealError });
+
+  /** The error may have been shown already, and scrolled away since. */
+  function revealError(): void {
+    if (meta.error) {
+      scrollIntoView();
+    }
+  }
 
   function handleChangeText(text: string): void {
     input.onChange(text);
@@ -21,11 +31,13 @@ export function FormTextField({
   }
 
   return (
-    <TextField
-      {...textFieldProps}
-      value={input.value}
-      error={getVisibleError(meta)}
-      onChangeText={handleChangeText}
-    />
+    <View ref={viewRef}>
+      <TextField
+        {...textFieldProps}
+        value={input.value}
+        error={getVisibleError(meta)}
+        onChangeText={handleChangeText}
+      />
+    </View>
   );
 }

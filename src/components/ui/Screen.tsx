@@ -1,13 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
+import { RevealingScrollView } from './RevealingScrollView';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   header?: ReactNode;
@@ -41,8 +37,7 @@ export function Screen({
     <View style={styles.screen}>
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <RevealingScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
@@ -58,7 +53,7 @@ export function Screen({
           {isFooterInline && footer ? (
             <View style={styles.inlineFooter}>{footer}</View>
           ) : null}
-        </ScrollView>
+        </RevealingScrollView>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}

@@ -3,7 +3,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,8 +13,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionStore } from '../../hooks/useRuntime';
+import { ScrollToViewContext } from '../../hooks/useScrollIntoView';
 import { colors, radii, spacing } from '../../theme';
 import { acceptTap, DoubleTapGuard } from './DoubleTapGuard';
+import { RevealingScrollView } from './RevealingScrollView';
 import { TitleBar } from './TitleBar';
 
 const SLIDE_DISTANCE = 160;
@@ -85,18 +86,20 @@ export function Sheet({
           onAccessibilityEscape={handleClose}
         >
           <TitleBar title={title} onClose={isBusy ? undefined : onClose} />
-          {isFullHeight ? (
-            children
-          ) : (
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {/* An error in the sheet must not scroll the screen behind it. */}
+          <ScrollToViewContext value={undefined}>
+            {isFullHeight ? (
+              children
+            ) : (
+              <RevealingScrollView
+                bounces={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </RevealingScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </ScrollToViewContext>
         </Animated.View>
       </KeyboardAvoidingView>
       <DoubleTapGuard />
