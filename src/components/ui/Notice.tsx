@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { radii, spacing, tones } from '../../theme';
 import { AppText } from './AppText';
 import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from './icons';
@@ -25,9 +26,15 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
   const isAlert = tone !== 'accent';
+  const { viewRef } = useScrollIntoView(
+    tone === 'danger' ? message : undefined
+  );
   useAnnouncement(isAlert ? message : undefined);
   return (
-    <View style={[styles.notice, { backgroundColor: tones[tone].background }]}>
+    <View
+      ref={viewRef}
+      style={[styles.notice, { backgroundColor: tones[tone].background }]}
+    >
       <View style={styles.icon}>
         <Icon size={18} color={tones[tone].foreground} />
       </View>
