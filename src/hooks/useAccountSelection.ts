@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { LinkedAccount } from '../types/api';
+import { sortByPreference } from '../utils/sortAccounts';
 import { useAccounts } from './useAccounts';
 
 interface AccountSelection {
@@ -7,14 +8,16 @@ interface AccountSelection {
   selectAccount: (accountId: string) => void;
 }
 
-/** A chosen account stays selected if it is suspended, so that another is never debited unasked. */
+/** An account stays selected if it is suspended meanwhile, so that another is never debited unasked. */
 export function useAccountSelection(
   initialAccountId?: string
 ): AccountSelection {
   const { data: accounts = [] } = useAccounts();
   const [accountId, selectAccount] = useState(initialAccountId);
-  const account = accounts.find(({ id, isDefault }) =>
-    accountId ? id === accountId : isDefault
-  );
+  const [preferredAccount] = sortByPreference(accounts);
+  if (!accountId && preferredAccount) {
+    selectAccount(preferredAccount.id);
+  }
+  const account = accounts.find(({ id }) => id === accountId);
   return { account, selectAccount };
 }

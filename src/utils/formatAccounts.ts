@@ -7,6 +7,11 @@ export function getAccountName(account: LinkedAccount): string {
   return account.nickname || account.bankName;
 }
 
+/** For a place that shows no number beside the name, where two accounts at one bank must differ. */
+export function getAccountLabel(account: LinkedAccount): string {
+  return account.nickname || formatShortAccount(account);
+}
+
 export function getAccountGradient(bankCode: string): {
   start: string;
   end: string;

@@ -21,11 +21,11 @@ export const accounts = {
   nicknameHint: "Leave it empty to show the bank's name",
   relink: {
     suspended: {
-      message: '{{bankName}} is no longer linked.',
+      message: '{{account}} is no longer linked.',
       action: 'Link again',
     },
     linking: {
-      message: "Linking with {{bankName}} isn't finished.",
+      message: "Linking with {{account}} isn't finished.",
       action: 'Continue linking',
     },
   },
@@ -65,6 +65,7 @@ export const bank = {
   bank: 'Bank',
   branch: 'Branch',
   searchLabel: 'Search by name or code',
+  resultLimit: 'Showing the first {{resultCount}}. Search to find others.',
   accountType: 'Account type',
   accountTypes: {
     ordinary: 'Ordinary',
@@ -78,8 +79,10 @@ export const bank = {
     passbook: 'Passbook code',
     branch: 'Branch',
   },
+  passbookGuide:
+    "Find them on your passbook's first page or your cash card. Leave out the single digit between them.",
   passbookCode: 'Code (記号)',
-  passbookCodeHint: '5 digits, on your passbook or card',
+  passbookCodeHint: '5 digits',
   passbookNumber: 'Number (番号)',
   passbookNumberHint: 'Up to 8 digits',
 };

@@ -21,11 +21,11 @@ export const accounts = {
   nicknameHint: '空欄の場合は、金融機関名を表示します',
   relink: {
     suspended: {
-      message: '{{bankName}}との連携が解除されました。',
+      message: '{{account}}との連携が解除されました。',
       action: 'もう一度連携する',
     },
     linking: {
-      message: '{{bankName}}でのお手続きが完了していません。',
+      message: '{{account}}でのお手続きが完了していません。',
       action: '手続きを再開する',
     },
   },
@@ -65,6 +65,7 @@ export const bank = {
   bank: '金融機関',
   branch: '支店',
   searchLabel: '名前、よみ、コードで検索',
+  resultLimit: '上位{{resultCount}}件です。検索で絞り込めます。',
   accountType: '預金種目',
   accountTypes: {
     ordinary: '普通',
@@ -78,8 +79,10 @@ export const bank = {
     passbook: '記号・番号',
     branch: '店名・口座番号',
   },
+  passbookGuide:
+    '通帳の見開きやカードの表面にあります。\n間にある1桁は入力しません。',
   passbookCode: '記号',
-  passbookCodeHint: '通帳やカードに記載の5桁',
+  passbookCodeHint: '5桁の数字',
   passbookNumber: '番号',
   passbookNumberHint: '8桁までの数字',
 };

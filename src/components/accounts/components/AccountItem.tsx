@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
-import { getAccountName } from '../../../utils/formatAccounts';
+import { getAccountLabel } from '../../../utils/formatAccounts';
 import { describeAccount } from '../../common';
 import { EllipsisIcon, GripVerticalIcon, IconButton, ListItem } from '../../ui';
 
@@ -68,7 +68,7 @@ export function AccountItem({
       <IconButton
         icon={EllipsisIcon}
         color="muted"
-        label={t('accounts.menu', { name: getAccountName(account) })}
+        label={t('accounts.menu', { name: getAccountLabel(account) })}
         onPress={onMenuPress}
       />
     </Animated.View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUpdateAccount } from '../../../hooks/useUpdateAccount';
 import type { LinkedAccount } from '../../../types/api';
-import { getAccountName } from '../../../utils/formatAccounts';
+import { getAccountLabel } from '../../../utils/formatAccounts';
 import {
   ArrowDownIcon,
   ArrowUpIcon,
@@ -46,7 +46,7 @@ export function AccountMenuSheet({
 
   return (
     <Sheet
-      title={step === 'menu' ? getAccountName(account) : t(`accounts.${step}`)}
+      title={step === 'menu' ? getAccountLabel(account) : t(`accounts.${step}`)}
       onClose={onClose}
     >
       {step === 'rename' && <NicknameForm account={account} onDone={onClose} />}

@@ -7,9 +7,9 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { QueryPlaceholder, usePrerequisites } from '../../common';
 import {
   AppText,
+  BankIllustration,
   Button,
   EmptyState,
-  LandmarkIcon,
   ListSkeleton,
   Notice,
   PlusIcon,
@@ -57,7 +57,7 @@ export function AccountsScreen(): ReactElement {
       )}
       {accounts?.length === 0 && (
         <EmptyState
-          icon={LandmarkIcon}
+          illustration={<BankIllustration />}
           title={t('accounts.emptyTitle')}
           description={t('prerequisites.noAccount.description')}
           action={addAction}

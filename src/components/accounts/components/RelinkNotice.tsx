@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LinkedAccount } from '../../../types/api';
+import { formatShortAccount } from '../../../utils/formatAccounts';
 import { ErrorNotice, Notice } from '../../ui';
 import { useStartLink } from '../hooks/useAccountLink';
 
@@ -17,7 +18,7 @@ export function RelinkNotice({ account }: RelinkNoticeProps): ReactElement {
       <Notice
         tone={state === 'linking' ? 'warning' : 'danger'}
         message={t(`accounts.relink.${state}.message`, {
-          bankName: account.bankName,
+          account: formatShortAccount(account),
         })}
         action={{
           label: t(`accounts.relink.${state}.action`),

@@ -7,14 +7,16 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
 import { FormTextField, SegmentedField, type ListItemProps } from '../../ui';
 import {
+  getAccountType,
   JAPAN_POST_BANK_CODE,
+  listAccountTypes,
   usesPassbook,
   type BankAccountValues,
 } from '../utils/bankAccountForm';
 import { BankAvatar } from './BankAvatar';
 import { DirectoryField } from './DirectoryField';
+import { PassbookGuide } from './PassbookGuide';
 
-const ACCOUNT_TYPES = ['ordinary', 'current', 'savings'] as const;
 const JAPAN_POST_FORMATS = ['passbook', 'branch'] as const;
 
 function describeBank(bank: Schemas['Bank']): ListItemProps {
@@ -39,6 +41,18 @@ export function BankAccountFields(): ReactElement {
   });
   const bankCode = values.bank?.bankCode;
   const isPassbook = usesPassbook(values);
+  const accountTypes = listAccountTypes(values);
+  const accountTypeField = accountTypes.length > 1 && (
+    <SegmentedField
+      label={t('bank.accountType')}
+      options={accountTypes.map((value) => ({
+        value,
+        label: t(`bank.accountTypes.${value}`),
+      }))}
+      value={getAccountType(values)}
+      onChange={(value) => form.change('accountType', value)}
+    />
+  );
 
   return (
     <>
@@ -81,17 +95,9 @@ export function BankAccountFields(): ReactElement {
           })}
         />
       )}
-      <SegmentedField
-        label={t('bank.accountType')}
-        options={ACCOUNT_TYPES.map((value) => ({
-          value,
-          label: t(`bank.accountTypes.${value}`),
-        }))}
-        value={values.accountType}
-        onChange={(value) => form.change('accountType', value)}
-      />
       {isPassbook ? (
         <>
+          <PassbookGuide />
           <FormTextField
             name="passbookCode"
             label={t('bank.passbookCode')}
@@ -104,14 +110,18 @@ export function BankAccountFields(): ReactElement {
             hint={t('bank.passbookNumberHint')}
             inputMode="numeric"
           />
+          {accountTypeField}
         </>
       ) : (
-        <FormTextField
-          name="accountNumber"
-          label={t('bank.accountNumber')}
-          hint={t('bank.accountNumberHint')}
-          inputMode="numeric"
-        />
+        <>
+          {accountTypeField}
+          <FormTextField
+            name="accountNumber"
+            label={t('bank.accountNumber')}
+            hint={t('bank.accountNumberHint')}
+            inputMode="numeric"
+          />
+        </>
       )}
     </>
   );

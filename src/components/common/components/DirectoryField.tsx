@@ -16,6 +16,9 @@ import {
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SearchSheet } from './SearchSheet';
 
+/** The API returns only this many best matches. */
+const MAX_RESULT_COUNT = 100;
+
 interface DirectoryFieldProps<Item> {
   name: string;
   label: string;
@@ -43,6 +46,7 @@ export function DirectoryField<Item>({
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
+  const items = query.isPaused ? undefined : query.data;
 
   function handlePress(): void {
     setSearchText('');
@@ -69,7 +73,12 @@ export function DirectoryField<Item>({
           title={label}
           searchLabel={t('bank.searchLabel')}
           searchText={searchText}
-          items={query.isPaused ? undefined : query.data}
+          note={
+            items?.length === MAX_RESULT_COUNT
+              ? t('bank.resultLimit', { resultCount: MAX_RESULT_COUNT })
+              : undefined
+          }
+          items={items}
           placeholder={
             <QueryPlaceholder
               query={query}
