@@ -39,11 +39,7 @@ export function createProfileHandlers(state: FakeApiState): RouteHandlers {
       return state.kycCase;
     },
 
-    'GET /banks': () =>
-      createPage([
-        { bankCode: '0005', bankName: '三菱UFJ銀行' },
-        { bankCode: '9900', bankName: 'ゆうちょ銀行' },
-      ]),
+    'GET /banks': () => createPage(state.banks),
     'GET /banks/{bankCode}/branches': () =>
       createPage([{ branchCode: '001', branchName: '本店' }]),
     'POST /accounts/link': () => state.accountLink,

@@ -18,6 +18,7 @@ export interface FakeApiState {
   user: User;
   accounts: LinkedAccount[];
   aliases: Schemas['ReceiveAlias'][];
+  banks: Schemas['Bank'][];
   monthlyTotals: Schemas['MonthlyTotal'][];
   payees: Schemas['Payee'][];
   presentCodes: Schemas['PresentCode'][];
@@ -55,6 +56,10 @@ export function createInitialState(): FakeApiState {
       createAccount({ id: 'second', nickname: 'Travel' }),
     ],
     aliases: [],
+    banks: [
+      { bankCode: '0005', bankName: '三菱UFJ銀行' },
+      { bankCode: '9900', bankName: 'ゆうちょ銀行' },
+    ],
     monthlyTotals: [],
     payees: [],
     presentCodes: [],

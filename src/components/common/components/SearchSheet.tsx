@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { EmptyState, SearchField, SearchIcon, Sheet } from '../../ui';
+import { AppText, EmptyState, SearchField, SearchIcon, Sheet } from '../../ui';
 
 interface SearchSheetProps<Item> {
   title: string;
   searchLabel: string;
   searchText: string;
+  /** Stands between the search field and the results. */
+  note?: string;
   /** `placeholder` is shown while this is undefined. */
   items: Item[] | undefined;
   placeholder: ReactElement;
@@ -21,6 +23,7 @@ export function SearchSheet<Item>({
   title,
   searchLabel,
   searchText,
+  note,
   items,
   placeholder,
   renderItem,
@@ -36,6 +39,11 @@ export function SearchSheet<Item>({
           value={searchText}
           onChangeText={onSearchTextChange}
         />
+        {note ? (
+          <AppText variant="caption" color="muted" style={styles.note}>
+            {note}
+          </AppText>
+        ) : null}
       </View>
       <FlashList
         data={items}
@@ -61,5 +69,6 @@ export function SearchSheet<Item>({
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: spacing.sm },
   padded: { paddingBottom: spacing.sm, paddingHorizontal: spacing.screen },
 });

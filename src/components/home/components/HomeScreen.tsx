@@ -3,6 +3,7 @@ import { useAccounts } from '../../../hooks/useAccounts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { radii } from '../../../theme';
+import { sortByPreference } from '../../../utils/sortAccounts';
 import { QueryPlaceholder, usePullToRefresh } from '../../common';
 import { Logo, Screen, Skeleton, TabTitleBar } from '../../ui';
 import { ACCOUNT_CARD_HEIGHT, AccountCarousel } from './AccountCarousel';
@@ -20,12 +21,7 @@ export function HomeScreen(): ReactElement {
   );
   const [accountIndex, setAccountIndex] = useState(0);
   const accounts = useMemo(
-    () =>
-      accountsQuery.data
-        ?.slice()
-        .sort(
-          (left, right) => Number(right.isDefault) - Number(left.isDefault)
-        ),
+    () => accountsQuery.data && sortByPreference(accountsQuery.data),
     [accountsQuery.data]
   );
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { useUpdateAccount } from '../../../hooks/useUpdateAccount';
-import { getAccountName } from '../../../utils/formatAccounts';
+import { getAccountLabel } from '../../../utils/formatAccounts';
 import { AccountRadioList, usePrerequisites } from '../../common';
 import { ErrorNotice, LandmarkIcon, MenuItem, Sheet } from '../../ui';
 
@@ -23,7 +23,7 @@ export function DefaultAccountItem(): ReactElement {
       <MenuItem
         icon={LandmarkIcon}
         title={t('settings.defaultAccount')}
-        value={defaultAccount && getAccountName(defaultAccount)}
+        value={defaultAccount && getAccountLabel(defaultAccount)}
         onPress={() => runIfAbleToPay(() => setIsOpen(true))}
       />
       {isOpen && (
