@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -5,29 +6,47 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-/** Top to bottom. A layer imports only lower layers, and any repository. */
+/** Top to bottom. A module imports only the modules of lower layers, types and repositories included. */
+const MODULE_LAYERS = [
+  ['userLifecycle'],
+  ['accountLinks', 'terminal', 'history', 'push', 'disputes', 'reconciliation'],
+  ['payments', 'transfers', 'tax'],
+  ['transactions', 'presentCodes', 'paymentRequests'],
+  ['aliases'],
+  ['accounts', 'kyc'],
+  ['auth', 'fraud'],
+  ['sms'],
+  ['users', 'merchants', 'banks', 'events', 'outbox', 'verification'],
+];
+
 const LAYERS = [
-  ['console', 'jobs', 'webhooks'],
-  ['modules/{payments,transfers,tax,history,push,users}'],
-  ['modules/{transactions,presentCodes,merchants}'],
-  ['modules/{accounts,aliases,kyc}'],
-  ['modules/auth'],
-  ['modules/{fraud,events,banks,notices,verification}'],
-  ['gateways', 'http'],
+  ['jobs'],
+  ['console', 'portal', 'pages', 'webhooks'],
+  ['sites'],
+  ...MODULE_LAYERS.map((names) => names.map((name) => `modules/${name}`)),
+  ['http'],
+  ['gateways'],
   ['db', 'text'],
-].map((directories) => directories.map(getSourceGlob));
+].map((directories) => directories.map((directory) => `src/${directory}`));
 
-const REPOSITORY_GLOB = getSourceGlob('modules') + '/*[rR]epository.ts';
-
-function getSourceGlob(directory) {
-  return `${import.meta.dirname}/src/${directory}/**`;
+const unlistedModules = readdirSync(
+  `${import.meta.dirname}/src/modules`
+).filter((name) => !MODULE_LAYERS.flat().includes(name));
+if (unlistedModules.length > 0) {
+  throw new Error(`MODULE_LAYERS lacks ${unlistedModules.join(', ')}`);
 }
 
-const layerZones = LAYERS.slice(1).map((target, index) => ({
-  target,
-  from: LAYERS.slice(0, index + 1).flat(),
-  except: [REPOSITORY_GLOB],
-}));
+const layerZones = LAYERS.flatMap((directories, index) =>
+  directories.map((target) => ({
+    target,
+    from: [
+      'dev',
+      ...LAYERS.slice(0, index + 1)
+        .flat()
+        .filter((directory) => directory !== target),
+    ],
+  }))
+);
 
 export default defineConfig([
   { ignores: ['dist/', 'src/types/*Schema.d.ts'] },
@@ -74,6 +93,10 @@ export default defineConfig([
           basePath: import.meta.dirname,
           zones: [
             { target: 'src', from: ['dev', 'test', 'bench'] },
+            {
+              target: ['src/types', 'src/dependencies.ts'],
+              from: 'src/modules',
+            },
             ...layerZones,
           ],
         },
@@ -90,7 +113,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['src/{console,modules}/*/*[rR]epository.ts'],
+    files: ['src/{console,portal,modules}/*/*[rR]epository.ts'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -10,7 +10,8 @@ info:
 
     A money call that is refused before its transaction exists returns a 4xx `Error`.
     After that it returns the transaction, whatever its `status`: 201 when the call
-    created it, and 200 when the `Idempotency-Key` had been used before.
+    created it, and 200 when the `Idempotency-Key` had been used before. After a 5xx,
+    such as the 503 of an overloaded server, the result is unknown: finalize the key.
 security:
   - sessionToken: []
 
@@ -21,7 +22,7 @@ paths:
       security: []
       responses:
         '200':
-          description: The server can reach its database.
+          description: The server's database answers and accepts writes.
           content:
             application/json:
               schema:
@@ -963,6 +964,7 @@ components:
         - PAYLOAD_TOO_LARGE
         - RATE_LIMITED
         - GATEWAY_UNAVAILABLE
+        - SERVICE_UNAVAILABLE
         - INTERNAL_ERROR
         # Tokens (401)
         - UNAUTHENTICATED
@@ -1055,6 +1057,7 @@ components:
         - REVIEW_DECLINED
         - REVIEW_EXPIRED
         - CANCELLED
+        - MERCHANT_CLOSED
         - ACCOUNT_NOT_ACTIVE
         - USER_SUSPENDED
         - PIN_LOCKED

@@ -1,7 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import mysql from 'mysql2/promise';
+import { parseDatabaseSettings, type DatabaseSettings } from '../src/config.js';
+import {
+  getConnectionOptions,
+  getDatabaseName,
+} from '../src/db/connectionOptions.js';
 import { migrateDatabase } from '../src/db/migrations.js';
-import { getConnectionOptions, getDatabaseName } from '../src/db/pool.js';
+import { Pool } from '../src/db/Pool.js';
+import { MINUTE_MS } from '../src/time.js';
 import { createDevEnvironment } from './environment.js';
 
 class DatabaseUnreachableError extends Error {
@@ -14,6 +20,19 @@ class DatabaseUnreachableError extends Error {
   }
 }
 
+function getDatabaseSettings(databaseUrl: string): DatabaseSettings {
+  return parseDatabaseSettings({ ...process.env, DATABASE_URL: databaseUrl });
+}
+
+/** Returns a pool for development tools, whose bulk statements outlast the server's timeout. */
+export function createToolPool(databaseUrl: string, connectionCount = 2): Pool {
+  return new Pool({
+    ...getDatabaseSettings(databaseUrl),
+    DATABASE_POOL_SIZE: connectionCount,
+    DATABASE_TIMEOUT_MS: 10 * MINUTE_MS,
+  });
+}
+
 /** `sql` has one `??` placeholder, for the name of the database. */
 async function executeOnServer(
   databaseUrl: string,
@@ -21,7 +40,7 @@ async function executeOnServer(
 ): Promise<void> {
   const serverUrl = new URL('/', databaseUrl).href;
   const connection = await mysql
-    .createConnection(getConnectionOptions(serverUrl))
+    .createConnection(getConnectionOptions(getDatabaseSettings(serverUrl)))
     .catch((error: unknown) => {
       throw new DatabaseUnreachableError(databaseUrl, error);
     });
@@ -35,7 +54,7 @@ async function executeOnServer(
 /** Creates the database if it is absent, and migrates it. */
 async function prepareDatabase(databaseUrl: string): Promise<void> {
   await executeOnServer(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ??');
-  await migrateDatabase(databaseUrl);
+  await migrateDatabase(getDatabaseSettings(databaseUrl));
 }
 
 /** Like `prepareDatabase`, but an unreachable server ends the process with one line. */
@@ -67,7 +86,7 @@ export async function createEmptyDatabase(): Promise<string> {
 /** Returns the URL of a new migrated database. */
 export async function createTemporaryDatabase(): Promise<string> {
   const databaseUrl = await createEmptyDatabase();
-  await migrateDatabase(databaseUrl);
+  await migrateDatabase(getDatabaseSettings(databaseUrl));
   return databaseUrl;
 }
 

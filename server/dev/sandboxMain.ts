@@ -1,14 +1,15 @@
-import { SETTING_NAMES, type Environment } from '../src/config.js';
 import { prepareDatabaseOrExit } from './database.js';
 import { createDevEnvironment } from './environment.js';
 import { startSandbox } from './sandbox/index.js';
+import { loadOrGenerateKeys, writeSettings } from './settingsFile.js';
 
 // Not the database of `npm run dev`, where the reviewer would stay disabled.
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/jikapay_sandbox';
 
-// Runs the sandbox alone, for a built server that listens on HOST and PORT.
-// Its standard output is that server's .env file.
+// Runs the sandbox alone, and writes the settings of a built server that listens on HOST and PORT.
+const settingsPath = process.env.SANDBOX_ENV_FILE ?? '.env.sandbox';
 const environment = createDevEnvironment({
+  ...loadOrGenerateKeys(settingsPath),
   DATABASE_URL: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
   LOG_LEVEL: 'silent',
 });
@@ -18,11 +19,9 @@ sandbox.apiUrls.push(`http://${environment.HOST}:${environment.PORT}`);
 sandbox.state.updateSettings({ isReviewerEnabled: false });
 sandbox.startJobs();
 
-const settings: Environment = {
+writeSettings(settingsPath, {
   ...sandbox.serverEnvironment,
   LOG_LEVEL: 'info',
-};
-console.log(
-  SETTING_NAMES.map((name) => `${name}="${settings[name] ?? ''}"`).join('\n')
-);
-console.error(`Sandbox  ${sandbox.url}`);
+});
+console.error(`Sandbox  ${sandbox.url}
+Server   ENV_FILE=${settingsPath} npm start`);

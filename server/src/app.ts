@@ -1,30 +1,36 @@
 import express, { Router, type Express } from 'express';
 import helmet from 'helmet';
 import { createAuthentication } from './authentication.js';
+import { createTokenLimit, createUploadLimits } from './concurrencyLimits.js';
+import { assertWritable } from './db/health.js';
 import type { Dependencies } from './dependencies.js';
+import { attachAdmissionSignal } from './http/abortSignal.js';
 import { disableCaching } from './http/cacheControl.js';
 import { handleError } from './http/errorHandler.js';
 import type { ApiResponse } from './http/operation.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRequestValidator } from './http/requestValidator.js';
+import { addAccountLinkRoutes } from './modules/accountLinks/routes.js';
 import { addAccountRoutes } from './modules/accounts/routes.js';
 import { addAliasRoutes } from './modules/aliases/routes.js';
 import { addAuthRoutes } from './modules/auth/routes.js';
+import { addUserRoutes } from './modules/auth/userRoutes.js';
 import { addBankRoutes } from './modules/banks/routes.js';
 import { addHistoryRoutes } from './modules/history/routes.js';
 import { addKycRoutes } from './modules/kyc/routes.js';
 import { paymentHandler, refundHandler } from './modules/payments/handlers.js';
-import { addMerchantRoutes } from './modules/payments/merchantRoutes.js';
 import { addPaymentRoutes } from './modules/payments/routes.js';
 import { addPresentCodeRoutes } from './modules/presentCodes/routes.js';
 import { addPushRoutes } from './modules/push/routes.js';
 import { taxPaymentHandler } from './modules/tax/handler.js';
 import { addTaxRoutes } from './modules/tax/routes.js';
-import type { TransactionHandlers } from './modules/transactions/handler.js';
+import { addTerminalRoutes } from './modules/terminal/routes.js';
 import { addTransactionRoutes } from './modules/transactions/routes.js';
 import { transferHandler } from './modules/transfers/handler.js';
 import { addTransferRoutes } from './modules/transfers/routes.js';
-import { addUserRoutes } from './modules/users/routes.js';
+import { addPinResetRoutes } from './modules/userLifecycle/pinResetRoutes.js';
+import { addUserLifecycleRoutes } from './modules/userLifecycle/routes.js';
+import type { TransactionHandlers } from './types/transactionHandler.js';
 import { createWebhookRouter } from './webhooks/routes.js';
 
 export const transactionHandlers: TransactionHandlers = {
@@ -37,7 +43,7 @@ export const transactionHandlers: TransactionHandlers = {
 function createApiRouter(dependencies: Dependencies): Router {
   const router = Router({ caseSensitive: true });
   addPaymentRoutes(router, dependencies);
-  addMerchantRoutes(router, dependencies);
+  addTerminalRoutes(router, dependencies);
   addTransferRoutes(router, dependencies);
   addTaxRoutes(router, dependencies);
   addPushRoutes(router, dependencies);
@@ -45,15 +51,18 @@ function createApiRouter(dependencies: Dependencies): Router {
   addTransactionRoutes(router, dependencies);
   addPresentCodeRoutes(router, dependencies);
   addAccountRoutes(router, dependencies);
+  addAccountLinkRoutes(router, dependencies);
   addAliasRoutes(router, dependencies);
   addUserRoutes(router, dependencies);
   addKycRoutes(router, dependencies);
+  addUserLifecycleRoutes(router, dependencies);
+  addPinResetRoutes(router, dependencies);
   addAuthRoutes(router, dependencies);
   addBankRoutes(router);
   router.get(
     '/health',
     async (_request, response: ApiResponse<'getHealth'>) => {
-      await dependencies.pool.query('SELECT 1');
+      await assertWritable(dependencies.pool);
       response.json({ status: 'ok' });
     }
   );
@@ -70,7 +79,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(disableCaching);
   app.use('/webhooks', createWebhookRouter(dependencies));
+  app.use(attachAdmissionSignal);
+  app.use(createTokenLimit());
   app.use(createAuthentication(dependencies));
+  app.use(createUploadLimits());
   app.use(createRequestValidator());
   app.use(createApiRouter(dependencies));
   app.use(handleError);

@@ -9,6 +9,10 @@ import { authenticateMerchant } from './modules/merchants/service.js';
 
 const PUBLIC_PATHS = ['/health', '/auth/sms/start', '/auth/sms/verify'];
 
+export function isTerminalPath(path: string): boolean {
+  return path.startsWith('/merchant/');
+}
+
 /** Identifies the caller before the body is read. A path needs a verified session by default. */
 export function createAuthentication(
   dependencies: Dependencies
@@ -20,7 +24,7 @@ export function createAuthentication(
       return;
     }
     const token = getBearerToken(request);
-    if (path.startsWith('/merchant/')) {
+    if (isTerminalPath(path)) {
       request.merchant = await authenticateMerchant(dependencies, token);
     } else if (path.startsWith('/auth/')) {
       request.session = await authenticateSignIn(dependencies, token);

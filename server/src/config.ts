@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
 const httpUrl = z.url({ protocol: /^https?$/ });
 const secret = z.string().min(32);
 const port = z.coerce.number().int().min(0).max(65_535);
@@ -13,10 +15,13 @@ const configSchema = z.object({
   CONSOLE_PORT: port,
   TRUSTED_PROXY_COUNT: proxyCount,
   CONSOLE_TRUSTED_PROXY_COUNT: proxyCount,
+  PUBLIC_URL: httpUrl.transform((url) => url.replace(/\/$/, '')).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_CA_FILE: z.string().optional(),
   DATABASE_POOL_SIZE: positiveInteger.default(32),
+  DATABASE_TIMEOUT_MS: positiveInteger.default(5000),
 
   ENCRYPTION_KEY: z
     .hex()
@@ -45,6 +50,11 @@ const configSchema = z.object({
 });
 
 export type Config = z.infer<typeof configSchema>;
+
+export type DatabaseSettings = Pick<
+  Config,
+  'DATABASE_URL' | 'DATABASE_CA_FILE'
+>;
 
 export type Environment = Record<string, string | undefined>;
 
@@ -81,7 +91,33 @@ export function parseConfig(environment: Environment): Config {
   return parseEnvironment(configSchema, environment);
 }
 
-export function parseDatabaseUrl(environment: Environment): string {
-  const schema = configSchema.pick({ DATABASE_URL: true });
-  return parseEnvironment(schema, environment).DATABASE_URL;
+export function parseDatabaseSettings(
+  environment: Environment
+): DatabaseSettings {
+  const schema = configSchema.pick({
+    DATABASE_URL: true,
+    DATABASE_CA_FILE: true,
+  });
+  return parseEnvironment(schema, environment);
+}
+
+export function isLoopbackUrl(url: string): boolean {
+  return LOOPBACK_HOST_PATTERN.test(new URL(url).hostname);
+}
+
+/** Gateway calls carry bank tokens and sign-in codes, so they leave the host only over TLS. */
+export function assertGatewaysUseHttps(config: Config): void {
+  const insecureNames = Object.entries(config)
+    .filter(([name]) => name.endsWith('_GATEWAY_URL'))
+    .filter(
+      ([, url]) =>
+        new URL(String(url)).protocol !== 'https:' &&
+        !isLoopbackUrl(String(url))
+    )
+    .map(([name]) => name);
+  if (insecureNames.length > 0) {
+    throw new ConfigError(
+      `${insecureNames.join(', ')} must use https, unless the host is a loopback address`
+    );
+  }
 }

@@ -23,3 +23,16 @@ export function createNotFoundError(
 ): ApiError {
   return new ApiError('NOT_FOUND', `${resourceName} ${id} does not exist`);
 }
+
+/** A 503, because a 4xx on a money call would claim that no request with its key can still move money. */
+export function createUnavailableError(message: string): ApiError {
+  return new ApiError('SERVICE_UNAVAILABLE', message, { retryAfterSeconds: 1 });
+}
+
+/** Throws a refusal that was returned as a value, so that its database transaction could commit. */
+export function throwIfRefused<Result>(result: Result | ApiError): Result {
+  if (result instanceof ApiError) {
+    throw result;
+  }
+  return result;
+}

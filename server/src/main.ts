@@ -1,5 +1,6 @@
 import { runCommand } from './command.js';
-import { parseConfig } from './config.js';
+import { assertGatewaysUseHttps, parseConfig } from './config.js';
+import { assertMigrated } from './db/migrations.js';
 import type { Dependencies } from './dependencies.js';
 import {
   closeDependencies,
@@ -25,12 +26,11 @@ function startShutdownTimeout({ config, logger }: Dependencies): void {
 }
 
 await runCommand(async () => {
-  const dependencies = createDependencies(
-    parseConfig(process.env),
-    systemClock
-  );
-  const { pool, logger } = dependencies;
-  await pool.query('SELECT 1');
+  const config = parseConfig(process.env);
+  assertGatewaysUseHttps(config);
+  await assertMigrated(config);
+  const dependencies = createDependencies(config, systemClock);
+  const { logger } = dependencies;
   const stopSignal = waitForStopSignal();
   const server = await startServer(dependencies);
   logger.info(

@@ -1,8 +1,10 @@
 import { runCommand } from './command.js';
-import { parseDatabaseUrl } from './config.js';
+import { parseDatabaseSettings } from './config.js';
 import { migrateDatabase } from './db/migrations.js';
 
 await runCommand(async () => {
-  const migrationCount = await migrateDatabase(parseDatabaseUrl(process.env));
+  const migrationCount = await migrateDatabase(
+    parseDatabaseSettings(process.env)
+  );
   console.log(`Applied ${migrationCount} migrations`);
 });

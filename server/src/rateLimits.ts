@@ -1,10 +1,8 @@
-import type { Pool } from 'mysql2/promise';
-import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from './config.js';
-import { batchLookups } from './db/batching.js';
-import { getDatabaseName } from './db/pool.js';
-import { ApiError } from './errors.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
+import { getDatabaseName } from './db/connectionOptions.js';
+import type { Pool } from './db/Pool.js';
+import { RateLimiter } from './db/RateLimiter.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 export type RateLimiters = Record<
   | 'codesPerRecipient'
@@ -16,7 +14,7 @@ export type RateLimiters = Record<
   | 'unknownPresentCodesPerMerchant'
   | 'operatorSignInsPerUsername'
   | 'operatorSignInsPerAddress',
-  RateLimiterMySQL
+  RateLimiter
 >;
 
 export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
@@ -24,17 +22,12 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     keyPrefix: string,
     maxCount: number,
     windowMs: number
-  ): RateLimiterMySQL {
-    return new RateLimiterMySQL({
-      storeClient: pool.pool,
-      storeType: 'pool',
-      dbName: getDatabaseName(config.DATABASE_URL),
-      tableName: 'rate_limits',
-      tableCreated: true,
-      clearExpiredByTimeout: false,
+  ): RateLimiter {
+    return new RateLimiter(pool, {
+      databaseName: getDatabaseName(config.DATABASE_URL),
       keyPrefix,
-      points: maxCount,
-      duration: windowMs / SECOND_MS,
+      maxCount,
+      windowMs,
     });
   }
 
@@ -53,43 +46,4 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     operatorSignInsPerUsername: createLimiter('operator', 5, 15 * MINUTE_MS),
     operatorSignInsPerAddress: createLimiter('console', 30, 15 * MINUTE_MS),
   };
-}
-
-/**
- * Counts one use of `key`, and throws `RATE_LIMITED` above the limit.
- * It takes its own pool connection, so call it outside a database transaction.
- */
-export async function consumeRateLimit(
-  limiter: RateLimiterMySQL,
-  key: string
-): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (rejection) {
-    if (rejection instanceof RateLimiterRes) {
-      throw new ApiError(
-        'RATE_LIMITED',
-        `Rate limit "${limiter.keyPrefix}" allows ${limiter.points} requests in ${limiter.duration} s`,
-        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS) }
-      );
-    }
-    throw rejection;
-  }
-}
-
-const findRateLimitRow = batchLookups<{
-  key: string;
-  points: number;
-  expire: number;
-}>('SELECT `key`, points, expire FROM rate_limits WHERE `key` IN (?)', 'key');
-
-/** Reads the same count as `limiter.get`, with one query for concurrent calls. */
-export async function getConsumedPoints(
-  pool: Pool,
-  limiter: RateLimiterMySQL,
-  key: string
-): Promise<number> {
-  const row = await findRateLimitRow(pool, limiter.getKey(key));
-  // The rate limiter reads the system time, not the injected clock.
-  return row && row.expire > Date.now() ? row.points : 0;
 }

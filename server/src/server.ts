@@ -2,16 +2,19 @@ import type { Logger } from 'pino';
 import { createApp, transactionHandlers } from './app.js';
 import type { Config } from './config.js';
 import { createConsoleApp } from './console/app.js';
-import { createPool } from './db/pool.js';
+import { Pool } from './db/Pool.js';
 import type { Dependencies } from './dependencies.js';
+import { EventWatcher } from './EventWatcher.js';
 import { createGateways } from './gateways/index.js';
+import { MAX_REQUEST_AGE_MS } from './http/abortSignal.js';
 import { startHttpListener } from './http/listener.js';
 import { createMessageClasses } from './http/messageClasses.js';
 import { JOBS } from './jobs/index.js';
 import { startScheduler } from './jobs/scheduler.js';
+import { KeyedQueue } from './KeyedQueue.js';
 import { createLogger } from './logger.js';
 import { createMetricsRegistry, measureRequests } from './metrics.js';
-import { EventWatcher } from './modules/events/EventWatcher.js';
+import { listLatestEventIds } from './modules/events/repository.js';
 import { createRateLimiters } from './rateLimits.js';
 import type { Clock } from './time.js';
 
@@ -27,15 +30,22 @@ export function createDependencies(
   clock: Clock,
   logger: Logger = createLogger(config.LOG_LEVEL)
 ): Dependencies {
-  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const pool = new Pool(config);
   return {
     config,
     clock,
     logger,
     pool,
+    userQueue: new KeyedQueue({
+      concurrency: 1,
+      maxWaitMs: MAX_REQUEST_AGE_MS,
+    }),
     gateways: createGateways(config),
     rateLimiters: createRateLimiters(pool, config),
-    eventWatcher: new EventWatcher(pool, logger),
+    eventWatcher: new EventWatcher(
+      (userIds) => listLatestEventIds(pool, userIds),
+      logger
+    ),
     transactionHandlers,
   };
 }

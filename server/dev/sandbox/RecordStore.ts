@@ -1,5 +1,5 @@
-import type { Pool } from 'mysql2/promise';
 import pLimit from 'p-limit';
+import type { Pool } from '../../src/db/Pool.js';
 import { selectRows } from '../../src/db/queries.js';
 
 interface StoredRecord {

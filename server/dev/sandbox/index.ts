@@ -1,12 +1,12 @@
 import { EventEmitter } from 'node:events';
 import express from 'express';
 import { parseConfig, type Environment } from '../../src/config.js';
-import { createPool } from '../../src/db/pool.js';
 import { handleError } from '../../src/http/errorHandler.js';
 import { startHttpListener } from '../../src/http/listener.js';
 import { createRequestLogger } from '../../src/http/requestLogger.js';
 import { startScheduler, type Scheduler } from '../../src/jobs/scheduler.js';
 import { closeDependencies, createDependencies } from '../../src/server.js';
+import { createToolPool } from '../database.js';
 import type { DevEnvironment } from '../environment.js';
 import type { AdjustableClock, Sandbox } from './context.js';
 import { createControlRouter } from './controlRoutes.js';
@@ -39,7 +39,7 @@ function createAdjustableClock(state: SandboxState): AdjustableClock {
 export async function startSandbox(
   environment: DevEnvironment
 ): Promise<RunningSandbox> {
-  const statePool = createPool(environment.DATABASE_URL, 1);
+  const statePool = createToolPool(environment.DATABASE_URL);
   const state = await loadState(statePool);
   const clock = createAdjustableClock(state);
 

@@ -1,4 +1,4 @@
-import type { Pool } from 'mysql2/promise';
+import type { Pool } from '../../src/db/Pool.js';
 import type {
   GatewaySchemas,
   Network,

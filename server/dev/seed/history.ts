@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { Session } from '../../src/modules/auth/sessionRepository.js';
-import { formatStoreCode } from '../../src/modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
 import { refundPayment } from '../../src/modules/payments/refundService.js';
 import { submitPayment } from '../../src/modules/payments/service.js';
 import { submitTaxPayment } from '../../src/modules/tax/service.js';
@@ -111,7 +111,7 @@ async function submitEntry(
       message: entry.message,
     });
   } else {
-    const qrPayload = formatStoreCode(entry.merchant);
+    const qrPayload = formatMerchantQrCode(entry.merchant);
     const { transaction } = await submitPayment(dependencies, caller, {
       qrPayload,
       accountId,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { generateDigits } from '../../src/crypto.js';
-import { formatStoreCode } from '../../src/modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
 import {
   closeMerchant,
   findMerchantByCode,
@@ -65,7 +65,7 @@ export async function createTestMerchant(
   const testMerchant = {
     merchantId: merchant.id,
     storeName: merchant.storeName,
-    qrPayload: formatStoreCode({
+    qrPayload: formatMerchantQrCode({
       merchantCode: merchant.merchantCode,
       amountYen,
     }),

@@ -1,4 +1,4 @@
-import { formatStoreCode } from '../../src/modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
 import { TAX_ITEM_NUMBERS } from '../sandbox/taxNetwork.js';
 import { SAMPLE_MERCHANTS } from './merchants.js';
 import { createSlipPayload, type SlipOptions } from './taxSlips.js';
@@ -53,15 +53,18 @@ const SAMPLE_SLIPS: [string, SlipOptions][] = [
 export function listSampleCodes(): SampleCode[] {
   const { cafe, grocery, closed } = SAMPLE_MERCHANTS;
   return [
-    { title: `Store: ${cafe.storeName}`, qrPayload: formatStoreCode(cafe) },
+    {
+      title: `Store: ${cafe.storeName}`,
+      qrPayload: formatMerchantQrCode(cafe),
+    },
     {
       title: 'Store: fixed amount',
-      qrPayload: formatStoreCode({ ...grocery, amountYen: 864 }),
+      qrPayload: formatMerchantQrCode({ ...grocery, amountYen: 864 }),
     },
-    { title: 'Store: closed', qrPayload: formatStoreCode(closed) },
+    { title: 'Store: closed', qrPayload: formatMerchantQrCode(closed) },
     {
       title: 'Store: not a Jikapay merchant',
-      qrPayload: formatStoreCode({ merchantCode: '9'.repeat(29) }),
+      qrPayload: formatMerchantQrCode({ merchantCode: '9'.repeat(29) }),
     },
     ...SAMPLE_SLIPS.map(([title, options], index) => ({
       title,

@@ -1,11 +1,12 @@
 import sharp from 'sharp';
 import { z } from 'zod';
+import type { Config } from '../../src/config.js';
 import { computeHash, generateSecret } from '../../src/crypto.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { LIMITS } from '../../src/limits.js';
-import { refreshLink } from '../../src/modules/accounts/linkResultService.js';
-import { linkAccount } from '../../src/modules/accounts/linkService.js';
+import { refreshLink } from '../../src/modules/accountLinks/resultService.js';
+import { linkAccount } from '../../src/modules/accountLinks/service.js';
 import { changeAccount } from '../../src/modules/accounts/service.js';
 import { hashNewPin } from '../../src/modules/auth/pinHash.js';
 import {
@@ -16,9 +17,8 @@ import {
   activateSession,
   authenticateSignIn,
   createSession,
-  runWithUserLock,
+  runWithSessionUser,
 } from '../../src/modules/auth/sessionService.js';
-import { createUserRecord } from '../../src/modules/auth/userRecordService.js';
 import { getLatestEventId } from '../../src/modules/events/repository.js';
 import { decideKycCase } from '../../src/modules/kyc/reviewService.js';
 import { storeKycCase } from '../../src/modules/kyc/service.js';
@@ -27,6 +27,7 @@ import {
   type KycSubmission,
 } from '../../src/modules/kyc/submission.js';
 import { updateUser } from '../../src/modules/users/repository.js';
+import { createUserRecord } from '../../src/modules/users/service.js';
 import { parsePhone } from '../../src/text/phone.js';
 import { decideAuthorization } from '../sandbox/bankNetwork.js';
 import type { Sandbox } from '../sandbox/context.js';
@@ -79,6 +80,17 @@ const placeholderJpeg = await sharp({
   .jpeg()
   .toBuffer();
 
+/** By `PIN_HASH_SECRET`. One hash costs more than the rest of a test user. */
+const testPinHashes = new Map<string, string>();
+
+async function hashTestPin(config: Config): Promise<string> {
+  const pinHash =
+    testPinHashes.get(config.PIN_HASH_SECRET) ??
+    (await hashNewPin(config, TEST_PIN));
+  testPinHashes.set(config.PIN_HASH_SECRET, pinHash);
+  return pinHash;
+}
+
 function createKycSubmission({
   fullName = '山田 太郎',
   fullNameKana = 'ヤマダ タロウ',
@@ -109,7 +121,7 @@ async function signUp(
   language: 'ja' | 'en'
 ): Promise<string> {
   const now = dependencies.clock.now();
-  const pinHash = await hashNewPin(dependencies.config, TEST_PIN);
+  const pinHash = await hashTestPin(dependencies.config);
   const token = await runInTransaction(
     dependencies.pool,
     async (connection) => {
@@ -118,7 +130,7 @@ async function signUp(
     }
   );
   const session = await authenticateSignIn(dependencies, token);
-  await runWithUserLock(
+  await runWithSessionUser(
     dependencies,
     session,
     async (connection, lockedUser) => {
@@ -144,7 +156,7 @@ async function verifyIdentity(
   if (kycStatus === 'none') {
     return;
   }
-  const kycCase = await runWithUserLock(
+  const kycCase = await runWithSessionUser(
     dependencies,
     session,
     async (connection, user) => {

@@ -7,7 +7,7 @@ import { getText } from './input.js';
 import type { OperatorSession } from './operators/sessionRepository.js';
 import { resumeSession } from './operators/sessionService.js';
 
-declare module 'node:http' {
+declare module 'http' {
   interface IncomingMessage {
     operatorSession?: OperatorSession;
   }

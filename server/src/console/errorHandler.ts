@@ -56,7 +56,7 @@ export function renderError(
     request.log.error({ error }, 'Request failed');
   }
   renderPage(response.status(status), 'error', {
-    ...(ERROR_TEXTS[status] ?? INVALID_REQUEST_TEXT),
+    ...(ERROR_TEXTS[Math.min(status, 500)] ?? INVALID_REQUEST_TEXT),
     requestId: response.get('X-Request-Id'),
   });
 }

@@ -1,9 +1,9 @@
 import type { FraudFlag } from '../modules/fraud/repository.js';
 import type { ImageKind, KycCase } from '../modules/kyc/repository.js';
 import type { Merchant } from '../modules/merchants/repository.js';
-import type { User } from '../modules/users/repository.js';
 import type { Schemas } from '../types/api.js';
 import type { TransactionDetails } from '../types/transaction.js';
+import type { User } from '../types/user.js';
 
 /** The content of a badge or a banner. `tone` is a CSS class. */
 export interface TonedText {
@@ -93,6 +93,7 @@ export const LABELS = {
     BANK_LIMIT_EXCEEDED: '金融機関の上限額を超過',
     BANK_UNAVAILABLE: '金融機関がメンテナンス中',
     CONSENT_REVOKED: '金融機関が連携を解除',
+    MERCHANT_CLOSED: '加盟店が取扱終了',
     RECIPIENT_UNAVAILABLE: '送金先が受け取れない状態',
     TAX_SLIP_ALREADY_PAID: '納付済みの納付書',
     TAX_SLIP_REFUSED: '収納機関が納付書を受け付けず',

@@ -13,9 +13,9 @@ export interface Queryable {
   query(sql: string, values?: SqlList): Promise<QueryResult>;
 }
 
-/** A connection inside a database transaction. */
+/** A connection inside a database transaction. Only `runInTransaction` creates one. */
 export interface Connection extends Queryable {
-  commit(): Promise<void>;
+  isInTransaction: true;
 }
 
 /** Converts the BOOLEAN columns. mysql2's `typeCast` would allocate closures for every column of every result. */
@@ -99,24 +99,18 @@ export async function executeListStatement(
   return (result as ResultSetHeader).affectedRows;
 }
 
-/** Expands the single `VALUES ?` of `sql`. */
-export async function insertRows(
-  database: Queryable,
-  sql: string,
-  rows: SqlValue[][]
-): Promise<void> {
-  await database.query(sql, [rows]);
-}
-
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
-async function catchDuplicateKey(
-  insertion: Promise<unknown>
+/** Returns false if the row would duplicate a unique key. */
+export async function insertUnlessDuplicate(
+  database: Queryable,
+  sql: string,
+  values: SqlValue[]
 ): Promise<boolean> {
   try {
-    await insertion;
+    await database.execute(sql, values);
     return true;
   } catch (error) {
     if (hasErrorCode(error, 'ER_DUP_ENTRY')) {
@@ -124,22 +118,4 @@ async function catchDuplicateKey(
     }
     throw error;
   }
-}
-
-/** Returns false if the row would duplicate a unique key. */
-export function insertUnlessDuplicate(
-  database: Queryable,
-  sql: string,
-  values: SqlValue[]
-): Promise<boolean> {
-  return catchDuplicateKey(executeStatement(database, sql, values));
-}
-
-/** Inserts nothing and returns false if any row would duplicate a unique key. */
-export function insertRowsUnlessDuplicate(
-  database: Queryable,
-  sql: string,
-  rows: SqlValue[][]
-): Promise<boolean> {
-  return catchDuplicateKey(insertRows(database, sql, rows));
 }

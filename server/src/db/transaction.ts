@@ -1,27 +1,30 @@
-import type { Pool } from 'mysql2/promise';
 import { ApiError } from '../errors.js';
+import { DatabaseUnavailableError } from './availability.js';
+import type { Pool } from './Pool.js';
 import { hasErrorCode, type Connection } from './queries.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
 type TransactionCallback<Result> = (connection: Connection) => Promise<Result>;
 
-async function attemptTransaction<Result>(
+function attemptTransaction<Result>(
   pool: Pool,
   callback: TransactionCallback<Result>
 ): Promise<Result> {
-  const connection = await pool.getConnection();
-  try {
-    await connection.beginTransaction();
-    const result = await callback(connection);
-    await connection.commit();
-    return result;
-  } catch (error) {
-    await connection.rollback().catch(() => connection.destroy());
-    throw error;
-  } finally {
-    connection.release();
-  }
+  return pool.runWithConnection(async (connection) => {
+    await connection.query('BEGIN');
+    try {
+      const result = await callback({ ...connection, isInTransaction: true });
+      await connection.query('COMMIT');
+      return result;
+    } catch (error) {
+      // The pool closes an unavailable connection, which also rolls it back.
+      if (!(error instanceof DatabaseUnavailableError)) {
+        await connection.query('ROLLBACK');
+      }
+      throw error;
+    }
+  });
 }
 
 /**
@@ -46,22 +49,19 @@ export async function runInTransaction<Result>(
   }
 }
 
-/**
- * If `callback` throws an `ApiError`, only its own writes are rolled back, and
- * the transaction's earlier writes are committed.
- */
-export async function runAfterSavepoint<Result>(
+/** If `callback` throws an `ApiError`, rolls back only its writes and returns the error. */
+export async function catchRefusal<Result>(
   connection: Connection,
   callback: () => Promise<Result>
-): Promise<Result> {
+): Promise<Result | ApiError> {
   await connection.query('SAVEPOINT before_callback');
   try {
     return await callback();
   } catch (error) {
-    if (error instanceof ApiError) {
-      await connection.query('ROLLBACK TO before_callback');
-      await connection.commit();
+    if (!(error instanceof ApiError)) {
+      throw error;
     }
-    throw error;
+    await connection.query('ROLLBACK TO before_callback');
+    return error;
   }
 }

@@ -1,5 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
-import { ApiError } from '../errors.js';
+import { DatabaseUnavailableError } from '../db/availability.js';
+import { ApiError, createUnavailableError } from '../errors.js';
 import { GatewayError } from '../gateways/httpClient.js';
 import type { Schemas } from '../types/api.js';
 import { ERROR_STATUSES } from './errorStatuses.js';
@@ -20,6 +21,9 @@ function toApiError(error: unknown): ApiError {
       'GATEWAY_UNAVAILABLE',
       'An external network did not respond'
     );
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return createUnavailableError('The database is unavailable');
   }
   if (!isClientError(error)) {
     return new ApiError('INTERNAL_ERROR', 'Internal server error');

@@ -20,10 +20,12 @@ export type ApiRequest<Id extends OperationId> = Request<
 
 export type ApiResponse<Id extends OperationId> = Response<ResponseBody<Id>>;
 
+export function findBearerToken(request: IncomingMessage): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
 export function getBearerToken(request: IncomingMessage): string {
-  const token = /^Bearer (\S+)$/i.exec(
-    request.headers.authorization ?? ''
-  )?.[1];
+  const token = findBearerToken(request);
   if (!token) {
     throw new ApiError(
       'UNAUTHENTICATED',

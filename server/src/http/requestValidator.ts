@@ -36,6 +36,40 @@ function translateUploadError(
   );
 }
 
+/** The validator attaches the operation that a request matched. */
+type ValidatedRequest = Request & {
+  openapi?: { schema: { requestBody?: object } };
+};
+
+/** The validator ignores the body of an operation that takes none. */
+function refuseUndeclaredBody(
+  request: ValidatedRequest,
+  _response: Response,
+  next: NextFunction
+): void {
+  const hasFields = request.is('json')
+    ? Object.keys(request.body ?? {}).length > 0
+    : Number(request.get('Content-Length')) > 0;
+  if (hasFields && !request.openapi?.schema.requestBody) {
+    throw new ApiError('INVALID_REQUEST', 'This operation takes no body');
+  }
+  next();
+}
+
+/** The validator coerces "Infinity" to an integer, and then skips its bounds. */
+function refuseInfiniteNumbers(
+  request: Request,
+  _response: Response,
+  next: NextFunction
+): void {
+  for (const [name, value] of Object.entries<unknown>(request.query)) {
+    if (typeof value === 'number' && !Number.isFinite(value)) {
+      throw new ApiError('INVALID_REQUEST', `${name} must be finite`);
+    }
+  }
+  next();
+}
+
 /** Parses the body, and refuses any request that `openapi.yaml` does not describe. */
 export function createRequestValidator(): (
   RequestHandler | ErrorRequestHandler
@@ -55,5 +89,7 @@ export function createRequestValidator(): (
       },
     }),
     translateUploadError,
+    refuseUndeclaredBody,
+    refuseInfiniteNumbers,
   ];
 }

@@ -3,8 +3,8 @@ import type { Dependencies } from '../dependencies.js';
 import {
   lockUncheckedLinks,
   markLinkChecked,
-} from '../modules/accounts/linkRepository.js';
-import { refreshLink } from '../modules/accounts/linkResultService.js';
+} from '../modules/accountLinks/repository.js';
+import { refreshLink } from '../modules/accountLinks/resultService.js';
 import { addMilliseconds, SECOND_MS } from '../time.js';
 import { processBatch } from './scheduler.js';
 

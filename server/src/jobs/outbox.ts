@@ -19,7 +19,7 @@ const TASK_GATEWAYS: Record<OutboxTask['type'], OutboxGateway> = {
   deregisterAlias: 'transfer',
 };
 
-async function sendNotice(
+async function sendQueuedSms(
   { gateways, clock, logger }: Dependencies,
   { recipient, text, expiresAtMs }: Extract<OutboxTask, { type: 'sendSms' }>
 ): Promise<void> {
@@ -37,7 +37,7 @@ function executeTask(
   const { gateways } = dependencies;
   switch (task.type) {
     case 'sendSms':
-      return sendNotice(dependencies, task);
+      return sendQueuedSms(dependencies, task);
     case 'revokeAuthorization':
       return gateways.bank.revokeAuthorization(task.linkId);
     case 'registerAlias':

@@ -1,11 +1,12 @@
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
-import { applyConsentRevocation } from '../modules/accounts/linkResultService.js';
+import { findLink } from '../modules/accountLinks/repository.js';
+import { applyConsentRevocation } from '../modules/accountLinks/resultService.js';
 import { getHandler } from '../modules/transactions/handler.js';
 import { applyOutcome } from '../modules/transactions/outcomes.js';
 import { findTransaction } from '../modules/transactions/repository.js';
 import { recordIncomingTransfer } from '../modules/transfers/incomingService.js';
-import type { Network, Outcome } from '../types/gateway.js';
+import type { GatewaySchemas, Network, Outcome } from '../types/gateway.js';
 import type { Webhook } from './schema.js';
 
 async function applyLateOutcome(
@@ -24,6 +25,18 @@ async function applyLateOutcome(
   await applyOutcome(dependencies, transaction, outcome);
 }
 
+async function applyIncomingTransfer(
+  dependencies: Dependencies,
+  webhook: GatewaySchemas['TransferReceivedWebhook']
+): Promise<void> {
+  const { authorizationReference } = webhook;
+  const link = await findLink(dependencies.pool, authorizationReference);
+  if (!link) {
+    throw createNotFoundError('Authorization', authorizationReference);
+  }
+  await recordIncomingTransfer(dependencies, link, webhook);
+}
+
 /** Resolves after the commit. Safe to repeat and to reorder. */
 export function applyWebhook(
   dependencies: Dependencies,
@@ -34,7 +47,7 @@ export function applyWebhook(
     case 'outcomeChanged':
       return applyLateOutcome(dependencies, network, webhook);
     case 'transferReceived':
-      return recordIncomingTransfer(dependencies, webhook);
+      return applyIncomingTransfer(dependencies, webhook);
     case 'consentRevoked':
       return applyConsentRevocation(
         dependencies,

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { NOTICE_TEXTS } from '../../src/modules/notices/texts.js';
+import { SMS_TEXTS } from '../../src/modules/sms/texts.js';
 import {
   linkAccount,
   relinkAccount,
@@ -126,7 +126,7 @@ describe('an alias that was created during a network outage', () => {
 
     expect(await listAliases(user)).toEqual([]);
     expect(await listDeliveredTexts(user.phone)).toContain(
-      NOTICE_TEXTS.aliasConflict.ja
+      SMS_TEXTS.aliasConflict.ja
     );
   });
 });

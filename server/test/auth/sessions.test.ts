@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { NOTICE_TEXTS } from '../../src/modules/notices/texts.js';
+import { SMS_TEXTS } from '../../src/modules/sms/texts.js';
 import { DAY_MS, HOUR_MS } from '../../src/time.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { listDeliveredTexts } from '../support/outbox.js';
@@ -79,7 +79,7 @@ describe('signing in on a second device', () => {
     await signIn(user);
 
     expect(await listDeliveredTexts(user.phone)).toContain(
-      NOTICE_TEXTS.newSignIn.ja
+      SMS_TEXTS.newSignIn.ja
     );
   });
 

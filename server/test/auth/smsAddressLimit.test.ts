@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { endOutage, startOutage } from '../support/outbox.js';
 import { generatePhone, postSmsStart } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -26,6 +27,14 @@ describe('the daily SMS limit per address, behind one proxy', () => {
     ]);
 
     expect(statuses).toEqual([200, 200, 429]);
+  });
+
+  it('does not count codes that the gateway did not send', async () => {
+    startOutage('sms');
+    await requestCodes(['192.0.2.9', '192.0.2.9']);
+    endOutage();
+
+    expect(await requestCodes(['192.0.2.9'])).toEqual([200]);
   });
 
   it('counts each client of the proxy separately', async () => {

@@ -9,7 +9,7 @@ import { confirmAction, followLink } from './support/browser.js';
 import { page, useConsolePage } from './support/consolePage.js';
 import {
   getMerchantPath,
-  scanStoreCode,
+  scanMerchantQrCode,
   submitMerchant,
 } from './support/merchants.js';
 
@@ -20,7 +20,7 @@ describe('adding a merchant', () => {
     await submitMerchant(page, { storeName: 'ベーカリー麦' });
 
     const response = await postPayment(await createUser(), {
-      qrPayload: await scanStoreCode(page),
+      qrPayload: await scanMerchantQrCode(page),
     });
 
     expect(response.body).toMatchObject({
@@ -113,7 +113,7 @@ describe('the merchant page', () => {
   it('prints the store code without the controls', async () => {
     await page.emulateMedia({ media: 'print' });
 
-    expect(await scanStoreCode(page)).toBe(merchant.qrPayload);
+    expect(await scanMerchantQrCode(page)).toBe(merchant.qrPayload);
     expect(await page.getByRole('button').count()).toBe(0);
   });
 });

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { suspendUser } from '../../src/modules/users/administrationService.js';
+import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { createPhoneAlias, listAliases } from '../support/receiveAliases.js';
 import { generatePhone, signIn, startSignIn } from '../support/signIn.js';

@@ -1,20 +1,35 @@
-import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { createDevEnvironment } from '../../dev/environment.js';
-import { migrateDatabase } from '../../src/db/migrations.js';
-import { createPool } from '../../src/db/pool.js';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import {
+  createEmptyDatabase,
+  createToolPool,
+  dropDatabase,
+} from '../../dev/database.js';
+import { assertMigrated, migrateDatabase } from '../../src/db/migrations.js';
 import { selectRows } from '../../src/db/queries.js';
 import { runConcurrently } from '../support/concurrency.js';
 
-const MIGRATION_COUNT = readdirSync(
+const MIGRATION_VERSIONS = readdirSync(
   new URL('../../migrations', import.meta.url)
-).length;
+).map((name) => name.split('.')[0]);
 
 const SELECT_TRANSACTIONS = 'SELECT * FROM transactions ORDER BY id';
 
+let settings;
+let pool;
+
+beforeEach(async () => {
+  settings = { DATABASE_URL: await createEmptyDatabase() };
+  pool = createToolPool(settings.DATABASE_URL);
+});
+
+afterEach(async () => {
+  await pool.end();
+  await dropDatabase(settings.DATABASE_URL);
+});
+
 /** Inserts a payment and its refund, in the schema of version 7. */
-async function insertTransactions(pool) {
+async function insertTransactions() {
   await pool.query(
     "INSERT INTO users (id, phone, language, created_at) VALUES ('user', '+819011110001', 'ja', '2026-12-01')"
   );
@@ -31,61 +46,98 @@ async function insertTransactions(pool) {
   );
 }
 
+async function describeSchema() {
+  const [tables] = await pool.query('SHOW TABLES');
+  return Promise.all(
+    tables.map(async (table) => {
+      const [rows] = await pool.query(
+        'SHOW CREATE TABLE ??',
+        Object.values(table)
+      );
+      return rows[0]['Create Table'];
+    })
+  );
+}
+
 describe('migrateDatabase', () => {
-  const serverUrl = new URL('/', createDevEnvironment().DATABASE_URL).href;
-  const pool = createPool(serverUrl, 1);
-  let databaseName;
-  let databaseUrl;
-
-  beforeEach(async () => {
-    databaseName = `jikapay_test_${randomBytes(6).toString('hex')}`;
-    databaseUrl = new URL(databaseName, serverUrl).href;
-    await pool.query('CREATE DATABASE ??', [databaseName]);
-  });
-
-  afterEach(() => pool.query('DROP DATABASE ??', [databaseName]));
-
-  afterAll(() => pool.end());
-
   it('applies every migration to an empty database', async () => {
-    expect(await migrateDatabase(databaseUrl)).toBe(MIGRATION_COUNT);
+    expect(await migrateDatabase(settings)).toBe(MIGRATION_VERSIONS.length);
   });
 
   it('applies nothing when it is repeated', async () => {
-    await migrateDatabase(databaseUrl);
+    await migrateDatabase(settings);
 
-    expect(await migrateDatabase(databaseUrl)).toBe(0);
+    expect(await migrateDatabase(settings)).toBe(0);
   });
 
   it('applies each migration once when instances start together', async () => {
     const appliedCounts = await runConcurrently(3, () =>
-      migrateDatabase(databaseUrl)
+      migrateDatabase(settings)
     );
 
-    expect(appliedCounts.sort()).toEqual([0, 0, MIGRATION_COUNT]);
+    expect(appliedCounts.sort()).toEqual([0, 0, MIGRATION_VERSIONS.length]);
+  });
+
+  it('resumes a migration that was interrupted between two statements', async () => {
+    await migrateDatabase(settings, '7');
+    const expectedSchema = await describeSchema();
+    await pool.query('DROP TABLE audit_entries');
+    await pool.query('ALTER TABLE merchants DROP KEY created_at');
+    await pool.query('DELETE FROM schema_versions WHERE version = 7');
+
+    await migrateDatabase(settings, '7');
+
+    expect(await describeSchema()).toEqual(expectedSchema);
+  });
+
+  it('can repeat every migration whose version was not recorded', async () => {
+    for (const version of MIGRATION_VERSIONS) {
+      await migrateDatabase(settings, version);
+      const expectedSchema = await describeSchema();
+      await pool.query('DELETE FROM schema_versions WHERE version = ?', [
+        version,
+      ]);
+
+      await migrateDatabase(settings, version);
+
+      expect(await describeSchema(), version).toEqual(expectedSchema);
+    }
   });
 
   it('keeps the transactions that version 7 stored', async () => {
-    await migrateDatabase(databaseUrl, '7');
-    await pool.query('USE ??', [databaseName]);
-    await insertTransactions(pool);
+    await migrateDatabase(settings, '7');
+    await insertTransactions();
     const storedRows = await selectRows(pool, SELECT_TRANSACTIONS);
 
-    await migrateDatabase(databaseUrl);
+    await migrateDatabase(settings);
 
     expect(storedRows).toHaveLength(2);
-    expect(await selectRows(pool, SELECT_TRANSACTIONS)).toEqual(storedRows);
+    expect(await selectRows(pool, SELECT_TRANSACTIONS)).toMatchObject(
+      storedRows
+    );
   });
 
   it('gives every table the binary collation, which distinguishes voiced kana', async () => {
-    await migrateDatabase(databaseUrl);
+    await migrateDatabase(settings);
 
     const rows = await selectRows(
       pool,
-      'SELECT DISTINCT table_collation AS name FROM information_schema.tables WHERE table_schema = ? AND table_name <> ?',
-      [databaseName, 'schema_versions']
+      `SELECT DISTINCT table_collation AS name FROM information_schema.tables
+       WHERE table_schema = DATABASE() AND table_name <> 'schema_versions'`
     );
 
     expect(rows).toEqual([{ name: 'utf8mb4_0900_bin' }]);
+  });
+});
+
+describe('assertMigrated', () => {
+  it('refuses an empty database', async () => {
+    await expect(assertMigrated(settings)).rejects.toThrow('npm run migrate');
+  });
+
+  it('refuses a database with a pending migration', async () => {
+    await migrateDatabase(settings, '7');
+
+    await expect(assertMigrated(settings)).rejects.toThrow('schema version 7');
   });
 });

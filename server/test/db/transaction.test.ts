@@ -7,8 +7,11 @@ import {
   it,
   vi,
 } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/database.js';
-import { createPool } from '../../src/db/pool.js';
+import {
+  createTemporaryDatabase,
+  createToolPool,
+  dropDatabase,
+} from '../../dev/database.js';
 import { selectRows } from '../../src/db/queries.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 
@@ -35,7 +38,7 @@ describe('runInTransaction', () => {
 
   beforeAll(async () => {
     databaseUrl = await createTemporaryDatabase();
-    pool = createPool(databaseUrl, 2);
+    pool = createToolPool(databaseUrl);
     await pool.query('CREATE TABLE counters (id INT PRIMARY KEY, value INT)');
   });
 

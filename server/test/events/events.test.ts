@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { failHold } from '../../src/modules/transactions/holdService.js';
-import { suspendUser } from '../../src/modules/users/administrationService.js';
+import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { injectFault } from '../support/interruptions.js';

@@ -13,6 +13,8 @@ export interface DatabaseProxy {
   resetConnections(): void;
   /** Lets MySQL execute the next COMMIT, and closes that connection in place of the response. */
   dropNextCommitResponse(): void;
+  /** Forwards nothing, like a stopped MySQL process, until it is called with false. */
+  setFrozen(isFrozen: boolean): void;
   close(): Promise<void>;
 }
 
@@ -23,7 +25,9 @@ export async function startDatabaseProxy(
   const { hostname, port } = new URL(databaseUrl);
   const clients = new Set<Socket>();
   const appliedFaults: DatabaseFault[] = [];
+  const upstreams = new Set<Socket>();
   let shouldDropCommitResponse = false;
+  let isProxyFrozen = false;
 
   function forwardConnection(client: Socket): void {
     const upstream = connect({
@@ -34,11 +38,16 @@ export async function startDatabaseProxy(
 
     function closeSockets(): void {
       clients.delete(client);
+      upstreams.delete(upstream);
       client.destroy();
       upstream.destroy();
     }
 
     clients.add(client);
+    upstreams.add(upstream);
+    if (isProxyFrozen) {
+      upstream.cork();
+    }
     for (const socket of [client, upstream]) {
       socket.on('error', closeSockets).on('close', closeSockets);
     }
@@ -68,6 +77,12 @@ export async function startDatabaseProxy(
     },
     dropNextCommitResponse() {
       shouldDropCommitResponse = true;
+    },
+    setFrozen(isFrozen) {
+      isProxyFrozen = isFrozen;
+      upstreams.forEach((upstream) =>
+        isFrozen ? upstream.cork() : upstream.uncork()
+      );
     },
     async close() {
       clients.forEach((client) => client.destroy());

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { GatewayError } from '../../src/gateways/httpClient.js';
 import {
   approveHold,
   failHold,
@@ -39,6 +40,20 @@ async function cancelHold(
   }
 }
 
+/** During a network outage the payee cannot be rechecked, and the hold is left to expire. */
+async function approveUnlessUnreachable(
+  { cluster }: TaskContext,
+  transactionId: string
+): Promise<void> {
+  try {
+    await approveHold(cluster.sandbox.dependencies, transactionId);
+  } catch (error) {
+    if (!(error instanceof GatewayError)) {
+      throw error;
+    }
+  }
+}
+
 /** Plays the operator and the payer, if the submission is under review. */
 export async function decideHold(
   context: TaskContext,
@@ -64,7 +79,7 @@ export async function decideHold(
 
   switch (random.pickItem(DECISIONS)) {
     case 'approve':
-      await approveHold(sandbox.dependencies, id);
+      await approveUnlessUnreachable(context, id);
       break;
     case 'decline':
       await failHold(sandbox.dependencies, id, 'REVIEW_DECLINED');
@@ -76,7 +91,7 @@ export async function decideHold(
       await Promise.all([
         cancelHold(context, submission, id),
         sleep(random.nextInteger(0, MAX_APPROVAL_DELAY_MS)).then(() =>
-          approveHold(sandbox.dependencies, id)
+          approveUnlessUnreachable(context, id)
         ),
       ]);
       break;

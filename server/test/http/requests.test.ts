@@ -95,6 +95,11 @@ describe('a malformed request', () => {
       supertest(createApp(server.dependencies))
         .get('/transactions/%E0%A4')
         .auth(user.token, { type: 'bearer' }),
+    'an infinite page size': () => user.api.get('/history?limit=Infinity'),
+    'fields in the body of a call that takes none': () =>
+      user.api.delete('/me/biometrics').send({ userId: '1' }),
+    'a query that normalization makes too long': () =>
+      user.api.get('/banks').query({ query: '\ufdfa'.repeat(300) }),
     'a page size above 100': () => user.api.get('/history?limit=101'),
   };
 

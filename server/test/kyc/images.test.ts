@@ -75,6 +75,16 @@ describe('the images of POST /kyc', () => {
     expect(response.body.code).toBe('INVALID_IMAGE');
   });
 
+  it('refuses a progressive JPEG of more than 16 megapixels', async () => {
+    const selfieImage = await createImage(4100, 4000)
+      .jpeg({ progressive: true })
+      .toBuffer();
+
+    const response = await postCase({ selfieImage });
+
+    expect(response.body.code).toBe('INVALID_IMAGE');
+  });
+
   it('accepts a file of 5 MB', async () => {
     const response = await postCase({
       selfieImage: Buffer.concat([SAMPLE_JPEG], MAX_IMAGE_BYTES),

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { decideKycCase } from '../../src/modules/kyc/reviewService.js';
-import { NOTICE_TEXTS } from '../../src/modules/notices/texts.js';
+import { SMS_TEXTS } from '../../src/modules/sms/texts.js';
 import { createUser } from '../support/clients.js';
 import {
   APPLICANT,
@@ -22,9 +22,9 @@ beforeEach(async () => {
 });
 
 describe.each([
-  { status: 'approved', noticeType: 'kycApproved', decideCase: approveKycCase },
-  { status: 'rejected', noticeType: 'kycRejected', decideCase: rejectKycCase },
-])('an identity case that is $status', ({ status, noticeType, decideCase }) => {
+  { status: 'approved', smsType: 'kycApproved', decideCase: approveKycCase },
+  { status: 'rejected', smsType: 'kycRejected', decideCase: rejectKycCase },
+])('an identity case that is $status', ({ status, smsType, decideCase }) => {
   beforeEach(async () => {
     await decideCase(user.userId);
   });
@@ -38,12 +38,12 @@ describe.each([
   it('is published as an event', async () => {
     const response = await user.api.get('/events');
 
-    expect(response.body.items).toMatchObject([{ type: noticeType }]);
+    expect(response.body.items).toMatchObject([{ type: smsType }]);
   });
 
   it('is announced by one SMS', async () => {
     expect(await listDeliveredTexts(user.phone)).toEqual([
-      NOTICE_TEXTS[noticeType].ja,
+      SMS_TEXTS[smsType].ja,
     ]);
   });
 

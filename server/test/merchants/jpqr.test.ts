@@ -2,8 +2,8 @@ import { crc16ccitt } from 'crc';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  formatStoreCode,
-  parseStoreCode,
+  formatMerchantQrCode,
+  parseMerchantQrCode,
 } from '../../src/modules/merchants/jpqr.js';
 import {
   changeDigit,
@@ -11,7 +11,7 @@ import {
   getParseResult,
   PROPERTY_OPTIONS,
 } from '../support/properties.js';
-import storeCodeCases from './storeCodeCases.json' with { type: 'json' };
+import qrCodeCases from './qrCodeCases.json' with { type: 'json' };
 
 const MERCHANT_CODE = '49000000000010001000001000001';
 
@@ -58,45 +58,45 @@ function createPayload(overrides = {}) {
   return appendCrc(createFields(overrides).join(''));
 }
 
-const storeCodes = fc.record({
+const qrCodes = fc.record({
   merchantCode: createDigitsArbitrary(29),
   amountYen: fc.option(fc.integer({ min: 1 }), { nil: undefined }),
 });
 
 /** A store code and its payload, with any template tag, store name and field order. */
-const encodedStoreCodes = fc
+const encodedQrCodes = fc
   .tuple(
-    storeCodes,
+    qrCodes,
     fc.integer({ min: 26, max: 51 }),
     fc.string({ unit: 'binary', maxLength: 25 })
   )
-  .chain(([storeCode, templateTag, storeName]) => {
+  .chain(([qrCode, templateTag, storeName]) => {
     const fields = createFields({
       26: undefined,
-      [templateTag]: encodeTemplate(storeCode.merchantCode),
-      54: storeCode.amountYen?.toString(),
+      [templateTag]: encodeTemplate(qrCode.merchantCode),
+      54: qrCode.amountYen?.toString(),
       64: encodeField('01', storeName),
     });
     return fc
       .shuffledSubarray(fields, { minLength: fields.length })
       .map((shuffledFields) => ({
-        storeCode,
+        qrCode,
         qrPayload: appendCrc(shuffledFields.join('')),
       }));
   });
 
-describe('parseStoreCode', () => {
-  it.each(storeCodeCases.filter(({ expected }) => expected !== 'rejected'))(
+describe('parseMerchantQrCode', () => {
+  it.each(qrCodeCases.filter(({ expected }) => expected !== 'rejected'))(
     'reads $title',
     ({ qrPayload, expected }) => {
-      expect(parseStoreCode(qrPayload)).toEqual(expected);
+      expect(parseMerchantQrCode(qrPayload)).toEqual(expected);
     }
   );
 
-  it.each(storeCodeCases.filter(({ expected }) => expected === 'rejected'))(
+  it.each(qrCodeCases.filter(({ expected }) => expected === 'rejected'))(
     'rejects $title',
     ({ qrPayload }) => {
-      expect(getParseResult(parseStoreCode, qrPayload)).toBe(
+      expect(getParseResult(parseMerchantQrCode, qrPayload)).toBe(
         'UNSUPPORTED_CODE'
       );
     }
@@ -108,13 +108,13 @@ describe('parseStoreCode', () => {
       27: encodeTemplate(MERCHANT_CODE),
     });
 
-    expect(parseStoreCode(qrPayload).merchantCode).toBe(MERCHANT_CODE);
+    expect(parseMerchantQrCode(qrPayload).merchantCode).toBe(MERCHANT_CODE);
   });
 
   it('reads a whole amount that has decimal places', () => {
-    expect(parseStoreCode(createPayload({ 54: '1200.00' })).amountYen).toBe(
-      1200
-    );
+    expect(
+      parseMerchantQrCode(createPayload({ 54: '1200.00' })).amountYen
+    ).toBe(1200);
   });
 
   it.each([
@@ -127,7 +127,7 @@ describe('parseStoreCode', () => {
     ['an amount with an exponent', { 54: '1e3' }],
     ['more than 512 bytes', { 59: '店'.repeat(80), 60: '町'.repeat(80) }],
   ])('rejects a code with %s', (_title, overrides) => {
-    expect(getParseResult(parseStoreCode, createPayload(overrides))).toBe(
+    expect(getParseResult(parseMerchantQrCode, createPayload(overrides))).toBe(
       'UNSUPPORTED_CODE'
     );
   });
@@ -135,24 +135,26 @@ describe('parseStoreCode', () => {
   it('rejects a code with two amounts', () => {
     const fields = [...createFields({ 54: '1' }), encodeField('54', '9000')];
 
-    expect(getParseResult(parseStoreCode, appendCrc(fields.join('')))).toBe(
-      'UNSUPPORTED_CODE'
-    );
+    expect(
+      getParseResult(parseMerchantQrCode, appendCrc(fields.join('')))
+    ).toBe('UNSUPPORTED_CODE');
   });
 
   it('reads back any generated payload', () => {
     fc.assert(
-      fc.property(encodedStoreCodes, ({ storeCode, qrPayload }) => {
-        expect(parseStoreCode(qrPayload)).toEqual(storeCode);
+      fc.property(encodedQrCodes, ({ qrCode, qrPayload }) => {
+        expect(parseMerchantQrCode(qrPayload)).toEqual(qrCode);
       }),
       PROPERTY_OPTIONS
     );
   });
 
-  it('reads back the output of formatStoreCode', () => {
+  it('reads back the output of formatMerchantQrCode', () => {
     fc.assert(
-      fc.property(storeCodes, (storeCode) => {
-        expect(parseStoreCode(formatStoreCode(storeCode))).toEqual(storeCode);
+      fc.property(qrCodes, (qrCode) => {
+        expect(parseMerchantQrCode(formatMerchantQrCode(qrCode))).toEqual(
+          qrCode
+        );
       }),
       PROPERTY_OPTIONS
     );
@@ -161,12 +163,12 @@ describe('parseStoreCode', () => {
   it('rejects any single changed digit', () => {
     fc.assert(
       fc.property(
-        encodedStoreCodes,
+        encodedQrCodes,
         fc.nat(),
         fc.integer({ min: 1, max: 9 }),
         ({ qrPayload }, digitIndex, increment) => {
           const changedPayload = changeDigit(qrPayload, digitIndex, increment);
-          expect(getParseResult(parseStoreCode, changedPayload)).toBe(
+          expect(getParseResult(parseMerchantQrCode, changedPayload)).toBe(
             'UNSUPPORTED_CODE'
           );
         }
@@ -186,7 +188,7 @@ describe('parseStoreCode', () => {
 
     fc.assert(
       fc.property(payloads, (qrPayload) => {
-        expect(getParseResult(parseStoreCode, qrPayload)).toBeOneOf([
+        expect(getParseResult(parseMerchantQrCode, qrPayload)).toBeOneOf([
           'parsed',
           'UNSUPPORTED_CODE',
         ]);

@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createSlipPayload } from '../../dev/seed/taxSlips.js';
-import { formatStoreCode } from '../../src/modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
 import { createMerchant, createUser } from '../support/clients.js';
 import { useTestServer } from '../support/testServer.js';
-import storeCodeCases from './storeCodeCases.json' with { type: 'json' };
+import qrCodeCases from './qrCodeCases.json' with { type: 'json' };
 
 useTestServer();
 
@@ -18,7 +18,7 @@ describe('GET /merchants/resolve', () => {
     return user.api.get('/merchants/resolve').query({ qrPayload });
   }
 
-  it.each(storeCodeCases.filter(({ expected }) => expected !== 'rejected'))(
+  it.each(qrCodeCases.filter(({ expected }) => expected !== 'rejected'))(
     'resolves $title to the name in the merchant record',
     async ({ qrPayload, expected }) => {
       await createMerchant({
@@ -51,7 +51,7 @@ describe('GET /merchants/resolve', () => {
   it.each([
     [
       'an unknown merchant',
-      formatStoreCode({ merchantCode: '9'.repeat(29) }),
+      formatMerchantQrCode({ merchantCode: '9'.repeat(29) }),
       'MERCHANT_NOT_FOUND',
     ],
     ['a URL', 'https://example.com/?a=1&b=100%', 'UNSUPPORTED_CODE'],

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { authenticateMerchant } from '../../src/modules/merchants/service.js';
-import { submitCharge } from '../../src/modules/payments/chargeService.js';
+import { submitCharge } from '../../src/modules/terminal/chargeService.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { createMerchant, createUser } from '../support/clients.js';
 import { countResponses, runConcurrently } from '../support/concurrency.js';
@@ -52,10 +52,15 @@ describe('unknown tokens', () => {
     const caller = await authenticateMerchant(dependencies, merchant.apiKey);
     await postUnknownTokens(21);
 
-    const chargePromise = submitCharge(dependencies, caller, 'key-1', {
-      token: code.token,
-      amountYen: 800,
-    });
+    const chargePromise = submitCharge(
+      dependencies,
+      { type: 'merchant', merchantId: caller.id, idempotencyKey: 'key-1' },
+      caller,
+      {
+        token: code.token,
+        amountYen: 800,
+      }
+    );
 
     await expect(chargePromise).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { postWebhook } from '../../dev/sandbox/webhooks.js';
 import { closeMerchant } from '../../src/modules/merchants/repository.js';
-import { suspendUser } from '../../src/modules/users/administrationService.js';
+import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { countResponses, runConcurrently } from '../support/concurrency.js';
 import {

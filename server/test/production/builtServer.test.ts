@@ -8,7 +8,10 @@ import {
   signInToConsole,
 } from '../console/support/browser.js';
 import { postSignIn } from '../console/support/clients.js';
-import { scanStoreCode, submitMerchant } from '../console/support/merchants.js';
+import {
+  scanMerchantQrCode,
+  submitMerchant,
+} from '../console/support/merchants.js';
 import { postPayment } from '../support/clients.js';
 import { APPLICANT, postKycForm } from '../support/kyc.js';
 import { listHistory } from '../support/transactions.js';
@@ -47,7 +50,7 @@ describe('the built server', () => {
     const accountId = await linkAccount(user);
     const response = await postPayment(
       user,
-      { qrPayload: await scanStoreCode(page) },
+      { qrPayload: await scanMerchantQrCode(page) },
       { accountId, pin: user.pin }
     );
 
@@ -144,6 +147,15 @@ describe('a command', () => {
     await startBuiltServer();
 
     expectShortFailure(await runNpm(['start']), 'EADDRINUSE');
+  });
+
+  it('refuses to start on an unmigrated database', async () => {
+    const databaseUrl = await createEmptyDatabase();
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const result = await runNpm(['start'], { DATABASE_URL: databaseUrl });
+
+    expectShortFailure(result, 'npm run migrate');
   });
 
   it('migrates an empty database', async () => {

@@ -2,13 +2,20 @@ import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import {
+  assertGatewaysUseHttps,
   parseConfig,
-  parseDatabaseUrl,
+  parseDatabaseSettings,
   SETTING_NAMES,
 } from '../../src/config.js';
+import { getConnectionOptions } from '../../src/db/connectionOptions.js';
 
 const exampleSettings = parseEnv(
   readFileSync(new URL('../../.env.example', import.meta.url), 'utf8')
+);
+
+const OPTIONAL_SETTING_PATTERN = /^PUBLIC_URL$/;
+const REQUIRED_SETTING_NAMES = SETTING_NAMES.filter(
+  (name) => !OPTIONAL_SETTING_PATTERN.test(name)
 );
 
 describe('.env.example', () => {
@@ -18,12 +25,11 @@ describe('.env.example', () => {
     );
   });
 
-  it.each(SETTING_NAMES.filter((name) => /_(URL|KEY|SECRET)$/.test(name)))(
-    'leaves %s without a default',
-    (name) => {
-      expect(() => parseConfig(exampleSettings)).toThrow(` ${name}: Not set`);
-    }
-  );
+  it.each(
+    REQUIRED_SETTING_NAMES.filter((name) => /_(URL|KEY|SECRET)$/.test(name))
+  )('leaves %s without a default', (name) => {
+    expect(() => parseConfig(exampleSettings)).toThrow(` ${name}: Not set`);
+  });
 });
 
 describe('parseConfig', () => {
@@ -44,10 +50,45 @@ describe('parseConfig', () => {
   });
 });
 
-describe('parseDatabaseUrl', () => {
+describe('parseDatabaseSettings', () => {
   it('needs no other setting', () => {
     const databaseUrl = 'mysql://root@127.0.0.1/jikapay';
 
-    expect(parseDatabaseUrl({ DATABASE_URL: databaseUrl })).toBe(databaseUrl);
+    expect(parseDatabaseSettings({ DATABASE_URL: databaseUrl })).toEqual({
+      DATABASE_URL: databaseUrl,
+    });
+  });
+});
+
+describe('assertGatewaysUseHttps', () => {
+  it('refuses HTTP to another host', () => {
+    expect(() =>
+      assertGatewaysUseHttps({ BANK_GATEWAY_URL: 'http://bank.example' })
+    ).toThrow('BANK_GATEWAY_URL must use https');
+  });
+
+  it.each([
+    'https://bank.example',
+    'http://127.0.0.1:3100',
+    'http://localhost',
+  ])('accepts %s', (url) => {
+    expect(() =>
+      assertGatewaysUseHttps({ BANK_GATEWAY_URL: url })
+    ).not.toThrow();
+  });
+});
+
+describe('getConnectionOptions', () => {
+  it('verifies MySQL against the configured CA file', () => {
+    const { ssl } = getConnectionOptions({
+      DATABASE_URL: 'mysql://jikapay@db.example/jikapay',
+      DATABASE_CA_FILE: import.meta.filename,
+    });
+
+    expect(ssl).toEqual({
+      ca: readFileSync(import.meta.filename),
+      rejectUnauthorized: true,
+      verifyIdentity: true,
+    });
   });
 });

@@ -4,7 +4,7 @@ import {
   TAX_ITEM_NUMBERS,
 } from '../../dev/sandbox/taxNetwork.js';
 import { createSlipPayload } from '../../dev/seed/taxSlips.js';
-import { formatStoreCode } from '../../src/modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
 import { createUser, postSubmission } from '../support/clients.js';
 import { injectFault } from '../support/interruptions.js';
 import { postSandbox } from '../support/sandbox.js';
@@ -79,7 +79,10 @@ describe('GET /tax-slips/resolve', () => {
       createSlipPayload({ taxItemNumber: TAX_ITEM_NUMBERS.unsupported }),
     ],
     ['TAX_SLIP_DAMAGED', createSlipPayload().slice(0, -1)],
-    ['UNSUPPORTED_CODE', formatStoreCode({ merchantCode: '9'.repeat(29) })],
+    [
+      'UNSUPPORTED_CODE',
+      formatMerchantQrCode({ merchantCode: '9'.repeat(29) }),
+    ],
   ])('refuses a code with %s', async (expectedCode, qrPayload) => {
     const response = await resolveSlip(qrPayload);
 

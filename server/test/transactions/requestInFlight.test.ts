@@ -12,6 +12,11 @@ import {
   endNetworkDelay,
   startDelayedSubmission,
 } from '../support/interruptions.js';
+import {
+  countLockWaits,
+  WAIT_OPTIONS,
+  waitUntilLockWait,
+} from '../support/locks.js';
 import { switchToNewDevice } from '../support/newDevice.js';
 import { listLedgerEntries } from '../support/sandbox.js';
 import { NEW_PIN, WRONG_PIN } from '../support/signIn.js';
@@ -21,8 +26,6 @@ import { finalizeSubmission } from '../support/transactions.js';
 useTestServer();
 
 const idempotencyKey = 'key-1';
-// MySQL refreshes `innodb_trx` only after 100 ms without a read.
-const WAIT_OPTIONS = { timeout: 15_000, interval: 200 };
 
 let user;
 let merchant;
@@ -58,15 +61,6 @@ function runWithAccountLock(callback) {
     );
     return callback();
   });
-}
-
-async function countLockWaits() {
-  const [rows] = await server.dependencies.pool.query(
-    `SELECT 1 FROM information_schema.innodb_trx
-     JOIN information_schema.processlist ON id = trx_mysql_thread_id
-     WHERE db = DATABASE() AND trx_state = 'LOCK WAIT'`
-  );
-  return rows.length;
 }
 
 describe('a request in flight', () => {
@@ -114,7 +108,7 @@ describe('a request in flight', () => {
       const paymentPromise = Promise.resolve(
         postPayment(user, merchant, { idempotencyKey })
       );
-      await vi.waitUntil(countLockWaits, WAIT_OPTIONS);
+      await waitUntilLockWait();
       let isFinalized = false;
       const finalizePromise = Promise.resolve(
         finalizeSubmission(user, idempotencyKey)

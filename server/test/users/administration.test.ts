@@ -4,7 +4,7 @@ import {
   releasePhone,
   restoreUser,
   suspendUser,
-} from '../../src/modules/users/administrationService.js';
+} from '../../src/modules/userLifecycle/administrationService.js';
 import { lockUser, updateUser } from '../../src/modules/users/repository.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { approveKycCase } from '../support/kyc.js';

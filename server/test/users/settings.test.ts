@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { NOTICE_TEXTS } from '../../src/modules/notices/texts.js';
+import { SMS_TEXTS } from '../../src/modules/sms/texts.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { listDeliveredTexts } from '../support/outbox.js';
 import { signIn, signUp, WRONG_PIN } from '../support/signIn.js';
@@ -21,7 +21,7 @@ describe('PATCH /me', () => {
     await signIn(user);
 
     expect(await listDeliveredTexts(user.phone)).toContain(
-      NOTICE_TEXTS.newSignIn.en
+      SMS_TEXTS.newSignIn.en
     );
   });
 });

@@ -7,6 +7,7 @@ export const errors = {
   PAYLOAD_TOO_LARGE: "That's too large. Shorten the text or retake the photo.",
   RATE_LIMITED: 'Too many attempts. Try again in about {{minutes}} min.',
   GATEWAY_UNAVAILABLE: "The service isn't responding. Try again shortly.",
+  SERVICE_UNAVAILABLE: 'Jikapay is busy. Try again shortly.',
   INTERNAL_ERROR: 'Something went wrong. Please try again.',
   UNAUTHENTICATED: 'You were signed out. Please sign in again.',
   SESSION_EXPIRED: 'You were signed out after a period without use.',

@@ -89,6 +89,7 @@ export const failures = {
   BANK_LIMIT_EXCEEDED: "The amount is over your bank's limit",
   BANK_UNAVAILABLE: 'This bank is temporarily unavailable',
   CONSENT_REVOKED: "Your bank has ended this account's link",
+  MERCHANT_CLOSED: 'This store no longer accepts Jikapay',
   RECIPIENT_UNAVAILABLE: "The recipient's account can't receive money now",
   TAX_SLIP_ALREADY_PAID: 'Already paid',
   TAX_SLIP_REFUSED: "The tax network didn't accept this slip",

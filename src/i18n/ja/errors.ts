@@ -10,6 +10,8 @@ export const errors = {
   RATE_LIMITED: '回数の上限に達しました。約{{minutes}}分後にお試しください',
   GATEWAY_UNAVAILABLE:
     'つながりにくくなっています。\n時間をおいてお試しください。',
+  SERVICE_UNAVAILABLE:
+    'ただいま混み合っています。\n時間をおいてお試しください。',
   INTERNAL_ERROR: '問題が発生しました。もう一度お試しください',
   UNAUTHENTICATED: 'ログアウトしました。もう一度ログインしてください。',
   SESSION_EXPIRED: 'しばらくご利用がなかったため、ログアウトしました。',

@@ -87,6 +87,7 @@ export const failures = {
   BANK_LIMIT_EXCEEDED: '金融機関の利用上限を超えています',
   BANK_UNAVAILABLE: 'この金融機関は、一時的に\nご利用いただけません',
   CONSENT_REVOKED: '金融機関との連携が解除されています',
+  MERCHANT_CLOSED: 'このお店は、取り扱いを終了しました',
   RECIPIENT_UNAVAILABLE: '送金先の口座は、現在受け取れません',
   TAX_SLIP_ALREADY_PAID: 'この納付書は、すでに納付済みです',
   TAX_SLIP_REFUSED: 'この納付書は受け付けられませんでした',

@@ -2,7 +2,7 @@ import type { Router } from 'express';
 import QRCode from 'qrcode';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
-import { formatStoreCode } from '../../modules/merchants/jpqr.js';
+import { formatMerchantQrCode } from '../../modules/merchants/jpqr.js';
 import { closeMerchant } from '../../modules/merchants/repository.js';
 import {
   createMerchant,
@@ -85,7 +85,7 @@ export function addMerchantRoutes(
 
   router.get('/merchants/:code/jpqr.svg', async (request, response) => {
     const { merchantCode } = await getMerchant(request.params.code);
-    const qrPayload = formatStoreCode({ merchantCode });
+    const qrPayload = formatMerchantQrCode({ merchantCode });
     response
       .type('svg')
       .send(await QRCode.toString(qrPayload, { type: 'svg' }));

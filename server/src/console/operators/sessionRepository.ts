@@ -1,3 +1,4 @@
+import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
   selectRow,
@@ -65,5 +66,16 @@ export async function deleteOperatorSession(
     database,
     'DELETE FROM operator_sessions WHERE token_hash = ?',
     [tokenHash]
+  );
+}
+
+export function purgeOperatorSessions(
+  database: Queryable,
+  expiredBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM operator_sessions WHERE expires_at < ?',
+    [expiredBefore]
   );
 }

@@ -2,7 +2,6 @@ import { computeHash, decryptData, generateSecret } from '../../crypto.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getClientNetwork } from '../../http/clientNetwork.js';
-import { consumeRateLimit } from '../../rateLimits.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { recordAccessChange } from '../audit/service.js';
 import { findTotpStep, verifyPassword } from './credentials.js';
@@ -86,15 +85,15 @@ export async function signInOperator(
     dependencies.rateLimiters;
   const clientNetwork = getClientNetwork({ ip: ipAddress });
   const usernameHash = computeHash(input.username);
-  await consumeRateLimit(operatorSignInsPerAddress, clientNetwork);
-  await consumeRateLimit(operatorSignInsPerUsername, usernameHash);
+  await operatorSignInsPerAddress.countUse(clientNetwork);
+  await operatorSignInsPerUsername.countUse(usernameHash);
 
   const signIn = await verifyCredentials(dependencies, input);
   const token =
     signIn && (await createSession(dependencies, signIn, ipAddress));
   if (token) {
-    await operatorSignInsPerAddress.reward(clientNetwork);
-    await operatorSignInsPerUsername.delete(usernameHash);
+    await operatorSignInsPerAddress.undoUse(clientNetwork);
+    await operatorSignInsPerUsername.resetCount(usernameHash);
   }
   return token;
 }

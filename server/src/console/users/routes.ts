@@ -7,7 +7,7 @@ import {
   releasePhone,
   restoreUser,
   suspendUser,
-} from '../../modules/users/administrationService.js';
+} from '../../modules/userLifecycle/administrationService.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';

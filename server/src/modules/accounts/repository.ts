@@ -1,7 +1,7 @@
-import { batchLookups } from '../../db/batching.js';
 import {
   executeStatement,
   selectRequiredRow,
+  selectRow,
   selectRows,
   type Connection,
   type Queryable,
@@ -44,10 +44,12 @@ export function getAccount(
 }
 
 /** Finds removed accounts too. */
-export const findAccount = batchLookups<Account>(
-  `${SELECT_ACCOUNT} WHERE id IN (?)`,
-  'id'
-);
+export function findAccount(
+  database: Queryable,
+  accountId: string
+): Promise<Account | undefined> {
+  return selectRow(database, `${SELECT_ACCOUNT} WHERE id = ?`, [accountId]);
+}
 
 export function listAccounts(
   database: Queryable,

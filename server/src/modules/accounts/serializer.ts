@@ -1,5 +1,4 @@
 import type { Schemas } from '../../types/api.js';
-import type { AccountLink } from './linkRepository.js';
 import type { Account } from './repository.js';
 
 export function serializeAccount(account: Account): Schemas['LinkedAccount'] {
@@ -18,13 +17,4 @@ export function serializeAccount(account: Account): Schemas['LinkedAccount'] {
     paymentLimitYen: account.paymentLimitYen,
     linkedAt: account.linkedAt?.toISOString() ?? null,
   };
-}
-
-export function serializeLink({
-  id,
-  accountId,
-  status,
-  authorizationUrl,
-}: AccountLink): Schemas['AccountLink'] {
-  return { id, accountId, status, authorizationUrl };
 }

@@ -1,16 +1,12 @@
 import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { parseOptionalText } from '../../text/freeText.js';
 import type { RequestBody } from '../../types/api.js';
-import { listAliases } from '../aliases/repository.js';
-import { deregisterAliases } from '../aliases/service.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { runWithUserLock } from '../auth/sessionService.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
 import { assertAccountActive, getUserAccount } from './access.js';
-import { revokeOpenLinks } from './linkResultService.js';
-import { listAccounts, updateAccount, type Account } from './repository.js';
+import { listAccounts, updateAccount } from './repository.js';
 
 async function clearDefaultAccount(
   connection: Connection,
@@ -29,7 +25,7 @@ export function changeAccount(
   accountId: string,
   { nickname, isDefault }: RequestBody<'updateAccount'>
 ): Promise<void> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const account = await getUserAccount(connection, user.id, accountId);
     if (isDefault) {
       assertAccountActive(account);
@@ -51,7 +47,7 @@ export function reorderAccounts(
   session: Session,
   accountIds: string[]
 ): Promise<void> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const accounts = await listAccounts(connection, user.id);
     const orderedIds = [
       ...new Set([...accountIds, ...accounts.map(({ id }) => id)]),
@@ -61,46 +57,5 @@ export function reorderAccounts(
         sortOrder: orderedIds.indexOf(account.id),
       });
     }
-  });
-}
-
-/** Removes the account and its aliases, and queues the revocation of its consent. */
-export async function unlinkAccount(
-  connection: Connection,
-  account: Account,
-  now: Date
-): Promise<void> {
-  const aliases = await listAliases(connection, account.userId);
-  await deregisterAliases(
-    connection,
-    aliases.filter((alias) => alias.accountId === account.id),
-    now
-  );
-  await revokeOpenLinks(connection, account.id, now);
-  await updateAccount(connection, account, {
-    status: 'removed',
-    isDefault: false,
-    encryptedBankToken: null,
-  });
-}
-
-export function removeAccount(
-  dependencies: Dependencies,
-  session: Session,
-  accountId: string
-): Promise<void> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
-    const account = await getUserAccount(connection, user.id, accountId);
-    const accounts = await listAccounts(connection, user.id);
-    const hasOtherActiveAccount = accounts.some(
-      ({ id, status }) => id !== accountId && status === 'active'
-    );
-    if (account.isDefault && hasOtherActiveAccount) {
-      throw new ApiError(
-        'DEFAULT_ACCOUNT_NOT_REMOVABLE',
-        `Account ${accountId} is the default; make another account the default first`
-      );
-    }
-    await unlinkAccount(connection, account, dependencies.clock.now());
   });
 }

@@ -1,14 +1,13 @@
 import type { Connection } from '../../db/queries.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { GatewayError } from '../../gateways/httpClient.js';
 import { addMilliseconds } from '../../time.js';
 import { decryptBankToken } from '../accounts/access.js';
 import { getAccount } from '../accounts/repository.js';
-import { enqueueNotice } from '../notices/service.js';
 import { insertOutboxTask } from '../outbox/repository.js';
-import { lockUser } from '../users/repository.js';
+import { enqueueSms } from '../sms/service.js';
+import { runWithUserLock } from '../users/service.js';
 import {
   deleteAlias,
   findAlias,
@@ -113,14 +112,17 @@ export async function retryRegistration(
   if (!conflictingAlias) {
     return;
   }
-  await runInTransaction(dependencies.pool, async (connection) => {
-    const user = await lockUser(connection, conflictingAlias.userId);
-    await deleteAlias(connection, aliasId);
-    await enqueueNotice(
-      connection,
-      user,
-      'aliasConflict',
-      dependencies.clock.now()
-    );
-  });
+  await runWithUserLock(
+    dependencies,
+    conflictingAlias.userId,
+    async (connection, user) => {
+      await deleteAlias(connection, aliasId);
+      await enqueueSms(
+        connection,
+        user,
+        'aliasConflict',
+        dependencies.clock.now()
+      );
+    }
+  );
 }

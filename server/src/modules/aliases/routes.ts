@@ -1,12 +1,12 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import {
   toSinglePage,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
 import type { ResponseBody, Schemas } from '../../types/api.js';
+import { getSession } from '../auth/requestSession.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { listAliases, type Alias } from './repository.js';
 import {

@@ -1,18 +1,17 @@
 import { generateId } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError, createNotFoundError } from '../../errors.js';
-import { consumeRateLimit } from '../../rateLimits.js';
+import { ApiError, createNotFoundError, throwIfRefused } from '../../errors.js';
 import { parseEmail } from '../../text/email.js';
 import type { RequestBody, Schemas } from '../../types/api.js';
 import { assertAccountActive, getUserAccount } from '../accounts/access.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { recheckSession, runWithUserLock } from '../auth/sessionService.js';
-import { CODE_MAIL_SUBJECTS, formatCodeMessage } from '../notices/texts.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
 import { insertOutboxTask } from '../outbox/repository.js';
-import { getUser, lockUser } from '../users/repository.js';
+import { CODE_MAIL_SUBJECTS, formatCodeMessage } from '../sms/texts.js';
+import { getUser } from '../users/repository.js';
 import {
-  runWithVerificationCode,
+  consumeVerificationCode,
   sendVerificationCode,
 } from '../verification/service.js';
 import {
@@ -74,11 +73,15 @@ export async function startEmailVerification(
   typedEmail: string
 ): Promise<Schemas['VerificationChallenge']> {
   const email = parseEmail(typedEmail, 'email');
-  await consumeRateLimit(dependencies.rateLimiters.mailPerUser, session.userId);
   const { language } = await getUser(dependencies.pool, session.userId);
   return sendVerificationCode(
     dependencies,
-    { subject: getCodeSubject(session, email), recipient: email },
+    {
+      subject: getCodeSubject(session, email),
+      recipient: email,
+      senderLimiter: dependencies.rateLimiters.mailPerUser,
+      senderKey: session.userId,
+    },
     (code) =>
       dependencies.gateways.mail.sendMail({
         to: email,
@@ -95,32 +98,33 @@ export async function createAlias(
 ): Promise<void> {
   const alias = { id: generateId(), userId: session.userId, kind, accountId };
   if (kind === 'phone') {
-    await runWithUserLock(dependencies, session, async (connection, user) => {
-      if (!user.isPhoneVerified) {
-        throw new ApiError(
-          'INVALID_PHONE',
-          'The number has been released from this user'
-        );
-      }
-      await storeAlias(dependencies, connection, {
-        ...alias,
-        value: user.phone,
-      });
-    });
-  } else {
-    const value = parseEmail(email, 'email');
-    await runWithVerificationCode(
+    await runWithSessionUser(
       dependencies,
-      { subject: getCodeSubject(session, value), code },
-      async (connection) => {
-        await recheckSession(
-          connection,
-          await lockUser(connection, session.userId),
-          session
-        );
-        await storeAlias(dependencies, connection, { ...alias, value });
+      session,
+      async (connection, user) => {
+        if (!user.isPhoneVerified) {
+          throw new ApiError(
+            'INVALID_PHONE',
+            'The number has been released from this user'
+          );
+        }
+        await storeAlias(dependencies, connection, {
+          ...alias,
+          value: user.phone,
+        });
       }
     );
+  } else {
+    const value = parseEmail(email, 'email');
+    const typedCode = { subject: getCodeSubject(session, value), code };
+    const result = await runWithSessionUser(
+      dependencies,
+      session,
+      async (connection) =>
+        (await consumeVerificationCode(dependencies, connection, typedCode)) ??
+        storeAlias(dependencies, connection, { ...alias, value })
+    );
+    throwIfRefused(result);
   }
   await attemptRegistration(dependencies, alias.id);
 }
@@ -131,7 +135,7 @@ export async function changeAliasAccount(
   aliasId: string,
   accountId: string
 ): Promise<void> {
-  await runWithUserLock(dependencies, session, async (connection, user) => {
+  await runWithSessionUser(dependencies, session, async (connection, user) => {
     await getUserAlias(connection, user.id, aliasId);
     assertAccountActive(await getUserAccount(connection, user.id, accountId));
     await updateAliasAccount(connection, aliasId, accountId);
@@ -161,7 +165,7 @@ export function removeAlias(
   session: Session,
   aliasId: string
 ): Promise<void> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const alias = await getUserAlias(connection, user.id, aliasId);
     await deregisterAliases(connection, [alias], dependencies.clock.now());
   });

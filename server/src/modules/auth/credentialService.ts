@@ -1,19 +1,21 @@
 import { computeHash } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
-import { runAfterSavepoint } from '../../db/transaction.js';
+import { catchRefusal } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, throwIfRefused } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
-import { updateUser, type User } from '../users/repository.js';
+import type { User } from '../../types/user.js';
+import { updateUser } from '../users/repository.js';
+import type { UserLockCallback } from '../users/service.js';
 import {
   countFailure,
   createWrongPinError,
   findLockoutError,
   type PinCounter,
 } from './lockout.js';
-import { verifyPinHash } from './pinHash.js';
+import { hashNewPin, verifyPinHash } from './pinHash.js';
 import type { Session } from './sessionRepository.js';
-import { runWithUserLock, type UserLockCallback } from './sessionService.js';
+import { runWithSessionUser } from './sessionService.js';
 
 /** Sign-in attempts have their own counter, so that they cannot lock the signed-in device. */
 type PinScope = 'session' | 'signIn';
@@ -22,6 +24,12 @@ type PinScope = 'session' | 'signIn';
 export interface HashedCredential {
   type: 'pin' | 'biometricSecret';
   hash: string | undefined;
+}
+
+interface CredentialCheck {
+  credential: HashedCredential;
+  scope: PinScope;
+  now: Date;
 }
 
 export function getPinCounter(user: User, scope: PinScope): PinCounter {
@@ -48,10 +56,18 @@ function updatePinCounter(
   );
 }
 
+export function hashUserPin(
+  { config, userQueue }: Dependencies,
+  { userId }: Session,
+  newPin: string
+): Promise<string> {
+  return userQueue.runTask(userId, () => hashNewPin(config, newPin));
+}
+
 /** A PIN takes about 20 ms, so call this outside any database transaction. */
 export async function hashCredential(
-  { config }: Dependencies,
-  { pinHash }: Session,
+  { config, userQueue }: Dependencies,
+  { userId, pinHash }: Session,
   { pin, biometricSecret }: Schemas['Credential']
 ): Promise<HashedCredential> {
   if (biometricSecret && !pin) {
@@ -59,7 +75,10 @@ export async function hashCredential(
   }
   if (pin && !biometricSecret) {
     const isMatch =
-      pinHash !== null && (await verifyPinHash(config, pinHash, pin));
+      pinHash !== null &&
+      (await userQueue.runTask(userId, () =>
+        verifyPinHash(config, pinHash, pin)
+      ));
     return { type: 'pin', hash: isMatch ? pinHash : undefined };
   }
   throw new ApiError(
@@ -68,41 +87,31 @@ export async function hashCredential(
   );
 }
 
-/**
- * Throws unless `credential` is correct and the user is not locked out. A wrong
- * PIN commits the transaction, so call this before any other write.
- */
-export async function checkCredential(
+/** Counts a wrong PIN or clears the count, and returns the updated user or the refusal. */
+async function checkCredential(
   connection: Connection,
   lockedUser: User,
-  {
-    credential,
-    scope,
-    now,
-  }: { credential: HashedCredential; scope: PinScope; now: Date }
-): Promise<User> {
+  { credential, scope, now }: CredentialCheck
+): Promise<User | ApiError> {
   const counter = getPinCounter(lockedUser, scope);
   const lockoutError = findLockoutError(counter, now);
   if (lockoutError) {
-    throw lockoutError;
+    return lockoutError;
   }
 
   if (credential.type === 'biometricSecret') {
-    if (credential.hash !== lockedUser.biometricSecretHash) {
-      throw new ApiError(
-        'BIOMETRIC_SECRET_INVALID',
-        'biometricSecret is not the enrolled secret'
-      );
-    }
-    return lockedUser;
+    return credential.hash === lockedUser.biometricSecretHash
+      ? lockedUser
+      : new ApiError(
+          'BIOMETRIC_SECRET_INVALID',
+          'biometricSecret is not the enrolled secret'
+        );
   }
 
   if (credential.hash !== lockedUser.pinHash) {
     const nextCounter = countFailure(counter, now);
     await updatePinCounter(connection, lockedUser, scope, nextCounter);
-    // The thrown error would otherwise roll the count back.
-    await connection.commit();
-    throw createWrongPinError(nextCounter, now);
+    return createWrongPinError(nextCounter, now);
   }
 
   return counter.failureCount === 0
@@ -111,6 +120,23 @@ export async function checkCredential(
         failureCount: 0,
         lockedUntil: null,
       });
+}
+
+/**
+ * Runs `callback` if the credential is correct. The PIN count must be stored either way, so a
+ * refusal of the check or of `callback` is returned, for the caller to throw after the commit.
+ */
+export async function runAfterCredentialCheck<Result>(
+  connection: Connection,
+  lockedUser: User,
+  check: CredentialCheck,
+  callback: UserLockCallback<Result>
+): Promise<Result | ApiError> {
+  const user = await checkCredential(connection, lockedUser, check);
+  if (user instanceof ApiError) {
+    return user;
+  }
+  return catchRefusal(connection, () => callback(connection, user));
 }
 
 /** Runs `callback` under the user lock, after the credential check. */
@@ -125,17 +151,19 @@ export async function runWithCredential<Result>(
     session,
     typedCredential
   );
-  return runWithUserLock(
+  const result = await runWithSessionUser(
     dependencies,
     session,
-    async (connection, lockedUser) => {
-      const user = await checkCredential(connection, lockedUser, {
-        credential,
-        scope: lockedUser.activeSessionId === session.id ? 'session' : 'signIn',
-        now: dependencies.clock.now(),
-      });
-      // A correct PIN resets the failure count, even if `callback` refuses the request.
-      return runAfterSavepoint(connection, () => callback(connection, user));
+    (connection, user) => {
+      const scope = user.activeSessionId === session.id ? 'session' : 'signIn';
+      const now = dependencies.clock.now();
+      return runAfterCredentialCheck(
+        connection,
+        user,
+        { credential, scope, now },
+        callback
+      );
     }
   );
+  return throwIfRefused(result);
 }

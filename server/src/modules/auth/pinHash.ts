@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Config } from '../../config.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createUnavailableError } from '../../errors.js';
 
 /** The OWASP minimum for argon2id, which is the library's default algorithm. */
 export const ARGON2_OPTIONS = {
@@ -13,37 +13,16 @@ export const ARGON2_OPTIONS = {
 // Each of libuv's four threads has its next hash ready, and a DNS lookup or an image waits for two at most.
 const limitConcurrency = pLimit(8);
 const MAX_QUEUE_LENGTH = 500;
-const RELEASE_GROUP_SIZE = 16;
-
-const releaseCallbacks: (() => void)[] = [];
-
-/**
- * While hashes are queued, the CPU is saturated. Finished ones then resolve in
- * groups, so that their requests share statements and leave more of it to the queue.
- */
-function waitForRelease(): Promise<void> {
-  return new Promise((resolve) => {
-    releaseCallbacks.push(resolve);
-    if (
-      limitConcurrency.pendingCount === 0 ||
-      releaseCallbacks.length === RELEASE_GROUP_SIZE
-    ) {
-      releaseCallbacks.splice(0).forEach((release) => release());
-    }
-  });
-}
 
 function enqueueHash<Result>(
   computeHash: () => Promise<Result>
 ): Promise<Result> {
   if (limitConcurrency.pendingCount >= MAX_QUEUE_LENGTH) {
-    throw new ApiError(
-      'RATE_LIMITED',
-      `${MAX_QUEUE_LENGTH} PIN checks are already queued`,
-      { retryAfterSeconds: 5 }
+    throw createUnavailableError(
+      `${MAX_QUEUE_LENGTH} PIN checks are already queued`
     );
   }
-  return limitConcurrency(computeHash).finally(waitForRelease);
+  return limitConcurrency(computeHash);
 }
 
 function isWeakPin(pin: string): boolean {

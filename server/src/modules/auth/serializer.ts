@@ -1,5 +1,5 @@
 import type { Schemas } from '../../types/api.js';
-import type { User } from '../users/repository.js';
+import type { User } from '../../types/user.js';
 
 export function serializeUser(user: User): Schemas['User'] {
   return {

@@ -1,8 +1,9 @@
-import { batchLookups } from '../../db/batching.js';
+import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
   insertUnlessDuplicate,
   selectRequiredRow,
+  selectRow,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
@@ -28,10 +29,14 @@ const SELECT_SESSION = `
     active_session_id AS activeSessionId, pin_hash AS pinHash
   FROM sessions JOIN users ON users.id = sessions.user_id`;
 
-export const findSessionByTokenHash = batchLookups<Session>(
-  `${SELECT_SESSION} WHERE token_hash IN (?)`,
-  'tokenHash'
-);
+export function findSessionByTokenHash(
+  database: Queryable,
+  tokenHash: string
+): Promise<Session | undefined> {
+  return selectRow(database, `${SELECT_SESSION} WHERE token_hash = ?`, [
+    tokenHash,
+  ]);
+}
 
 export function getSessionById(
   database: Queryable,
@@ -113,21 +118,37 @@ export async function revokeSessions(
   );
 }
 
-/** Stores `firstSeenAt` if the device is unknown, and returns the stored value. */
-export async function recordDevice(
+/** Has no effect if the device is known. */
+export async function insertDevice(
   connection: Connection,
   { userId, deviceId }: Session,
   firstSeenAt: Date | null
-): Promise<Date | null> {
+): Promise<void> {
   await insertUnlessDuplicate(
     connection,
     'INSERT INTO devices (user_id, device_id, first_seen_at) VALUES (?, ?, ?)',
     [userId, deviceId, firstSeenAt]
   );
-  const device = await selectRequiredRow<{ firstSeenAt: Date | null }>(
-    connection,
+}
+
+export function getDevice(
+  database: Queryable,
+  { userId, deviceId }: Session
+): Promise<{ firstSeenAt: Date | null }> {
+  return selectRequiredRow(
+    database,
     'SELECT first_seen_at AS firstSeenAt FROM devices WHERE user_id = ? AND device_id = ?',
     [userId, deviceId]
   );
-  return device.firstSeenAt;
+}
+
+export function purgeSessions(
+  database: Queryable,
+  expiredBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM sessions WHERE expires_at < ?',
+    [expiredBefore]
+  );
 }

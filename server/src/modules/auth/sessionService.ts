@@ -1,21 +1,19 @@
 import { computeHash, generateId, generateSecret } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, type ErrorCode } from '../../errors.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../time.js';
-import { getLatestEventId, insertEvent } from '../events/repository.js';
-import { cancelOpenPinResets } from '../kyc/repository.js';
-import { cancelUserPresentCodes } from '../presentCodes/repository.js';
-import { deleteDeviceToken } from '../push/repository.js';
-import { lockUser, updateUser, type User } from '../users/repository.js';
+import type { User } from '../../types/user.js';
+import { getLatestEventId } from '../events/repository.js';
+import { updateUser } from '../users/repository.js';
+import { runWithUserLock, type UserLockCallback } from '../users/service.js';
 import {
   acknowledgeEvents,
   findSessionByTokenHash,
+  getDevice,
   getSessionById,
+  insertDevice,
   insertSession,
-  recordDevice,
-  revokeSessions,
   updateSessionExpiry,
   type RevokeReason,
   type Session,
@@ -30,11 +28,6 @@ const REVOKE_ERROR_CODES: Record<RevokeReason, ErrorCode> = {
   replaced: 'SESSION_REPLACED',
   suspended: 'USER_SUSPENDED',
 };
-
-export type UserLockCallback<Result> = (
-  connection: Connection,
-  user: User
-) => Promise<Result>;
 
 export function assertNotRevoked({ revokeReason }: Session): void {
   if (revokeReason) {
@@ -96,17 +89,20 @@ export async function recheckSession(
   }
 }
 
-/** Runs `callback` in a database transaction that holds the lock of the session's user. */
-export function runWithUserLock<Result>(
-  { pool }: Dependencies,
+/** Like `runWithUserLock`, for a request whose session must still be valid. */
+export function runWithSessionUser<Result>(
+  dependencies: Dependencies,
   session: Session,
   callback: UserLockCallback<Result>
 ): Promise<Result> {
-  return runInTransaction(pool, async (connection) => {
-    const user = await lockUser(connection, session.userId);
-    await recheckSession(connection, user, session);
-    return callback(connection, user);
-  });
+  return runWithUserLock(
+    dependencies,
+    session.userId,
+    async (connection, user) => {
+      await recheckSession(connection, user, session);
+      return callback(connection, user);
+    }
+  );
 }
 
 /** Returns the token of a new session whose PIN step is not done. */
@@ -126,55 +122,13 @@ export async function createSession(
   return token;
 }
 
-/** Revokes the signed-in device's biometric secret, device token and present codes. */
-export async function deactivateDevice(
-  connection: Connection,
-  lockedUser: User,
-  now: Date
-): Promise<User> {
-  const userId = lockedUser.id;
-  await deleteDeviceToken(connection, userId);
-  await cancelUserPresentCodes(connection, userId, now);
-  await insertEvent(connection, {
-    userId,
-    type: 'sessionRevoked',
-    createdAt: now,
-  });
-  return updateUser(connection, lockedUser, {
-    activeSessionId: null,
-    biometricSecretHash: null,
-  });
-}
-
-interface Revocation {
-  reason: RevokeReason;
-  now: Date;
-  exceptSessionId?: string | null;
-}
-
-/** Revokes the user's tokens and open PIN resets, and deactivates the signed-in device. */
-export async function revokeAccess(
-  connection: Connection,
-  lockedUser: User,
-  { reason, now, exceptSessionId = null }: Revocation
-): Promise<User> {
-  await revokeSessions(connection, lockedUser.id, reason, exceptSessionId);
-  await cancelOpenPinResets(connection, lockedUser.id);
-  return deactivateDevice(connection, lockedUser, now);
-}
-
-/** Makes `session` the user's only one. `isSignUp` exempts its device from the new-device rule. */
+/** Marks the PIN step of `session` as done. `isSignUp` exempts its device from the new-device rule. */
 export async function activateSession(
   connection: Connection,
   lockedUser: User,
   session: Session,
   { isSignUp, now }: { isSignUp: boolean; now: Date }
 ): Promise<User> {
-  const user = await revokeAccess(connection, lockedUser, {
-    reason: 'replaced',
-    now,
-    exceptSessionId: session.id,
-  });
   await updateSessionExpiry(
     connection,
     session.id,
@@ -183,14 +137,12 @@ export async function activateSession(
   await acknowledgeEvents(
     connection,
     session.id,
-    await getLatestEventId(connection, user.id)
+    await getLatestEventId(connection, lockedUser.id)
   );
-  return updateUser(connection, user, {
+  await insertDevice(connection, session, isSignUp ? null : now);
+  const device = await getDevice(connection, session);
+  return updateUser(connection, lockedUser, {
     activeSessionId: session.id,
-    deviceFirstSeenAt: await recordDevice(
-      connection,
-      session,
-      isSignUp ? null : now
-    ),
+    deviceFirstSeenAt: device.firstSeenAt,
   });
 }

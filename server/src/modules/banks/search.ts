@@ -1,7 +1,9 @@
 import { toKatakana, toRomaji } from 'wanakana';
+import { ApiError } from '../../errors.js';
 import { toZenginKana } from '../../text/kana.js';
 
 const MAX_RESULT_COUNT = 100;
+const MAX_QUERY_LENGTH = 100;
 
 export interface SearchEntry<Item> {
   item: Item;
@@ -58,6 +60,14 @@ export function searchEntries<Item>(
   entries: SearchEntry<Item>[],
   query: string
 ): Item[] {
+  // NFKC turns one character into as many as 18.
+  if (query.normalize('NFKC').length > MAX_QUERY_LENGTH) {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `query must be at most ${MAX_QUERY_LENGTH} characters after normalization`,
+      { field: 'query' }
+    );
+  }
   const terms = [toTextKey(query), toReadingKey(query)];
   const matches = MATCHERS.flatMap((isMatch) =>
     entries.filter(({ keys }) =>

@@ -1,8 +1,9 @@
-import { batchWrites } from '../../db/batching.js';
+import { deleteInBatches } from '../../db/purge.js';
 import {
-  insertRows,
+  executeStatement,
   selectRows,
   selectRowsByIds,
+  type Connection,
   type Queryable,
 } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
@@ -25,18 +26,16 @@ export interface NewEvent {
 }
 
 /** `connection` must hold the user lock, so that one user's event ids commit in order. */
-export const insertEvent = batchWrites<NewEvent>((connection, events) =>
-  insertRows(
+export async function insertEvent(
+  connection: Connection,
+  { userId, type, transactionId, createdAt }: NewEvent
+): Promise<void> {
+  await executeStatement(
     connection,
-    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES ?',
-    events.map((event) => [
-      event.userId,
-      event.type,
-      event.transactionId ?? null,
-      event.createdAt,
-    ])
-  )
-);
+    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES (?, ?, ?, ?)',
+    [userId, type, transactionId ?? null, createdAt]
+  );
+}
 
 export function listEventsAfter(
   database: Queryable,
@@ -70,4 +69,13 @@ export async function getLatestEventId(
 ): Promise<number> {
   const [row] = await listLatestEventIds(database, [userId]);
   return row?.eventId ?? 0;
+}
+
+export function purgeEvents(
+  database: Queryable,
+  createdBefore: Date
+): Promise<void> {
+  return deleteInBatches(database, 'DELETE FROM events WHERE created_at < ?', [
+    createdBefore,
+  ]);
 }

@@ -1,7 +1,7 @@
 import type { Connection } from '../../db/queries.js';
 import { addMilliseconds } from '../../time.js';
 import type { SubmittedDetails } from '../../types/transaction.js';
-import type { User } from '../users/repository.js';
+import type { User } from '../../types/user.js';
 import { getRecentActivity, type FraudFlag } from './repository.js';
 import {
   evaluateFraudRules,

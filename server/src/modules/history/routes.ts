@@ -1,11 +1,11 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import {
   toSinglePage,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
+import { getSession } from '../auth/requestSession.js';
 import { serializeTransaction } from '../transactions/serializer.js';
 import { getHistoryPage, getMonthlyTotals } from './service.js';
 

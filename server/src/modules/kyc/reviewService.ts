@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { parseRequiredText } from '../../text/freeText.js';
 import { insertEvent } from '../events/repository.js';
-import { enqueueNotice } from '../notices/service.js';
+import { enqueueSms } from '../sms/service.js';
 import { lockUser, updateUser } from '../users/repository.js';
 import { findKycCase, updateKycDecision } from './repository.js';
 
@@ -49,7 +49,7 @@ export async function decideKycCase(
       });
       await insertEvent(connection, { userId: user.id, type, createdAt: now });
     }
-    await enqueueNotice(connection, user, type, now);
+    await enqueueSms(connection, user, type, now);
     return true;
   });
 }

@@ -1,21 +1,14 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
-import { serializeUser } from '../auth/serializer.js';
-import {
-  completePinReset,
-  getPinReset,
-  restartSignUp,
-  submitPinReset,
-} from './pinResetService.js';
+import { getSession } from '../auth/requestSession.js';
 import { lookUpAddress } from './postalCode.js';
 import { findLatestSignUpCase } from './repository.js';
 import { serializeKycCase } from './serializer.js';
 import { submitKycCase } from './service.js';
 import { parseApplicant, type KycUpload } from './submission.js';
 
-function getUpload({
+export function getUpload({
   body,
   files,
 }: Pick<ApiRequest<'submitKycCase'>, 'body' | 'files'>): KycUpload {
@@ -69,50 +62,6 @@ export function addKycRoutes(router: Router, dependencies: Dependencies): void {
       response: ApiResponse<'normalizeApplicant'>
     ) => {
       response.json(parseApplicant(request.body, dependencies.clock.now()));
-    }
-  );
-
-  router.get(
-    '/auth/pin-reset',
-    async (request, response: ApiResponse<'getPinReset'>) => {
-      response.json(await getPinReset(dependencies.pool, getSession(request)));
-    }
-  );
-
-  router.post(
-    '/auth/pin-reset',
-    async (
-      request: ApiRequest<'submitPinReset'>,
-      response: ApiResponse<'submitPinReset'>
-    ) => {
-      const pinReset = await submitPinReset(
-        dependencies,
-        getSession(request),
-        getUpload(request)
-      );
-      response.status(201).json(pinReset);
-    }
-  );
-
-  router.post(
-    '/auth/pin-reset/complete',
-    async (
-      request: ApiRequest<'completePinReset'>,
-      response: ApiResponse<'completePinReset'>
-    ) => {
-      const user = await completePinReset(
-        dependencies,
-        getSession(request),
-        request.body.pin
-      );
-      response.json(serializeUser(user));
-    }
-  );
-
-  router.post(
-    '/auth/restart',
-    async (request, response: ApiResponse<'restartSignUp'>) => {
-      response.json(await restartSignUp(dependencies, getSession(request)));
     }
   );
 }

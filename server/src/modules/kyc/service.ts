@@ -2,10 +2,10 @@ import { encryptData, generateId } from '../../crypto.js';
 import type { Connection, Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { consumeRateLimit } from '../../rateLimits.js';
+import type { User } from '../../types/user.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { runWithUserLock } from '../auth/sessionService.js';
-import { updateUser, type User } from '../users/repository.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
+import { updateUser } from '../users/repository.js';
 import {
   findLatestSignUpCase,
   insertKycCase,
@@ -46,7 +46,7 @@ export async function prepareSubmission(
   upload: KycUpload
 ): Promise<KycSubmission> {
   const applicant = parseApplicant(upload.fields, clock.now());
-  await consumeRateLimit(rateLimiters.kycCasesPerUser, session.userId);
+  await rateLimiters.kycCasesPerUser.countUse(session.userId);
   return {
     applicant,
     documentType: upload.fields.documentType,
@@ -97,7 +97,7 @@ export async function submitKycCase(
   upload: KycUpload
 ): Promise<KycCase> {
   const submission = await prepareSubmission(dependencies, session, upload);
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     if (user.kycStatus === 'pending' || user.kycStatus === 'approved') {
       throw new ApiError(
         'KYC_ALREADY_SUBMITTED',

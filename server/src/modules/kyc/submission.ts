@@ -1,21 +1,12 @@
-import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { parseBirthDate } from '../../text/birthDate.js';
 import { parseRequiredText } from '../../text/freeText.js';
 import { parseKanaName } from '../../text/kana.js';
 import type { Schemas } from '../../types/api.js';
+import { encodeJpeg } from './imageEncoding.js';
 import { parsePostalCode } from './postalCode.js';
 import type { Applicant, ImageKind } from './repository.js';
-
-const MAX_INPUT_PIXEL_COUNT = 50_000_000;
-const MAX_STORED_SIDE_PIXELS = 2000;
-
-// sharp would otherwise also decode SVG, TIFF and other formats.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'],
-});
 
 export interface KycUpload {
   fields: Omit<Schemas['KycSubmission'], ImageKind>;
@@ -35,34 +26,6 @@ export function getImageKinds(
   return documentType === 'myNumberCard'
     ? ['idFrontImage', 'selfieImage']
     : ['idFrontImage', 'idBackImage', 'selfieImage'];
-}
-
-/** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
-async function encodeJpeg(
-  kind: ImageKind,
-  file: Buffer | undefined
-): Promise<Buffer> {
-  if (!file) {
-    throw new ApiError('INVALID_IMAGE', `${kind} is missing`, { field: kind });
-  }
-  try {
-    return await sharp(file, { limitInputPixels: MAX_INPUT_PIXEL_COUNT })
-      .autoOrient()
-      .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .jpeg({ quality: 85 })
-      .toBuffer();
-  } catch {
-    throw new ApiError(
-      'INVALID_IMAGE',
-      `${kind} must be a JPEG or PNG of at most ${MAX_INPUT_PIXEL_COUNT} pixels`,
-      {
-        field: kind,
-      }
-    );
-  }
 }
 
 export function parseApplicant(fields: Applicant, now: Date): Applicant {

@@ -18,7 +18,7 @@ const MERCHANT_CODE_PARTS = [
   { tag: '04', start: 23, end: 29 },
 ];
 
-export interface StoreCode {
+export interface MerchantQrCode {
   merchantCode: string;
   /** When present, the payer cannot change it. */
   amountYen?: number;
@@ -89,7 +89,7 @@ function readAmountYen(fields: Fields): number | undefined {
   return Number(amount);
 }
 
-export function parseStoreCode(qrPayload: string): StoreCode {
+export function parseMerchantQrCode(qrPayload: string): MerchantQrCode {
   if (Buffer.byteLength(qrPayload) > MAX_PAYLOAD_BYTES) {
     throw createParseError(`it exceeds ${MAX_PAYLOAD_BYTES} bytes`);
   }
@@ -121,10 +121,10 @@ function formatField(tag: string, value: string): string {
 }
 
 /** The name, city and category are fixed: payers see the name in the merchant record. */
-export function formatStoreCode({
+export function formatMerchantQrCode({
   merchantCode,
   amountYen,
-}: StoreCode): string {
+}: MerchantQrCode): string {
   const template = [
     formatField('00', JPQR_IDENTIFIER),
     ...MERCHANT_CODE_PARTS.map(({ tag, start, end }) =>

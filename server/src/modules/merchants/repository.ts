@@ -1,7 +1,7 @@
-import { batchLookups } from '../../db/batching.js';
 import {
   executeStatement,
   insertUnlessDuplicate,
+  selectRow,
   type Queryable,
 } from '../../db/queries.js';
 
@@ -21,15 +21,23 @@ const SELECT_MERCHANT = `
     api_key_hash AS apiKeyHash, charges_blocked_until AS chargesBlockedUntil, created_at AS createdAt
   FROM merchants`;
 
-export const findMerchantByCode = batchLookups<Merchant>(
-  `${SELECT_MERCHANT} WHERE merchant_code IN (?)`,
-  'merchantCode'
-);
+export function findMerchantByCode(
+  database: Queryable,
+  merchantCode: string
+): Promise<Merchant | undefined> {
+  return selectRow(database, `${SELECT_MERCHANT} WHERE merchant_code = ?`, [
+    merchantCode,
+  ]);
+}
 
-export const findMerchantByApiKeyHash = batchLookups<Merchant>(
-  `${SELECT_MERCHANT} WHERE api_key_hash IN (?)`,
-  'apiKeyHash'
-);
+export function findMerchantByApiKeyHash(
+  database: Queryable,
+  apiKeyHash: string
+): Promise<Merchant | undefined> {
+  return selectRow(database, `${SELECT_MERCHANT} WHERE api_key_hash = ?`, [
+    apiKeyHash,
+  ]);
+}
 
 /** Returns false if the merchant code is taken. */
 export function insertMerchant(

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { parseRequiredText } from '../../text/freeText.js';
-import { parseStoreCode } from './jpqr.js';
+import { parseMerchantQrCode } from './jpqr.js';
 import {
   findMerchantByApiKeyHash,
   findMerchantByCode,
@@ -34,11 +34,11 @@ export function assertMerchantActive(merchant: Merchant): void {
   }
 }
 
-export async function resolveStoreCode(
+export async function resolveMerchantQrCode(
   { pool }: Dependencies,
   qrPayload: string
 ): Promise<{ merchant: Merchant; amountYen: number | undefined }> {
-  const { merchantCode, amountYen } = parseStoreCode(qrPayload.trim());
+  const { merchantCode, amountYen } = parseMerchantQrCode(qrPayload.trim());
   const merchant = await findMerchantByCode(pool, merchantCode);
   if (!merchant) {
     throw new ApiError(

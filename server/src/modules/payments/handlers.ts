@@ -1,13 +1,15 @@
 import { ApiError } from '../../errors.js';
 import type { PaymentDetails, RefundDetails } from '../../types/transaction.js';
+import type { TransactionHandler } from '../../types/transactionHandler.js';
 import { insertEvent } from '../events/repository.js';
+import { findMerchantByCode } from '../merchants/repository.js';
 import { consumePresentCode } from '../presentCodes/service.js';
-import type { TransactionHandler } from '../transactions/handler.js';
-import { markPaymentRefunded } from '../transactions/repository.js';
+import { getTransaction } from '../transactions/repository.js';
+import { changeStatus } from '../transactions/status.js';
 import {
+  clearRefundReservation,
   insertPayment,
   insertRefund,
-  releaseRefundReservation,
 } from './repository.js';
 
 export const paymentHandler: TransactionHandler<PaymentDetails> = {
@@ -25,6 +27,11 @@ export const paymentHandler: TransactionHandler<PaymentDetails> = {
       });
     }
     await insertPayment(connection, payment);
+  },
+
+  async recheckPayee({ pool }, { details }) {
+    const merchant = await findMerchantByCode(pool, details.merchantCode);
+    return merchant?.status === 'active' ? undefined : 'MERCHANT_CLOSED';
   },
 
   submitToNetwork({ bank }, { id, amountYen, details }, getBankToken) {
@@ -59,9 +66,13 @@ export const refundHandler: TransactionHandler<RefundDetails> = {
 
   async handleResult(connection, refund) {
     if (refund.status === 'completed') {
-      await markPaymentRefunded(connection, refund.details.paymentId);
+      const payment = await getTransaction(
+        connection,
+        refund.details.paymentId
+      );
+      await changeStatus(connection, payment, 'refunded');
     } else if (refund.status === 'failed') {
-      await releaseRefundReservation(connection, refund.id);
+      await clearRefundReservation(connection, refund.id);
     }
   },
 };

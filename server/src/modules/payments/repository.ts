@@ -1,9 +1,7 @@
-import { batchWrites } from '../../db/batching.js';
 import { getPageCondition } from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
   executeStatement,
-  insertRows,
   insertUnlessDuplicate,
   selectRow,
   selectRows,
@@ -71,20 +69,17 @@ export function listMerchantPayments(
   );
 }
 
-export const insertPayment = batchWrites<Transaction<PaymentDetails>>(
-  (connection, payments) =>
-    insertRows(
-      connection,
-      'INSERT INTO payments (transaction_id, merchant_id, mode, present_code_id, created_at) VALUES ?',
-      payments.map(({ id, details, createdAt }) => [
-        id,
-        details.merchantId,
-        details.mode,
-        details.presentCodeId,
-        createdAt,
-      ])
-    )
-);
+export async function insertPayment(
+  connection: Connection,
+  { id, details, createdAt }: Transaction<PaymentDetails>
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `INSERT INTO payments (transaction_id, merchant_id, mode, present_code_id, created_at)
+     VALUES (?, ?, ?, ?, ?)`,
+    [id, details.merchantId, details.mode, details.presentCodeId, createdAt]
+  );
+}
 
 /** Returns false if the payment has a refund that has not failed. */
 export function insertRefund(
@@ -98,7 +93,7 @@ export function insertRefund(
   );
 }
 
-export async function releaseRefundReservation(
+export async function clearRefundReservation(
   connection: Connection,
   refundId: string
 ): Promise<void> {

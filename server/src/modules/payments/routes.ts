@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
-import { resolveStoreCode } from '../merchants/service.js';
+import { resolveMerchantQrCode } from '../merchants/service.js';
 import { createSubmissionHandler } from '../transactions/routes.js';
 import { submitPayment } from './service.js';
 
@@ -20,7 +20,7 @@ export function addPaymentRoutes(
       request: ApiRequest<'resolveMerchant'>,
       response: ApiResponse<'resolveMerchant'>
     ) => {
-      const { merchant, amountYen } = await resolveStoreCode(
+      const { merchant, amountYen } = await resolveMerchantQrCode(
         dependencies,
         request.query.qrPayload
       );

@@ -3,7 +3,7 @@ import { ApiError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
 import type { PaymentDetails } from '../../types/transaction.js';
 import type { Merchant } from '../merchants/repository.js';
-import { resolveStoreCode } from '../merchants/service.js';
+import { resolveMerchantQrCode } from '../merchants/service.js';
 import {
   submitTransaction,
   type SubmissionResult,
@@ -33,10 +33,8 @@ export function submitPayment(
     caller,
     parameters: ['payment', qrPayload, accountId, amountYen],
     async createDraft() {
-      const { merchant, amountYen: fixedAmountYen } = await resolveStoreCode(
-        dependencies,
-        qrPayload
-      );
+      const { merchant, amountYen: fixedAmountYen } =
+        await resolveMerchantQrCode(dependencies, qrPayload);
       if (fixedAmountYen !== undefined && fixedAmountYen !== amountYen) {
         throw new ApiError(
           'AMOUNT_MISMATCH',

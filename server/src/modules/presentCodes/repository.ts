@@ -1,6 +1,5 @@
-import { batchGuardedWrites, batchLookups } from '../../db/batching.js';
+import { deleteInBatches } from '../../db/purge.js';
 import {
-  executeListStatement,
   executeStatement,
   insertUnlessDuplicate,
   selectRow,
@@ -34,10 +33,14 @@ export function findPresentCode(
   return selectRow(database, `${SELECT_CODE} WHERE id = ?`, [codeId]);
 }
 
-export const findPresentCodeByTokenHash = batchLookups<PresentCode>(
-  `${SELECT_CODE} WHERE token_hash IN (?)`,
-  'tokenHash'
-);
+export function findPresentCodeByTokenHash(
+  database: Queryable,
+  tokenHash: string
+): Promise<PresentCode | undefined> {
+  return selectRow(database, `${SELECT_CODE} WHERE token_hash = ?`, [
+    tokenHash,
+  ]);
+}
 
 export async function isSeriesUsed(
   connection: Connection,
@@ -75,20 +78,18 @@ export function insertPresentCode(
 }
 
 /** Returns false unless the code was active and unexpired. */
-export const markPresentCodeUsed = batchGuardedWrites<{
-  codeId: string;
-  now: Date;
-}>(async (connection, uses) => {
-  const rowCount = await executeListStatement(
+export async function markPresentCodeUsed(
+  connection: Connection,
+  codeId: string,
+  now: Date
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     connection,
-    "UPDATE present_codes FORCE INDEX (PRIMARY) SET status = 'used' WHERE id IN (?) AND status = 'active' AND expires_at > ?",
-    [
-      uses.map(({ codeId }) => codeId),
-      new Date(Math.max(...uses.map(({ now }) => now.getTime()))),
-    ]
+    "UPDATE present_codes SET status = 'used' WHERE id = ? AND status = 'active' AND expires_at > ?",
+    [codeId, now]
   );
-  return rowCount === uses.length;
-});
+  return rowCount === 1;
+}
 
 /** Deactivates the user's active code. Its series can still be continued. */
 export async function deactivatePresentCode(
@@ -128,5 +129,16 @@ export async function cancelUserPresentCodes(
     `UPDATE present_codes SET status = ${DEACTIVATED_STATUS}, replaceable_until = ?
      WHERE user_id = ? AND (status = 'active' OR replaceable_until > ?)`,
     [now, now, userId, now]
+  );
+}
+
+export function purgePresentCodes(
+  database: Queryable,
+  expiredBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM present_codes WHERE expires_at < ?',
+    [expiredBefore]
   );
 }

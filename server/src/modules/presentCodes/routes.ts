@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
+import { getSession } from '../auth/requestSession.js';
 import {
   cancelPresentCode,
   createPresentCode,

@@ -8,7 +8,7 @@ import { assertAccountActive, getUserAccount } from '../accounts/access.js';
 import { getPinCounter, runWithCredential } from '../auth/credentialService.js';
 import { findLockoutError } from '../auth/lockout.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { runWithUserLock } from '../auth/sessionService.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
 import { assertKycApproved } from '../kyc/service.js';
 import {
   cancelSeries,
@@ -111,7 +111,7 @@ export function replacePresentCode(
   codeId: string,
   accountId: string
 ): Promise<IssuedCode> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const now = dependencies.clock.now();
     const code = await getUserCode(connection, user.id, codeId);
     if (await isSeriesUsed(connection, code)) {
@@ -141,7 +141,7 @@ export function cancelPresentCode(
   session: Session,
   codeId: string
 ): Promise<void> {
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const code = await getUserCode(connection, user.id, codeId);
     await cancelSeries(connection, code, dependencies.clock.now());
   });
@@ -153,7 +153,7 @@ export async function consumePresentCode(
   codeId: string,
   now: Date
 ): Promise<void> {
-  if (await markPresentCodeUsed(connection, { codeId, now })) {
+  if (await markPresentCodeUsed(connection, codeId, now)) {
     return;
   }
   const code = await findPresentCode(connection, codeId);

@@ -1,24 +1,10 @@
-import type { ServerResponse } from 'node:http';
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
+import { createAbortSignal } from '../../http/abortSignal.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
 import { SECOND_MS } from '../../time.js';
+import { getSession } from '../auth/requestSession.js';
 import { pollEvents, registerDeviceToken } from './service.js';
-
-/** Aborts after `timeoutMs`, or when the client disconnects. */
-function createWaitSignal(
-  response: ServerResponse,
-  timeoutMs: number
-): AbortSignal {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
-  response.once('close', () => {
-    clearTimeout(timer);
-    controller.abort();
-  });
-  return controller.signal;
-}
 
 export function addPushRoutes(
   router: Router,
@@ -31,7 +17,7 @@ export function addPushRoutes(
       response: ApiResponse<'listEvents'>
     ) => {
       const { cursor, waitSeconds = 0 } = request.query;
-      const waitSignal = createWaitSignal(response, waitSeconds * SECOND_MS);
+      const waitSignal = createAbortSignal(response, waitSeconds * SECOND_MS);
       response.json(
         await pollEvents(dependencies, getSession(request), cursor, waitSignal)
       );

@@ -5,7 +5,10 @@ import {
   getSessionById,
   type Session,
 } from '../auth/sessionRepository.js';
-import { assertNotRevoked, runWithUserLock } from '../auth/sessionService.js';
+import {
+  assertNotRevoked,
+  runWithSessionUser,
+} from '../auth/sessionService.js';
 import {
   getLatestEventId,
   listEventsAfter,
@@ -83,7 +86,7 @@ export function registerDeviceToken(
   session: Session,
   deviceToken: Schemas['DeviceToken']
 ): Promise<void> {
-  return runWithUserLock(dependencies, session, (connection, user) =>
+  return runWithSessionUser(dependencies, session, (connection, user) =>
     saveDeviceToken(connection, user.id, deviceToken)
   );
 }

@@ -1,7 +1,6 @@
-import { batchGuardedWrites } from '../../db/batching.js';
 import {
   executeStatement,
-  insertRowsUnlessDuplicate,
+  insertUnlessDuplicate,
   selectRow,
   type Connection,
   type Queryable,
@@ -26,17 +25,18 @@ export async function findSlipPaymentStatus(
 }
 
 /** Returns false if the slip has a payment that has not failed. */
-export const insertTaxPayment = batchGuardedWrites<{
-  transaction: Transaction<TaxPaymentDetails>;
-  slipKey: string;
-}>((connection, taxPayments) =>
-  insertRowsUnlessDuplicate(
+export function insertTaxPayment(
+  connection: Connection,
+  { id, details }: Transaction<TaxPaymentDetails>,
+  slipKey: string
+): Promise<boolean> {
+  return insertUnlessDuplicate(
     connection,
     `INSERT INTO tax_payments (transaction_id, reserved_slip_key, qr_payload, tax_type,
        includes_city_planning_tax, municipality_code, municipality_name, payment_number,
        fiscal_year, period, due_date)
-     VALUES ?`,
-    taxPayments.map(({ transaction: { id, details }, slipKey }) => [
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
       id,
       slipKey,
       details.qrPayload,
@@ -48,11 +48,11 @@ export const insertTaxPayment = batchGuardedWrites<{
       details.fiscalYear,
       details.period,
       details.dueDate,
-    ])
-  )
-);
+    ]
+  );
+}
 
-export async function releaseSlipReservation(
+export async function clearSlipReservation(
   connection: Connection,
   transactionId: string
 ): Promise<void> {

@@ -1,13 +1,13 @@
 import type { Connection } from '../../db/queries.js';
-import { runAfterSavepoint } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createUnavailableError } from '../../errors.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../time.js';
 import type { SubmittedDetails, Transaction } from '../../types/transaction.js';
+import type { User } from '../../types/user.js';
 import { getUserAccount } from '../accounts/access.js';
 import type { Account } from '../accounts/repository.js';
 import {
-  checkCredential,
+  runAfterCredentialCheck,
   type HashedCredential,
 } from '../auth/credentialService.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -16,13 +16,11 @@ import { insertFraudFlag, type FraudAction } from '../fraud/repository.js';
 import { getStrictestAction } from '../fraud/rules.js';
 import { detectFraud } from '../fraud/service.js';
 import { assertKycApproved } from '../kyc/service.js';
-import type { User } from '../users/repository.js';
 import { createTransaction } from './creation.js';
 import { findRefusal } from './eligibility.js';
 import { getHandler } from './handler.js';
-import type { IdempotentRequest } from './idempotency.js';
+import { claimKey, findReplay, type IdempotentRequest } from './idempotency.js';
 import { publishResult } from './outcomes.js';
-import { findSubmission, insertSubmission } from './submissionRepository.js';
 
 const PAYMENT_REVIEW_TIMEOUT_MS = 5 * MINUTE_MS;
 const DEFAULT_REVIEW_TIMEOUT_MS = DAY_MS;
@@ -36,12 +34,12 @@ export interface AdmissionRequest extends IdempotentRequest {
   draft: TransactionDraft;
   /** Absent when a merchant is the caller. */
   payer: { session: Session; credential: HashedCredential } | undefined;
+  signal: AbortSignal | undefined;
 }
 
-interface Admission {
-  transaction: Transaction;
-  account: Account;
-}
+export type Admission =
+  | { isReplay: true; transaction: Transaction }
+  | { isReplay: false; transaction: Transaction; account: Account };
 
 type InitialState = Pick<Transaction, 'status'> &
   Partial<
@@ -50,14 +48,6 @@ type InitialState = Pick<Transaction, 'status'> &
       'failureCode' | 'isUnderReview' | 'reviewExpiresAt' | 'reconcileAt'
     >
   >;
-
-/** The pipeline answers this error from the row that holds the key. */
-function createKeyTakenError({ idempotencyKey }: AdmissionRequest): ApiError {
-  return new ApiError(
-    'IDEMPOTENCY_KEY_REUSED',
-    `A concurrent request took the idempotency key ${idempotencyKey}`
-  );
-}
 
 function getInitialState(
   { config }: Dependencies,
@@ -119,17 +109,7 @@ async function admitAuthorizedRequest(
       createdAt: now,
     }
   );
-  const { callerId, idempotencyKey, parametersHash } = request;
-  if (
-    !(await insertSubmission(connection, {
-      callerId,
-      idempotencyKey,
-      parametersHash,
-      transactionId: transaction.id,
-    }))
-  ) {
-    throw createKeyTakenError(request);
-  }
+  await claimKey(connection, request, transaction.id);
   await getHandler(dependencies.transactionHandlers, transaction).insertDetails(
     connection,
     transaction
@@ -140,40 +120,44 @@ async function admitAuthorizedRequest(
   if (transaction.status === 'failed') {
     await publishResult(dependencies, connection, transaction, user);
   }
-  return { transaction, account };
+  // This is checked last, because any statement above may have waited.
+  if (request.signal?.aborted) {
+    throw createUnavailableError(
+      'The request is too old, or its client has disconnected'
+    );
+  }
+  return { isReplay: false, transaction, account };
 }
 
-/** Runs every check under the user lock, and inserts the transaction with its idempotency key. */
+/**
+ * Runs every check under the user lock, and inserts the transaction with its idempotency
+ * key. A user's refusal is returned, so that the count of wrong PINs commits.
+ */
 export async function admitTransaction(
   dependencies: Dependencies,
   connection: Connection,
   lockedUser: User,
   request: AdmissionRequest
-): Promise<Admission> {
+): Promise<Admission | ApiError> {
   const { payer } = request;
   const now = dependencies.clock.now();
 
-  function admitRequest(user: User): Promise<Admission> {
+  const earlierTransaction = await findReplay(connection, request);
+  if (earlierTransaction) {
+    return { isReplay: true, transaction: earlierTransaction };
+  }
+  if (!payer) {
     return admitAuthorizedRequest(dependencies, connection, request, {
-      user,
+      user: lockedUser,
       now,
     });
   }
-
-  if (await findSubmission(connection, request)) {
-    throw createKeyTakenError(request);
-  }
-  if (!payer) {
-    return admitRequest(lockedUser);
-  }
   await recheckSession(connection, lockedUser, payer.session);
-  const user = await checkCredential(connection, lockedUser, {
-    credential: payer.credential,
-    scope: 'session',
-    now,
-  });
-  // A correct PIN resets the failure count, even if a later check refuses the request.
-  return user.pinFailureCount === lockedUser.pinFailureCount
-    ? admitRequest(user)
-    : runAfterSavepoint(connection, () => admitRequest(user));
+  return runAfterCredentialCheck(
+    connection,
+    lockedUser,
+    { credential: payer.credential, scope: 'session', now },
+    (_connection, user) =>
+      admitAuthorizedRequest(dependencies, connection, request, { user, now })
+  );
 }

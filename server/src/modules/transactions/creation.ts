@@ -4,10 +4,10 @@ import type {
   Transaction,
   TransactionDetails,
 } from '../../types/transaction.js';
+import type { User } from '../../types/user.js';
 import type { Account } from '../accounts/repository.js';
-import { retainRecords } from '../auth/userRecordService.js';
-import type { User } from '../users/repository.js';
-import { insertTransaction } from './repository.js';
+import { getRetentionEnd } from '../users/service.js';
+import { insertTransaction, retainTransactions } from './repository.js';
 
 const TRANSACTION_NUMBER_LENGTH = 12;
 const MAX_NUMBER_ATTEMPT_COUNT = 5;
@@ -45,7 +45,11 @@ export async function createTransaction<Details extends TransactionDetails>(
     };
     if (await insertTransaction(connection, transaction)) {
       if (user.status === 'deleted') {
-        await retainRecords(connection, user.id, transaction.createdAt);
+        await retainTransactions(
+          connection,
+          user.id,
+          getRetentionEnd(transaction.createdAt)
+        );
       }
       return transaction;
     }

@@ -1,10 +1,10 @@
 import type { ErrorCode } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
+import type { User } from '../../types/user.js';
 import type { Account } from '../accounts/repository.js';
 import { getPinCounter } from '../auth/credentialService.js';
 import { findLockoutError } from '../auth/lockout.js';
-import type { User } from '../users/repository.js';
 
 export interface Refusal {
   code: ErrorCode & Schemas['FailureCode'];

@@ -1,22 +1,28 @@
 import type { Connection } from '../../db/queries.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { addMilliseconds } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
-import { getAccount } from '../accounts/repository.js';
+import type { User } from '../../types/user.js';
+import { getAccount, type Account } from '../accounts/repository.js';
 import { insertEvent } from '../events/repository.js';
-import { enqueueNotice } from '../notices/service.js';
-import { lockUser, type User } from '../users/repository.js';
+import { enqueueSms } from '../sms/service.js';
+import { runWithUserLock } from '../users/service.js';
 import { dispatchTransaction } from './dispatch.js';
 import { findRefusal } from './eligibility.js';
+import { getHandler } from './handler.js';
 import { publishResult } from './outcomes.js';
-import { findTransaction, updateReviewDecision } from './repository.js';
+import { findTransaction, listUserHolds } from './repository.js';
+import { changeStatus } from './status.js';
 
 type FailureCode = Schemas['FailureCode'];
 
-const REVIEW_ENDED = { isUnderReview: false, reviewExpiresAt: null };
+/** A transaction that was read as held, and its user, whose lock is taken. */
+interface LockedHold {
+  hold: Transaction;
+  user: User;
+}
 
 async function getExistingTransaction(
   { pool }: Dependencies,
@@ -32,24 +38,18 @@ async function getExistingTransaction(
 async function storeFailure(
   dependencies: Dependencies,
   connection: Connection,
-  {
-    transaction,
-    user,
-    failureCode,
-  }: { transaction: Transaction; user: User; failureCode: FailureCode }
+  { hold, user }: LockedHold,
+  failureCode: FailureCode
 ): Promise<Transaction | undefined> {
-  const failed: Transaction = {
-    ...transaction,
-    ...REVIEW_ENDED,
-    status: 'failed',
+  const failed = await changeStatus(connection, hold, 'holdFailed', {
     failureCode,
-  };
-  if (!(await updateReviewDecision(connection, failed))) {
+  });
+  if (!failed) {
     return undefined;
   }
   await publishResult(dependencies, connection, failed, user);
   if (failureCode !== 'CANCELLED') {
-    await enqueueNotice(
+    await enqueueSms(
       connection,
       user,
       'holdDeclined',
@@ -62,15 +62,13 @@ async function storeFailure(
 async function storeApproval(
   { config, clock }: Dependencies,
   connection: Connection,
-  { transaction, user }: { transaction: Transaction; user: User }
+  { hold, user }: LockedHold
 ): Promise<Transaction | undefined> {
   const now = clock.now();
-  const approved = {
-    ...transaction,
-    ...REVIEW_ENDED,
+  const approved = await changeStatus(connection, hold, 'holdApproved', {
     reconcileAt: addMilliseconds(now, config.GATEWAY_TIMEOUT_MS),
-  };
-  if (!(await updateReviewDecision(connection, approved))) {
+  });
+  if (!approved) {
     return undefined;
   }
   await insertEvent(connection, {
@@ -79,7 +77,7 @@ async function storeApproval(
     transactionId: approved.id,
     createdAt: now,
   });
-  await enqueueNotice(connection, user, 'holdApproved', now);
+  await enqueueSms(connection, user, 'holdApproved', now);
   return approved;
 }
 
@@ -89,54 +87,69 @@ export async function failHold(
   transactionId: string,
   failureCode: 'REVIEW_DECLINED' | 'REVIEW_EXPIRED' | 'CANCELLED'
 ): Promise<Transaction | undefined> {
-  const transaction = await getExistingTransaction(dependencies, transactionId);
-  return runInTransaction(dependencies.pool, async (connection) => {
-    const user = await lockUser(connection, transaction.userId);
-    return storeFailure(dependencies, connection, {
-      transaction,
-      user,
-      failureCode,
-    });
-  });
+  const hold = await getExistingTransaction(dependencies, transactionId);
+  return runWithUserLock(dependencies, hold.userId, (connection, user) =>
+    storeFailure(dependencies, connection, { hold, user }, failureCode)
+  );
+}
+
+export async function cancelUserHolds(
+  dependencies: Dependencies,
+  connection: Connection,
+  lockedUser: User
+): Promise<void> {
+  for (const hold of await listUserHolds(connection, lockedUser.id)) {
+    await storeFailure(
+      dependencies,
+      connection,
+      { hold, user: lockedUser },
+      'CANCELLED'
+    );
+  }
+}
+
+/** Rechecks the expiry, the user and the account. The credential and the fraud rules were checked at admission. */
+function findPayerFailure(
+  { hold, user }: LockedHold,
+  account: Account,
+  now: Date
+): FailureCode | undefined {
+  return hold.reviewExpiresAt && hold.reviewExpiresAt <= now
+    ? 'REVIEW_EXPIRED'
+    : findRefusal({ user, account }, hold, now)?.code;
 }
 
 /**
- * Repeats the user and account checks and submits a held transaction. Returns
- * its resulting state, or undefined if it was not under review.
+ * Submits a held transaction, or fails it if its payer or payee is no longer
+ * eligible. Returns its resulting state, or undefined if it was not under review.
  */
 export async function approveHold(
   dependencies: Dependencies,
   transactionId: string
 ): Promise<Transaction | undefined> {
-  const transaction = await getExistingTransaction(dependencies, transactionId);
-  const decision = await runInTransaction(
-    dependencies.pool,
-    async (connection) => {
-      const user = await lockUser(connection, transaction.userId);
-      const account = await getAccount(connection, transaction.accountId);
-      const now = dependencies.clock.now();
-      const isExpired =
-        transaction.reviewExpiresAt !== null &&
-        transaction.reviewExpiresAt <= now;
-      const failureCode = isExpired
-        ? 'REVIEW_EXPIRED'
-        : findRefusal({ user, account }, transaction, now)?.code;
-      return {
-        account,
-        transaction: failureCode
-          ? await storeFailure(dependencies, connection, {
-              transaction,
-              user,
-              failureCode,
-            })
-          : await storeApproval(dependencies, connection, {
-              transaction,
-              user,
-            }),
-      };
+  const { transactionHandlers, clock } = dependencies;
+  const hold = await getExistingTransaction(dependencies, transactionId);
+  if (!hold.isUnderReview) {
+    return undefined;
+  }
+  const handler = getHandler(transactionHandlers, hold);
+  const payeeFailure = await handler.recheckPayee?.(dependencies, hold);
+
+  const { decided, account } = await runWithUserLock(
+    dependencies,
+    hold.userId,
+    async (connection, user) => {
+      const account = await getAccount(connection, hold.accountId);
+      const lockedHold = { hold, user };
+      const failureCode =
+        findPayerFailure(lockedHold, account, clock.now()) ?? payeeFailure;
+      const decided = failureCode
+        ? await storeFailure(dependencies, connection, lockedHold, failureCode)
+        : await storeApproval(dependencies, connection, lockedHold);
+      return { decided, account };
     }
   );
-  return decision.transaction?.status === 'pending'
-    ? dispatchTransaction(dependencies, decision.transaction, decision.account)
-    : decision.transaction;
+  return decided?.status === 'pending'
+    ? dispatchTransaction(dependencies, decided, account)
+    : decided;
 }

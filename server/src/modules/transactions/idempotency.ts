@@ -1,4 +1,4 @@
-import type { Queryable } from '../../db/queries.js';
+import type { Connection, Queryable } from '../../db/queries.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
@@ -14,6 +14,20 @@ export interface IdempotentRequest extends SubmissionKey {
   parametersHash: string;
 }
 
+function createFinalizedError({ idempotencyKey }: SubmissionKey): ApiError {
+  return new ApiError(
+    'SUBMISSION_FINALIZED',
+    `Idempotency key ${idempotencyKey} was finalized as not received`
+  );
+}
+
+function createKeyReusedError({ idempotencyKey }: SubmissionKey): ApiError {
+  return new ApiError(
+    'IDEMPOTENCY_KEY_REUSED',
+    `Idempotency key ${idempotencyKey} was used with other parameters`
+  );
+}
+
 /** Returns the transaction that an earlier request with this key created. */
 export async function findReplay(
   database: Queryable,
@@ -24,18 +38,29 @@ export async function findReplay(
     return undefined;
   }
   if (!submission.transactionId) {
-    throw new ApiError(
-      'SUBMISSION_FINALIZED',
-      `Idempotency key ${request.idempotencyKey} was finalized as not received`
-    );
+    throw createFinalizedError(request);
   }
   if (submission.parametersHash !== request.parametersHash) {
-    throw new ApiError(
-      'IDEMPOTENCY_KEY_REUSED',
-      `Idempotency key ${request.idempotencyKey} was used with other parameters`
-    );
+    throw createKeyReusedError(request);
   }
   return getTransaction(database, submission.transactionId);
+}
+
+/**
+ * Stores a key that `findReplay` did not find under the user lock. Two calls take a
+ * key without that lock: a finalization, and a merchant's request for another payer.
+ */
+export async function claimKey(
+  connection: Connection,
+  request: IdempotentRequest,
+  transactionId: string
+): Promise<void> {
+  if (!(await insertSubmission(connection, { ...request, transactionId }))) {
+    const submission = await findSubmission(connection, request);
+    throw submission?.transactionId
+      ? createKeyReusedError(request)
+      : createFinalizedError(request);
+  }
 }
 
 /** Returns the key's transaction. If it has none, the key is refused from now on. */

@@ -2,15 +2,14 @@ import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Outcome } from '../../types/gateway.js';
 import type { Transaction } from '../../types/transaction.js';
+import type { User } from '../../types/user.js';
 import { insertEvent, type NewEvent } from '../events/repository.js';
-import type { User } from '../users/repository.js';
-import { createGroupCommit } from './groupCommit.js';
+import { runWithUserLock } from '../users/service.js';
 import { getHandler } from './handler.js';
-import { getTransaction, updateResult } from './repository.js';
+import { getTransaction } from './repository.js';
+import { changeStatus } from './status.js';
 
 type FinalOutcome = Exclude<Outcome, { status: 'processing' }>;
-
-const runInGroupCommit = createGroupCommit();
 
 function getResultEvent({
   id,
@@ -56,27 +55,20 @@ export async function publishResult(
   }
 }
 
-function mergeOutcome(
+function storeOutcome(
+  connection: Connection,
   transaction: Transaction,
   outcome: FinalOutcome,
   now: Date
-): Transaction {
-  if (outcome.status === 'refused') {
-    return {
-      ...transaction,
-      status: 'failed',
-      failureCode: outcome.code,
-      failureMessage: outcome.message ?? null,
-      reconcileAt: null,
-    };
-  }
-  return {
-    ...transaction,
-    status: outcome.status === 'returned' ? 'returned' : 'completed',
-    networkRef: outcome.networkRef,
-    completedAt: transaction.completedAt ?? now,
-    reconcileAt: null,
-  };
+): Promise<Transaction | undefined> {
+  const fields =
+    outcome.status === 'refused'
+      ? { failureCode: outcome.code, failureMessage: outcome.message ?? null }
+      : {
+          networkRef: outcome.networkRef,
+          completedAt: transaction.completedAt ?? now,
+        };
+  return changeStatus(connection, transaction, outcome.status, fields);
 }
 
 /**
@@ -91,23 +83,25 @@ export async function applyOutcome(
   if (outcome.status === 'processing') {
     return transaction;
   }
-  return runInGroupCommit(
-    dependencies.pool,
+  const { clock, logger } = dependencies;
+  return runWithUserLock(
+    dependencies,
     transaction.userId,
     async (connection, user) => {
-      const result = mergeOutcome(
+      const changed = await storeOutcome(
+        connection,
         transaction,
         outcome,
-        dependencies.clock.now()
+        clock.now()
       );
-      if (await updateResult(connection, result)) {
-        await publishResult(dependencies, connection, result, user);
-        return result;
+      if (changed) {
+        await publishResult(dependencies, connection, changed, user);
+        return changed;
       }
 
       const stored = await getTransaction(connection, transaction.id);
-      if ((stored.status === 'failed') !== (result.status === 'failed')) {
-        dependencies.logger.error(
+      if ((stored.status === 'failed') !== (outcome.status === 'refused')) {
+        logger.error(
           {
             transactionId: stored.id,
             storedStatus: stored.status,

@@ -1,25 +1,29 @@
 import { computeHash } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, throwIfRefused } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
 import { hashCredential } from '../auth/credentialService.js';
 import type { Session } from '../auth/sessionRepository.js';
+import { runWithUserLock } from '../users/service.js';
 import { admitTransaction, type TransactionDraft } from './admission.js';
 import { dispatchTransaction } from './dispatch.js';
-import { createGroupCommit } from './groupCommit.js';
 import { findReplay, type IdempotentRequest } from './idempotency.js';
 
-export interface UserCaller {
-  type: 'user';
+interface Caller {
   idempotencyKey: string;
+  /** Once it aborts, the request is not admitted. An admitted one always runs to its result. */
+  signal?: AbortSignal;
+}
+
+export interface UserCaller extends Caller {
+  type: 'user';
   session: Session;
   credential: Schemas['Credential'];
 }
 
-export interface MerchantCaller {
+export interface MerchantCaller extends Caller {
   type: 'merchant';
-  idempotencyKey: string;
   merchantId: string;
 }
 
@@ -36,13 +40,11 @@ export interface SubmissionResult {
   isReplay: boolean;
 }
 
-const runInGroupCommit = createGroupCommit();
-
 async function executeSubmission(
   dependencies: Dependencies,
   { caller, createDraft }: Submission,
   request: IdempotentRequest
-): Promise<Transaction> {
+): Promise<SubmissionResult> {
   const draft = await createDraft();
   const payer =
     caller.type === 'user'
@@ -55,21 +57,28 @@ async function executeSubmission(
           ),
         }
       : undefined;
-  const { transaction, account } = await runInGroupCommit(
-    dependencies.pool,
-    draft.userId,
-    (connection, user) =>
-      admitTransaction(dependencies, connection, user, {
-        ...request,
-        draft,
-        payer,
-      })
+  const admissionRequest = { ...request, draft, payer, signal: caller.signal };
+  const admission = throwIfRefused(
+    await runWithUserLock(dependencies, draft.userId, (connection, user) =>
+      admitTransaction(dependencies, connection, user, admissionRequest)
+    )
   );
-  const isReleased =
-    transaction.status === 'pending' && !transaction.isUnderReview;
-  return isReleased
-    ? dispatchTransaction(dependencies, transaction, account)
-    : transaction;
+  const { transaction } = admission;
+  if (
+    admission.isReplay ||
+    transaction.status !== 'pending' ||
+    transaction.isUnderReview
+  ) {
+    return admission;
+  }
+  return {
+    transaction: await dispatchTransaction(
+      dependencies,
+      transaction,
+      admission.account
+    ),
+    isReplay: false,
+  };
 }
 
 /** The only way to move money. One idempotency key creates at most one transaction. */
@@ -90,10 +99,7 @@ export async function submitTransaction(
     return { transaction: earlierTransaction, isReplay: true };
   }
   try {
-    return {
-      transaction: await executeSubmission(dependencies, submission, request),
-      isReplay: false,
-    };
+    return await executeSubmission(dependencies, submission, request);
   } catch (error) {
     // A refusal tells the caller that no money moved, which is false if a concurrent request with this key won.
     const concurrentTransaction =

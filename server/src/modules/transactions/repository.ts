@@ -1,9 +1,13 @@
-import { batchGuardedWrites } from '../../db/batching.js';
+import {
+  getPageCondition,
+  joinConditions,
+  type SqlCondition,
+} from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
   executeListStatement,
   executeStatement,
-  insertRowsUnlessDuplicate,
+  insertUnlessDuplicate,
   selectRequiredRow,
   selectRow,
   selectRows,
@@ -11,11 +15,6 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import {
-  getPageCondition,
-  joinConditions,
-  type SqlCondition,
-} from '../../db/conditions.js';
 import type { Transaction } from '../../types/transaction.js';
 
 const SELECT_TRANSACTION = `
@@ -108,88 +107,73 @@ export async function hasPendingTransactions(
   return row !== undefined;
 }
 
-/** Returns false if the transaction number is taken. */
-export const insertTransaction = batchGuardedWrites<Transaction>(
-  (connection, transactions) =>
-    insertRowsUnlessDuplicate(
-      connection,
-      `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
-         amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
-         reconcile_at, created_at, completed_at)
-       VALUES ?`,
-      transactions.map((transaction) => [
-        transaction.id,
-        transaction.transactionNumber,
-        transaction.details.type,
-        transaction.userId,
-        transaction.accountId,
-        transaction.idempotencyKey,
-        transaction.amountYen,
-        transaction.status,
-        transaction.isUnderReview,
-        transaction.reviewExpiresAt,
-        transaction.failureCode,
-        transaction.networkRef,
-        transaction.reconcileAt,
-        transaction.createdAt,
-        transaction.completedAt,
-      ])
-    )
-);
-
-/**
- * Stores a network's result. Returns false unless the row was pending and
- * released, or was completed and is now `returned`.
- */
-export const updateResult = batchGuardedWrites<Transaction>(
-  async (connection, results) => {
-    const rowCount = await executeListStatement(
-      connection,
-      `UPDATE (VALUES ${results.map(() => 'ROW(?)').join()})
-         AS new (id, status, failure_code, failure_message, network_ref, completed_at)
-       STRAIGHT_JOIN transactions AS old FORCE INDEX (PRIMARY) ON old.id = new.id
-       SET old.status = new.status, old.failure_code = new.failure_code,
-         old.failure_message = new.failure_message, old.network_ref = new.network_ref,
-         old.completed_at = COALESCE(old.completed_at, new.completed_at), old.reconcile_at = NULL
-       WHERE NOT old.is_under_review
-         AND (old.status = 'pending' OR (old.status = 'completed' AND new.status = 'returned'))`,
-      results.map((result) => [
-        result.id,
-        result.status,
-        result.failureCode,
-        result.failureMessage,
-        result.networkRef,
-        result.completedAt,
-      ])
-    );
-    return rowCount === results.length;
-  }
-);
-
-/** Ends the review. Returns false unless the row was under review. */
-export async function updateReviewDecision(
-  connection: Connection,
-  decided: Transaction
-): Promise<boolean> {
-  const rowCount = await executeStatement(
-    connection,
-    `UPDATE transactions
-     SET is_under_review = FALSE, review_expires_at = NULL, status = ?, failure_code = ?, reconcile_at = ?
-     WHERE id = ? AND is_under_review`,
-    [decided.status, decided.failureCode, decided.reconcileAt, decided.id]
+export function listUserHolds(
+  database: Queryable,
+  userId: string
+): Promise<Transaction[]> {
+  return selectRows(
+    database,
+    `${SELECT_TRANSACTION} WHERE transactions.user_id = ? AND history_type IN ('payment', 'transfer', 'taxPayment')
+       AND transactions.status = 'pending' AND is_under_review`,
+    [userId]
   );
-  return rowCount === 1;
 }
 
-export async function markPaymentRefunded(
+/** Returns false if the transaction number is taken. */
+export function insertTransaction(
   connection: Connection,
-  paymentId: string
-): Promise<void> {
-  await executeStatement(
+  transaction: Transaction
+): Promise<boolean> {
+  return insertUnlessDuplicate(
     connection,
-    "UPDATE transactions SET status = 'refunded' WHERE id = ? AND status = 'completed'",
-    [paymentId]
+    `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
+       amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
+       reconcile_at, created_at, completed_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      transaction.id,
+      transaction.transactionNumber,
+      transaction.details.type,
+      transaction.userId,
+      transaction.accountId,
+      transaction.idempotencyKey,
+      transaction.amountYen,
+      transaction.status,
+      transaction.isUnderReview,
+      transaction.reviewExpiresAt,
+      transaction.failureCode,
+      transaction.networkRef,
+      transaction.reconcileAt,
+      transaction.createdAt,
+      transaction.completedAt,
+    ]
   );
+}
+
+/** Call `changeStatus` instead. Returns false unless the row was in one of `previousStates`. */
+export async function updateStatus(
+  connection: Connection,
+  transaction: Transaction,
+  previousStates: string[]
+): Promise<boolean> {
+  const rowCount = await executeListStatement(
+    connection,
+    `UPDATE transactions
+     SET status = ?, is_under_review = FALSE, review_expires_at = NULL, failure_code = ?,
+       failure_message = ?, network_ref = ?, reconcile_at = ?, completed_at = COALESCE(completed_at, ?)
+     WHERE id = ? AND IF(is_under_review, 'held', status) IN (?)`,
+    [
+      transaction.status,
+      transaction.failureCode,
+      transaction.failureMessage,
+      transaction.networkRef,
+      transaction.reconcileAt,
+      transaction.completedAt,
+      transaction.id,
+      previousStates,
+    ]
+  );
+  return rowCount === 1;
 }
 
 export async function retainTransactions(

@@ -1,12 +1,12 @@
 import type { Request, RequestHandler, Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import {
   getIdempotencyKey,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
 import type { Schemas } from '../../types/api.js';
+import { getSession } from '../auth/requestSession.js';
 import { finalizeSubmission } from './idempotency.js';
 import type { SubmissionResult, UserCaller } from './pipeline.js';
 import { serializeTransaction } from './serializer.js';
@@ -15,7 +15,7 @@ import { cancelUserHold, getUserTransaction } from './service.js';
 /** Returns the HTTP handler of a user's money call. */
 export function createSubmissionHandler<Input>(
   dependencies: Dependencies,
-  submit: (
+  submitInput: (
     dependencies: Dependencies,
     caller: UserCaller,
     input: Input
@@ -29,10 +29,11 @@ export function createSubmissionHandler<Input>(
     const caller: UserCaller = {
       type: 'user',
       idempotencyKey: getIdempotencyKey(request),
+      signal: request.admissionSignal,
       session: getSession(request),
       credential: { pin, biometricSecret },
     };
-    const { transaction, isReplay } = await submit(
+    const { transaction, isReplay } = await submitInput(
       dependencies,
       caller,
       request.body

@@ -1,7 +1,7 @@
-import { batchCalls, batchGuardedWrites } from '../../db/batching.js';
 import {
-  insertRowsUnlessDuplicate,
-  selectRowsByList,
+  insertUnlessDuplicate,
+  selectRow,
+  type Connection,
   type Queryable,
 } from '../../db/queries.js';
 
@@ -17,36 +17,27 @@ interface SubmissionRow extends SubmissionKey {
   transactionId: string | null;
 }
 
-export const findSubmission = batchCalls(
-  async (database: Queryable, keys: SubmissionKey[]) => {
-    const rows = await selectRowsByList<SubmissionRow>(
-      database,
-      `SELECT caller_id AS callerId, idempotency_key AS idempotencyKey,
-         parameters_hash AS parametersHash, transaction_id AS transactionId
-       FROM submissions WHERE (caller_id, idempotency_key) IN (?)`,
-      [keys.map((key) => [key.callerId, key.idempotencyKey])]
-    );
-    return keys.map((key) =>
-      rows.find(
-        (row) =>
-          row.callerId === key.callerId &&
-          row.idempotencyKey === key.idempotencyKey
-      )
-    );
-  }
-);
+export function findSubmission(
+  database: Queryable,
+  { callerId, idempotencyKey }: SubmissionKey
+): Promise<SubmissionRow | undefined> {
+  return selectRow(
+    database,
+    `SELECT caller_id AS callerId, idempotency_key AS idempotencyKey,
+       parameters_hash AS parametersHash, transaction_id AS transactionId
+     FROM submissions WHERE caller_id = ? AND idempotency_key = ?`,
+    [callerId, idempotencyKey]
+  );
+}
 
 /** Returns false if the key is taken. It waits for an uncommitted insert of the same key. */
-export const insertSubmission = batchGuardedWrites<SubmissionRow>(
-  (connection, rows) =>
-    insertRowsUnlessDuplicate(
-      connection,
-      'INSERT INTO submissions (caller_id, idempotency_key, parameters_hash, transaction_id) VALUES ?',
-      rows.map((row) => [
-        row.callerId,
-        row.idempotencyKey,
-        row.parametersHash,
-        row.transactionId,
-      ])
-    )
-);
+export function insertSubmission(
+  connection: Connection,
+  row: SubmissionRow
+): Promise<boolean> {
+  return insertUnlessDuplicate(
+    connection,
+    'INSERT INTO submissions (caller_id, idempotency_key, parameters_hash, transaction_id) VALUES (?, ?, ?, ?)',
+    [row.callerId, row.idempotencyKey, row.parametersHash, row.transactionId]
+  );
+}

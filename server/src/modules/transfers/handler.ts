@@ -1,7 +1,7 @@
 import { generateId } from '../../crypto.js';
 import type { TransferDetails } from '../../types/transaction.js';
-import { enqueueNotice } from '../notices/service.js';
-import type { TransactionHandler } from '../transactions/handler.js';
+import type { TransactionHandler } from '../../types/transactionHandler.js';
+import { enqueueSms } from '../sms/service.js';
 import { savePayee } from './payeeRepository.js';
 import { insertTransfer } from './repository.js';
 
@@ -9,6 +9,13 @@ export const transferHandler: TransactionHandler<TransferDetails> = {
   network: 'transfer',
 
   insertDetails: insertTransfer,
+
+  async recheckPayee({ gateways }, { details }) {
+    const lookup = await gateways.transfer.lookUpRecipient(details.destination);
+    const isSameRecipient =
+      lookup.status === 'found' && lookup.name === details.resolvedName;
+    return isSameRecipient ? undefined : 'RECIPIENT_UNAVAILABLE';
+  },
 
   submitToNetwork({ transfer }, { id, amountYen, details }, getBankToken) {
     return transfer.submitTransfer({
@@ -29,7 +36,7 @@ export const transferHandler: TransactionHandler<TransferDetails> = {
         lastUsedAt: now,
       });
     } else if (status === 'returned') {
-      await enqueueNotice(connection, user, 'transferReturned', now);
+      await enqueueSms(connection, user, 'transferReturned', now);
     }
   },
 };

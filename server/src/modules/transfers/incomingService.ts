@@ -1,38 +1,29 @@
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { createNotFoundError } from '../../errors.js';
 import type { GatewaySchemas } from '../../types/gateway.js';
 import type { IncomingTransferDetails } from '../../types/transaction.js';
-import { findLink } from '../accounts/linkRepository.js';
 import { getAccount } from '../accounts/repository.js';
 import { insertEvent } from '../events/repository.js';
 import { createTransaction } from '../transactions/creation.js';
-import { lockUser } from '../users/repository.js';
+import { runWithUserLock } from '../users/service.js';
 import { hasIncomingTransfer, insertIncomingTransfer } from './repository.js';
 
 /** Records a credit that the network has already made, once for each `networkRef`. */
 export async function recordIncomingTransfer(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
+  { userId, accountId }: { userId: string; accountId: string },
   {
     networkRef,
-    authorizationReference,
     senderName,
     message,
     amountYen,
   }: GatewaySchemas['TransferReceivedWebhook']
 ): Promise<void> {
-  const link = await findLink(pool, authorizationReference);
-  if (!link) {
-    throw createNotFoundError('Authorization', authorizationReference);
-  }
-
-  await runInTransaction(pool, async (connection) => {
-    const user = await lockUser(connection, link.userId);
+  await runWithUserLock(dependencies, userId, async (connection, user) => {
     if (await hasIncomingTransfer(connection, networkRef)) {
       return;
     }
-    const now = clock.now();
-    const account = await getAccount(connection, link.accountId);
+    const now = dependencies.clock.now();
+    const account = await getAccount(connection, accountId);
     const details: IncomingTransferDetails = {
       type: 'incomingTransfer',
       senderName,

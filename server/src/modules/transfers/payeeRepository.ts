@@ -1,7 +1,5 @@
-import { batchWrites } from '../../db/batching.js';
 import {
   executeStatement,
-  insertRows,
   selectRow,
   selectRows,
   type Connection,
@@ -42,25 +40,26 @@ export function listPayees(
   );
 }
 
-export const savePayee = batchWrites<
-  Payee & { userId: string; destinationHash: string }
->((connection, payees) =>
-  insertRows(
+export async function savePayee(
+  connection: Connection,
+  payee: Payee & { userId: string; destinationHash: string }
+): Promise<void> {
+  await executeStatement(
     connection,
     `INSERT INTO payees (id, user_id, destination, destination_hash, resolved_name, last_used_at)
-     VALUES ? AS new
+     VALUES (?, ?, ?, ?, ?, ?) AS new
      ON DUPLICATE KEY UPDATE destination = new.destination, resolved_name = new.resolved_name,
        last_used_at = new.last_used_at`,
-    payees.map((payee) => [
+    [
       payee.id,
       payee.userId,
       JSON.stringify(payee.destination),
       payee.destinationHash,
       payee.resolvedName,
       payee.lastUsedAt,
-    ])
-  )
-);
+    ]
+  );
+}
 
 /** Returns false if the user has no such payee. */
 export async function deletePayee(

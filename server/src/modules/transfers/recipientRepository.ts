@@ -1,5 +1,9 @@
-import { batchLookups } from '../../db/batching.js';
-import { executeStatement, type Queryable } from '../../db/queries.js';
+import { deleteInBatches } from '../../db/purge.js';
+import {
+  executeStatement,
+  selectRow,
+  type Queryable,
+} from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
 
 export interface Recipient {
@@ -13,13 +17,19 @@ export interface Recipient {
   expiresAt: Date;
 }
 
-export const findRecipient = batchLookups<Recipient>(
-  `SELECT id, user_id AS userId, destination, destination_hash AS destinationHash,
-     resolved_name AS resolvedName, recipient_token AS recipientToken,
-     first_transfer_at AS firstTransferAt, expires_at AS expiresAt
-   FROM recipients WHERE id IN (?)`,
-  'id'
-);
+export function findRecipient(
+  database: Queryable,
+  recipientId: string
+): Promise<Recipient | undefined> {
+  return selectRow(
+    database,
+    `SELECT id, user_id AS userId, destination, destination_hash AS destinationHash,
+       resolved_name AS resolvedName, recipient_token AS recipientToken,
+       first_transfer_at AS firstTransferAt, expires_at AS expiresAt
+     FROM recipients WHERE id = ?`,
+    [recipientId]
+  );
+}
 
 export async function insertRecipient(
   database: Queryable,
@@ -40,5 +50,16 @@ export async function insertRecipient(
       recipient.firstTransferAt,
       recipient.expiresAt,
     ]
+  );
+}
+
+export function purgeRecipients(
+  database: Queryable,
+  expiredBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM recipients WHERE expires_at < ?',
+    [expiredBefore]
   );
 }

@@ -1,7 +1,6 @@
 import { generateId } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { consumeRateLimit } from '../../rateLimits.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import { assertKycApproved } from '../kyc/service.js';
@@ -29,7 +28,7 @@ export async function resolveRecipient(
 ): Promise<Schemas['Recipient']> {
   assertKycApproved(await getUser(pool, userId));
   const destination = await parseDestination(gateways, input);
-  await consumeRateLimit(rateLimiters.recipientLookupsPerUser, userId);
+  await rateLimiters.recipientLookupsPerUser.countUse(userId);
   const lookup = await gateways.transfer.lookUpRecipient(destination);
   if (lookup.status === 'notFound') {
     throw destination.method === 'alias'

@@ -1,7 +1,5 @@
-import { batchWrites } from '../../db/batching.js';
 import {
   executeStatement,
-  insertRows,
   selectRequiredRow,
   selectRow,
   type Connection,
@@ -13,24 +11,26 @@ import type {
   TransferDetails,
 } from '../../types/transaction.js';
 
-export const insertTransfer = batchWrites<Transaction<TransferDetails>>(
-  (connection, transfers) =>
-    insertRows(
-      connection,
-      `INSERT INTO transfers (transaction_id, destination, destination_hash, resolved_name,
-         recipient_token, message, is_new_payee)
-       VALUES ?`,
-      transfers.map(({ id, details }) => [
-        id,
-        JSON.stringify(details.destination),
-        details.destinationHash,
-        details.resolvedName,
-        details.recipientToken,
-        details.message,
-        details.isNewPayee,
-      ])
-    )
-);
+export async function insertTransfer(
+  connection: Connection,
+  { id, details }: Transaction<TransferDetails>
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `INSERT INTO transfers (transaction_id, destination, destination_hash, resolved_name,
+       recipient_token, message, is_new_payee)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [
+      id,
+      JSON.stringify(details.destination),
+      details.destinationHash,
+      details.resolvedName,
+      details.recipientToken,
+      details.message,
+      details.isNewPayee,
+    ]
+  );
+}
 
 /** A destination whose name has changed counts as a new payee. */
 export async function getFirstTransferTime(

@@ -1,13 +1,13 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
-import { getSession } from '../../http/caller.js';
 import {
   toSinglePage,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
 import type { Schemas } from '../../types/api.js';
+import { getSession } from '../auth/requestSession.js';
 import { createSubmissionHandler } from '../transactions/routes.js';
 import { deletePayee, listPayees, type Payee } from './payeeRepository.js';
 import { resolveRecipient } from './recipientService.js';

@@ -2,32 +2,10 @@ import {
   executeStatement,
   selectRequiredRow,
   selectRow,
-  selectRowsByIds,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import type { Schemas } from '../../types/api.js';
-
-export interface User {
-  id: string;
-  status: 'active' | 'suspended' | 'deleted';
-  phone: string;
-  isPhoneVerified: boolean;
-  language: Schemas['Language'];
-  kycStatus: Schemas['KycStatus'];
-  kycRejectReason: string | null;
-  activeSessionId: string | null;
-  biometricSecretHash: string | null;
-  deviceFirstSeenAt: Date | null;
-  pinHash: string | null;
-  pinResetAt: Date | null;
-  pinFailureCount: number;
-  pinLockedUntil: Date | null;
-  signInFailureCount: number;
-  signInLockedUntil: Date | null;
-  createdAt: Date;
-  deletedAt: Date | null;
-}
+import type { User } from '../../types/user.js';
 
 const SELECT_USER = `
   SELECT id, status, phone, is_phone_verified AS isPhoneVerified, language,
@@ -43,7 +21,7 @@ export function getUser(database: Queryable, userId: string): Promise<User> {
   return selectRequiredRow(database, `${SELECT_USER} WHERE id = ?`, [userId]);
 }
 
-/** Takes the lock that serializes every change to the user's records. Take it first. */
+/** Takes the lock that serializes every change to the user's records. Prefer `runWithUserLock`. */
 export function lockUser(
   connection: Connection,
   userId: string
@@ -52,18 +30,6 @@ export function lockUser(
     connection,
     `${SELECT_USER} WHERE id = ? FOR UPDATE`,
     [userId]
-  );
-}
-
-/** Like `lockUser`, but skips the users that another database transaction has locked. */
-export function lockAvailableUsers(
-  connection: Connection,
-  userIds: string[]
-): Promise<User[]> {
-  return selectRowsByIds(
-    connection,
-    `${SELECT_USER} WHERE id IN (?) FOR UPDATE SKIP LOCKED`,
-    userIds
   );
 }
 

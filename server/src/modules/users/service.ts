@@ -1,62 +1,46 @@
-import { computeHash, generateSecret } from '../../crypto.js';
+import { generateId } from '../../crypto.js';
+import type { Connection } from '../../db/queries.js';
+import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { runWithCredential } from '../auth/credentialService.js';
-import { hashNewPin } from '../auth/pinHash.js';
-import type { Session } from '../auth/sessionRepository.js';
-import { runWithUserLock } from '../auth/sessionService.js';
-import { updateUser, type User } from './repository.js';
+import { addYears } from '../../time.js';
+import type { User } from '../../types/user.js';
+import { insertUser, lockUser } from './repository.js';
 
-export function changeLanguage(
-  dependencies: Dependencies,
-  session: Session,
-  language: User['language']
+const RETENTION_YEAR_COUNT = 7;
+
+export type UserLockCallback<Result> = (
+  connection: Connection,
+  user: User
+) => Promise<Result>;
+
+/**
+ * Runs `callback` in a database transaction that holds the user's lock. The user's
+ * other calls in this process wait without a connection, so `callback` must not call this again.
+ */
+export function runWithUserLock<Result>(
+  { pool, userQueue }: Dependencies,
+  userId: string,
+  callback: UserLockCallback<Result>
+): Promise<Result> {
+  return userQueue.runTask(userId, () =>
+    runInTransaction(pool, async (connection) =>
+      callback(connection, await lockUser(connection, userId))
+    )
+  );
+}
+
+/** Returns the new user, locked. */
+export async function createUserRecord(
+  connection: Connection,
+  { phone, language }: Pick<User, 'phone' | 'language'>,
+  now: Date
 ): Promise<User> {
-  return runWithUserLock(dependencies, session, (connection, user) =>
-    updateUser(connection, user, { language })
-  );
+  const id = generateId();
+  await insertUser(connection, { id, phone, language, createdAt: now });
+  return lockUser(connection, id);
 }
 
-export function verifyPin(
-  dependencies: Dependencies,
-  session: Session,
-  pin: string
-): Promise<void> {
-  return runWithCredential(dependencies, session, { pin }, () =>
-    Promise.resolve()
-  );
-}
-
-export async function changePin(
-  dependencies: Dependencies,
-  session: Session,
-  { pin, newPin }: { pin: string; newPin: string }
-): Promise<void> {
-  const pinHash = await hashNewPin(dependencies.config, newPin);
-  await runWithCredential(dependencies, session, { pin }, (connection, user) =>
-    updateUser(connection, user, { pinHash })
-  );
-}
-
-/** Returns the new biometric secret, which replaces any earlier one. */
-export async function enrollBiometrics(
-  dependencies: Dependencies,
-  session: Session,
-  pin: string
-): Promise<string> {
-  const biometricSecret = generateSecret();
-  await runWithCredential(dependencies, session, { pin }, (connection, user) =>
-    updateUser(connection, user, {
-      biometricSecretHash: computeHash(biometricSecret),
-    })
-  );
-  return biometricSecret;
-}
-
-export async function disableBiometrics(
-  dependencies: Dependencies,
-  session: Session
-): Promise<void> {
-  await runWithUserLock(dependencies, session, (connection, user) =>
-    updateUser(connection, user, { biometricSecretHash: null })
-  );
+/** Returns the date until which the law requires a former user's record from `now` to be kept. */
+export function getRetentionEnd(now: Date): Date {
+  return addYears(now, RETENTION_YEAR_COUNT);
 }

@@ -1,3 +1,4 @@
+import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
   insertUnlessDuplicate,
@@ -32,15 +33,11 @@ export function lockCode(
   return selectRow(connection, `${SELECT_CODE} FOR UPDATE`, [subjectHash]);
 }
 
-/** Returns false if a concurrent request has stored a code since `previousCode` was read. */
-export async function replaceCode(
+/** Returns false if the subject has a code. */
+export function insertCode(
   database: Queryable,
-  previousCode: VerificationCode | undefined,
   { subjectHash, codeHash, sentAt }: Omit<VerificationCode, 'failureCount'>
 ): Promise<boolean> {
-  if (previousCode) {
-    await deleteCode(database, previousCode);
-  }
   return insertUnlessDuplicate(
     database,
     'INSERT INTO verification_codes (subject_hash, code_hash, sent_at) VALUES (?, ?, ?)',
@@ -80,5 +77,16 @@ export async function deleteCode(
     database,
     'DELETE FROM verification_codes WHERE subject_hash = ? AND sent_at = ?',
     [subjectHash, sentAt]
+  );
+}
+
+export function purgeVerificationCodes(
+  database: Queryable,
+  sentBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM verification_codes WHERE sent_at < ?',
+    [sentBefore]
   );
 }

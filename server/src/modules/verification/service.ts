@@ -1,9 +1,9 @@
 import { computeHmac, generateDigits } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
+import type { RateLimiter } from '../../db/RateLimiter.js';
 import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { consumeRateLimit } from '../../rateLimits.js';
 import { normalizeDigits } from '../../text/digits.js';
 import {
   addMilliseconds,
@@ -17,14 +17,23 @@ import {
   deleteCode,
   deleteUntriedCode,
   findCode,
+  insertCode,
   lockCode,
-  replaceCode,
 } from './repository.js';
 
 const CODE_LENGTH = 6;
 const MAX_ATTEMPT_COUNT = 3;
 const COOLDOWN_MS = MINUTE_MS;
 const CODE_LIFETIME_MS = 5 * MINUTE_MS;
+
+interface CodeRequest {
+  /** What the code proves. One subject has one code at a time. */
+  subject: string;
+  recipient: string;
+  /** Limits the codes that `senderKey` has sent, to any recipient. */
+  senderLimiter: RateLimiter;
+  senderKey: string;
+}
 
 function createCooldownError(sentAt: Date, now: Date): ApiError {
   const retryAfterSeconds = getSecondsUntil(
@@ -50,10 +59,10 @@ function createWrongCodeError(failureCount: number): ApiError {
       });
 }
 
-/** Stores a new code for `subject`, counts it against the daily cap of `recipient`, and delivers it. */
+/** Stores a new code, counts it against the daily limits of its sender and recipient, and delivers it. */
 export async function sendVerificationCode(
   { pool, config, clock, rateLimiters }: Dependencies,
-  { subject, recipient }: { subject: string; recipient: string },
+  { subject, recipient, senderLimiter, senderKey }: CodeRequest,
   deliverCode: (code: string) => Promise<void>
 ): Promise<Schemas['VerificationChallenge']> {
   const now = clock.now();
@@ -63,7 +72,13 @@ export async function sendVerificationCode(
     throw createCooldownError(previousCode.sentAt, now);
   }
   const recipientHash = computeHmac(config.HMAC_KEY, recipient);
-  await consumeRateLimit(rateLimiters.codesPerRecipient, recipientHash);
+  await senderLimiter.countUse(senderKey);
+  await rateLimiters.codesPerRecipient.countUse(recipientHash);
+
+  async function undoCounts(): Promise<void> {
+    await senderLimiter.undoUse(senderKey);
+    await rateLimiters.codesPerRecipient.undoUse(recipientHash);
+  }
 
   const code = generateDigits(CODE_LENGTH);
   const storedCode = {
@@ -71,11 +86,15 @@ export async function sendVerificationCode(
     codeHash: computeHmac(config.HMAC_KEY, subjectHash + code),
     sentAt: now,
   };
-  const isStored = await runInTransaction(pool, (connection) =>
-    replaceCode(connection, previousCode, storedCode)
-  );
+  const isStored = await runInTransaction(pool, async (connection) => {
+    if (previousCode) {
+      await deleteCode(connection, previousCode);
+    }
+    return insertCode(connection, storedCode);
+  });
+  // A concurrent request has stored a code since `previousCode` was read.
   if (!isStored) {
-    await rateLimiters.codesPerRecipient.reward(recipientHash);
+    await undoCounts();
     throw createCooldownError(now, now);
   }
 
@@ -84,7 +103,7 @@ export async function sendVerificationCode(
   } catch (error) {
     // An undelivered code does not count, unless it was tried: the cooldown and the cap also bound guesses.
     if (await deleteUntriedCode(pool, storedCode)) {
-      await rateLimiters.codesPerRecipient.reward(recipientHash);
+      await undoCounts();
     }
     throw error;
   }
@@ -94,40 +113,38 @@ export async function sendVerificationCode(
   };
 }
 
-/** Consumes the code of `subject` and runs `callback` in the same database transaction. */
-export function runWithVerificationCode<Result>(
-  { pool, config, clock }: Dependencies,
-  { subject, code }: { subject: string; code: string },
-  callback: (connection: Connection) => Promise<Result>
-): Promise<Result> {
+/**
+ * Deletes the code of `subject` if `code` matches it. Otherwise it counts the failure
+ * and returns the refusal, for the caller to throw after the commit.
+ */
+export async function consumeVerificationCode(
+  { config, clock }: Dependencies,
+  connection: Connection,
+  { subject, code }: { subject: string; code: string }
+): Promise<ApiError | undefined> {
   const subjectHash = computeHmac(config.HMAC_KEY, subject);
+  const storedCode = await lockCode(connection, subjectHash);
+  if (
+    !storedCode ||
+    clock.now() >= addMilliseconds(storedCode.sentAt, CODE_LIFETIME_MS)
+  ) {
+    return new ApiError(
+      'CODE_EXPIRED',
+      'No unexpired code exists for this recipient',
+      { field: 'code' }
+    );
+  }
+  if (storedCode.failureCount >= MAX_ATTEMPT_COUNT) {
+    return createWrongCodeError(storedCode.failureCount);
+  }
   const codeHash = computeHmac(
     config.HMAC_KEY,
     subjectHash + normalizeDigits(code)
   );
-
-  return runInTransaction(pool, async (connection) => {
-    const storedCode = await lockCode(connection, subjectHash);
-    if (
-      !storedCode ||
-      clock.now() >= addMilliseconds(storedCode.sentAt, CODE_LIFETIME_MS)
-    ) {
-      throw new ApiError(
-        'CODE_EXPIRED',
-        'No unexpired code exists for this recipient',
-        { field: 'code' }
-      );
-    }
-    if (storedCode.failureCount >= MAX_ATTEMPT_COUNT) {
-      throw createWrongCodeError(storedCode.failureCount);
-    }
-    if (storedCode.codeHash !== codeHash) {
-      await countCodeFailure(connection, subjectHash);
-      // The thrown error would otherwise roll the count back.
-      await connection.commit();
-      throw createWrongCodeError(storedCode.failureCount + 1);
-    }
-    await deleteCode(connection, storedCode);
-    return callback(connection);
-  });
+  if (storedCode.codeHash !== codeHash) {
+    await countCodeFailure(connection, subjectHash);
+    return createWrongCodeError(storedCode.failureCount + 1);
+  }
+  await deleteCode(connection, storedCode);
+  return undefined;
 }

@@ -2,11 +2,11 @@ import jsQR from 'jsqr';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { generateDigits } from '../../../src/crypto.js';
-import { parseStoreCode } from '../../../src/modules/merchants/jpqr.js';
+import { parseMerchantQrCode } from '../../../src/modules/merchants/jpqr.js';
 import { submitForm } from './browser.js';
 
 export function getMerchantPath({ qrPayload }) {
-  return `/merchants/${parseStoreCode(qrPayload).merchantCode}`;
+  return `/merchants/${parseMerchantQrCode(qrPayload).merchantCode}`;
 }
 
 export async function submitMerchant(
@@ -24,7 +24,7 @@ export async function submitMerchant(
 }
 
 /** Decodes the QR code from the pixels of the merchant's page. */
-export async function scanStoreCode(page: Page) {
+export async function scanMerchantQrCode(page: Page) {
   const screenshot = await page.getByAltText('JPQRコード').screenshot();
   const { data, info } = await sharp(screenshot)
     .ensureAlpha()

@@ -1,4 +1,4 @@
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
@@ -73,15 +73,18 @@ export function useDeployment() {
     deployment.directory = await mkdtemp(join(tmpdir(), 'jikapay-'));
     databaseUrl = await createTemporaryDatabase();
     await buildServer();
+    const settingsPath = join(deployment.directory, '.env');
     sandbox = startNpm(SERVER_DIRECTORY, ['run', 'sandbox'], {
+      SANDBOX_ENV_FILE: settingsPath,
       DATABASE_URL: databaseUrl,
       PORT: await findFreePort(),
       CONSOLE_PORT: '0',
       SANDBOX_PORT: '0',
     });
-    await sandbox.waitForOutput('BANK_GATEWAY_URL');
-    await writeFile(join(deployment.directory, '.env'), sandbox.output.stdout);
-    deployment.sandboxUrl = parseEnv(sandbox.output.stdout).BANK_GATEWAY_URL;
+    await sandbox.waitForOutput('npm start');
+    deployment.sandboxUrl = parseEnv(
+      await readFile(settingsPath, 'utf8')
+    ).BANK_GATEWAY_URL;
   }, BUILD_TIMEOUT_MS);
 
   afterAll(async () => {

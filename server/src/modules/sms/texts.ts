@@ -3,7 +3,7 @@ import type { Schemas } from '../../types/api.js';
 type Language = Schemas['Language'];
 
 /** A number may have changed hands, so a notice holds no name, amount or account. */
-export const NOTICE_TEXTS = {
+export const SMS_TEXTS = {
   newSignIn: {
     ja: '【Jikapay】新しくログインがありました。お心当たりがない場合は、すぐにサポートへご連絡ください。',
     en: 'Jikapay: there was a new sign-in to your account. If it was not you, contact support now.',

@@ -1,14 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Pool } from 'mysql2/promise';
 import type { Logger } from 'pino';
-import { listLatestEventIds } from './repository.js';
 
 const POLL_INTERVAL_MS = 100;
+const MAX_WAITERS_PER_USER = 2;
+
+type ListLatestEventIds = (
+  userIds: string[]
+) => Promise<{ userId: string; eventId: number }[]>;
 
 interface Waiter {
   userId: string;
   afterEventId: number;
-  release(): void;
+  resume(): void;
 }
 
 /**
@@ -21,11 +24,14 @@ export class EventWatcher {
   private isClosed = false;
 
   constructor(
-    private readonly pool: Pool,
+    private readonly listLatestEventIds: ListLatestEventIds,
     private readonly logger: Logger
   ) {}
 
-  /** Resolves when the user has an event after `afterEventId`, `signal` aborts or the watcher closes. */
+  /**
+   * Resolves when the user has an event after `afterEventId`, `signal` aborts or the watcher
+   * closes. Above the user's limit, it ends their oldest wait, whose client is probably gone.
+   */
   async waitForEvent(
     userId: string,
     afterEventId: number,
@@ -34,17 +40,23 @@ export class EventWatcher {
     if (this.isClosed || signal.aborted) {
       return;
     }
+    const userWaiters = [...this.waiters].filter(
+      (waiter) => waiter.userId === userId
+    );
+    if (userWaiters.length >= MAX_WAITERS_PER_USER) {
+      userWaiters[0]?.resume();
+    }
     await new Promise<void>((resolve) => {
       const waiter: Waiter = {
         userId,
         afterEventId,
-        release: () => {
+        resume: () => {
           this.waiters.delete(waiter);
           resolve();
         },
       };
       this.waiters.add(waiter);
-      signal.addEventListener('abort', waiter.release, { once: true });
+      signal.addEventListener('abort', waiter.resume, { once: true });
       if (!this.isPolling) {
         void this.pollUntilIdle();
       }
@@ -53,24 +65,23 @@ export class EventWatcher {
 
   close(): void {
     this.isClosed = true;
-    this.waiters.forEach((waiter) => waiter.release());
+    this.waiters.forEach((waiter) => waiter.resume());
   }
 
   private async pollUntilIdle(): Promise<void> {
     this.isPolling = true;
     while (this.waiters.size > 0) {
       await sleep(POLL_INTERVAL_MS);
-      await this.releaseWaitersWithEvents().catch((error: unknown) => {
+      await this.resumeWaitersWithEvents().catch((error: unknown) => {
         this.logger.error({ error }, 'Event poll failed');
       });
     }
     this.isPolling = false;
   }
 
-  private async releaseWaitersWithEvents(): Promise<void> {
+  private async resumeWaitersWithEvents(): Promise<void> {
     const waiters = [...this.waiters];
-    const rows = await listLatestEventIds(
-      this.pool,
+    const rows = await this.listLatestEventIds(
       waiters.map((waiter) => waiter.userId)
     );
     const latestEventIds = new Map(
@@ -78,7 +89,7 @@ export class EventWatcher {
     );
     for (const waiter of waiters) {
       if ((latestEventIds.get(waiter.userId) ?? 0) > waiter.afterEventId) {
-        waiter.release();
+        waiter.resume();
       }
     }
   }

@@ -1,17 +1,16 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getSession } from '../../http/caller.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
-import { serializeUser } from '../auth/serializer.js';
-import { deleteUser } from './deletionService.js';
-import { getUser } from './repository.js';
+import { getUser } from '../users/repository.js';
+import { getSession } from './requestSession.js';
+import { serializeUser } from './serializer.js';
 import {
   changeLanguage,
   changePin,
   disableBiometrics,
   enrollBiometrics,
   verifyPin,
-} from './service.js';
+} from './settingsService.js';
 
 export function addUserRoutes(
   router: Router,
@@ -34,14 +33,6 @@ export function addUserRoutes(
         request.body.language
       );
       response.json(serializeUser(user));
-    }
-  );
-
-  router.post(
-    '/me/deletion',
-    async (request: ApiRequest<'deleteUser'>, response) => {
-      await deleteUser(dependencies, getSession(request), request.body.pin);
-      response.sendStatus(204);
     }
   );
 

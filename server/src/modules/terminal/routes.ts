@@ -1,20 +1,23 @@
+import type { IncomingMessage } from 'node:http';
 import type { Router } from 'express';
 import { loadPage } from '../../db/paging.js';
 import type { Dependencies } from '../../dependencies.js';
-import { getMerchant } from '../../http/caller.js';
 import {
   getIdempotencyKey,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
 import type { Schemas } from '../../types/api.js';
-import { submitCharge } from './chargeService.js';
+import { getMerchantPayment } from '../payments/merchantPaymentService.js';
+import { refundPayment } from '../payments/refundService.js';
 import {
-  finalizeMerchantSubmission,
-  getMerchantPayment,
-} from './merchantPaymentService.js';
-import { refundPayment } from './refundService.js';
-import { listMerchantPayments, type MerchantPayment } from './repository.js';
+  listMerchantPayments,
+  type MerchantPayment,
+} from '../payments/repository.js';
+import type { MerchantCaller } from '../transactions/pipeline.js';
+import { submitCharge } from './chargeService.js';
+import { finalizeMerchantSubmission } from './finalizationService.js';
+import { getMerchant } from './requestMerchant.js';
 
 function serializePayment(
   payment: MerchantPayment
@@ -31,7 +34,16 @@ function serializePayment(
   };
 }
 
-export function addMerchantRoutes(
+function getCaller(request: IncomingMessage): MerchantCaller {
+  return {
+    type: 'merchant',
+    merchantId: getMerchant(request).id,
+    idempotencyKey: getIdempotencyKey(request),
+    signal: request.admissionSignal,
+  };
+}
+
+export function addTerminalRoutes(
   router: Router,
   dependencies: Dependencies
 ): void {
@@ -43,8 +55,8 @@ export function addMerchantRoutes(
     ) => {
       const { payment, isReplay } = await submitCharge(
         dependencies,
+        getCaller(request),
         getMerchant(request),
-        getIdempotencyKey(request),
         request.body
       );
       response.status(isReplay ? 200 : 201).json(serializePayment(payment));
@@ -106,11 +118,7 @@ export function addMerchantRoutes(
     ) => {
       const { payment, isReplay } = await refundPayment(
         dependencies,
-        {
-          type: 'merchant',
-          merchantId: getMerchant(request).id,
-          idempotencyKey: getIdempotencyKey(request),
-        },
+        getCaller(request),
         request.params.id
       );
       response.status(isReplay ? 200 : 201).json(serializePayment(payment));

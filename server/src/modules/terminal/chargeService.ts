@@ -1,22 +1,24 @@
 import { computeHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { getConsumedPoints } from '../../rateLimits.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
 import type { RequestBody } from '../../types/api.js';
 import { blockCharges, type Merchant } from '../merchants/repository.js';
 import { assertMerchantActive } from '../merchants/service.js';
 import {
+  getMerchantPayment,
+  type MerchantSubmissionResult,
+} from '../payments/merchantPaymentService.js';
+import { createPaymentDetails } from '../payments/service.js';
+import {
   findPresentCodeByTokenHash,
   type PresentCode,
 } from '../presentCodes/repository.js';
-import { submitTransaction } from '../transactions/pipeline.js';
 import {
-  getMerchantPayment,
-  type MerchantSubmissionResult,
-} from './merchantPaymentService.js';
-import { createPaymentDetails } from './service.js';
+  submitTransaction,
+  type MerchantCaller,
+} from '../transactions/pipeline.js';
 
 const CHARGE_BLOCK_DURATION_MS = MINUTE_MS;
 
@@ -44,10 +46,10 @@ async function lookUpPresentCode(
   );
   // Concurrent requests all read `merchant` before the block, so a known token checks the count too.
   const limiter = rateLimiters.unknownPresentCodesPerMerchant;
-  const consumedPoints = code
-    ? await getConsumedPoints(pool, limiter, merchant.id)
-    : (await limiter.penalty(merchant.id)).consumedPoints;
-  if (consumedPoints > limiter.points) {
+  const isLimitExceeded = code
+    ? await limiter.isExceeded(merchant.id)
+    : (await limiter.recordUse(merchant.id)).isExceeded;
+  if (isLimitExceeded) {
     const blockedUntil = addMilliseconds(now, CHARGE_BLOCK_DURATION_MS);
     await blockCharges(pool, merchant.id, blockedUntil);
     throw createChargesBlockedError(blockedUntil, now);
@@ -60,13 +62,13 @@ async function lookUpPresentCode(
 
 export async function submitCharge(
   dependencies: Dependencies,
+  caller: MerchantCaller,
   merchant: Merchant,
-  idempotencyKey: string,
   { token: typedToken, amountYen }: RequestBody<'createCharge'>
 ): Promise<MerchantSubmissionResult> {
   const token = normalizeDigits(typedToken);
   const { transaction, isReplay } = await submitTransaction(dependencies, {
-    caller: { type: 'merchant', merchantId: merchant.id, idempotencyKey },
+    caller,
     parameters: ['charge', token, amountYen],
     async createDraft() {
       assertMerchantActive(merchant);

@@ -3,26 +3,21 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
-import { hashNewPin } from '../auth/pinHash.js';
+import type { User } from '../../types/user.js';
+import { hashUserPin } from '../auth/credentialService.js';
 import {
   updateSessionExpiry,
   type Session,
 } from '../auth/sessionRepository.js';
-import {
-  activateSession,
-  createSession,
-  runWithUserLock,
-} from '../auth/sessionService.js';
-import { verifySignInPin } from '../auth/signInService.js';
-import {
-  closeUserRecord,
-  createUserRecord,
-} from '../auth/userRecordService.js';
-import { enqueueNotice } from '../notices/service.js';
-import { getUser, updateUser, type User } from '../users/repository.js';
-import { findLatestPinResetCase } from './repository.js';
-import { prepareSubmission, storeKycCase } from './service.js';
-import type { KycUpload } from './submission.js';
+import { createSession, runWithSessionUser } from '../auth/sessionService.js';
+import { findLatestPinResetCase } from '../kyc/repository.js';
+import { prepareSubmission, storeKycCase } from '../kyc/service.js';
+import type { KycUpload } from '../kyc/submission.js';
+import { getUser, updateUser } from '../users/repository.js';
+import { createUserRecord } from '../users/service.js';
+import { closeUserRecord } from './deletionService.js';
+import { completeSignIn } from './deviceAccess.js';
+import { verifySignInPin } from './signInService.js';
 
 type PinReset = Schemas['PinReset'];
 
@@ -68,7 +63,7 @@ export async function submitPinReset(
   upload: KycUpload
 ): Promise<PinReset> {
   const submission = await prepareSubmission(dependencies, session, upload);
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     assertResetAllowed(user, session, 'identityCase');
     const { status } = await getPinReset(connection, session);
     if (status === 'pending' || status === 'approved') {
@@ -100,8 +95,8 @@ export async function completePinReset(
   if (session.activeSessionId === session.id) {
     return verifySignInPin(dependencies, session, pin);
   }
-  const pinHash = await hashNewPin(dependencies.config, pin);
-  return runWithUserLock(
+  const pinHash = await hashUserPin(dependencies, session, pin);
+  return runWithSessionUser(
     dependencies,
     session,
     async (connection, lockedUser) => {
@@ -122,10 +117,9 @@ export async function completePinReset(
         signInFailureCount: 0,
         signInLockedUntil: null,
       });
-      await enqueueNotice(connection, user, 'newSignIn', now);
-      return activateSession(connection, user, session, {
+      return completeSignIn(dependencies, connection, user, {
+        session,
         isSignUp: false,
-        now,
       });
     }
   );
@@ -136,16 +130,13 @@ export function restartSignUp(
   dependencies: Dependencies,
   session: Session
 ): Promise<Schemas['SignInProgress']> {
-  return runWithUserLock(
+  return runWithSessionUser(
     dependencies,
     session,
     async (connection, formerUser) => {
       assertResetAllowed(formerUser, session, 'restart');
       const now = dependencies.clock.now();
-      await closeUserRecord(connection, formerUser, {
-        reason: 'replaced',
-        now,
-      });
+      await closeUserRecord(dependencies, connection, formerUser, 'replaced');
       const user = await createUserRecord(connection, formerUser, now);
       const token = await createSession(
         connection,

@@ -1,22 +1,25 @@
 import { encryptData } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { toZenginKana } from '../../text/kana.js';
 import type { GatewaySchemas } from '../../types/gateway.js';
+import {
+  getAccount,
+  listAccounts,
+  updateAccount,
+} from '../accounts/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';
 import { insertEvent } from '../events/repository.js';
 import { getApprovedIdentity } from '../kyc/service.js';
 import { insertOutboxTask } from '../outbox/repository.js';
-import { lockUser } from '../users/repository.js';
+import { runWithUserLock } from '../users/service.js';
 import {
   findLink,
   listOpenLinks,
   updateLinkStatus,
   type AccountLink,
-} from './linkRepository.js';
-import { getAccount, listAccounts, updateAccount } from './repository.js';
+} from './repository.js';
 
 type Consent = GatewaySchemas['Consent'];
 type FailureStatus = Exclude<AccountLink['status'], 'pending' | 'linked'>;
@@ -102,15 +105,14 @@ async function applyConsent(
 
 /** Runs `callback` under the user lock, with the link's current state. */
 function runWithLink(
-  { pool }: Dependencies,
+  dependencies: Dependencies,
   { id, userId }: AccountLink,
   callback: (
     connection: Connection,
     link: AccountLink | undefined
   ) => Promise<void>
 ): Promise<void> {
-  return runInTransaction(pool, async (connection) => {
-    await lockUser(connection, userId);
+  return runWithUserLock(dependencies, userId, async (connection) => {
     await callback(connection, await findLink(connection, id));
   });
 }

@@ -9,17 +9,20 @@ import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import { consumeRateLimit } from '../../rateLimits.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
+import { getUserAccount } from '../accounts/access.js';
+import {
+  insertAccount,
+  listAccounts,
+  updateAccount,
+} from '../accounts/repository.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { runWithUserLock } from '../auth/sessionService.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
 import { parseBankAccount, type BankAccount } from '../banks/bankAccount.js';
 import { getApprovedIdentity } from '../kyc/service.js';
-import { getUserAccount } from './access.js';
-import { insertLink, type AccountLink } from './linkRepository.js';
-import { revokeOpenLinks } from './linkResultService.js';
-import { insertAccount, listAccounts, updateAccount } from './repository.js';
+import { insertLink, type AccountLink } from './repository.js';
+import { revokeOpenLinks } from './resultService.js';
 
 const LINK_TIMEOUT_MS = 15 * MINUTE_MS;
 
@@ -31,7 +34,7 @@ async function requestAuthorization(
 ): Promise<string> {
   const identity = await getApprovedIdentity(pool, userId);
   // Bounds how many account numbers one user can try at the banks.
-  await consumeRateLimit(rateLimiters.accountLinksPerUser, userId);
+  await rateLimiters.accountLinksPerUser.countUse(userId);
   const page = await gateways.bank.createAuthorization(linkId, {
     bankCode,
     branchCode,
@@ -113,7 +116,7 @@ async function startLink(
     bankAccount
   );
 
-  return runWithUserLock(dependencies, session, async (connection, user) => {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
     const now = dependencies.clock.now();
     const accountId = await reserveAccountSlot(
       connection,

@@ -1,28 +1,26 @@
-import { runInTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listAliases } from '../aliases/repository.js';
 import { deregisterAliases } from '../aliases/service.js';
 import { revokeSessions } from '../auth/sessionRepository.js';
-import { revokeAccess } from '../auth/sessionService.js';
 import { cancelOpenPinResets } from '../kyc/repository.js';
-import { lockUser, updateUser } from './repository.js';
+import { updateUser } from '../users/repository.js';
+import { runWithUserLock } from '../users/service.js';
+import { revokeAccess } from './deviceAccess.js';
 
 /** Signs the user out, and blocks sign-in and payments. Returns false unless the user was active. */
 export function suspendUser(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   userId: string
 ): Promise<boolean> {
-  return runInTransaction(pool, async (connection) => {
-    const user = await lockUser(connection, userId);
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
     if (user.status !== 'active') {
       return false;
     }
     const suspendedUser = await updateUser(connection, user, {
       status: 'suspended',
     });
-    await revokeAccess(connection, suspendedUser, {
+    await revokeAccess(dependencies, connection, suspendedUser, {
       reason: 'suspended',
-      now: clock.now(),
     });
     return true;
   });
@@ -30,11 +28,10 @@ export function suspendUser(
 
 /** Returns false unless the user was suspended. */
 export function restoreUser(
-  { pool }: Dependencies,
+  dependencies: Dependencies,
   userId: string
 ): Promise<boolean> {
-  return runInTransaction(pool, async (connection) => {
-    const user = await lockUser(connection, userId);
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
     if (user.status !== 'suspended') {
       return false;
     }
@@ -48,11 +45,10 @@ export function restoreUser(
  * device stays signed in. Returns false if the number was already free.
  */
 export function releasePhone(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   userId: string
 ): Promise<boolean> {
-  return runInTransaction(pool, async (connection) => {
-    const user = await lockUser(connection, userId);
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
     if (!user.isPhoneVerified || user.status === 'deleted') {
       return false;
     }
@@ -64,7 +60,7 @@ export function releasePhone(
     await deregisterAliases(
       connection,
       aliases.filter((alias) => alias.kind === 'phone'),
-      clock.now()
+      dependencies.clock.now()
     );
     return true;
   });

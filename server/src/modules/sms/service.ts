@@ -1,17 +1,17 @@
 import type { Connection } from '../../db/queries.js';
 import { DAY_MS } from '../../time.js';
+import type { User } from '../../types/user.js';
 import { insertOutboxTask } from '../outbox/repository.js';
-import type { User } from '../users/repository.js';
-import { NOTICE_TEXTS } from './texts.js';
+import { SMS_TEXTS } from './texts.js';
 
 /** A disconnected number would otherwise be retried for ever. */
-const NOTICE_LIFETIME_MS = DAY_MS;
+const SMS_LIFETIME_MS = DAY_MS;
 
 /** Queues an SMS that is sent if the surrounding database transaction commits. */
-export async function enqueueNotice(
+export async function enqueueSms(
   connection: Connection,
   user: User,
-  noticeType: keyof typeof NOTICE_TEXTS,
+  smsType: keyof typeof SMS_TEXTS,
   now: Date
 ): Promise<void> {
   if (user.isPhoneVerified && user.status !== 'deleted') {
@@ -20,8 +20,8 @@ export async function enqueueNotice(
       {
         type: 'sendSms',
         recipient: user.phone,
-        text: NOTICE_TEXTS[noticeType][user.language],
-        expiresAtMs: now.getTime() + NOTICE_LIFETIME_MS,
+        text: SMS_TEXTS[smsType][user.language],
+        expiresAtMs: now.getTime() + SMS_LIFETIME_MS,
       },
       now
     );

@@ -1,0 +1,62 @@
+import { computeHash, generateSecret } from '../../crypto.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { User } from '../../types/user.js';
+import { updateUser } from '../users/repository.js';
+import { hashUserPin, runWithCredential } from './credentialService.js';
+import type { Session } from './sessionRepository.js';
+import { runWithSessionUser } from './sessionService.js';
+
+export function changeLanguage(
+  dependencies: Dependencies,
+  session: Session,
+  language: User['language']
+): Promise<User> {
+  return runWithSessionUser(dependencies, session, (connection, user) =>
+    updateUser(connection, user, { language })
+  );
+}
+
+export function verifyPin(
+  dependencies: Dependencies,
+  session: Session,
+  pin: string
+): Promise<void> {
+  return runWithCredential(dependencies, session, { pin }, () =>
+    Promise.resolve()
+  );
+}
+
+export async function changePin(
+  dependencies: Dependencies,
+  session: Session,
+  { pin, newPin }: { pin: string; newPin: string }
+): Promise<void> {
+  const pinHash = await hashUserPin(dependencies, session, newPin);
+  await runWithCredential(dependencies, session, { pin }, (connection, user) =>
+    updateUser(connection, user, { pinHash })
+  );
+}
+
+/** Returns the new biometric secret, which replaces any earlier one. */
+export async function enrollBiometrics(
+  dependencies: Dependencies,
+  session: Session,
+  pin: string
+): Promise<string> {
+  const biometricSecret = generateSecret();
+  await runWithCredential(dependencies, session, { pin }, (connection, user) =>
+    updateUser(connection, user, {
+      biometricSecretHash: computeHash(biometricSecret),
+    })
+  );
+  return biometricSecret;
+}
+
+export async function disableBiometrics(
+  dependencies: Dependencies,
+  session: Session
+): Promise<void> {
+  await runWithSessionUser(dependencies, session, (connection, user) =>
+    updateUser(connection, user, { biometricSecretHash: null })
+  );
+}

@@ -1,0 +1,64 @@
+import type { Connection } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { User } from '../../types/user.js';
+import { unlinkAccount } from '../accountLinks/removalService.js';
+import { listAccounts } from '../accounts/repository.js';
+import { runWithCredential } from '../auth/credentialService.js';
+import type { RevokeReason, Session } from '../auth/sessionRepository.js';
+import { retainKycCases } from '../kyc/repository.js';
+import {
+  hasPendingTransactions,
+  retainTransactions,
+} from '../transactions/repository.js';
+import { deleteUserPayees } from '../transfers/payeeRepository.js';
+import { updateUser } from '../users/repository.js';
+import { getRetentionEnd } from '../users/service.js';
+import { revokeAccess } from './deviceAccess.js';
+
+/** Marks the user as deleted, which frees the phone number and starts the retention period of their records. */
+export async function closeUserRecord(
+  dependencies: Dependencies,
+  connection: Connection,
+  lockedUser: User,
+  reason: RevokeReason
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const user = await revokeAccess(dependencies, connection, lockedUser, {
+    reason,
+  });
+  await updateUser(connection, user, {
+    status: 'deleted',
+    deletedAt: now,
+    pinHash: null,
+  });
+  await retainKycCases(connection, user.id, getRetentionEnd(now));
+  await retainTransactions(connection, user.id, getRetentionEnd(now));
+}
+
+/** Removes what the law does not require to be kept, and revokes the banks' consents. */
+export function deleteUser(
+  dependencies: Dependencies,
+  session: Session,
+  pin: string
+): Promise<void> {
+  return runWithCredential(
+    dependencies,
+    session,
+    { pin },
+    async (connection, user) => {
+      if (await hasPendingTransactions(connection, user.id)) {
+        throw new ApiError(
+          'PENDING_TRANSACTIONS_EXIST',
+          `User ${user.id} has a pending transaction`
+        );
+      }
+      const now = dependencies.clock.now();
+      for (const account of await listAccounts(connection, user.id)) {
+        await unlinkAccount(connection, account, now);
+      }
+      await deleteUserPayees(connection, user.id);
+      await closeUserRecord(dependencies, connection, user, 'signedOut');
+    }
+  );
+}
