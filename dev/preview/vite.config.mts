@@ -5,6 +5,7 @@ import { createProxyOptions } from './proxy.mts';
 const {
   HOST = '127.0.0.1',
   PORT = '3000',
+  PREVIEW_PORT = '5173',
   SANDBOX_PORT = '3100',
 } = process.env;
 
@@ -26,7 +27,7 @@ export default defineConfig({
   ],
   server: {
     host: HOST,
-    port: 5173,
+    port: Number(PREVIEW_PORT),
     strictPort: true,
     proxy: createProxyOptions(
       `http://${HOST}:${PORT}`,

@@ -37,6 +37,8 @@ export function AppShell(): ReactElement {
       <View style={styles.fill}>
         <View
           aria-hidden={isLocked}
+          // A flattened view would re-parent the navigator each time the lock changes its style.
+          collapsable={false}
           style={[styles.fill, isLocked && styles.covered]}
         >
           <NavigationContainer

@@ -4,6 +4,6 @@ export interface BrowserService {
   openPage(url: string): Promise<void>;
   /** Resolves when the page redirects to an app link or the user dismisses it. */
   openAuthorization(url: string): Promise<void>;
-  /** Reports each app link once, including the one that launched the app. */
+  /** Reports the app link that launched the app, and each later one. */
   onAppLink(handler: (url: string) => void): Unsubscribe;
 }

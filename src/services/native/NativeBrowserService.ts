@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
 import { APP_LINK_PREFIX } from '../../utils/appLinks';
 import type { BrowserService } from '../BrowserService';
@@ -16,8 +16,6 @@ function waitUntilResumed(): Promise<void> {
 
 /** The in-app browser is unavailable on an Android device without Custom Tabs. */
 export function createNativeBrowserService(): BrowserService {
-  let reportedLaunchUrl: string | undefined;
-
   return {
     async openPage(url) {
       if (await InAppBrowser.isAvailable()) {
@@ -28,16 +26,18 @@ export function createNativeBrowserService(): BrowserService {
     },
 
     async openAuthorization(url) {
-      if (await InAppBrowser.isAvailable()) {
-        await InAppBrowser.openAuth(url, APP_LINK_PREFIX, {
-          // iOS: stores no bank cookies and shows no consent alert.
-          ephemeralWebSession: true,
-          // Android: keeps the page open while the user reads a one-time password in another app.
-          showInRecents: true,
-        });
-      } else {
+      if (!(await InAppBrowser.isAvailable())) {
         await Linking.openURL(url);
         await waitUntilResumed();
+      } else if (Platform.OS === 'ios') {
+        // An ephemeral session stores no bank cookies and shows no consent alert.
+        await InAppBrowser.openAuth(url, APP_LINK_PREFIX, {
+          ephemeralWebSession: true,
+        });
+      } else {
+        // After a return by the launcher icon, Android's `openAuth` stays pending and its next call throws.
+        // `showInRecents` keeps the page open while the user reads a one-time password in another app.
+        await InAppBrowser.open(url, { showInRecents: true });
       }
     },
 
@@ -46,10 +46,8 @@ export function createNativeBrowserService(): BrowserService {
       const subscription = Linking.addEventListener('url', ({ url }) =>
         handler(url)
       );
-      // Android can start a new activity in a running process, so each subscriber asks again.
       Linking.getInitialURL().then((launchUrl) => {
-        if (isSubscribed && launchUrl && launchUrl !== reportedLaunchUrl) {
-          reportedLaunchUrl = launchUrl;
+        if (isSubscribed && launchUrl) {
           handler(launchUrl);
         }
       });

@@ -9,8 +9,10 @@ import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
+  useCameraDevice,
   usePhotoOutput,
   VisionCamera,
+  type CameraProps,
   type CameraRef,
 } from 'react-native-vision-camera';
 import type {
@@ -21,6 +23,21 @@ import type {
 import { encodePhoto } from './encodePhoto';
 import { useQrCodeOutput } from './useQrCodeOutput';
 
+/**
+ * The main lens of an iPhone Pro cannot focus under 20 cm. Its dual-wide device switches to the
+ * ultra-wide lens by itself, and has the main lens's field of view at its first switch factor.
+ */
+function useLens(
+  position: PhotoViewProps['position']
+): Pick<CameraProps, 'device' | 'zoom'> {
+  const device = useCameraDevice(position, {
+    physicalDevices: ['ultra-wide-angle', 'wide-angle'],
+  });
+  return device?.type === 'dual-wide'
+    ? { device, zoom: device.zoomLensSwitchFactors[0] }
+    : { device: position };
+}
+
 function ScannerView({
   isActive,
   isTorchOn,
@@ -29,6 +46,7 @@ function ScannerView({
 }: ScannerViewProps): ReactNode {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
+  const lens = useLens('back');
   const qrCodeOutput = useQrCodeOutput(onScan);
 
   // The `torchMode` prop calls `onError` if the session has not started or the device has no torch.
@@ -43,7 +61,7 @@ function ScannerView({
   return (
     <Camera
       ref={cameraRef}
-      device="back"
+      {...lens}
       isActive={isActive}
       outputs={[qrCodeOutput]}
       orientationSource="interface"
@@ -56,6 +74,7 @@ function ScannerView({
 }
 
 function PhotoView({ ref, position, onError }: PhotoViewProps): ReactNode {
+  const lens = useLens(position);
   const photoOutput = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
@@ -74,9 +93,13 @@ function PhotoView({ ref, position, onError }: PhotoViewProps): ReactNode {
 
   return (
     <Camera
-      device={position}
+      {...lens}
       isActive
       outputs={[photoOutput]}
+      // An operator compares the selfie with the photo on the ID.
+      mirrorMode="off"
+      // Android's default surface ignores the viewfinder's rounded corners.
+      implementationMode="compatible"
       // The device's orientation is undefined while it is held flat above a document.
       orientationSource="interface"
       onError={onError}
