@@ -71,6 +71,7 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
       shareCsv: async () => undefined,
       shareText: async () => undefined,
     },
+    sound: { playChime: () => undefined },
     storage: new FakeKeyValueStore(),
   };
 }

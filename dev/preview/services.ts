@@ -21,6 +21,9 @@ import { PreviewNfcService } from './PreviewNfcService';
 import { PreviewNotificationService } from './PreviewNotificationService';
 import { previewShareService } from './PreviewShareService';
 
+const CHIME_URL = new URL('../../assets/sounds/chime.wav', import.meta.url)
+  .href;
+
 /** The query string sets the device's state: `?camera=denied&biometrics=cancelled`. */
 const deviceSettings = new URLSearchParams(location.search);
 
@@ -116,6 +119,10 @@ export function createPreviewServices(): Services {
     photoLibrary: { pickQrCodes },
     push: new LongPollPushService(apiUrl, transport, device),
     share: previewShareService,
+    // A browser refuses to play sound before the first tap.
+    sound: {
+      playChime: () => new Audio(CHIME_URL).play().catch(console.debug),
+    },
     storage: createLocalStore('storage:'),
   };
 }

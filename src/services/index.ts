@@ -17,6 +17,7 @@ import type { NotificationService } from './NotificationService';
 import type { PhotoLibraryService } from './PhotoLibraryService';
 import type { PushService } from './PushService';
 import type { ShareService } from './ShareService';
+import type { SoundService } from './SoundService';
 
 export interface AppConfig {
   apiUrl: string;
@@ -48,6 +49,7 @@ export interface Services {
   photoLibrary: PhotoLibraryService;
   push: PushService;
   share: ShareService;
+  sound: SoundService;
   /** Not encrypted, so it never holds a PIN, token or biometric secret. A reinstall erases it. */
   storage: KeyValueStore;
 }

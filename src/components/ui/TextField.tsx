@@ -46,6 +46,8 @@ export function TextField({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={maxFontScales.body}
         placeholderTextColor={colors.muted}
+        // iOS may not scroll the screen to a multiline field that scrolls by itself.
+        scrollEnabled={false}
         selectionColor={colors.accent}
         style={[styles.input, style]}
         onFocus={() => setIsFocused(true)}

@@ -19,6 +19,7 @@ import { createNativeNfcService } from './NativeNfcService';
 import { createNativeNotificationService } from './NativeNotificationService';
 import { createNativePhotoLibraryService } from './NativePhotoLibraryService';
 import { createNativeShareService } from './NativeShareService';
+import { createNativeSoundService } from './NativeSoundService';
 import { readAppConfig } from './config';
 
 /** Call it once, at launch: it starts Bugsnag and registers the notification handlers. */
@@ -48,6 +49,7 @@ export function createNativeServices(): Services {
     photoLibrary: createNativePhotoLibraryService(),
     push: new LongPollPushService(config.apiUrl, fetch, device),
     share: createNativeShareService(),
+    sound: createNativeSoundService(),
     storage: createAsyncStorage('jikapay'),
   };
 }

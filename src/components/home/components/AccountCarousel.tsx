@@ -62,6 +62,8 @@ export function AccountCarousel({
         renderItem={({ item, index: itemIndex, relativeProgress }) => (
           <View
             aria-hidden={itemIndex !== index}
+            // A flattened view would re-parent the card each time `aria-hidden` changes.
+            collapsable={false}
             style={[styles.slide, { width: cardWidth }]}
           >
             <AccountCard account={item} offset={relativeProgress} />
