@@ -1,4 +1,5 @@
 import type {
+  ConnectionHandler,
   PushHandler,
   PushMessage,
   PushService,
@@ -12,6 +13,7 @@ import { HandlerSet } from './HandlerSet';
 export class FakePushService implements PushService {
   registeredToken: string | undefined;
   private readonly handlers = new HandlerSet<PushMessage>();
+  private readonly connectionHandlers = new HandlerSet<boolean>();
 
   register(token: string): Unsubscribe {
     this.registeredToken = token;
@@ -22,6 +24,14 @@ export class FakePushService implements PushService {
 
   onMessage(handler: PushHandler): Unsubscribe {
     return this.handlers.subscribe(handler);
+  }
+
+  onConnectionChange(handler: ConnectionHandler): Unsubscribe {
+    return this.connectionHandlers.subscribe(handler);
+  }
+
+  setConnected(isConnected: boolean): void {
+    this.connectionHandlers.emit(isConnected);
   }
 
   emitMessage(message: PushMessage): void {

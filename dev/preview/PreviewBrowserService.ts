@@ -49,14 +49,10 @@ export class PreviewBrowserService implements BrowserService {
   }
 
   onAppLink(handler: (url: string) => void): Unsubscribe {
-    setTimeout(() => this.emitLaunchUrl());
-    return this.appLinkHandlers.subscribe(handler);
-  }
-
-  private emitLaunchUrl(): void {
     if (this.launchUrl) {
-      this.appLinkHandlers.emit(this.launchUrl);
+      handler(this.launchUrl);
       this.launchUrl = null;
     }
+    return this.appLinkHandlers.subscribe(handler);
   }
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readItems } from '../api/client';
-import { PERSISTED_QUERY } from '../api/queryClient';
+import { SESSION_QUERY } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { LinkedAccount } from '../types/api';
 import { useRuntime } from './useRuntime';
@@ -8,7 +8,7 @@ import { useRuntime } from './useRuntime';
 export function useAccounts(): UseQueryResult<LinkedAccount[]> {
   const { api } = useRuntime();
   return useQuery({
-    ...PERSISTED_QUERY,
+    ...SESSION_QUERY,
     queryKey: queryKeys.accounts,
     queryFn: () => readItems(api.GET('/accounts')),
   });

@@ -7,15 +7,25 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function isAppActive(): boolean {
-  return (
-    AppState.currentState !== 'background' &&
-    AppState.currentState !== 'inactive'
-  );
+function isInBackground(): boolean {
+  return AppState.currentState === 'background';
 }
 
-/** True while the app is in the foreground and unlocked. */
+function isReceivingInput(): boolean {
+  return !isInBackground() && AppState.currentState !== 'inactive';
+}
+
+export function useIsInBackground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, isInBackground);
+}
+
+/** True while the app is in the foreground and no system prompt covers it. */
+export function useIsReceivingInput(): boolean {
+  return useSyncExternalStore(subscribeToAppState, isReceivingInput);
+}
+
+/** True while the app receives input and is unlocked. */
 export function useIsAppActive(): boolean {
   const isLocked = useSessionStore((state) => state.isLocked);
-  return useSyncExternalStore(subscribeToAppState, isAppActive) && !isLocked;
+  return useIsReceivingInput() && !isLocked;
 }

@@ -4,10 +4,10 @@ import {
   useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LockScreen, useAutoLock } from '../components/auth';
-import { OfflineBanner } from '../components/common';
+import { OfflineBanner, OfflineMessageContext } from '../components/common';
 import { useSessionStore } from '../hooks/useRuntime';
 import { colors } from '../theme';
 import type { RootParamList } from '../types/navigation';
@@ -29,11 +29,12 @@ const NAVIGATION_THEME: Theme = {
 export function AppShell(): ReactElement {
   const isLocked = useSessionStore((state) => state.isLocked);
   const navigation = useNavigationContainerRef<RootParamList>();
+  const { openPendingLink } = useAppLinks(navigation);
+  const [offlineMessage, setOfflineMessage] = useState<string>();
   useAutoLock();
-  useAppLinks(navigation);
   return (
-    <>
-      <OfflineBanner />
+    <OfflineMessageContext value={setOfflineMessage}>
+      <OfflineBanner screenMessage={offlineMessage} />
       <View style={styles.fill}>
         <View
           aria-hidden={isLocked}
@@ -49,9 +50,9 @@ export function AppShell(): ReactElement {
             <RootNavigator />
           </NavigationContainer>
         </View>
-        {isLocked && <LockScreen />}
+        {isLocked && <LockScreen onUnlock={openPendingLink} />}
       </View>
-    </>
+    </OfflineMessageContext>
   );
 }
 

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../api/client';
+import { OfflineError } from '../api/errors';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/types';
 
@@ -7,10 +8,20 @@ const PROBE_TIMEOUT_MS = 10_000;
 const ONLINE_PROBE_INTERVAL_MS = 15_000;
 const OFFLINE_PROBE_INTERVAL_MS = 2000;
 
-/** Sets react-query's online state: the device has a network, and the server answers `/health`. */
+export function assertOnline(): void {
+  if (!onlineManager.isOnline()) {
+    throw new OfflineError();
+  }
+}
+
+/**
+ * Sets react-query's online state: the device has a network, and the server answers `/health`.
+ * A connected push service notices an outage by itself, so the periodic probe pauses meanwhile.
+ */
 export class ConnectivityMonitor {
   private readonly api: ApiClient;
   private hasNetwork = true;
+  private isPushConnected = false;
   private isRunning = false;
   private latestProbeId = 0;
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -28,17 +39,28 @@ export class ConnectivityMonitor {
     this.isRunning = true;
     // Replaces react-query's own listener, which knows only about the network.
     onlineManager.setEventListener(() => undefined);
-    const unsubscribe = this.services.network.onConnectionChange(
+    const unsubscribeFromNetwork = this.services.network.onConnectionChange(
       (hasNetwork) => {
         this.hasNetwork = hasNetwork;
         this.probeServer();
+      }
+    );
+    const unsubscribeFromPush = this.services.push.onConnectionChange(
+      (isConnected) => {
+        this.isPushConnected = isConnected;
+        if (isConnected) {
+          this.scheduleProbe();
+        } else {
+          this.probeServer();
+        }
       }
     );
     this.probeServer();
     return () => {
       this.isRunning = false;
       clearTimeout(this.probeTimer);
-      unsubscribe();
+      unsubscribeFromNetwork();
+      unsubscribeFromPush();
     };
   }
 
@@ -47,12 +69,25 @@ export class ConnectivityMonitor {
     return Date.now() + this.serverClockOffsetMs;
   }
 
+  /** Returns what the phone's clock shows when the server's shows `serverTimestamp`. */
+  getDeviceTimeMs(serverTimestamp: string): number {
+    return Date.parse(serverTimestamp) - this.serverClockOffsetMs;
+  }
+
   async probeServer(): Promise<void> {
     clearTimeout(this.probeTimer);
     const probeId = ++this.latestProbeId;
     const isOnline = this.hasNetwork && (await this.isServerReachable());
     if (this.isRunning && probeId === this.latestProbeId) {
       onlineManager.setOnline(isOnline);
+      this.scheduleProbe();
+    }
+  }
+
+  private scheduleProbe(): void {
+    clearTimeout(this.probeTimer);
+    const isOnline = onlineManager.isOnline();
+    if (!isOnline || !this.isPushConnected) {
       this.probeTimer = setTimeout(
         () => this.probeServer(),
         isOnline ? ONLINE_PROBE_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS

@@ -3,12 +3,14 @@ import { readData, type ApiClient } from '../api/client';
 import { getRefusalCode, RefusalError } from '../api/errors';
 import { queryKeys } from '../api/queryKeys';
 import { cacheTransaction } from '../api/transactionCache';
+import type { PushService } from '../services/PushService';
 import type { Credential, Transaction } from '../types/api';
 import type {
   MoneyRequest,
   StoredSubmission,
   SubmissionSummary,
 } from '../types/submission';
+import { assertOnline } from './ConnectivityMonitor';
 import type { Runtime } from './Runtime';
 
 function postMoneyRequest(
@@ -43,6 +45,25 @@ function postMoneyRequest(
   }
 }
 
+/** Settles like `response`, unless a push message delivers the submission's transaction first. */
+function waitForTransaction(
+  push: PushService,
+  idempotencyKey: string,
+  response: Promise<Transaction>
+): Promise<Transaction> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = push.onMessage((message) => {
+      if (
+        message.type !== 'sessionEnded' &&
+        message.transaction?.idempotencyKey === idempotencyKey
+      ) {
+        resolve(message.transaction);
+      }
+    });
+    response.then(resolve, reject).finally(unsubscribe);
+  });
+}
+
 /** After the request, a failed write must not hide its result. The next launch finalizes the stale record. */
 function reportFailedWrite({ services }: Runtime, write: Promise<void>): void {
   write.catch((error: unknown) => services.crashReports.reportError(error));
@@ -58,6 +79,7 @@ export async function sendSubmission(
   summary: SubmissionSummary,
   credential: Credential
 ): Promise<Transaction | StoredSubmission> {
+  assertOnline();
   const { addSubmission, updateSubmission, removeSubmission } =
     runtime.submissionStore.getState();
   const idempotencyKey = uuid.v4();
@@ -76,11 +98,10 @@ export async function sendSubmission(
     throw error;
   });
   try {
-    const transaction = await postMoneyRequest(
-      runtime.api,
-      request,
-      credential,
-      idempotencyKey
+    const transaction = await waitForTransaction(
+      runtime.services.push,
+      idempotencyKey,
+      postMoneyRequest(runtime.api, request, credential, idempotencyKey)
     );
     cacheTransaction(runtime.queryClient, transaction);
     reportFailedWrite(runtime, removeSubmission(idempotencyKey));

@@ -18,6 +18,7 @@ const EVENTS = [
 let polls: Poll[];
 let deviceTokens: unknown[];
 let messages: PushMessage[];
+let connectionChanges: boolean[];
 let unregister: Unsubscribe;
 
 const transport: HttpTransport = async (request, { signal }) => {
@@ -49,9 +50,13 @@ beforeEach(async () => {
   polls = [];
   deviceTokens = [];
   messages = [];
+  connectionChanges = [];
   const { config, device } = createFakeServices();
   const service = new LongPollPushService(config.apiUrl, transport, device);
   service.onMessage((message) => messages.push(message));
+  service.onConnectionChange((isConnected) =>
+    connectionChanges.push(isConnected)
+  );
   unregister = service.register('token');
   await jest.advanceTimersByTimeAsync(0);
 });
@@ -124,4 +129,28 @@ test('stops polling when unregistered', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(polls).toHaveLength(1);
+});
+
+describe('the connection', () => {
+  it('is lost when a poll fails', async () => {
+    await answerPoll(503, {});
+
+    expect(connectionChanges).toEqual([true, false]);
+  });
+
+  it('is restored by the next answered poll', async () => {
+    await answerPoll(503, {});
+    await jest.advanceTimersByTimeAsync(2000);
+
+    await answerPoll(200, { items: [], nextCursor: '0' });
+
+    expect(connectionChanges).toEqual([true, false, true]);
+  });
+
+  it('is kept when a resume restarts the poll', async () => {
+    emitAppState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(connectionChanges).toEqual([true]);
+  });
 });

@@ -8,7 +8,12 @@ import {
 import { RefusalError } from '../api/errors';
 import { sleep } from '../utils/sleep';
 import type { DeviceService } from './DeviceService';
-import type { PushHandler, PushMessage, PushService } from './PushService';
+import type {
+  ConnectionHandler,
+  PushHandler,
+  PushMessage,
+  PushService,
+} from './PushService';
 import type { Unsubscribe } from './types';
 
 const WAIT_SECONDS = 25;
@@ -25,6 +30,8 @@ interface Registration {
 /** Receives events by long-polling `GET /events` while the app runs. */
 export class LongPollPushService implements PushService {
   private readonly handlers = new Set<PushHandler>();
+  private readonly connectionHandlers = new Set<ConnectionHandler>();
+  private isConnected = false;
 
   constructor(
     private readonly apiUrl: string,
@@ -51,12 +58,14 @@ export class LongPollPushService implements PushService {
         }
       }
     );
+    this.setConnected(true);
     this.pollUntilUnregistered(registration);
 
     return () => {
       registration.isActive = false;
       registration.attempt.abort();
       appStateSubscription.remove();
+      this.setConnected(false);
     };
   }
 
@@ -65,6 +74,20 @@ export class LongPollPushService implements PushService {
     return () => {
       this.handlers.delete(handler);
     };
+  }
+
+  onConnectionChange(handler: ConnectionHandler): Unsubscribe {
+    this.connectionHandlers.add(handler);
+    return () => {
+      this.connectionHandlers.delete(handler);
+    };
+  }
+
+  private setConnected(isConnected: boolean): void {
+    if (isConnected !== this.isConnected) {
+      this.isConnected = isConnected;
+      this.connectionHandlers.forEach((handler) => handler(isConnected));
+    }
   }
 
   private emitMessage(registration: Registration, message: PushMessage): void {
@@ -80,6 +103,7 @@ export class LongPollPushService implements PushService {
       registration.attempt = new AbortController();
       try {
         await this.pollOnce(registration);
+        this.setConnected(registration.isActive);
       } catch (error) {
         if (error instanceof RefusalError && error.status === 401) {
           this.emitMessage(registration, {
@@ -87,6 +111,9 @@ export class LongPollPushService implements PushService {
             code: error.body.code,
           });
           return;
+        }
+        if (!registration.attempt.signal.aborted) {
+          this.setConnected(false);
         }
         await sleep(RETRY_DELAY_MS, registration.attempt.signal);
       }

@@ -1,10 +1,25 @@
 import type { NavigationProp } from '@react-navigation/native';
+import type { Credential } from '../types/api';
 import type { RootParamList } from '../types/navigation';
 import type { AppLink } from './appLinks';
 
 export type LinkNavigation = Pick<NavigationProp<RootParamList>, 'navigate'>;
 
-type LinkHandler = (navigation: LinkNavigation, link: AppLink) => void;
+interface LinkRequest extends AppLink {
+  /** The credential that unlocked the app, if the link waited behind the lock. */
+  credential?: Credential;
+  hasNoAccount?: boolean;
+}
+
+type LinkHandler = (navigation: LinkNavigation, link: LinkRequest) => void;
+
+/** Without an account the link opens Home, which names the next step. */
+function requireAccount(openScreen: LinkHandler): LinkHandler {
+  return (navigation, link) =>
+    link.hasNoAccount
+      ? navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })
+      : openScreen(navigation, link);
+}
 
 /**
  * The screen of each `jikapay://` link, web link and notification, by `AppLink.pattern`.
@@ -18,11 +33,20 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
   'history': (navigation) =>
     navigation.navigate('Tabs', { screen: 'History' }, { pop: true }),
   'kyc': (navigation) => navigation.navigate('KycStatus'),
+  'scan': requireAccount((navigation) =>
+    navigation.navigate('Scan', { target: 'anyCode' }, { pop: true })
+  ),
+  'show-code': requireAccount((navigation, { credential }) =>
+    navigation.navigate('ShowCode', { credential }, { merge: true, pop: true })
+  ),
   'transactions/:id': (navigation, { id }) =>
     navigation.navigate('TransactionDetail', { transactionId: id }),
 };
 
 /** Ignores a link that has no route. */
-export function openAppLink(navigation: LinkNavigation, link: AppLink): void {
+export function openAppLink(
+  navigation: LinkNavigation,
+  link: LinkRequest
+): void {
   LINK_ROUTES[link.pattern]?.(navigation, link);
 }

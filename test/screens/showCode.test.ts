@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createPayment } from '../../dev/api/factories';
 import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
-import { groupDigits } from '../../src/utils/formatNumbers';
-import type { Transaction } from '../../src/types/api';
 import {
   advanceTime,
   api,
+  chargeFirstCode,
   emitPushEvent,
   enterPin,
   getButton,
+  getDisplayedCodeIndex,
   launchSignedIn,
   listNotificationTitles,
   MINUTE_MS,
+  openShowCode,
   pressButton,
   queryHeading,
   selectSecondAccount,
@@ -25,31 +25,6 @@ import {
 
 const REPLACE_ROUTE = 'POST /present-codes/{id}/replace';
 const CODE_LIFETIME_MS = 5 * MINUTE_MS;
-
-async function openShowCode(): Promise<void> {
-  await pressButton('Show Code');
-  await enterPin();
-}
-
-/** Returns the index of the displayed code among the issued ones, or -1 if none is displayed. */
-function getDisplayedCodeIndex(): number {
-  return api.state.presentCodes.findIndex(({ token }) =>
-    screen.queryByText(groupDigits(token))
-  );
-}
-
-function chargeFirstCode(
-  overrides?: Parameters<typeof createPayment>[0]
-): Transaction {
-  const presentCodeId = api.state.presentCodes[0]?.id;
-  const charge = createPayment({
-    mode: 'present',
-    presentCodeId,
-    ...overrides,
-  });
-  api.state.transactions.unshift(charge);
-  return charge;
-}
 
 beforeEach(() => launchSignedIn());
 

@@ -28,7 +28,7 @@ beforeEach(() => launchSignedIn());
 describe('a request that never arrived', () => {
   beforeEach(async () => {
     await startPayment();
-    await setConnected(false);
+    api.isReachable = false;
     await enterPin();
   });
 

@@ -6,6 +6,23 @@ export const payments = {
   overLimit: '1回の上限 {{limit}} を超えています',
   pay: '支払う',
   scanToPay: 'スキャンして支払う',
+  sound: 'お支払いの音',
+  showToStaff: '完了画面をお店に見せる',
+  payAnotherWay: 'このお店では、ほかの方法でお支払いください。',
+  linkOtherAccount: '別の口座を登録する',
+  openAccounts: '口座を確認する',
+  outageTitle: '銀行側の都合で\nお取引できません',
+  outageDescription:
+    'お客さまの口座に問題はありません。\n引き落としはされていません。',
+  advice: {
+    addMoney:
+      '入金してからもう一度お試しいただくか、別の口座をご利用ください。',
+    raiseLimit: '銀行で上限額を引き上げるか、別の口座をご利用ください。',
+    retryLater:
+      'メンテナンス中の可能性があります。時間をおくか、ほかの銀行の口座をご利用ください。',
+    askBank: '理由は銀行にお問い合わせください。別の口座もご利用いただけます。',
+    relink: 'この口座をもう一度連携するか、別の口座をご利用ください。',
+  },
 };
 
 export const showCode = {
@@ -16,5 +33,7 @@ export const showCode = {
   pinDescription: '支払い用のコードを表示します',
   locked: 'ご本人の確認後に表示します',
   replacing: 'コードを更新しています',
+  validOffline:
+    'オフラインですが、このコードは使えます。\n結果は接続が戻ると表示します。',
   offline: '発行には接続が必要です。\n接続が戻ると表示します。',
 };

@@ -4,29 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
+import type { Credential } from '../../../types/api';
 import { CredentialPad, useCredentialPrompt } from '../../common';
 import { AppText, Logo, Screen } from '../../ui';
 import { useExitOnBack } from '../hooks/useExitOnBack';
 
-export function LockScreen(): ReactElement {
+interface LockScreenProps {
+  /** Fires just before the lock opens. */
+  onUnlock: (credential: Credential) => void;
+}
+
+export function LockScreen({ onUnlock }: LockScreenProps): ReactElement {
   const { t } = useTranslation();
   const { api, sessionStore } = useRuntime();
   const isOnline = useIsOnline();
   // Reading the secret takes a biometric check, so that needs no connection.
   const prompt = useCredentialPrompt({
     onPin: unlockWithPin,
-    onBiometricSecret: async () => unlockApp(),
+    onBiometricSecret: async (biometricSecret) =>
+      unlockApp({ biometricSecret }),
   });
 
   useExitOnBack();
 
-  function unlockApp(): void {
+  function unlockApp(credential: Credential): void {
+    onUnlock(credential);
     sessionStore.setState({ isLocked: false });
   }
 
   async function unlockWithPin(pin: string): Promise<void> {
     await api.POST('/me/pin/verify', { body: { pin } });
-    unlockApp();
+    unlockApp({ pin });
   }
 
   return (

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMountEffect } from '../../../hooks/useMountEffect';
+import { useIsReceivingInput } from '../../../hooks/useIsAppActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { signOut } from '../../../runtime/session';
 import {
@@ -29,7 +29,14 @@ export function CredentialPad({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  useMountEffect(prompt.requestInitialBiometrics);
+  const isReceivingInput = useIsReceivingInput();
+
+  // A system prompt that starts in the background never returns.
+  useEffect(() => {
+    if (isReceivingInput) {
+      prompt.requestInitialBiometrics();
+    }
+  }, [isReceivingInput, prompt]);
 
   if (isConfirmingReset) {
     return (

@@ -7,10 +7,19 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { colors, maxFontScales, sizes, spacing } from '../../../theme';
 import { AppText, WifiOffIcon } from '../../ui';
 
-export function OfflineBanner(): ReactElement | null {
+interface OfflineBannerProps {
+  /** Replaces the general text. */
+  screenMessage: string | undefined;
+}
+
+export function OfflineBanner({
+  screenMessage,
+}: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
-  const message = useIsOnline() ? undefined : t('common.offlineBanner');
+  const message = useIsOnline()
+    ? undefined
+    : (screenMessage ?? t('common.offlineBanner'));
   useAnnouncement(message);
   if (!message) {
     return null;
@@ -23,6 +32,7 @@ export function OfflineBanner(): ReactElement | null {
         variant={isCompact ? 'captionBold' : 'labelBold'}
         color="onFill"
         maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.message}
       >
         {message}
       </AppText>
@@ -39,4 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.sm,
   },
+  message: { flexShrink: 1 },
 });

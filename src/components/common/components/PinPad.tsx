@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsSlow } from '../../../hooks/useIsSlow';
 import { colors, radii, spacing, typography } from '../../../theme';
 import { AppText, guardLatestTap, Keypad, type KeypadKey } from '../../ui';
 
@@ -25,7 +26,7 @@ interface PinPadProps {
 export function PinPad({
   description,
   errorMessage,
-  isBusy,
+  isBusy = false,
   onComplete,
   onBiometricsPress,
 }: PinPadProps): ReactElement {
@@ -37,7 +38,9 @@ export function PinPad({
   useLayoutEffect(() => {
     handlersRef.current = { onComplete, onBiometricsPress };
   });
-  useAnnouncement(errorMessage);
+  const isSlow = useIsSlow(isBusy);
+  const message = isSlow ? t('common.slowConnection') : errorMessage;
+  useAnnouncement(message);
 
   const handleKeyPress = useCallback((key: KeypadKey) => {
     if (key === 'biometrics') {
@@ -83,13 +86,13 @@ export function PinPad({
           )}
         </View>
         <AppText
-          role={errorMessage ? 'alert' : undefined}
+          role={message ? 'alert' : undefined}
           variant="label"
-          color="danger"
+          color={isSlow ? 'warning' : 'danger'}
           align="center"
-          style={styles.error}
+          style={styles.message}
         >
-          {errorMessage}
+          {message}
         </AppText>
       </View>
       <Keypad
@@ -120,5 +123,5 @@ const styles = StyleSheet.create({
     width: 16,
   },
   filledDot: { backgroundColor: colors.accent, borderColor: colors.accent },
-  error: { minHeight: typography.label.lineHeight },
+  message: { minHeight: typography.label.lineHeight },
 });

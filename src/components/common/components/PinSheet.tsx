@@ -7,17 +7,26 @@ import {
 } from '../hooks/useCredentialPrompt';
 import { CredentialPad } from './CredentialPad';
 
+export interface PinQuestion {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
 interface PinSheetProps extends CredentialHandlers {
   description: string;
   /** A question that the user must confirm first. Only its initial value counts. */
-  question?: { title: string; message: string; confirmLabel: string };
+  question?: PinQuestion;
+  /** Lets the user close the sheet while the action runs. Only for an action that moves no money. */
+  isCancellable?: boolean;
   onClose: () => void;
 }
 
-/** Takes the credential for one action. It cannot be closed while the action runs. */
+/** Takes the credential for one action. */
 export function PinSheet({
   description,
   question: initialQuestion,
+  isCancellable,
   onClose,
   ...handlers
 }: PinSheetProps): ReactElement {
@@ -27,7 +36,7 @@ export function PinSheet({
   return (
     <Sheet
       title={question?.title ?? t('pin.enterTitle')}
-      isBusy={prompt.isBusy}
+      isBusy={prompt.isBusy && !isCancellable}
       onClose={onClose}
     >
       {question ? (

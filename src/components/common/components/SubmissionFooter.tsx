@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { describeError } from '../../../api/describeError';
+import { getRefusalCode } from '../../../api/errors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { LinkedAccount } from '../../../types/api';
 import { Button, Footnote, Notice } from '../../ui';
 import type { SubmissionDraft } from '../hooks/useSubmission';
+import { ClosedMerchantFooter } from './ClosedMerchantFooter';
 import { SubmissionSheet } from './SubmissionSheet';
 
 interface SubmissionFooterProps {
@@ -44,14 +46,19 @@ export function SubmissionFooter({
     setRefusal(error);
   }
 
+  function describeRefusal(error: Error): string {
+    return t('submission.refused', { reason: describeError(t, error) });
+  }
+
+  if (refusal && getRefusalCode(refusal) === 'MERCHANT_CLOSED') {
+    return <ClosedMerchantFooter message={describeRefusal(refusal)} />;
+  }
   return (
     <>
       {refusal && (
         <Notice
           tone="danger"
-          message={t('submission.refused', {
-            reason: describeError(t, refusal),
-          })}
+          message={describeRefusal(refusal)}
           action={getRefusalAction?.(refusal)}
         />
       )}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LinkedAccount } from '../../../types/api';
 import { formatYen } from '../../../utils/formatNumbers';
+import { getCounterpartyKey } from '../../../utils/transactions';
+import { useDuplicateQuestion } from '../hooks/useDuplicateQuestion';
 import { useSubmission, type SubmissionDraft } from '../hooks/useSubmission';
 import { PinSheet } from './PinSheet';
 
@@ -19,19 +21,17 @@ export function SubmissionSheet({
   onClose,
 }: SubmissionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { hasPendingDuplicate, submitDraft } = useSubmission(draft, account);
-  const duplicateQuestion = {
-    title: t('submission.duplicateTitle'),
-    message: t('submission.duplicateMessage', { name: draft.title }),
-    confirmLabel: t('submission.duplicateAction'),
-  };
+  const { submitDraft } = useSubmission(draft, account);
+  const duplicateQuestion = useDuplicateQuestion(
+    (entry) => getCounterpartyKey(entry) === draft.counterpartyKey
+  );
   return (
     <PinSheet
       description={t(`submission.descriptions.${draft.request.type}`, {
         name: draft.title,
         amount: formatYen(draft.amountYen),
       })}
-      question={hasPendingDuplicate ? duplicateQuestion : undefined}
+      question={duplicateQuestion}
       onPin={(pin) => submitDraft({ pin })}
       onBiometricSecret={(biometricSecret) => submitDraft({ biometricSecret })}
       onOtherError={onRefusal}

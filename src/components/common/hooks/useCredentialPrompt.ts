@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode, RefusalError } from '../../../api/errors';
-import { useBiometrics } from '../../../hooks/useBiometrics';
 import { useHasDeadlinePassed } from '../../../hooks/useClock';
 import type { ErrorCode } from '../../../types/api';
+import { useBiometricCheck } from './useBiometricCheck';
 
 const LOCKOUT_CODES: (ErrorCode | undefined)[] = [
   'PIN_LOCKED',
@@ -49,8 +49,7 @@ export function useCredentialPrompt({
   onOtherError,
 }: CredentialHandlers): CredentialPrompt {
   const { t } = useTranslation();
-  const biometrics = useBiometrics();
-  const [biometricMessage, setBiometricMessage] = useState<string>();
+  const biometricCheck = useBiometricCheck();
   // `isPending` changes only with the next render, which a double tap can precede.
   const isRunningRef = useRef(false);
   const hasStartedRef = useRef(false);
@@ -80,23 +79,17 @@ export function useCredentialPrompt({
   function startAttempt(action: () => Promise<unknown>): void {
     if (!isRunningRef.current) {
       isRunningRef.current = true;
-      setBiometricMessage(undefined);
+      biometricCheck.discardCheck();
       attempt.mutate(action);
     }
   }
 
-  async function authorizeWithBiometrics(): Promise<void> {
-    const result = await biometrics.readSecret();
-    if (result.status === 'verified') {
-      await onBiometricSecret?.(result.secret);
-    } else if (result.status === 'unavailable') {
-      setBiometricMessage(t('errors.BIOMETRIC_SECRET_INVALID'));
-    }
-  }
-
   const requestBiometrics =
-    onBiometricSecret && biometrics.isEnabled
-      ? () => startAttempt(authorizeWithBiometrics)
+    onBiometricSecret && biometricCheck.isEnabled
+      ? () =>
+          biometricCheck.startCheck((secret) =>
+            startAttempt(() => onBiometricSecret(secret))
+          )
       : undefined;
 
   function requestInitialBiometrics(): void {
@@ -106,6 +99,9 @@ export function useCredentialPrompt({
     }
   }
 
+  const biometricMessage = biometricCheck.hasFailed
+    ? t('errors.BIOMETRIC_SECRET_INVALID')
+    : undefined;
   return {
     isBusy: attempt.isPending,
     isLockedOut: LOCKOUT_CODES.includes(getRefusalCode(attempt.error)),

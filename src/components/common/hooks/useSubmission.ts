@@ -1,4 +1,3 @@
-import { useHistory } from '../../../hooks/useHistory';
 import { useOpenResult } from '../../../hooks/useOpenResult';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { sendSubmission } from '../../../runtime/submissions';
@@ -8,8 +7,6 @@ import type {
   MoneyRequest,
   SubmissionSummary,
 } from '../../../types/submission';
-import { matchesFilter } from '../../../utils/historyFilter';
-import { getCounterpartyKey } from '../../../utils/transactions';
 
 export interface SubmissionDraft extends Pick<
   SubmissionSummary,
@@ -20,8 +17,6 @@ export interface SubmissionDraft extends Pick<
 }
 
 interface Submission {
-  /** True if an earlier submission to the same merchant, payee or slip has no result yet. */
-  hasPendingDuplicate: boolean;
   /** Opens the result screen, or rejects if the request was refused. */
   submitDraft: (credential: Credential) => Promise<void>;
 }
@@ -33,7 +28,6 @@ export function useSubmission(
 ): Submission {
   const runtime = useRuntime();
   const openResult = useOpenResult();
-  const { entries } = useHistory();
 
   function getSessionToken(): string | undefined {
     return runtime.sessionStore.getState().session?.token;
@@ -56,10 +50,5 @@ export function useSubmission(
     }
   }
 
-  const hasPendingDuplicate = entries.some(
-    (entry) =>
-      matchesFilter(entry, { status: 'pending' }) &&
-      getCounterpartyKey(entry) === draft.counterpartyKey
-  );
-  return { hasPendingDuplicate, submitDraft };
+  return { submitDraft };
 }

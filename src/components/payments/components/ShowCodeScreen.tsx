@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useCanPresentSheet } from '../../../hooks/useCanPresentSheet';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Credential } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
-import { AccountPicker, PinSheet } from '../../common';
+import {
+  AccountPicker,
+  PinSheet,
+  useDuplicateQuestion,
+  useOfflineMessage,
+} from '../../common';
 import {
   AppText,
   Button,
@@ -18,6 +25,7 @@ import {
 import { useChargeResult } from '../hooks/useChargeResult';
 import { useMaxBrightness } from '../hooks/useMaxBrightness';
 import { usePresentCode } from '../hooks/usePresentCode';
+import { useUnlockCredential } from '../hooks/useUnlockCredential';
 import { CodeCard } from './CodeCard';
 import { CodePlaceholder } from './CodePlaceholder';
 
@@ -26,9 +34,15 @@ export function ShowCodeScreen({
   route,
 }: ScreenProps<'ShowCode'>): ReactElement {
   const { t } = useTranslation();
+  const unlockCredential = route.params.credential;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const canPresentSheet = useCanPresentSheet() && isFocused;
+  // Any merchant can charge a code, so every pending payment may be a duplicate.
+  const duplicateQuestion = useDuplicateQuestion(
+    ({ type }) => type === 'payment'
+  );
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
@@ -41,9 +55,18 @@ export function ShowCodeScreen({
     replacementError,
     issueCode,
     retryReplacement,
-  } = usePresentCode(account?.id ?? '', isVisible);
+  } = usePresentCode(account?.id ?? '', isVisible && !unlockCredential);
+  useUnlockCredential(unlockCredential, issueShortcutCode);
   useChargeResult(issuedCodeIds);
   useMaxBrightness(isVisible && code !== undefined);
+  useOfflineMessage(isVisible && code ? t('showCode.validOffline') : undefined);
+
+  /** If this issues no code, the sheet takes the credential again. */
+  async function issueShortcutCode(credential: Credential): Promise<void> {
+    if (isAccountActive && !duplicateQuestion) {
+      await issueCode(credential);
+    }
+  }
 
   function renderCode(): ReactElement {
     if (!isAccountActive) {
@@ -63,12 +86,10 @@ export function ShowCodeScreen({
         />
       );
     }
-    return (
-      <CodePlaceholder
-        message={
-          needsCredential ? t('showCode.locked') : t('showCode.replacing')
-        }
-      />
+    return needsCredential && !unlockCredential ? (
+      <CodePlaceholder message={t('showCode.locked')} />
+    ) : (
+      <CodePlaceholder isLoading message={t('showCode.replacing')} />
     );
   }
 
@@ -102,16 +123,21 @@ export function ShowCodeScreen({
           {t('showCode.instruction')}
         </AppText>
       )}
-      {needsCredential && isAccountActive && isFocused && (
-        <PinSheet
-          description={t('showCode.pinDescription')}
-          onPin={(pin) => issueCode({ pin })}
-          onBiometricSecret={(biometricSecret) =>
-            issueCode({ biometricSecret })
-          }
-          onClose={navigation.goBack}
-        />
-      )}
+      {needsCredential &&
+        !unlockCredential &&
+        isAccountActive &&
+        canPresentSheet && (
+          <PinSheet
+            isCancellable
+            description={t('showCode.pinDescription')}
+            question={duplicateQuestion}
+            onPin={(pin) => issueCode({ pin })}
+            onBiometricSecret={(biometricSecret) =>
+              issueCode({ biometricSecret })
+            }
+            onClose={navigation.goBack}
+          />
+        )}
     </Screen>
   );
 }

@@ -10,7 +10,9 @@ import {
 } from '../../../hooks/useClock';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { assertOnline } from '../../../runtime/ConnectivityMonitor';
 import type { Credential, Schemas } from '../../../types/api';
+import { useCodeCancellation } from './useCodeCancellation';
 
 export interface TimedCode extends Pick<
   Schemas['PresentCode'],
@@ -67,6 +69,7 @@ export function usePresentCode(
   const isOnline = useIsOnline();
   const [codes, setCodes] = useState<TimedCode[]>([]);
   const [authorizedCodeId, setAuthorizedCodeId] = useState<string>();
+  const [unmountController] = useState(() => new AbortController());
   const issuedCodeIds = useMemo(() => codes.map(({ id }) => id), [codes]);
   const latestCode = codes.at(-1);
   const isExpired = useIsExpired(latestCode);
@@ -126,18 +129,9 @@ export function usePresentCode(
     }
   }, [accountId, isOnline]);
 
-  // The server cancels the code's replacements with it. If the request is lost, the code expires.
-  useEffect(() => {
-    return () => {
-      if (authorizedCodeId) {
-        api
-          .DELETE('/present-codes/{id}', {
-            params: { path: { id: authorizedCodeId } },
-          })
-          .catch(() => undefined);
-      }
-    };
-  }, [api, authorizedCodeId]);
+  useCodeCancellation(authorizedCodeId);
+  // A stalled request that arrived later would cancel the code of the next visit.
+  useEffect(() => () => unmountController.abort(), [unmountController]);
 
   function retryReplacement(): void {
     if (latestCode) {
@@ -146,9 +140,13 @@ export function usePresentCode(
   }
 
   async function issueCode(credential: Credential): Promise<void> {
+    assertOnline();
     const code = await requestTimedCode(() =>
       readData(
-        api.POST('/present-codes', { body: { accountId, ...credential } })
+        api.POST('/present-codes', {
+          body: { accountId, ...credential },
+          signal: unmountController.signal,
+        })
       )
     );
     setCodes((earlierCodes) => [...earlierCodes, code]);

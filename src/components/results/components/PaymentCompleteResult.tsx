@@ -10,17 +10,20 @@ import { spacing } from '../../../theme';
 import type { TransactionOfType } from '../../../types/api';
 import { getNumberDetail, getTimeDetail } from '../../common';
 import { Button, DetailList, RotateCwIcon, Screen } from '../../ui';
+import { useChime } from '../hooks/useChime';
 import { CompletionHeader } from './CompletionHeader';
 import { ElapsedTime } from './ElapsedTime';
 import { ExitButton } from './ExitButton';
 
 interface PaymentCompleteResultProps {
   payment: TransactionOfType<'payment'>;
+  isReopened: boolean;
 }
 
 /** Made for store staff to read. The pulse and the running timer tell it from a screenshot. */
 export function PaymentCompleteResult({
   payment,
+  isReopened,
 }: PaymentCompleteResultProps): ReactElement {
   const { t } = useTranslation();
   const gap = useIsCompactScreen() ? spacing.sm : spacing.lg;
@@ -28,6 +31,7 @@ export function PaymentCompleteResult({
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withTiming(isFacingStaff ? '180deg' : '0deg') }],
   }));
+  useChime(isReopened);
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { formatYen } from '../../../utils/formatNumbers';
@@ -15,6 +15,7 @@ interface ResultLayoutProps {
   title: string;
   description?: string;
   notice: string | undefined;
+  noticeOptions?: Omit<ComponentProps<typeof Notice>, 'message'>;
   footer: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export function ResultLayout({
   title,
   description,
   notice,
+  noticeOptions,
   footer,
 }: ResultLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +44,11 @@ export function ResultLayout({
         description={description}
       />
       {notice !== undefined && (
-        <Notice tone={isFailure ? 'danger' : 'accent'} message={notice} />
+        <Notice
+          tone={isFailure ? 'danger' : 'accent'}
+          message={notice}
+          {...noticeOptions}
+        />
       )}
       <DetailList
         details={[

@@ -21,6 +21,7 @@ import { ResultLayout } from './ResultLayout';
 export function TransactionResult({
   transactionId,
   retryRoute,
+  isReopened = false,
 }: RootParamList['TransactionResult']): ReactElement {
   const { t } = useTranslation();
   const query = useTransaction(transactionId);
@@ -45,7 +46,7 @@ export function TransactionResult({
   switch (status) {
     case 'completed':
       return transaction.type === 'payment' ? (
-        <PaymentCompleteResult payment={transaction} />
+        <PaymentCompleteResult payment={transaction} isReopened={isReopened} />
       ) : (
         <CompletedResult transaction={transaction} />
       );
