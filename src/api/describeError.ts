@@ -2,6 +2,7 @@ import { FORM_ERROR } from 'final-form';
 import type { TFunction } from 'i18next';
 import type { FieldErrors } from '../utils/validation';
 import {
+  OfflineError,
   RefusalError,
   UnconfirmedWriteError,
   UnknownOutcomeError,
@@ -16,6 +17,9 @@ export function describeError(t: TFunction, error: unknown): string {
     return error.status
       ? t('errors.GATEWAY_UNAVAILABLE')
       : t('errors.noResponse');
+  }
+  if (error instanceof OfflineError) {
+    return t('errors.offline');
   }
   if (!(error instanceof RefusalError)) {
     return t('errors.INTERNAL_ERROR');

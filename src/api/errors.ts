@@ -12,6 +12,15 @@ export class RefusalError extends Error {
   }
 }
 
+/** The app was offline, so it did not send the request. */
+export class OfflineError extends Error {
+  override readonly name = 'OfflineError';
+
+  constructor() {
+    super('The request was not sent because the app is offline');
+  }
+}
+
 /** A timeout, a network error or a 5xx. The request may or may not have taken effect. */
 export class UnknownOutcomeError extends Error {
   override readonly name: string = 'UnknownOutcomeError';

@@ -14,6 +14,13 @@ export const PERSISTED_QUERY = {
   meta: { isPersisted: true },
 };
 
+/** Spread into the options of a query that Home keeps current, so that a screen which reads it downloads nothing. */
+export const SESSION_QUERY = {
+  ...PERSISTED_QUERY,
+  refetchOnMount: ({ state }: { state: { isInvalidated: boolean } }) =>
+    state.isInvalidated,
+};
+
 /** Spread into the options of a query that reads a system setting: it runs offline, and again on resume. */
 export const DEVICE_QUERY = { networkMode: 'always', staleTime: 0 } as const;
 

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { PERSISTED_QUERY } from '../api/queryClient';
+import { SESSION_QUERY } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { fetchUser } from '../runtime/session';
 import type { User } from '../types/api';
@@ -8,7 +8,7 @@ import { useRuntime } from './useRuntime';
 export function useUser(): UseQueryResult<User> {
   const runtime = useRuntime();
   return useQuery({
-    ...PERSISTED_QUERY,
+    ...SESSION_QUERY,
     queryKey: queryKeys.user,
     queryFn: () => fetchUser(runtime),
   });

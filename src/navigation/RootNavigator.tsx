@@ -100,6 +100,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           key={name}
           name={name as ScreenName}
+          // iOS can drop the sheet that this form opens during a back swipe.
+          options={{ gestureEnabled: name !== 'KycForm' }}
           getComponent={loadScreen as () => ComponentType}
         />
       ))}

@@ -10,6 +10,7 @@ interface Preferences {
   language: Language;
   areNotificationsEnabled: boolean;
   hasRequestedNotifications: boolean;
+  isSoundEnabled: boolean;
 }
 
 export interface PreferenceState extends Preferences {
@@ -21,6 +22,7 @@ const choicesSchema: ObjectSchema<Partial<Preferences>> = object({
   language: string().oneOf(['ja', 'en'] as const),
   areNotificationsEnabled: boolean(),
   hasRequestedNotifications: boolean(),
+  isSoundEnabled: boolean(),
 });
 
 export async function loadPreferenceStore({
@@ -29,6 +31,7 @@ export async function loadPreferenceStore({
 }: Services): Promise<StoreApi<PreferenceState>> {
   const defaults: Preferences = {
     language: device.getPreferredLanguage(),
+    isSoundEnabled: true,
     areNotificationsEnabled: true,
     hasRequestedNotifications: false,
   };

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Destination, Schemas } from './api';
+import type { Credential, Destination, Schemas } from './api';
 import type { StoredSubmission } from './submission';
 
 export type TabParamList = {
@@ -20,6 +20,8 @@ type RetryParamList = {
     amountYen?: number;
   };
   ShowCode: AccountParams & {
+    /** The credential that unlocked the app for the shortcut. The screen removes it after one use. */
+    credential?: Credential;
     /** Set by the screen: the codes whose charges it shows itself. */
     issuedCodeIds?: string[];
   };
@@ -67,7 +69,12 @@ export type RootParamList = RetryParamList & {
   ReceiveSettings: undefined;
   AddAlias: { kind: Schemas['AliasKind'] };
   Receipt: { transactionId: string };
-  TransactionResult: { transactionId: string; retryRoute?: RetryRoute };
+  TransactionResult: {
+    transactionId: string;
+    retryRoute?: RetryRoute;
+    /** True if the user has seen this result before. */
+    isReopened?: boolean;
+  };
   SubmissionResult: { submission: StoredSubmission; retryRoute?: RetryRoute };
   TransactionDetail: { transactionId: string };
   ChangePin: undefined;

@@ -1,3 +1,4 @@
 export * from './app';
 export * from './controls';
 export * from './flows';
+export * from './presentCodes';

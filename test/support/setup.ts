@@ -11,6 +11,21 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+// The native screen reports the end of its opening transition.
+jest.mock('react-native-screens', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  const screens = jest.requireActual('react-native-screens');
+
+  function ScreenStackItem(props: { onAppear: () => void }) {
+    const emitAppear = useEffectEvent(props.onAppear);
+    useEffect(() => {
+      setTimeout(() => emitAppear());
+    }, []);
+    return createElement(screens.ScreenStackItem, props);
+  }
+
+  return { ...screens, ScreenStackItem };
+});
 
 // React Native's fetch classes replace Node's.
 const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');

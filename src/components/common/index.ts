@@ -5,6 +5,7 @@ export { AmountForm } from './components/AmountForm';
 export { BankAccountFields } from './components/BankAccountFields';
 export { CameraGate } from './components/CameraGate';
 export { CancelHoldButton } from './components/CancelHoldButton';
+export { ClosedMerchantFooter } from './components/ClosedMerchantFooter';
 export { CounterpartyHeader } from './components/CounterpartyHeader';
 export { CounterpartyIcon } from './components/CounterpartyIcon';
 export { CrashScreen } from './components/CrashScreen';
@@ -23,6 +24,11 @@ export { SubmissionFooter } from './components/SubmissionFooter';
 export { TransactionItem } from './components/TransactionItem';
 export { VerificationCodeForm } from './components/VerificationCodeForm';
 export { useCredentialPrompt } from './hooks/useCredentialPrompt';
+export { useDuplicateQuestion } from './hooks/useDuplicateQuestion';
+export {
+  OfflineMessageContext,
+  useOfflineMessage,
+} from './hooks/useOfflineMessage';
 export { usePrerequisites } from './hooks/usePrerequisites';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
 export { type SubmissionDraft } from './hooks/useSubmission';

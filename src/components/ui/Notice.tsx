@@ -15,12 +15,15 @@ const ICONS = {
 
 interface NoticeProps {
   message: string;
+  /** What the user can do about `message`. */
+  advice?: string;
   tone?: keyof typeof ICONS;
   action?: ComponentProps<typeof TextButton>;
 }
 
 export function Notice({
   message,
+  advice,
   tone = 'accent',
   action,
 }: NoticeProps): ReactElement {
@@ -41,11 +44,16 @@ export function Notice({
       <View style={styles.content}>
         <AppText
           role={isAlert ? 'alert' : undefined}
-          variant="label"
+          variant={advice ? 'labelBold' : 'label'}
           color="secondary"
         >
           {message}
         </AppText>
+        {advice ? (
+          <AppText variant="label" color="secondary">
+            {advice}
+          </AppText>
+        ) : null}
         {action && (
           <View style={styles.action}>
             <TextButton {...action} />

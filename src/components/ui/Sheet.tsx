@@ -12,6 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBlurEffect } from '../../hooks/useBlurEffect';
 import { useSessionStore } from '../../hooks/useRuntime';
 import { ScrollToViewContext } from '../../hooks/useScrollIntoView';
 import { colors, radii, spacing } from '../../theme';
@@ -50,6 +51,8 @@ export function Sheet({
     transform: [{ translateY: offset.get() }],
   }));
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
+  // A link or a notification can open another screen below the modal.
+  useBlurEffect(onClose);
 
   function handleClose(): void {
     if (!isBusy) {

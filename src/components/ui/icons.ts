@@ -73,5 +73,6 @@ export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle
 export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as UtensilsIcon } from 'lucide-react-native/icons/utensils';
+export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as XIcon } from 'lucide-react-native/icons/x';

@@ -20,6 +20,7 @@ export const common = {
   selectionRequired: 'Make a selection',
   loading: 'Loading',
   processing: 'Processing',
+  slowConnection: 'The connection is slow. Please wait.',
   loadFailed: "Couldn't load this",
   noMatches: 'Nothing found',
   noMatchesDescription: 'Try fewer letters or another spelling',

@@ -1,4 +1,5 @@
 export const errors = {
+  offline: "You're offline. Nothing was sent.",
   noResponse: "We couldn't connect. Check your signal and try again.",
   unconfirmedWrite:
     "We couldn't confirm the result. Check your signal and try again.",

@@ -20,6 +20,7 @@ export const common = {
   selectionRequired: '選択してください',
   loading: '読み込み中',
   processing: '処理中',
+  slowConnection: '通信が遅くなっています。お待ちください',
   loadFailed: '読み込めませんでした',
   noMatches: '見つかりませんでした',
   noMatchesDescription: '短い言葉や、別の表記でお試しください',

@@ -1,4 +1,5 @@
 export const errors = {
+  offline: 'オフラインのため、送信していません',
   noResponse: '通信できませんでした。\n電波の良い場所でお試しください。',
   unconfirmedWrite:
     '結果を確認できませんでした。\n電波の良い場所でお試しください。',

@@ -4,7 +4,8 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
 import { CancelHoldButton } from '../../common';
-import { Button, SendIcon } from '../../ui';
+import { Button, CheckIcon, SendIcon } from '../../ui';
+import { useIsRecentPayment } from './useIsRecentPayment';
 
 /** Returns the button of the transaction's next step, if it has one. */
 export function useTransactionAction(
@@ -13,9 +14,24 @@ export function useTransactionAction(
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
+  const isRecentPayment = useIsRecentPayment(transaction);
 
   if (!transaction) {
     return undefined;
+  }
+  if (isRecentPayment) {
+    return (
+      <Button
+        icon={CheckIcon}
+        label={t('payments.showToStaff')}
+        onPress={() =>
+          navigation.navigate('TransactionResult', {
+            transactionId: transaction.id,
+            isReopened: true,
+          })
+        }
+      />
+    );
   }
   if (transaction.isUnderReview) {
     return <CancelHoldButton transactionId={transaction.id} />;

@@ -26,6 +26,7 @@ import { DefaultAccountItem } from './DefaultAccountItem';
 import { LanguageItem } from './LanguageItem';
 import { NotificationsItem } from './NotificationsItem';
 import { SignOutItem } from './SignOutItem';
+import { SoundItem } from './SoundItem';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -80,6 +81,7 @@ export function SettingsScreen(): ReactElement {
       <Section isMinor title={t('settings.appSection')}>
         <Card>
           <NotificationsItem />
+          <SoundItem />
           <LanguageItem />
         </Card>
       </Section>
