@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../types/navigation';
+import { ClosedMerchantFooter } from '../../common';
 import { Button, ImageIcon, Notice, QrCodeIcon } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
 import { Scanner } from './Scanner';
@@ -61,7 +62,13 @@ export function ScanScreen({
       instruction={isErrorOnly ? undefined : instruction}
       isBusy={isResolving || isPickingPhoto}
       isPaused={isPickingPhoto}
-      footer={footer}
+      footer={
+        routing.isMerchantClosed ? (
+          <ClosedMerchantFooter message={t('errors.MERCHANT_CLOSED')} />
+        ) : (
+          footer
+        )
+      }
       onScan={routing.handleScan}
       onClose={navigation.goBack}
     />

@@ -13,6 +13,8 @@ interface CodeRouting {
   isResolving: boolean;
   isPickingPhoto: boolean;
   errorMessage: string | undefined;
+  /** True while `errorMessage` is about a closed merchant. */
+  isMerchantClosed: boolean;
   /** Opens the screen for the payload's kind of code. */
   openCode: (qrPayload: string) => void;
   /** Like `openCode`, but ignores a rejected code that stays in the camera's view. */
@@ -100,6 +102,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
     isResolving: merchantLookup.isPending,
     isPickingPhoto,
     errorMessage,
+    isMerchantClosed: errorMessage === t('errors.MERCHANT_CLOSED'),
     openCode,
     handleScan,
     pickPhoto,
