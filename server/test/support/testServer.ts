@@ -53,10 +53,13 @@ function createLogCollector(logLines: string[]) {
 }
 
 /** Gives the test file a temporary database, a sandbox and an API whose responses must match `openapi.yaml`. */
-export function useTestServer(overrides: Environment = {}) {
+export function useTestServer(
+  overrides: Environment = {},
+  createDatabase = createTemporaryDatabase
+) {
   beforeAll(async () => {
     const environment = createDevEnvironment({
-      DATABASE_URL: await createTemporaryDatabase(),
+      DATABASE_URL: await createDatabase(),
       DATABASE_POOL_SIZE: '20',
       SANDBOX_PORT: '0',
       LOG_LEVEL: 'error',
