@@ -1,4 +1,4 @@
-/* Identity photos, the API key and the printable store code. */
+/* Identity photos and the API key. */
 
 .photos {
   display: grid;
@@ -28,51 +28,4 @@
 .secret {
   font-family: ui-monospace, monospace;
   font-size: 0.875rem;
-}
-
-.poster {
-  display: grid;
-  justify-items: center;
-  gap: 8px;
-  padding: 28px 20px;
-  border-radius: var(--radius-control);
-  background: white;
-  color: var(--background);
-  text-align: center;
-}
-
-.poster > img {
-  max-width: 100%;
-  height: auto;
-}
-
-.poster strong {
-  display: block;
-  font-size: 1.5rem;
-}
-
-@media print {
-  :root {
-    color-scheme: light;
-  }
-
-  body {
-    background: none;
-    color: black;
-  }
-
-  /* A page with a poster prints nothing else. */
-  body:has(.poster) :not(.poster, .poster *, :has(.poster)) {
-    display: none;
-  }
-
-  body:has(.poster),
-  body :has(.poster) {
-    display: block;
-    background: none;
-  }
-
-  .poster {
-    zoom: 1.6;
-  }
 }

@@ -1,18 +1,15 @@
-import { fileURLToPath } from 'node:url';
-import cookieParser from 'cookie-parser';
 import express, { Router, type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
 import type { Registry } from 'prom-client';
 import type { Dependencies } from '../dependencies.js';
-import { createNotFoundError } from '../errors.js';
 import { disableCaching } from '../http/cacheControl.js';
 import { createRequestLogger } from '../http/requestLogger.js';
-import { MAX_BODY_BYTES } from '../http/requestValidator.js';
+import { createSiteRouter } from '../sites/router.js';
+import type { Site } from '../sites/site.js';
 import { addAuditRoutes } from './audit/routes.js';
-import { createAuthentication } from './authentication.js';
-import { createCsrfProtection } from './csrf.js';
-import { renderError } from './errorHandler.js';
+import { createAuthentication, getOperatorSession } from './authentication.js';
+import * as formatters from './formatters.js';
 import { addKycRoutes } from './kyc/routes.js';
+import { LABELS } from './labels.js';
 import { addMerchantRoutes } from './merchants/routes.js';
 import { addSessionRoutes } from './operators/routes.js';
 import {
@@ -24,24 +21,18 @@ import { addTransactionRoutes } from './transactions/routes.js';
 import { getOverdueCutoff } from './transactions/service.js';
 import { addUserRoutes } from './users/routes.js';
 
-const ASSET_DIRECTORY = fileURLToPath(
-  new URL('../../console/assets', import.meta.url)
-);
-
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: "'self'",
-    baseUri: "'none'",
-    formAction: "'self'",
-    frameAncestors: "'none'",
-    objectSrc: "'none'",
-  },
+const CONSOLE_SITE: Site = {
+  directoryName: 'console',
+  basePath: '',
+  cookiePrefix: 'jikapay',
+  title: '運用コンソール',
+  viewData: { ...formatters, labels: LABELS },
 };
 
-/** Gives the views the time, and the queue lengths that the navigation shows. */
+/** Gives the views the time, and the operator and queue lengths that the navigation shows. */
 function createLayoutLoader({ pool, clock }: Dependencies): RequestHandler {
-  return async (_request, response, next) => {
+  return async (request, response, next) => {
+    response.locals.operatorName = getOperatorSession(request).username;
     const now = clock.now();
     const [kyc, held, overdue] = await Promise.all([
       getKycQueueState(pool),
@@ -66,9 +57,6 @@ function createPageRouter(dependencies: Dependencies): Router {
   addUserRoutes(router, dependencies);
   addMerchantRoutes(router, dependencies);
   addAuditRoutes(router, dependencies);
-  router.use((request) => {
-    throw createNotFoundError('Page', request.path);
-  });
   return router;
 }
 
@@ -83,17 +71,12 @@ export function createConsoleApp(
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
-  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
-  app.use('/assets', express.static(ASSET_DIRECTORY));
-  app.use(disableCaching);
-  app.get('/metrics', async (_request, response) => {
+  app.get('/metrics', disableCaching, async (_request, response) => {
     const metricsText = await metricsRegistry.metrics();
     response.type(metricsRegistry.contentType).send(metricsText);
   });
-  app.use(cookieParser());
-  app.use(express.urlencoded({ limit: MAX_BODY_BYTES }));
-  app.use(createCsrfProtection(config));
-  app.use(createPageRouter(dependencies));
-  app.use(renderError);
+  app.use(
+    createSiteRouter(config, CONSOLE_SITE, createPageRouter(dependencies))
+  );
   return app;
 }

@@ -1,35 +1,23 @@
 import type { Request, RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
+import { createSessionGuard } from '../sites/session.js';
 import type { Actor } from './audit/repository.js';
-import { SESSION_COOKIE } from './cookies.js';
-import { redirectWithFlash } from './flash.js';
-import { getText } from './input.js';
 import type { OperatorSession } from './operators/sessionRepository.js';
 import { resumeSession } from './operators/sessionService.js';
 
-declare module 'http' {
+declare module 'node:http' {
   interface IncomingMessage {
     operatorSession?: OperatorSession;
   }
 }
 
-/** Sends a request without a valid session to the sign-in page. */
 export function createAuthentication(
   dependencies: Dependencies
 ): RequestHandler {
-  return async (request, response, next) => {
-    const token = getText(request.cookies, SESSION_COOKIE);
-    if (!token) {
-      response.redirect(303, '/sign-in');
-      return;
-    }
+  return createSessionGuard(async (request, token) => {
     request.operatorSession = await resumeSession(dependencies, token);
-    if (!request.operatorSession) {
-      redirectWithFlash(response, '/sign-in', 'sessionEnded');
-      return;
-    }
-    next();
-  };
+    return request.operatorSession !== undefined;
+  });
 }
 
 /** Returns the session that the authentication middleware attached. */

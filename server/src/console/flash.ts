@@ -1,14 +1,7 @@
 import type { Response } from 'express';
-import { FLASH_COOKIE, getCookieOptions } from './cookies.js';
-import { getText } from './input.js';
-import type { TonedText } from './labels.js';
+import { redirectWithMessage, type TonedText } from '../sites/flash.js';
 
 const FLASH_MESSAGES = {
-  signedOut: { tone: 'success', text: 'ログアウトしました。' },
-  sessionEnded: {
-    tone: 'warning',
-    text: 'セッションが終了しました。直前の操作は実行されていません。もう一度ログインしてください。',
-  },
   unchanged: {
     tone: 'warning',
     text: 'すでに処理されていたため、変更していません。現在の状態をご確認ください。',
@@ -41,25 +34,10 @@ const FLASH_MESSAGES = {
 
 export type FlashType = keyof typeof FLASH_MESSAGES;
 
-function isFlashType(text: string): text is FlashType {
-  return Object.hasOwn(FLASH_MESSAGES, text);
-}
-
-/** The next page shows the message once. */
 export function redirectWithFlash(
   response: Response,
   path: string,
   flashType: FlashType
 ): void {
-  response.cookie(FLASH_COOKIE, flashType, getCookieOptions(response.req));
-  response.redirect(303, path);
-}
-
-export function consumeFlash(response: Response): TonedText | undefined {
-  const flashType = getText(response.req.cookies, FLASH_COOKIE);
-  if (!isFlashType(flashType)) {
-    return undefined;
-  }
-  response.clearCookie(FLASH_COOKIE, getCookieOptions(response.req));
-  return FLASH_MESSAGES[flashType];
+  redirectWithMessage(response, path, FLASH_MESSAGES[flashType]);
 }

@@ -36,7 +36,9 @@ describe('a request without a session', () => {
   ])('is sent from %s to the sign-in page', async (path) => {
     const response = await createConsoleClient().get(path);
 
-    expect(response.headers.location).toBe('/sign-in');
+    expect(response.headers.location).toBe(
+      `/sign-in?returnPath=${encodeURIComponent(path)}`
+    );
   });
 
   it('decides nothing', async () => {
@@ -127,7 +129,7 @@ describe('CSRF protection', () => {
       .set('X-Forwarded-Proto', 'https');
 
     expect(response.headers['set-cookie']).toEqual([
-      expect.stringContaining('HttpOnly; Secure; SameSite=Strict'),
+      expect.stringContaining('HttpOnly; Secure; SameSite=Lax'),
     ]);
   });
 });

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { formatTransactionNumber } from '../../src/console/formatters.js';
 import { OVERDUE_AGE_MS } from '../../src/console/transactions/service.js';
 import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
+import { formatTransactionNumber } from '../../src/sites/formatters.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { injectFault } from '../support/interruptions.js';
 import {

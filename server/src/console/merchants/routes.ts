@@ -8,13 +8,13 @@ import {
   createMerchant,
   issueApiKey,
 } from '../../modules/merchants/service.js';
+import { getText, toFieldErrors } from '../../sites/input.js';
+import { loadRequestedPage } from '../../sites/paging.js';
+import { renderPage } from '../../sites/rendering.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import { getText, toFieldErrors } from '../input.js';
-import { loadRequestedPage } from '../paging.js';
-import { renderPage } from '../rendering.js';
 import {
   findMerchantSummary,
   listMerchantSummaries,

@@ -1,10 +1,12 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
+import { getText } from '../../sites/input.js';
+import { renderPage } from '../../sites/rendering.js';
+import {
+  redirectAfterSignIn,
+  redirectAfterSignOut,
+} from '../../sites/session.js';
 import { createAuthentication, getOperatorSession } from '../authentication.js';
-import { getCookieOptions, SESSION_COOKIE } from '../cookies.js';
-import { getText } from '../input.js';
-import { redirectWithFlash } from '../flash.js';
-import { renderPage } from '../rendering.js';
 import { deleteOperatorSession } from './sessionRepository.js';
 import { signInOperator } from './sessionService.js';
 
@@ -32,8 +34,7 @@ export function addSessionRoutes(
       renderPage(response.status(401), 'signIn', { username, isRefused: true });
       return;
     }
-    response.cookie(SESSION_COOKIE, token, getCookieOptions(request));
-    response.redirect(303, '/');
+    redirectAfterSignIn(response, token);
   });
 
   router.post(
@@ -44,8 +45,7 @@ export function addSessionRoutes(
         dependencies.pool,
         getOperatorSession(request).tokenHash
       );
-      response.clearCookie(SESSION_COOKIE, getCookieOptions(request));
-      redirectWithFlash(response, '/sign-in', 'signedOut');
+      redirectAfterSignOut(response);
     }
   );
 }

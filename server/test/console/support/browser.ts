@@ -43,13 +43,17 @@ export function getMainText(page: Page) {
   return page.getByRole('main').innerText();
 }
 
-export async function signInToConsole(
+export async function submitCredentials(
   page: Page,
   { username, password, totpSecret }
 ) {
-  await page.goto('/');
   await page.getByLabel('ユーザー名').fill(username);
   await page.getByLabel('パスワード').fill(password);
   await page.getByLabel('認証コード').fill(generateTotpCode(totpSecret));
   await submitForm(page, 'ログイン');
+}
+
+export async function signInToConsole(page: Page, credentials) {
+  await page.goto('/');
+  await submitCredentials(page, credentials);
 }

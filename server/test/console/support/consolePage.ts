@@ -18,11 +18,12 @@ export function useConsolePage() {
   });
 
   beforeEach(async () => {
-    page = await browser.newPage({ baseURL: consoleServer.url });
+    const context = await browser.newContext({ baseURL: consoleServer.url });
+    page = await context.newPage();
     await signInToConsole(page, await createTestOperator());
   });
 
-  afterEach(() => page.close());
+  afterEach(() => page.context().close());
 
   afterAll(() => browser?.close());
 }

@@ -24,6 +24,7 @@ const DEPLOYED_PATHS = [
   'openapi.yaml',
   'console',
   'migrations',
+  'sites',
   'src',
 ];
 

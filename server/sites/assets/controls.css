@@ -44,7 +44,7 @@ textarea {
   filter: brightness(0.85);
 }
 
-.button:disabled {
+form[aria-busy='true'] .button {
   opacity: 0.6;
   cursor: progress;
 }
@@ -142,4 +142,8 @@ dialog::backdrop {
 
 dialog .button {
   flex: 1;
+}
+
+form:not([aria-busy='true']) .busy-notice {
+  display: none;
 }

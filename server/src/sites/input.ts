@@ -3,6 +3,13 @@ import { ApiError, type ErrorCode } from '../errors.js';
 /** The error code of each refused form field. */
 export type FieldErrors = Record<string, ErrorCode>;
 
+export const FIELD_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
+  FIELD_REQUIRED: '入力してください。',
+  TEXT_TOO_LONG: '文字数が上限を超えています。',
+  INVALID_CHARACTERS: '使用できない文字が含まれています。',
+  INVALID_REQUEST: '形式が正しくありません。',
+};
+
 /** Reads a form field, query parameter or cookie. A missing or repeated one is empty. */
 export function getText(
   fields: Record<string, unknown> | undefined,

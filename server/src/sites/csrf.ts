@@ -1,15 +1,20 @@
 import { doubleCsrf } from 'csrf-csrf';
 import type { RequestHandler } from 'express';
 import type { Config } from '../config.js';
-import { CSRF_COOKIE, SESSION_COOKIE } from './cookies.js';
+import { getCookieName } from './cookies.js';
 import { getText } from './input.js';
+import { getSessionToken } from './session.js';
+import type { Site } from './site.js';
 
 /** Refuses a POST unless its `csrfToken` field was issued to the same session. */
-export function createCsrfProtection(config: Config): RequestHandler {
+export function createCsrfProtection(
+  config: Config,
+  site: Site
+): RequestHandler {
   return doubleCsrf({
-    cookieName: CSRF_COOKIE,
+    cookieName: getCookieName(site, 'csrf'),
     getSecret: () => config.HMAC_KEY,
-    getSessionIdentifier: (request) => getText(request.cookies, SESSION_COOKIE),
+    getSessionIdentifier: getSessionToken,
     getCsrfTokenFromRequest: (request) => getText(request.body, 'csrfToken'),
   }).doubleCsrfProtection;
 }

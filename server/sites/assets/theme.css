@@ -8,7 +8,7 @@
   --border: #444444;
   --text: #ffffff;
   --text-secondary: #cccccc;
-  --text-muted: #999999;
+  --text-muted: #aaaaaa;
   --accent: #81b0ff;
   --success: #4caf50;
   --warning: #ff9500;
@@ -48,7 +48,7 @@ h2 {
 small {
   display: block;
   color: var(--text-muted);
-  font-size: 0.75rem;
+  font-size: 0.8125rem;
 }
 
 a {
