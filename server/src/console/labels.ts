@@ -1,15 +1,10 @@
 import type { FraudFlag } from '../modules/fraud/repository.js';
 import type { ImageKind, KycCase } from '../modules/kyc/repository.js';
 import type { Merchant } from '../modules/merchants/repository.js';
+import type { TonedText } from '../sites/flash.js';
 import type { Schemas } from '../types/api.js';
 import type { TransactionDetails } from '../types/transaction.js';
 import type { User } from '../types/user.js';
-
-/** The content of a badge or a banner. `tone` is a CSS class. */
-export interface TonedText {
-  text: string;
-  tone: 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
-}
 
 export const LABELS = {
   userStatus: {
@@ -123,11 +118,4 @@ export const LABELS = {
         '端末の変更やパスコードの再設定の直後に、合計額が基準に達しました。',
     },
   } satisfies Record<FraudFlag['rule'], { text: string; description: string }>,
-
-  fieldError: {
-    FIELD_REQUIRED: '入力してください。',
-    TEXT_TOO_LONG: '文字数が上限を超えています。',
-    INVALID_CHARACTERS: '使用できない文字が含まれています。',
-    INVALID_REQUEST: '形式が正しくありません。',
-  } satisfies Partial<Record<Schemas['ErrorCode'], string>>,
 };

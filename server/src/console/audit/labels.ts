@@ -1,4 +1,4 @@
-import type { TonedText } from '../labels.js';
+import type { TonedText } from '../../sites/flash.js';
 import type { AuditAction, AuditEntry } from './repository.js';
 
 /** The target's page is `<targetPath>/<targetId>`. */

@@ -1,8 +1,8 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { getText } from '../input.js';
-import { loadRequestedPage } from '../paging.js';
-import { renderPage } from '../rendering.js';
+import { getText } from '../../sites/input.js';
+import { loadRequestedPage } from '../../sites/paging.js';
+import { renderPage } from '../../sites/rendering.js';
 import { ACTION_LABELS, OUTCOME_LABELS } from './labels.js';
 import { listAuditEntries } from './repository.js';
 

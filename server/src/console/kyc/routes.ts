@@ -13,11 +13,11 @@ import {
 } from '../../modules/kyc/reviewService.js';
 import { getImageKinds } from '../../modules/kyc/submission.js';
 import { getUser } from '../../modules/users/repository.js';
+import { getText, toFieldErrors } from '../../sites/input.js';
+import { renderPage } from '../../sites/rendering.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import { getText, toFieldErrors } from '../input.js';
-import { renderPage } from '../rendering.js';
 import { REJECT_REASONS } from './rejectReasons.js';
 import { findKycImage } from './repository.js';
 

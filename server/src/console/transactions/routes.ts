@@ -4,11 +4,11 @@ import {
   approveHold,
   failHold,
 } from '../../modules/transactions/holdService.js';
+import { renderPage } from '../../sites/rendering.js';
 import type { Transaction } from '../../types/transaction.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash, type FlashType } from '../flash.js';
-import { renderPage } from '../rendering.js';
 import { listUserTransactions } from '../users/service.js';
 import {
   getAnnotatedTransaction,

@@ -8,12 +8,12 @@ import {
   restoreUser,
   suspendUser,
 } from '../../modules/userLifecycle/administrationService.js';
+import { getText, toFieldErrors } from '../../sites/input.js';
+import { loadRequestedPage } from '../../sites/paging.js';
+import { renderPage } from '../../sites/rendering.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import { getText, toFieldErrors } from '../input.js';
-import { loadRequestedPage } from '../paging.js';
-import { renderPage } from '../rendering.js';
 import {
   getUserSummary,
   listUserTransactions,
