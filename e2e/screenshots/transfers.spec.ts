@@ -193,7 +193,7 @@ test('Saved Payees', async ({ app, screens, sandbox }) => {
 
   await app.pressButton(common.cancel);
   await app.getText('hanako@example.com').click();
-  await screens.captureState('send-again', transfers.checkName);
+  await screens.captureState('send-again', transfers.registeredName);
 });
 
 test('Receive Settings', async ({ app, screens, sandbox, page }) => {
@@ -205,7 +205,7 @@ test('Receive Settings', async ({ app, screens, sandbox, page }) => {
     await app.openTab('Settings');
     await app.pressButton(aliases.title);
   });
-  await screens.captureState('aliases-empty', aliases.emptyTitle);
+  await screens.captureState('aliases-empty', aliases.heading);
 
   await app.pressButton(aliases.add.phone);
   await screens.captureState('aliases-add-phone', aliases.nameDisclosure);

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createTransfer } from '../../dev/api/factories';
 import { createRefusal } from '../../dev/api/FakeApi';
+import {
+  createAccountDestination,
+  createPayee,
+} from '../../dev/api/transferFactories';
 import { en } from '../../src/i18n/en';
 import {
   api,
@@ -10,18 +14,15 @@ import {
   openSetting,
   pressButton,
   queryAlert,
+  queryButton,
   queryHeading,
   selectOption,
 } from '../support';
 
 describe('a saved payee', () => {
   beforeEach(async () => {
-    const transfer = createTransfer();
-    const { destination, resolvedName, createdAt } = transfer;
-    api.state.transactions = [transfer];
-    api.state.payees = [
-      { id: 'payee', destination, resolvedName, lastUsedAt: createdAt },
-    ];
+    api.state.transactions = [createTransfer()];
+    api.state.payees = [createPayee()];
     await launchSignedIn();
   });
 
@@ -45,6 +46,28 @@ describe('a saved payee', () => {
     ]);
   });
 
+  test('starts with the amount of the transfer that is sent again', async () => {
+    await pressButton(/サトウ ハナコ/);
+    await pressButton('Send again');
+
+    await pressButton('Yes, enter amount');
+
+    expect(screen.getByText('¥1,200')).toBeOnTheScreen();
+  });
+
+  test('says so if it is no longer registered', async () => {
+    api.setFault(
+      'GET /recipients/resolve',
+      createRefusal('ALIAS_NOT_REGISTERED')
+    );
+    await pressButton('Send');
+
+    await pressButton(/サトウ ハナコ/);
+
+    expect(queryHeading('No longer registered')).toBeOnTheScreen();
+    expect(queryButton(en.common.retry)).not.toBeOnTheScreen();
+  });
+
   test('is deleted after a confirmation', async () => {
     await openSetting('Saved Payees');
     await pressButton('Delete サトウ ハナコ');
@@ -53,6 +76,24 @@ describe('a saved payee', () => {
 
     expect(queryHeading('No saved payees yet')).toBeOnTheScreen();
   });
+});
+
+test('payees with one name and the same last digits can be told apart', async () => {
+  api.state.payees = [
+    createPayee({ destination: createAccountDestination() }),
+    createPayee({
+      destination: createAccountDestination({
+        branchName: '新宿支店',
+        accountNumber: '9994567',
+      }),
+    }),
+  ];
+  await launchSignedIn();
+
+  await pressButton('Send');
+
+  expect(getButton(/渋谷支店.*1234567/)).toBeOnTheScreen();
+  expect(getButton(/新宿支店.*9994567/)).toBeOnTheScreen();
 });
 
 describe('a new alias', () => {
@@ -120,6 +161,6 @@ describe('a registered alias', () => {
 
     await pressButton('Stop receiving here');
 
-    expect(queryHeading(en.aliases.emptyTitle)).toBeOnTheScreen();
+    expect(queryButton(/taro@example.com/)).not.toBeOnTheScreen();
   });
 });

@@ -13,7 +13,7 @@ export const transfers = {
   lookUp: 'Look up recipient',
   checkRecipient: 'Check Recipient',
   recipientName: "Recipient's name",
-  checkName: 'Check that this is the person you mean.',
+  registeredName: 'The name on their account',
   nameChanged:
     "The name has changed since your last transfer ({{previousName}}). Make sure it's still the same person.",
   confirmName: 'Yes, enter amount',
@@ -28,6 +28,14 @@ export const transfers = {
   irrevocable: "Transfers can't be undone.",
   send: 'Send money',
   sendAgain: 'Send again',
+  refusalTitles: {
+    ALIAS_NOT_REGISTERED: 'No longer registered',
+    RECIPIENT_NOT_FOUND: 'Recipient not found',
+  },
+  useBankAccount: 'Send to their bank account',
+  invite: 'Invite them to Jikapay',
+  invitation:
+    "I'd like to send you money with Jikapay. Register your phone number in the app, and it goes straight to your bank account, free.",
   contacts: {
     pick: 'Choose from contacts',
     title: 'Contacts',
@@ -52,7 +60,7 @@ export const aliases = {
   title: 'Receive Settings',
   description:
     'Receive money in your account by giving out only your number or e-mail address.',
-  emptyTitle: 'Receive without your account number',
+  heading: 'Receive without your account number',
   add: {
     phone: 'Register my number',
     email: 'Register an e-mail',

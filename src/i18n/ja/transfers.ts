@@ -13,7 +13,7 @@ export const transfers = {
   lookUp: '受取人を確認',
   checkRecipient: '受取人の確認',
   recipientName: '受取人のお名前',
-  checkName: 'お名前に間違いがないかご確認ください。',
+  registeredName: '金融機関に登録されたお名前です',
   nameChanged:
     '前回の送金時（{{previousName}}）と名義が異なります。別の方でないか、ご確認ください。',
   confirmName: 'この方への金額を入力',
@@ -28,6 +28,14 @@ export const transfers = {
   irrevocable: '送金後の取り消しはできません。',
   send: '送金する',
   sendAgain: 'もう一度送る',
+  refusalTitles: {
+    ALIAS_NOT_REGISTERED: '登録が解除されています',
+    RECIPIENT_NOT_FOUND: '送金先が見つかりません',
+  },
+  useBankAccount: '銀行口座を指定して送る',
+  invite: 'Jikapayに招待する',
+  invitation:
+    'Jikapay（ジカペイ）でお金を送ります。アプリで電話番号を登録すると、手数料無料で銀行口座に直接届きます。',
   contacts: {
     pick: '連絡先から選ぶ',
     title: '連絡先',
@@ -51,8 +59,8 @@ export const payees = {
 export const aliases = {
   title: '受け取り設定',
   description:
-    '電話番号やメールアドレスを伝えるだけで、送金を口座に受け取れます。',
-  emptyTitle: '口座番号を教えずに受け取る',
+    '電話番号やメールアドレスを伝えるだけで、\n送金を口座に受け取れます。',
+  heading: '口座番号を教えずに受け取る',
   add: {
     phone: '電話番号を登録',
     email: 'メールアドレスを登録',

@@ -5,12 +5,14 @@ import { Avatar } from '../../ui';
 
 interface BankAvatarProps {
   bank: Schemas['Bank'];
+  size?: number;
 }
 
-export function BankAvatar({ bank }: BankAvatarProps): ReactElement {
+export function BankAvatar({ bank, size }: BankAvatarProps): ReactElement {
   return (
     <Avatar
       name={bank.bankName}
+      size={size}
       fillColor={getAccountGradient(bank.bankCode).start}
     />
   );

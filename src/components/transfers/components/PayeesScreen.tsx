@@ -10,11 +10,11 @@ import {
   EmptyState,
   IconButton,
   ListSkeleton,
+  PeopleIllustration,
   Screen,
   SendIcon,
   TitleBar,
   Trash2Icon,
-  UsersIcon,
 } from '../../ui';
 import { usePayees } from '../hooks/usePayees';
 import { DeletePayeeSheet } from './DeletePayeeSheet';
@@ -41,7 +41,7 @@ export function PayeesScreen({
       )}
       {payees?.length === 0 && (
         <EmptyState
-          icon={UsersIcon}
+          illustration={<PeopleIllustration />}
           title={t('payees.emptyTitle')}
           description={t('payees.emptyDescription')}
           action={{

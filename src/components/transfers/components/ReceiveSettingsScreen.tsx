@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAliases } from '../../../hooks/useAliases';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUser } from '../../../hooks/useUser';
@@ -7,12 +8,11 @@ import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder, usePrerequisites } from '../../common';
 import {
-  AppText,
-  AtSignIcon,
   Button,
   Card,
   EmptyState,
   ListSkeleton,
+  MailIllustration,
   Screen,
   TitleBar,
 } from '../../ui';
@@ -38,6 +38,7 @@ export function ReceiveSettingsScreen({
 
   return (
     <Screen
+      isCentered
       header={
         <TitleBar title={t('aliases.title')} onBack={navigation.goBack} />
       }
@@ -63,28 +64,25 @@ export function ReceiveSettingsScreen({
           skeleton={<ListSkeleton rowCount={2} />}
         />
       )}
-      {aliases?.length === 0 && (
-        <EmptyState
-          icon={AtSignIcon}
-          title={t('aliases.emptyTitle')}
-          description={t('aliases.description')}
-        />
-      )}
-      {aliases && aliases.length > 0 && (
-        <>
-          <AppText variant="label" color="secondary">
-            {t('aliases.description')}
-          </AppText>
-          <Card>
-            {aliases.map((alias) => (
-              <AliasItem
-                key={alias.id}
-                alias={alias}
-                onPress={() => setOpenAliasId(alias.id)}
-              />
-            ))}
-          </Card>
-        </>
+      {aliases && (
+        <View>
+          <EmptyState
+            illustration={<MailIllustration />}
+            title={t('aliases.heading')}
+            description={t('aliases.description')}
+          />
+          {aliases.length > 0 && (
+            <Card>
+              {aliases.map((alias) => (
+                <AliasItem
+                  key={alias.id}
+                  alias={alias}
+                  onPress={() => setOpenAliasId(alias.id)}
+                />
+              ))}
+            </Card>
+          )}
+        </View>
       )}
       {openAlias && (
         <AliasSheet

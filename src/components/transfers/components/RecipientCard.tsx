@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { AppText, CircleCheckIcon, Notice } from '../../ui';
-
-interface RecipientCardProps {
-  name: string;
-  /** The name at the last transfer to this destination. */
-  previousName: string | null;
-}
+import { AppText, CircleCheckIcon } from '../../ui';
+import {
+  NameChangeNotice,
+  type NameChangeNoticeProps,
+} from './NameChangeNotice';
 
 export function RecipientCard({
   name,
   previousName,
-}: RecipientCardProps): ReactElement {
+}: NameChangeNoticeProps): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(`${t('transfers.recipientName')} ${name}`);
   return (
@@ -28,12 +26,7 @@ export function RecipientCard({
           <AppText variant="heading">{name}</AppText>
         </View>
       </View>
-      {previousName !== null && previousName !== name && (
-        <Notice
-          tone="warning"
-          message={t('transfers.nameChanged', { previousName })}
-        />
-      )}
+      <NameChangeNotice name={name} previousName={previousName} />
     </>
   );
 }

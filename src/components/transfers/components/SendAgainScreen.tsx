@@ -2,24 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../api/queryKeys';
+import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatDestination } from '../../../utils/formatAccounts';
 import { getDestinationKey } from '../../../utils/transactions';
-import { QueryPlaceholder } from '../../common';
-import {
-  AppText,
-  Button,
-  DetailList,
-  ListSkeleton,
-  Screen,
-  TitleBar,
-} from '../../ui';
+import { Button, DetailList, Screen, TitleBar } from '../../ui';
+import { listDestinationDetails } from '../utils/listDestinationDetails';
 import {
   createQueryFromDestination,
   resolveRecipient,
 } from '../utils/recipientQueries';
-import { RecipientCard } from './RecipientCard';
+import { NameChangeNotice } from './NameChangeNotice';
+import { RecipientPlaceholder } from './RecipientPlaceholder';
+import { RecipientSummary } from './RecipientSummary';
 
 /** Resolves a known destination again, because it may now belong to someone else. */
 export function SendAgainScreen({
@@ -29,6 +24,7 @@ export function SendAgainScreen({
   const { t } = useTranslation();
   const { api } = useRuntime();
   const { destination, previousName, ...amountParams } = route.params;
+  const { account } = useAccountSelection(amountParams.accountId);
   const query = useQuery({
     queryKey: queryKeys.recipient(getDestinationKey(destination)),
     queryFn: () =>
@@ -40,6 +36,7 @@ export function SendAgainScreen({
 
   return (
     <Screen
+      isCentered
       header={
         <TitleBar
           title={t('transfers.checkRecipient')}
@@ -60,29 +57,22 @@ export function SendAgainScreen({
         )
       }
     >
-      <DetailList
-        details={[
-          {
-            label: t('transfers.destination'),
-            value: formatDestination(t, destination),
-          },
-        ]}
-      />
       {recipient ? (
         <>
-          <RecipientCard
+          <RecipientSummary name={recipient.resolvedName} account={account} />
+          <NameChangeNotice
             name={recipient.resolvedName}
             previousName={previousName}
           />
-          <AppText variant="label" color="muted">
-            {t('transfers.checkName')}
-          </AppText>
+          <DetailList
+            details={[
+              ...listDestinationDetails(t, destination),
+              { label: t('transfers.fee'), value: t('transfers.noFee') },
+            ]}
+          />
         </>
       ) : (
-        <QueryPlaceholder
-          query={query}
-          skeleton={<ListSkeleton rowCount={1} />}
-        />
+        <RecipientPlaceholder query={query} accountId={account?.id} />
       )}
     </Screen>
   );

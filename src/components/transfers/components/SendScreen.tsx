@@ -3,6 +3,7 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { collectSubmitErrors } from '../../../api/describeError';
+import { getRefusalCode } from '../../../api/errors';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
@@ -21,11 +22,8 @@ import {
 import { DestinationFields } from './DestinationFields';
 import { RecentPayees } from './RecentPayees';
 import { RecipientCard } from './RecipientCard';
+import { UnregisteredActions } from './UnregisteredActions';
 
-const INITIAL_VALUES: DestinationValues = {
-  ...INITIAL_BANK_ACCOUNT_VALUES,
-  method: 'alias',
-};
 const TEXT_FIELDS = [
   'aliasValue',
   'providerUserId',
@@ -43,16 +41,24 @@ export function SendScreen({
 }: ScreenProps<'Send'>): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
-  const { accountId } = route.params;
+  const { accountId, method = 'alias' } = route.params;
   const isLargeText = useIsLargeText();
   const [lookup, setLookup] = useState<Lookup>();
+  const [unregisteredValues, setUnregisteredValues] =
+    useState<DestinationValues>();
 
   async function lookUpRecipient(values: DestinationValues): Promise<void> {
     Keyboard.dismiss();
-    setLookup({
-      values,
-      recipient: await resolveRecipient(api, createQueryFromValues(values)),
-    });
+    try {
+      setLookup({
+        values,
+        recipient: await resolveRecipient(api, createQueryFromValues(values)),
+      });
+    } catch (error) {
+      const isUnregistered = getRefusalCode(error) === 'ALIAS_NOT_REGISTERED';
+      setUnregisteredValues(isUnregistered ? values : undefined);
+      throw error;
+    }
   }
 
   /** The name stands beside the button that confirms it, however small the screen is. */
@@ -75,13 +81,13 @@ export function SendScreen({
 
   return (
     <Form<DestinationValues>
-      initialValues={INITIAL_VALUES}
+      initialValues={{ ...INITIAL_BANK_ACCOUNT_VALUES, method }}
       validate={(values) => validateDestination(t, values)}
       onSubmit={(values) =>
         collectSubmitErrors(t, TEXT_FIELDS, lookUpRecipient(values))
       }
     >
-      {({ handleSubmit, submitting, values }) => (
+      {({ form, handleSubmit, hasSubmitErrors, submitting, values }) => (
         <Screen
           header={
             <TitleBar title={t('home.send')} onBack={navigation.goBack} />
@@ -105,6 +111,13 @@ export function SendScreen({
           }
         >
           <DestinationFields />
+          {hasSubmitErrors && unregisteredValues === values && (
+            <UnregisteredActions
+              onUseBankAccount={() =>
+                form.restart({ ...values, method: 'account' })
+              }
+            />
+          )}
           {!isLargeText && <RecentPayees accountId={accountId} />}
         </Screen>
       )}

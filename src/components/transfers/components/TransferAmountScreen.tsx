@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../api/limits';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
@@ -16,6 +16,14 @@ export function TransferAmountScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
+
+  // The Confirm step sets the parameters when its account or message changes.
+  useEffect(() => {
+    if (route.params.accountId) {
+      selectAccount(route.params.accountId);
+    }
+  }, [route.params, selectAccount]);
+
   return (
     <AmountForm
       header={
@@ -44,6 +52,7 @@ export function TransferAmountScreen({
               amountYen,
               message,
               accountId: account?.id,
+              amountRouteKey: route.key,
             })
           }
         />

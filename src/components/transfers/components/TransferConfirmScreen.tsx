@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { LIMITS } from '../../../api/limits';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatDestination } from '../../../utils/formatAccounts';
 import { getDestinationKey } from '../../../utils/transactions';
 import {
   createMaxLengthSchema,
@@ -28,6 +28,7 @@ import {
   Screen,
   TitleBar,
 } from '../../ui';
+import { listDestinationDetails } from '../utils/listDestinationDetails';
 
 interface MessageValues {
   message?: string;
@@ -38,7 +39,7 @@ export function TransferConfirmScreen({
   route,
 }: ScreenProps<'TransferConfirm'>): ReactElement {
   const { t } = useTranslation();
-  const { recipient, amountYen } = route.params;
+  const { recipient, amountYen, amountRouteKey } = route.params;
   const { recipientId, resolvedName, destination } = recipient;
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
@@ -67,6 +68,18 @@ export function TransferConfirmScreen({
         params: { recipient, amountYen, message },
       },
     };
+  }
+
+  function updateAmountStep(
+    accountId: string | undefined,
+    message: string | undefined
+  ): void {
+    if (amountRouteKey) {
+      navigation.dispatch({
+        ...CommonActions.setParams({ accountId, message }),
+        source: amountRouteKey,
+      });
+    }
   }
 
   function resolveAgain({ message }: MessageValues): void {
@@ -120,19 +133,23 @@ export function TransferConfirmScreen({
           </View>
           <DetailList
             details={[
-              {
-                label: t('transfers.destination'),
-                value: formatDestination(t, destination),
-              },
+              ...listDestinationDetails(t, destination),
               { label: t('transfers.fee'), value: t('transfers.noFee') },
             ]}
           />
-          <AccountPicker account={account} onSelect={selectAccount} />
+          <AccountPicker
+            account={account}
+            onSelect={(accountId) => {
+              selectAccount(accountId);
+              updateAmountStep(accountId, values.message);
+            }}
+          />
           <Notice message={t('transfers.irrevocable')} />
           <FormTextField
             name="message"
             label={t('transfers.optionalMessage')}
             maxCharacterCount={LIMITS.maxMessageLength}
+            onChangeText={(message) => updateAmountStep(account?.id, message)}
           />
         </Screen>
       )}
