@@ -29,6 +29,8 @@ type RetryParamList = {
     recipient: Schemas['Recipient'];
     amountYen: number;
     message?: string;
+    /** The amount step, which receives this step's edits so that Back keeps them. */
+    amountRouteKey?: string;
   };
   TaxConfirm: AccountParams & { qrPayload: string };
 };
@@ -53,7 +55,7 @@ export type RootParamList = RetryParamList & {
   LinkResult: { linkId: string };
   Scan: AccountParams & { target: 'anyCode' | 'taxSlip' };
   PhotoCodes: AccountParams & { qrPayloads: string[] };
-  Send: AccountParams;
+  Send: AccountParams & { method?: 'account' };
   SendAgain: AccountParams & {
     destination: Destination;
     previousName: string;

@@ -46,10 +46,7 @@ export function formatDestination(
     case 'alias':
       return formatPhone(destination.aliasValue);
     case 'account':
-      return formatAccount(t, {
-        ...destination,
-        accountNumberLast4: destination.accountNumber,
-      });
+      return `${destination.bankName} ${destination.branchName} ${t(`bank.accountTypes.${destination.accountType}`)} ${destination.accountNumber}`;
     case 'providerId':
       return `${destination.providerName} ${destination.providerUserId}`;
   }

@@ -2,6 +2,7 @@
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
 export { default as ArrowDownIcon } from 'lucide-react-native/icons/arrow-down';
 export { default as ArrowDownLeftIcon } from 'lucide-react-native/icons/arrow-down-left';
+export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as ArrowUpIcon } from 'lucide-react-native/icons/arrow-up';
 export { default as AtSignIcon } from 'lucide-react-native/icons/at-sign';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
@@ -71,6 +72,8 @@ export { default as TrainFrontIcon } from 'lucide-react-native/icons/train-front
 export { default as Trash2Icon } from 'lucide-react-native/icons/trash-2';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
 export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
+export { default as UserPlusIcon } from 'lucide-react-native/icons/user-plus';
+export { default as UserXIcon } from 'lucide-react-native/icons/user-x';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as UtensilsIcon } from 'lucide-react-native/icons/utensils';
 export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';

@@ -28,6 +28,8 @@ export const common = {
   offlineTitle: 'No connection',
   offlineDescription: "This will load when you're back online",
   lastUpdated: 'Last updated {{time}}',
+  notificationsOff: "Notifications are off, so reminders won't appear.",
+  turnOnNotifications: 'Turn on notifications',
   cameraDenied: 'Camera access is needed',
   cameraFailed: "The camera didn't start",
   cameraFailedDescription: 'Close any other app that is using the camera',
