@@ -43,13 +43,14 @@ describe('the security requirements of openapi.yaml', () => {
     merchant = await createMerchant();
   });
 
-  it('leave only the health check and the SMS calls public', () => {
+  it('leave only the health check, the SMS calls and the freeze public', () => {
     const publicPaths = new Set(listOperations('none').map(({ path }) => path));
 
     expect([...publicPaths]).toEqual([
       '/health',
       '/auth/sms/start',
       '/auth/sms/verify',
+      '/auth/freezes',
     ]);
   });
 

@@ -29,12 +29,12 @@ export const support = {
   lostPhone: {
     title: 'I lost my phone',
     answer:
-      "Contact support right away, and we'll suspend your account and stop payments. Signing in on another phone also signs the lost one out.",
+      "A freeze stops payments right away. You can also freeze from the app's first screen on any phone, or from our web page.",
   },
   unrecognizedPayment: {
     title: "I don't recognize a payment",
     answer:
-      "Change your PIN, then contact support and your bank with the transaction number from History. Losses are covered by each institution's own compensation scheme.",
+      "Open it in History and report it. Losses are covered by each institution's own compensation scheme.",
   },
   unfinishedPayment: {
     title: 'A payment stays pending',

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { getUniqueId, getVersion } from 'react-native-device-info';
+import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Language } from '../../types/api';
 import type { DeviceService } from '../DeviceService';
@@ -8,6 +8,7 @@ export function createNativeDeviceService(): DeviceService {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appVersion: getVersion(),
+    modelName: getModel(),
     getDeviceId: getUniqueId,
     getPreferredLanguage: () =>
       findBestLanguageTag<Language>(['ja', 'en'])?.languageTag ?? 'en',

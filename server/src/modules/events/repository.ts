@@ -11,9 +11,10 @@ import type { Schemas } from '../../types/api.js';
 export type EventType = Schemas['UserEvent']['type'];
 
 export interface UserEvent {
-  id: number;
+  id: string;
   type: EventType;
   transactionId: string | null;
+  claimId: string | null;
   createdAt: Date;
 }
 
@@ -22,18 +23,24 @@ export interface NewEvent {
   /** `sessionRevoked` ends the revoked device's long poll, and is never listed. */
   type: EventType | 'sessionRevoked';
   transactionId?: string;
+  claimId?: string;
   createdAt: Date;
 }
+
+export const SELECT_USER_EVENT = `
+  SELECT CAST(id AS CHAR) AS id, type, transaction_id AS transactionId, claim_id AS claimId,
+    created_at AS createdAt
+  FROM events FORCE INDEX (user_events)`;
 
 /** `connection` must hold the user lock, so that one user's event ids commit in order. */
 export async function insertEvent(
   connection: Connection,
-  { userId, type, transactionId, createdAt }: NewEvent
+  { userId, type, transactionId, claimId, createdAt }: NewEvent
 ): Promise<void> {
   await executeStatement(
     connection,
-    'INSERT INTO events (user_id, type, transaction_id, created_at) VALUES (?, ?, ?, ?)',
-    [userId, type, transactionId ?? null, createdAt]
+    'INSERT INTO events (user_id, type, transaction_id, claim_id, created_at) VALUES (?, ?, ?, ?, ?)',
+    [userId, type, transactionId ?? null, claimId ?? null, createdAt]
   );
 }
 
@@ -44,10 +51,8 @@ export function listEventsAfter(
 ): Promise<UserEvent[]> {
   return selectRows(
     database,
-    `SELECT id, type, transaction_id AS transactionId, created_at AS createdAt
-     FROM events FORCE INDEX (user_events)
-     WHERE user_id = ? AND id > ? AND type <> 'sessionRevoked'
-     ORDER BY id LIMIT 100`,
+    `${SELECT_USER_EVENT} WHERE user_id = ? AND id > ? AND type <> 'sessionRevoked'
+     ORDER BY events.id LIMIT 100`,
     [userId, eventId]
   );
 }

@@ -1,11 +1,15 @@
 import { useReducer, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useRemainingYen } from '../../../hooks/useDailyLimits';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
+import type { LimitType } from '../../../utils/dailyLimits';
 import { formatYen } from '../../../utils/formatNumbers';
 import { AmountText, AppText, Keypad, Screen } from '../../ui';
 import { reduceAmount } from '../utils/amountReducer';
+import { RemainingLimitNote } from './RemainingLimitNote';
 
 interface AmountFormProps {
   header: ReactNode;
@@ -13,6 +17,7 @@ interface AmountFormProps {
   accountPicker: ReactNode;
   initialAmountYen?: number;
   isKeypadHidden?: boolean;
+  dailyLimitType: LimitType;
   maxAmountYen: number;
   hint: string;
   overLimitMessage: string;
@@ -26,16 +31,21 @@ export function AmountForm({
   accountPicker,
   initialAmountYen = 0,
   isKeypadHidden,
+  dailyLimitType,
   maxAmountYen,
   hint,
   overLimitMessage,
   renderFooter,
 }: AmountFormProps): ReactElement {
+  const { t } = useTranslation();
   const [amountYen, pressKey] = useReducer(reduceAmount, initialAmountYen);
   const isCompact = useIsCompactScreen();
-  const isOverLimit = amountYen > maxAmountYen;
+  const remainingYen = useRemainingYen(dailyLimitType) ?? Infinity;
+  const isOverLimit = amountYen > Math.min(maxAmountYen, remainingYen);
+  const limitMessage =
+    remainingYen < maxAmountYen ? t('dailyLimits.exceeded') : overLimitMessage;
   const validColor = amountYen > 0 ? 'text' : 'muted';
-  useAnnouncement(isOverLimit ? overLimitMessage : formatYen(amountYen));
+  useAnnouncement(isOverLimit ? limitMessage : formatYen(amountYen));
 
   return (
     <Screen
@@ -62,13 +72,14 @@ export function AmountForm({
               color="danger"
               align="center"
             >
-              {overLimitMessage}
+              {limitMessage}
             </AppText>
           ) : (
             <AppText variant="label" color="muted" align="center">
               {hint}
             </AppText>
           )}
+          <RemainingLimitNote limitType={dailyLimitType} />
         </View>
         {accountPicker}
       </View>

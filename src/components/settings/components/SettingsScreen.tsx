@@ -11,6 +11,7 @@ import {
   Card,
   FileTextIcon,
   Footnote,
+  GaugeIcon,
   KeyRoundIcon,
   LifeBuoyIcon,
   MenuItem,
@@ -70,6 +71,11 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section isMinor title={t('settings.securitySection')}>
         <Card>
+          <MenuItem
+            icon={GaugeIcon}
+            title={t('security.menuTitle')}
+            onPress={() => navigate('Security')}
+          />
           <MenuItem
             icon={KeyRoundIcon}
             title={t('settings.changePin')}

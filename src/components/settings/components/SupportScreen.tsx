@@ -1,28 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../../hooks/useRuntime';
-import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import {
-  AppText,
   Button,
   Card,
   ClockIcon,
   ExternalLinkIcon,
+  FileCheckIcon,
   IconTile,
   ListItem,
+  LockIcon,
+  MenuItem,
+  ReceiptTextIcon,
   Screen,
   ShieldAlertIcon,
   SmartphoneIcon,
   TitleBar,
+  type IconTileProps,
 } from '../../ui';
 
-const TOPICS = [
-  { name: 'lostPhone', icon: SmartphoneIcon },
-  { name: 'unrecognizedPayment', icon: ShieldAlertIcon },
-  { name: 'unfinishedPayment', icon: ClockIcon },
-] as const;
+interface TopicItemProps extends IconTileProps {
+  name: 'lostPhone' | 'unrecognizedPayment' | 'unfinishedPayment';
+}
+
+function TopicItem({ name, ...tileProps }: TopicItemProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListItem
+      title={t(`support.${name}.title`)}
+      titleVariant="bodyBold"
+      subtitle={t(`support.${name}.answer`)}
+      leading={<IconTile {...tileProps} />}
+    />
+  );
+}
 
 export function SupportScreen({
   navigation,
@@ -42,22 +54,36 @@ export function SupportScreen({
         />
       }
     >
-      {TOPICS.map(({ name, icon }) => (
-        <Card key={name}>
-          <ListItem
-            title={t(`support.${name}.title`)}
-            titleVariant="bodyBold"
-            leading={<IconTile icon={icon} />}
-          />
-          <AppText variant="label" color="secondary" style={styles.answer}>
-            {t(`support.${name}.answer`)}
-          </AppText>
-        </Card>
-      ))}
+      <Card>
+        <TopicItem name="lostPhone" icon={SmartphoneIcon} color="cyan" />
+        <MenuItem
+          icon={LockIcon}
+          title={t('freeze.menuTitle')}
+          onPress={() => navigation.navigate('Freeze')}
+        />
+      </Card>
+      <Card>
+        <TopicItem
+          name="unrecognizedPayment"
+          icon={ShieldAlertIcon}
+          color="rose"
+        />
+        <MenuItem
+          icon={ReceiptTextIcon}
+          title={t('results.viewHistory')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'History' }, { pop: true })
+          }
+        />
+        <MenuItem
+          icon={FileCheckIcon}
+          title={t('claims.listTitle')}
+          onPress={() => navigation.navigate('Claims')}
+        />
+      </Card>
+      <Card>
+        <TopicItem name="unfinishedPayment" icon={ClockIcon} color="amber" />
+      </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  answer: { paddingVertical: spacing.md },
-});

@@ -1,0 +1,3 @@
+export { ClaimFormScreen } from './components/ClaimFormScreen';
+export { ClaimScreen } from './components/ClaimScreen';
+export { ClaimsScreen } from './components/ClaimsScreen';
