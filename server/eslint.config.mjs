@@ -8,14 +8,14 @@ import typescript from 'typescript-eslint';
 
 /** Top to bottom. A module imports only the modules of lower layers, types and repositories included. */
 const MODULE_LAYERS = [
-  ['userLifecycle'],
+  ['userLifecycle', 'inbox'],
   ['accountLinks', 'terminal', 'history', 'push', 'disputes', 'reconciliation'],
   ['payments', 'transfers', 'tax'],
   ['transactions', 'presentCodes', 'paymentRequests'],
-  ['aliases'],
+  ['aliases', 'dailyLimits'],
   ['accounts', 'kyc'],
   ['auth', 'fraud'],
-  ['sms'],
+  ['sms', 'activities'],
   ['users', 'merchants', 'banks', 'events', 'outbox', 'verification'],
 ];
 

@@ -73,6 +73,7 @@ paths:
                 phone: { $ref: '#/components/schemas/TypedText' }
                 code: { $ref: '#/components/schemas/TypedText' }
                 deviceId: { type: string, minLength: 1, maxLength: 128 }
+                deviceName: { type: string, maxLength: 128, description: 'The model, for the recent activity.' }
                 language: { $ref: '#/components/schemas/Language' }
       responses:
         '200': { $ref: '#/components/responses/SignInProgress' }
@@ -127,6 +128,20 @@ paths:
       security: [{ signInToken: [] }]
       responses:
         '200': { $ref: '#/components/responses/SignInProgress' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/freezes:
+    post:
+      operationId: freezeUserByCredentials
+      summary: Freeze a user without their phone. The number and PIN from before a change are accepted for seven days.
+      description: A mismatch and an unknown number are both refused with `FREEZE_DETAILS_MISMATCH`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FreezeInput' }
+      responses:
+        '204': { description: The user is frozen. }
         default: { $ref: '#/components/responses/Error' }
   /auth/sign-out:
     post:
@@ -208,6 +223,63 @@ paths:
       responses:
         '204': { description: The biometric secret is revoked. }
         default: { $ref: '#/components/responses/Error' }
+  /me/freeze:
+    post:
+      operationId: freezeUser
+      summary: Sign out every device and cancel codes and holds, until a PIN reset.
+      responses:
+        '204': { description: The user is frozen. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/limits:
+    get:
+      operationId: getDailyLimits
+      responses:
+        '200': { $ref: '#/components/responses/DailyLimits' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateDailyLimits
+      summary: Lower a limit at once, or schedule its raise or removal for 24 hours later.
+      description: |
+        A raise or removal needs `pin`. A lower or unchanged value cancels that limit's
+        scheduled change. An omitted limit stays as it is.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DailyLimitsInput' }
+      responses:
+        '200': { $ref: '#/components/responses/DailyLimits' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/activities:
+    get:
+      operationId: listActivities
+      parameters:
+        - $ref: '#/components/parameters/SequenceCursor'
+      responses:
+        '200':
+          description: A page of sign-ins and security changes, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Activity' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/alerts:
+    get:
+      operationId: getAlerts
+      responses:
+        '200': { $ref: '#/components/responses/Alerts' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/pin-reset-objections:
+    post:
+      operationId: objectToPinReset
+      summary: Tell the reviewing operator that the user did not request the open PIN resets.
+      responses:
+        '200': { $ref: '#/components/responses/Alerts' }
+        default: { $ref: '#/components/responses/Error' }
   /me/device-token:
     put:
       operationId: registerDeviceToken
@@ -246,6 +318,90 @@ paths:
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/UserEvent' } }
                   nextCursor: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /inbox/events:
+    get:
+      operationId: listInboxEvents
+      parameters:
+        - $ref: '#/components/parameters/SequenceCursor'
+      responses:
+        '200':
+          description: A page of the user's events, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/InboxEvent' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /inbox/announcements:
+    get:
+      operationId: listAnnouncements
+      parameters:
+        - $ref: '#/components/parameters/SequenceCursor'
+      responses:
+        '200':
+          description: A page of announcements, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /inbox/read-marks:
+    put:
+      operationId: updateReadMarks
+      summary: Mark the events and announcements up to these ids as read. A mark never moves back.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReadMarks' }
+      responses:
+        '200': { $ref: '#/components/responses/Alerts' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /claims:
+    get:
+      operationId: listClaims
+      parameters:
+        - { name: transactionId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of the user's claims, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createClaim
+      summary: Report a transaction. Refused with `CLAIM_ALREADY_OPEN` while it has a different claim that is not closed.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClaimInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Claim' }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/{id}:
+    get:
+      operationId: getClaim
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Claim' }
         default: { $ref: '#/components/responses/Error' }
 
   /kyc:
@@ -813,6 +969,7 @@ components:
       allowReserved: true
       schema: { $ref: '#/components/schemas/TypedText' }
     Cursor: { name: cursor, in: query, schema: { type: string, pattern: '^\d{1,14}_[0-9a-f-]{36}$' } }
+    SequenceCursor: { name: cursor, in: query, schema: { type: string, pattern: '^\d{1,14}_\d{1,15}$' } }
     Limit:
       name: limit
       in: query
@@ -869,6 +1026,21 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/User' }
+    DailyLimits:
+      description: The user's daily limits and today's use.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/DailyLimits' }
+    Alerts:
+      description: What Home points out to the user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Alerts' }
+    Claim:
+      description: A reported transaction and its answers.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Claim' }
     PinReset:
       description: The state of the PIN reset.
       content:
@@ -922,6 +1094,7 @@ components:
 
   schemas:
     Id: { type: string, pattern: '^[\w-]{1,36}$' }
+    SequenceId: { type: string, pattern: '^\d{1,15}$' }
     IdempotencyKey: { type: string, pattern: '^[\w.:-]{1,64}$' }
     AmountYen: { type: integer, minimum: 1, maximum: 99999999999 }
     TypedText: { type: string, maxLength: 300, description: As typed. }
@@ -935,9 +1108,10 @@ components:
     Limits:
       description: The limits that both sides enforce. Each side declares a constant of this type.
       type: object
-      required: [maxAccountCount, maxTransferYen, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
+      required: [maxAccountCount, maxClaimCommentLength, maxTransferYen, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
       properties:
         maxAccountCount: { type: integer, enum: [8] }
+        maxClaimCommentLength: { type: integer, enum: [500] }
         maxTransferYen: { type: integer, enum: [100000] }
         maxMessageLength: { type: integer, enum: [20] }
         maxNicknameLength: { type: integer, enum: [20] }
@@ -970,6 +1144,7 @@ components:
         - UNAUTHENTICATED
         - SESSION_EXPIRED
         - SESSION_REPLACED
+        - SESSION_FROZEN
         - USER_SUSPENDED
         # Typed input
         - FIELD_REQUIRED
@@ -977,6 +1152,7 @@ components:
         - INVALID_CHARACTERS
         - INVALID_PHONE
         - INVALID_EMAIL
+        - INVALID_PIN
         - INVALID_KANA
         - INVALID_BIRTH_DATE
         - INVALID_POSTAL_CODE
@@ -1004,6 +1180,10 @@ components:
         - KYC_NOT_APPROVED
         - KYC_ALREADY_SUBMITTED
         - PENDING_TRANSACTIONS_EXIST
+        # Freezes and claims
+        - USER_FROZEN
+        - FREEZE_DETAILS_MISMATCH
+        - CLAIM_ALREADY_OPEN
         # Accounts
         - ACCOUNT_LIMIT_REACHED
         - ACCOUNT_ALREADY_LINKED
@@ -1015,6 +1195,7 @@ components:
         - SUBMISSION_NOT_RECEIVED
         - SUBMISSION_FINALIZED
         - TRANSACTION_NOT_UNDER_REVIEW
+        - DAILY_LIMIT_EXCEEDED
         - BANK_LIMIT_EXCEEDED
         # Payments
         - UNSUPPORTED_CODE
@@ -1054,6 +1235,7 @@ components:
         - DECLINED
         # Never submitted
         - FRAUD_BLOCKED
+        - DAILY_LIMIT_EXCEEDED
         - REVIEW_DECLINED
         - REVIEW_EXPIRED
         - CANCELLED
@@ -1076,6 +1258,7 @@ components:
       properties:
         token: { type: string }
         nextStep: { type: string, enum: [createPin, verifyPin] }
+        isFrozen: { type: boolean, description: Present if only a PIN reset can complete the sign-in. }
     Credential:
       description: Exactly one of the two.
       type: object
@@ -1133,12 +1316,149 @@ components:
             - accountLinked
             - accountLinkFailed
             - accountSuspended
+            - claimAnswered
+            - claimClosed
+            - limitRaiseScheduled
+            - pinResetRequested
         createdAt: { $ref: '#/components/schemas/Timestamp' }
+        claimId: { $ref: '#/components/schemas/Id' }
         transaction:
           description: The current state of the event's transaction, if it has one.
           oneOf:
             - $ref: '#/components/schemas/Transaction'
             - { type: object, nullable: true, enum: [null] }
+    InboxEvent:
+      type: object
+      additionalProperties: false
+      required: [id, isUnread, event]
+      properties:
+        id: { $ref: '#/components/schemas/SequenceId' }
+        isUnread: { type: boolean }
+        event: { $ref: '#/components/schemas/UserEvent' }
+    BilingualText:
+      type: object
+      additionalProperties: false
+      required: [ja, en]
+      properties:
+        ja: { type: string }
+        en: { type: string }
+    Announcement:
+      type: object
+      additionalProperties: false
+      required: [id, isUnread, title, body, publishedAt]
+      properties:
+        id: { $ref: '#/components/schemas/SequenceId' }
+        isUnread: { type: boolean }
+        title: { $ref: '#/components/schemas/BilingualText' }
+        body: { $ref: '#/components/schemas/BilingualText' }
+        publishedAt: { $ref: '#/components/schemas/Timestamp' }
+    ReadMarks:
+      type: object
+      properties:
+        eventId: { $ref: '#/components/schemas/SequenceId' }
+        announcementId: { $ref: '#/components/schemas/SequenceId' }
+    Alerts:
+      type: object
+      additionalProperties: false
+      required: [unreadEventCount, unreadAnnouncementCount]
+      properties:
+        unreadEventCount: { type: integer }
+        unreadAnnouncementCount: { type: integer }
+        pinResetRequest:
+          description: The latest PIN reset that another device can still complete.
+          type: object
+          additionalProperties: false
+          required: [status, submittedAt]
+          properties:
+            status: { type: string, enum: [pending, objected, approved] }
+            submittedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    FreezeInput:
+      type: object
+      required: [phone, birthDate, pin]
+      properties:
+        phone: { $ref: '#/components/schemas/TypedText' }
+        birthDate: { $ref: '#/components/schemas/TypedText' }
+        pin: { $ref: '#/components/schemas/TypedText' }
+    LimitType: { type: string, enum: [payment, transfer] }
+    LimitYen: { type: integer, minimum: 0, maximum: 99999999999, nullable: true, description: Null for no limit. }
+    DailyLimitsInput:
+      type: object
+      properties:
+        dailyPaymentLimitYen: { $ref: '#/components/schemas/LimitYen' }
+        dailyTransferLimitYen: { $ref: '#/components/schemas/LimitYen' }
+        pin: { $ref: '#/components/schemas/Pin' }
+    DailyLimits:
+      type: object
+      additionalProperties: false
+      required: [dailyPaymentLimitYen, dailyTransferLimitYen, usedYen, scheduledChanges]
+      properties:
+        dailyPaymentLimitYen: { $ref: '#/components/schemas/LimitYen' }
+        dailyTransferLimitYen: { $ref: '#/components/schemas/LimitYen' }
+        usedYen:
+          description: The transactions made today in Japan time, except failed and returned ones. A refund frees nothing.
+          type: object
+          additionalProperties: false
+          required: [payment, transfer]
+          properties:
+            payment: { type: integer }
+            transfer: { type: integer }
+        scheduledChanges:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [limitType, limitYen, effectiveAt]
+            properties:
+              limitType: { $ref: '#/components/schemas/LimitType' }
+              limitYen: { $ref: '#/components/schemas/LimitYen' }
+              effectiveAt: { $ref: '#/components/schemas/Timestamp' }
+    Activity:
+      description: A sign-in has the device fields, a link has `bankName`, and a change of a limit has the limit fields.
+      type: object
+      additionalProperties: false
+      required: [id, type, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/SequenceId' }
+        type:
+          type: string
+          enum: [signedIn, accountLinked, pinChanged, pinResetRequested, pinReset, phoneChanged, limitLowered, limitRaiseScheduled, limitRaiseCancelled, frozen]
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        isCurrentDevice: { type: boolean }
+        deviceName: { type: string }
+        bankName: { type: string }
+        limitType: { $ref: '#/components/schemas/LimitType' }
+        limitYen: { $ref: '#/components/schemas/LimitYen' }
+    ClaimReason: { type: string, enum: [notMine, wrongAmount, paidTwice, wrongRecipient] }
+    ClaimInput:
+      type: object
+      required: [transactionId, reason]
+      properties:
+        transactionId: { $ref: '#/components/schemas/Id' }
+        reason: { $ref: '#/components/schemas/ClaimReason' }
+        comment: { type: string, maxLength: 2000, description: As typed. }
+    Claim:
+      type: object
+      additionalProperties: false
+      required: [id, claimNumber, status, reason, comment, answers, transaction, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        claimNumber: { type: string, pattern: '^\d{8,}$' }
+        status: { type: string, enum: [open, answered, closed] }
+        reason: { $ref: '#/components/schemas/ClaimReason' }
+        comment: { type: string }
+        answers:
+          description: Oldest first.
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [text, createdAt]
+            properties:
+              text: { type: string }
+              createdAt: { $ref: '#/components/schemas/Timestamp' }
+        transaction: { $ref: '#/components/schemas/Transaction' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
 
     KycStatus: { type: string, enum: [none, pending, approved, rejected] }
     DocumentType: { type: string, enum: [driversLicense, myNumberCard, residenceCard] }

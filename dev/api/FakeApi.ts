@@ -8,6 +8,7 @@ import {
   type RouteHandlers,
   type RouteRequest,
 } from './routes';
+import { createSecurityHandlers } from './securityHandlers';
 import { createInitialState, requireRecord } from './state';
 import { createTransactionHandlers } from './transactionHandlers';
 
@@ -55,6 +56,7 @@ export class FakeApi {
   private readonly handlers: RouteHandlers = {
     'GET /health': () => ({ status: 'ok' }),
     ...createProfileHandlers(this.state),
+    ...createSecurityHandlers(this.state),
     ...createTransactionHandlers(this.state),
   };
 

@@ -17,6 +17,10 @@ import {
 export interface FakeApiState {
   user: User;
   accounts: LinkedAccount[];
+  activities: Schemas['Activity'][];
+  announcements: Schemas['Announcement'][];
+  claims: Schemas['Claim'][];
+  inboxEvents: Schemas['InboxEvent'][];
   aliases: Schemas['ReceiveAlias'][];
   banks: Schemas['Bank'][];
   monthlyTotals: Schemas['MonthlyTotal'][];
@@ -25,6 +29,8 @@ export interface FakeApiState {
   /** Newest first. */
   transactions: Transaction[];
   accountLink: Schemas['AccountLink'];
+  dailyLimits: Schemas['DailyLimits'];
+  pinResetRequest?: Schemas['Alerts']['pinResetRequest'];
   kycCase: Schemas['KycCase'];
   merchant: Schemas['ResolvedMerchant'];
   pinReset: Schemas['PinReset'];
@@ -55,6 +61,10 @@ export function createInitialState(): FakeApiState {
       createAccount({ id: 'main', nickname: 'Everyday', isDefault: true }),
       createAccount({ id: 'second', nickname: 'Travel' }),
     ],
+    activities: [],
+    announcements: [],
+    claims: [],
+    inboxEvents: [],
     aliases: [],
     banks: [
       { bankCode: '0005', bankName: '三菱UFJ銀行' },
@@ -69,6 +79,12 @@ export function createInitialState(): FakeApiState {
       accountId: 'second',
       status: 'pending',
       authorizationUrl: 'https://bank.example/authorize',
+    },
+    dailyLimits: {
+      dailyPaymentLimitYen: null,
+      dailyTransferLimitYen: null,
+      usedYen: { payment: 0, transfer: 0 },
+      scheduledChanges: [],
     },
     kycCase: createKycCase({ status: 'approved' }),
     merchant: { merchantCode: 'bakery', storeName: 'Komugi Bakery' },

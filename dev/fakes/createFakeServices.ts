@@ -54,6 +54,7 @@ export function createFakeServices(api = new FakeApi()): FakeServices {
     device: {
       platform: 'ios',
       appVersion: '1.0.0',
+      modelName: 'Fake phone',
       getDeviceId: async () => 'fake-device',
       getPreferredLanguage: () => 'en',
       openSystemSettings: async () => undefined,

@@ -30,6 +30,7 @@ const deviceSettings = new URLSearchParams(location.search);
 const device: DeviceService = {
   platform: 'ios',
   appVersion: version,
+  modelName: 'Preview',
   getDeviceId: async () => deviceSettings.get('deviceId') ?? 'sandbox-device',
   getPreferredLanguage: () =>
     navigator.language.startsWith('ja') ? 'ja' : 'en',

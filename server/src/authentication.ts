@@ -7,7 +7,12 @@ import {
 } from './modules/auth/sessionService.js';
 import { authenticateMerchant } from './modules/merchants/service.js';
 
-const PUBLIC_PATHS = ['/health', '/auth/sms/start', '/auth/sms/verify'];
+const PUBLIC_PATHS = [
+  '/health',
+  '/auth/sms/start',
+  '/auth/sms/verify',
+  '/auth/freezes',
+];
 
 export function isTerminalPath(path: string): boolean {
   return path.startsWith('/merchant/');

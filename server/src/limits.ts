@@ -2,6 +2,7 @@ import type { Schemas } from './types/api.js';
 
 export const LIMITS: Schemas['Limits'] = {
   maxAccountCount: 8,
+  maxClaimCommentLength: 500,
   maxTransferYen: 100_000,
   maxMessageLength: 20,
   maxNicknameLength: 20,

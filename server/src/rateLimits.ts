@@ -11,6 +11,9 @@ export type RateLimiters = Record<
   | 'kycCasesPerUser'
   | 'accountLinksPerUser'
   | 'recipientLookupsPerUser'
+  | 'freezesPerPhoneAndAddress'
+  | 'freezesPerPhone'
+  | 'freezesPerAddress'
   | 'unknownPresentCodesPerMerchant'
   | 'operatorSignInsPerUsername'
   | 'operatorSignInsPerAddress',
@@ -42,6 +45,9 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     kycCasesPerUser: createLimiter('kyc', 10, DAY_MS),
     accountLinksPerUser: createLimiter('link', 50, DAY_MS),
     recipientLookupsPerUser: createLimiter('lookup', 30, HOUR_MS),
+    freezesPerPhoneAndAddress: createLimiter('freeze', 5, HOUR_MS),
+    freezesPerPhone: createLimiter('freezePhone', 15, HOUR_MS),
+    freezesPerAddress: createLimiter('freezeAddress', 30, HOUR_MS),
     unknownPresentCodesPerMerchant: createLimiter('charge', 20, MINUTE_MS),
     operatorSignInsPerUsername: createLimiter('operator', 5, 15 * MINUTE_MS),
     operatorSignInsPerAddress: createLimiter('console', 30, 15 * MINUTE_MS),

@@ -38,6 +38,11 @@ export function toJapanTime(date: Date): Dayjs {
   return dayjs.utc(date).utcOffset(JAPAN_UTC_OFFSET);
 }
 
+export function getJapanDayStart(date: Date): Date {
+  const day = toJapanTime(date).format('YYYY-MM-DD');
+  return new Date(`${day}T00:00${JAPAN_UTC_OFFSET}`);
+}
+
 /** Returns the half-open range of `month` (`YYYY-MM`) in Japan time. */
 export function getJapanMonthRange(month: string): { start: Date; end: Date } {
   const nextMonth = dayjs.utc(month).add(1, 'month').format('YYYY-MM');

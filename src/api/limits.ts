@@ -3,6 +3,7 @@ import type { Schemas } from '../types/api';
 /** The generated type admits only the values that the server enforces. */
 export const LIMITS: Schemas['Limits'] = {
   maxAccountCount: 8,
+  maxClaimCommentLength: 500,
   maxTransferYen: 100_000,
   maxMessageLength: 20,
   maxNicknameLength: 20,

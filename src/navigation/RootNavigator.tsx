@@ -9,18 +9,32 @@ import {
   SmsCodeScreen,
   WelcomeScreen,
 } from '../components/auth';
+import {
+  ClaimFormScreen,
+  ClaimScreen,
+  ClaimsScreen,
+} from '../components/claims';
 import { ReceiptScreen, TransactionDetailScreen } from '../components/history';
 import {
   KycFormScreen,
   KycStatusScreen,
   PinResetScreen,
 } from '../components/kyc';
+import { InboxScreen } from '../components/notifications';
 import { EnterAmountScreen, ShowCodeScreen } from '../components/payments';
 import {
   SubmissionResultScreen,
   TransactionResultScreen,
 } from '../components/results';
 import { PhotoCodesScreen, ScanScreen } from '../components/scan';
+import {
+  ActivityScreen,
+  DailyLimitScreen,
+  FreezeScreen,
+  PinResetAlertScreen,
+  RemoteFreezeScreen,
+  SecurityScreen,
+} from '../components/security';
 import {
   ChangePinScreen,
   DeleteUserScreen,
@@ -55,6 +69,7 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
   signedOut: {
     Welcome: () => WelcomeScreen,
     SmsCode: () => SmsCodeScreen,
+    RemoteFreeze: () => RemoteFreezeScreen,
   },
   createPin: { CreatePin: () => CreatePinScreen },
   verifyPin: { SignInPin: () => SignInPinScreen },
@@ -86,6 +101,15 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     SubmissionResult: () => SubmissionResultScreen,
     TransactionDetail: () => TransactionDetailScreen,
     ChangePin: () => ChangePinScreen,
+    Security: () => SecurityScreen,
+    DailyLimit: () => DailyLimitScreen,
+    Activity: () => ActivityScreen,
+    Freeze: () => FreezeScreen,
+    PinResetAlert: () => PinResetAlertScreen,
+    Claims: () => ClaimsScreen,
+    Claim: () => ClaimScreen,
+    ClaimForm: () => ClaimFormScreen,
+    Inbox: () => InboxScreen,
     Support: () => SupportScreen,
     DeleteUser: () => DeleteUserScreen,
   },

@@ -43,6 +43,7 @@ export type RetryRoute = {
 export type RootParamList = RetryParamList & {
   Welcome: undefined;
   SmsCode: { phone: string; resendAfterSeconds: number };
+  RemoteFreeze: undefined;
   CreatePin: undefined;
   SignInPin: undefined;
   PinReset: undefined;
@@ -80,6 +81,15 @@ export type RootParamList = RetryParamList & {
   SubmissionResult: { submission: StoredSubmission; retryRoute?: RetryRoute };
   TransactionDetail: { transactionId: string };
   ChangePin: undefined;
+  Security: undefined;
+  DailyLimit: { limitType: Schemas['LimitType']; limitYen: number | null };
+  Activity: undefined;
+  Freeze: undefined;
+  PinResetAlert: undefined;
+  Claims: undefined;
+  Claim: { claimId: string };
+  ClaimForm: { transactionId: string };
+  Inbox: undefined;
   Support: undefined;
   DeleteUser: undefined;
 };

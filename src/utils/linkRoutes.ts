@@ -30,12 +30,16 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
     navigation.navigate('LinkResult', { linkId: id }),
   'accounts': (navigation) =>
     navigation.navigate('Tabs', { screen: 'Accounts' }, { pop: true }),
+  'claims/:id': (navigation, { id }) =>
+    navigation.navigate('Claim', { claimId: id }),
   'history': (navigation) =>
     navigation.navigate('Tabs', { screen: 'History' }, { pop: true }),
   'kyc': (navigation) => navigation.navigate('KycStatus'),
+  'pin-reset-request': (navigation) => navigation.navigate('PinResetAlert'),
   'scan': requireAccount((navigation) =>
     navigation.navigate('Scan', { target: 'anyCode' }, { pop: true })
   ),
+  'security': (navigation) => navigation.navigate('Security'),
   'show-code': requireAccount((navigation, { credential }) =>
     navigation.navigate('ShowCode', { credential }, { merge: true, pop: true })
   ),

@@ -95,6 +95,7 @@ export const LABELS = {
     NOT_RECEIVED: '接続先に未到達',
     DECLINED: '接続先が拒否',
     FRAUD_BLOCKED: '不正検知により遮断',
+    DAILY_LIMIT_EXCEEDED: '利用者が設定した1日の上限を超過',
     REVIEW_DECLINED: 'オペレーターが否認',
     REVIEW_EXPIRED: '審査の期限切れ',
     CANCELLED: '利用者または加盟店が取り消し',

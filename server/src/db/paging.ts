@@ -25,6 +25,11 @@ function encodeCursor(key: PageKey): string {
   return `${key.createdAt.getTime()}_${key.id}`;
 }
 
+/** Returns the exclusive upper bound of a page that is ordered by an auto-increment id, descending. */
+export function getSequenceBound(after: PageKey | undefined): number {
+  return Number(after?.id) || Number.MAX_SAFE_INTEGER;
+}
+
 /** Reads one row more than `limit`, to learn whether another page follows. */
 export async function loadPage<Item extends PageKey>(
   { cursor, limit = DEFAULT_PAGE_SIZE }: { cursor?: string; limit?: number },

@@ -1,8 +1,11 @@
 import { purgeOperatorSessions } from '../console/operators/sessionRepository.js';
 import { purgeRateLimits } from '../db/RateLimiter.js';
 import type { Dependencies } from '../dependencies.js';
+import { purgeActivities } from '../modules/activities/repository.js';
+import { purgeFormerCredentials } from '../modules/auth/formerCredentialRepository.js';
 import { purgeSessions } from '../modules/auth/sessionRepository.js';
 import { purgeEvents } from '../modules/events/repository.js';
+import { purgeAnnouncements } from '../modules/inbox/announcementRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
 import { purgeRecipients } from '../modules/transfers/recipientRepository.js';
@@ -22,11 +25,14 @@ export async function purgeExpiredRows({
   await cancelExpiredPinResets(pool, now);
   await purgeVerificationCodes(pool, subtractDays(1));
   await purgeRecipients(pool, now);
+  await purgeFormerCredentials(pool, now);
   await purgeOperatorSessions(pool, now);
   // Expired codes and tokens are kept for a while, so that a refusal can name the reason.
   await purgePresentCodes(pool, subtractDays(1));
   await purgeSessions(pool, subtractDays(30));
   // A session that has not read its events for this long has expired.
   await purgeEvents(pool, subtractDays(91));
+  await purgeActivities(pool, subtractDays(365));
+  await purgeAnnouncements(pool, subtractDays(365));
   await purgeRateLimits(pool);
 }

@@ -17,6 +17,8 @@ export interface User {
   pinLockedUntil: Date | null;
   signInFailureCount: number;
   signInLockedUntil: Date | null;
+  /** Set from a freeze until the next PIN reset. */
+  frozenAt: Date | null;
   createdAt: Date;
   deletedAt: Date | null;
 }

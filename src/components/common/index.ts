@@ -20,6 +20,7 @@ export { PagedList } from './components/PagedList';
 export { PermissionDenied } from './components/PermissionDenied';
 export { PinSheet } from './components/PinSheet';
 export { QueryPlaceholder } from './components/QueryPlaceholder';
+export { RemainingLimitNote } from './components/RemainingLimitNote';
 export { SearchSheet } from './components/SearchSheet';
 export { StatusBadge } from './components/StatusBadge';
 export { SubmissionFooter } from './components/SubmissionFooter';
@@ -34,6 +35,7 @@ export {
 export { usePrerequisites } from './hooks/usePrerequisites';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
 export { type SubmissionDraft } from './hooks/useSubmission';
+export { reduceAmount } from './utils/amountReducer';
 export {
   type BankAccountValues,
   INITIAL_BANK_ACCOUNT_VALUES,

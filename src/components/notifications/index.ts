@@ -1,2 +1,3 @@
+export { InboxScreen } from './components/InboxScreen';
 export { useNotifications } from './hooks/useNotifications';
 export { usePushUpdates } from './hooks/usePushUpdates';

@@ -14,6 +14,8 @@ export const errors = {
   SESSION_EXPIRED: 'You were signed out after a period without use.',
   SESSION_REPLACED:
     "You were signed out because another phone signed in. If that wasn't you, contact support.",
+  SESSION_FROZEN:
+    'Your account is frozen. To unfreeze it, sign in and reset your PIN.',
   USER_SUSPENDED: 'Your account is suspended. Please contact support.',
   FIELD_REQUIRED: 'This is required',
   TEXT_TOO_LONG: 'This is too long',
@@ -21,6 +23,7 @@ export const errors = {
   INVALID_PHONE:
     'Enter an 11-digit number that starts with 060, 070, 080 or 090',
   INVALID_EMAIL: 'Check the e-mail address',
+  INVALID_PIN: 'Enter 6 digits',
   INVALID_KANA: 'Use katakana or hiragana',
   INVALID_BIRTH_DATE: 'Enter a valid date of birth, e.g. 19900405',
   INVALID_POSTAL_CODE: 'Enter a 7-digit postal code',
@@ -47,6 +50,10 @@ export const errors = {
   KYC_ALREADY_SUBMITTED: 'Your verification is already submitted',
   PENDING_TRANSACTIONS_EXIST:
     'You can delete your account once your pending transactions have a result.',
+  USER_FROZEN: 'Your account is frozen. Reset your PIN to unfreeze it.',
+  FREEZE_DETAILS_MISMATCH:
+    "These details don't match an account. Check the number, date of birth and PIN.",
+  CLAIM_ALREADY_OPEN: "You've already reported this transaction",
   ACCOUNT_LIMIT_REACHED:
     'You can link up to 8 accounts. Remove one to add another.',
   ACCOUNT_ALREADY_LINKED: 'This account is already linked',
@@ -59,6 +66,7 @@ export const errors = {
   SUBMISSION_FINALIZED: 'The request arrived too late. Please try again.',
   TRANSACTION_NOT_UNDER_REVIEW:
     "The review has ended, so it can't be cancelled",
+  DAILY_LIMIT_EXCEEDED: 'The amount is over the daily limit that you set',
   BANK_LIMIT_EXCEEDED: "The amount is over your bank's limit",
   UNSUPPORTED_CODE: 'Not a supported code',
   MERCHANT_NOT_FOUND: "This store doesn't accept Jikapay yet",

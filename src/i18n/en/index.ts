@@ -1,13 +1,22 @@
 import type { ja } from '../ja';
 import { accounts, bank } from './accounts';
 import { auth, pin, verification } from './auth';
+import { claims } from './claims';
 import { common, dateFormats, tabs } from './common';
 import { errors } from './errors';
 import { history } from './history';
 import { home, prerequisites } from './home';
+import { inbox } from './inbox';
 import { kyc } from './kyc';
 import { payments, showCode } from './payments';
 import { scan } from './scan';
+import {
+  activity,
+  dailyLimits,
+  freeze,
+  pinResetAlert,
+  security,
+} from './security';
 import { deletion, settings, support } from './settings';
 import { tax } from './tax';
 import {
@@ -22,24 +31,31 @@ import { aliases, payees, transfers } from './transfers';
 /** The type makes a missing translation a compile error. */
 export const en: typeof ja = {
   accounts,
+  activity,
   aliases,
   auth,
   bank,
+  claims,
   common,
+  dailyLimits,
   dateFormats,
   deletion,
   errors,
   failures,
+  freeze,
   history,
   home,
+  inbox,
   kyc,
   notifications,
   payees,
   payments,
   pin,
+  pinResetAlert,
   prerequisites,
   results,
   scan,
+  security,
   settings,
   showCode,
   submission,

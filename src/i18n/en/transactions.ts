@@ -97,6 +97,7 @@ export const failures = {
   DECLINED: 'Your bank declined it',
   FRAUD_BLOCKED:
     "We blocked this transaction for your safety. Contact support if it's urgent.",
+  DAILY_LIMIT_EXCEEDED: 'The amount is over the daily limit that you set',
   REVIEW_DECLINED: "It wasn't approved after review",
   REVIEW_EXPIRED: "The review didn't finish in time, so it was cancelled",
   CANCELLED: 'It was cancelled before it was sent',
@@ -118,8 +119,16 @@ export const notifications = {
     accountLinked: 'Account linked',
     accountLinkFailed: 'Account not linked',
     accountSuspended: 'Account suspended',
+    claimAnswered: 'Your report has an answer',
+    claimClosed: 'Your claim is closed',
+    limitRaiseScheduled: 'A limit change is scheduled',
+    pinResetRequested: 'Someone asked to reset your PIN',
   },
   bodies: {
+    limitRaiseScheduled:
+      "Your limit rises in 24 hours. If it wasn't you, cancel it.",
+    pinResetRequested:
+      'The request came from another phone. Check that it was you.',
     kycApproved: 'Link a bank account to get started',
     kycRejected: 'Tap to see why',
     accountLinked: 'You can pay from it now',

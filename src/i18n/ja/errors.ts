@@ -18,6 +18,8 @@ export const errors = {
   SESSION_EXPIRED: 'しばらくご利用がなかったため、ログアウトしました。',
   SESSION_REPLACED:
     '別の端末でログインされたため、ログアウトしました。お心当たりがない場合は、サポートへご連絡ください。',
+  SESSION_FROZEN:
+    'アカウントを緊急停止しました。再開するには、ログインしてパスコードを再設定してください。',
   USER_SUSPENDED:
     'アカウントの利用を停止しています。サポートへご連絡ください。',
   FIELD_REQUIRED: '入力してください',
@@ -25,6 +27,7 @@ export const errors = {
   INVALID_CHARACTERS: '使えない文字が含まれています',
   INVALID_PHONE: '060・070・080・090で始まる\n11桁の番号を入力してください',
   INVALID_EMAIL: 'メールアドレスの形式をご確認ください',
+  INVALID_PIN: '6桁の数字を入力してください',
   INVALID_KANA: 'カタカナかひらがなで入力してください',
   INVALID_BIRTH_DATE: '正しい生年月日を入力してください（例: 19900405）',
   INVALID_POSTAL_CODE: '7桁の郵便番号を入力してください',
@@ -56,6 +59,10 @@ export const errors = {
   KYC_ALREADY_SUBMITTED: '本人確認は提出済みです',
   PENDING_TRANSACTIONS_EXIST:
     '処理中のお取引があります。\n結果が出てから退会できます。',
+  USER_FROZEN: '緊急停止中です。再開するには、\nパスコードの再設定が必要です',
+  FREEZE_DETAILS_MISMATCH:
+    'ご登録の情報と一致しません。携帯電話番号、生年月日、パスコードをご確認ください。',
+  CLAIM_ALREADY_OPEN: 'このお取引は、すでに報告を受け付けています',
   ACCOUNT_LIMIT_REACHED:
     '登録できる口座は8件までです。\n追加には、登録の解除が必要です。',
   ACCOUNT_ALREADY_LINKED: 'この口座は登録済みです',
@@ -70,6 +77,7 @@ export const errors = {
   SUBMISSION_FINALIZED:
     'お手続きが時間内に届きませんでした。もう一度お試しください',
   TRANSACTION_NOT_UNDER_REVIEW: '確認が終わったため、取り消せません',
+  DAILY_LIMIT_EXCEEDED: 'ご自身で設定した1日の上限を超えています',
   BANK_LIMIT_EXCEEDED: '金融機関の利用上限を超えています',
   UNSUPPORTED_CODE: '対応していないコードです',
   MERCHANT_NOT_FOUND: 'このお店では、まだJikapayを使えません',

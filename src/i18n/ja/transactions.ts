@@ -95,6 +95,7 @@ export const failures = {
   DECLINED: '金融機関で受け付けられませんでした',
   FRAUD_BLOCKED:
     '安全のため、このお取引を停止しました。お急ぎの場合はサポートへご連絡ください',
+  DAILY_LIMIT_EXCEEDED: 'ご自身で設定した1日の上限を超えています',
   REVIEW_DECLINED: '確認の結果、このお取引は承認されませんでした',
   REVIEW_EXPIRED: '確認が期限内に終わらなかったため、取り消しました',
   CANCELLED: '実行される前に取り消されました',
@@ -116,8 +117,15 @@ export const notifications = {
     accountLinked: '口座の登録が完了しました',
     accountLinkFailed: '口座を登録できませんでした',
     accountSuspended: '口座が利用停止になりました',
+    claimAnswered: '報告への回答が届きました',
+    claimClosed: '報告への対応が完了しました',
+    limitRaiseScheduled: '利用上限の変更を予約しました',
+    pinResetRequested: 'パスコード再設定の申請があります',
   },
   bodies: {
+    limitRaiseScheduled:
+      '24時間後に上限が上がります。お心当たりがなければ取り消してください',
+    pinResetRequested: '別の端末からの申請です。お心当たりをご確認ください',
     kycApproved: '口座を登録して、使いはじめましょう',
     kycRejected: 'タップして理由をご確認ください',
     accountLinked: 'この口座でお支払いができます',

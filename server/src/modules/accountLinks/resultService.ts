@@ -9,6 +9,7 @@ import {
   listAccounts,
   updateAccount,
 } from '../accounts/repository.js';
+import { recordActivity } from '../activities/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';
 import { insertEvent } from '../events/repository.js';
 import { getApprovedIdentity } from '../kyc/service.js';
@@ -96,6 +97,12 @@ async function applyConsent(
   });
   await updateLinkStatus(connection, link.id, 'linked');
   await renewRegistrations(connection, link, now);
+  await recordActivity(
+    connection,
+    link.userId,
+    { type: 'accountLinked', bankName: account.bankName },
+    now
+  );
   await insertEvent(connection, {
     userId: link.userId,
     type: 'accountLinked',

@@ -93,6 +93,9 @@ async function checkCredential(
   lockedUser: User,
   { credential, scope, now }: CredentialCheck
 ): Promise<User | ApiError> {
+  if (lockedUser.frozenAt) {
+    return new ApiError('USER_FROZEN', 'Only a PIN reset lifts the freeze');
+  }
   const counter = getPinCounter(lockedUser, scope);
   const lockoutError = findLockoutError(counter, now);
   if (lockoutError) {

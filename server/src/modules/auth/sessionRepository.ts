@@ -8,13 +8,14 @@ import {
   type Queryable,
 } from '../../db/queries.js';
 
-export type RevokeReason = 'signedOut' | 'replaced' | 'suspended';
+export type RevokeReason = 'signedOut' | 'replaced' | 'suspended' | 'frozen';
 
 export interface Session {
   id: string;
   tokenHash: string;
   userId: string;
   deviceId: string;
+  deviceName: string | null;
   revokeReason: RevokeReason | null;
   acknowledgedEventId: number;
   expiresAt: Date;
@@ -26,7 +27,7 @@ export interface Session {
 const SELECT_SESSION = `
   SELECT sessions.id, token_hash AS tokenHash, user_id AS userId, device_id AS deviceId,
     revoke_reason AS revokeReason, acknowledged_event_id AS acknowledgedEventId, expires_at AS expiresAt,
-    active_session_id AS activeSessionId, pin_hash AS pinHash
+    device_name AS deviceName, active_session_id AS activeSessionId, pin_hash AS pinHash
   FROM sessions JOIN users ON users.id = sessions.user_id`;
 
 export function findSessionByTokenHash(
@@ -53,17 +54,18 @@ export async function insertSession(
   database: Queryable,
   session: Pick<
     Session,
-    'id' | 'tokenHash' | 'userId' | 'deviceId' | 'expiresAt'
+    'id' | 'tokenHash' | 'userId' | 'deviceId' | 'deviceName' | 'expiresAt'
   >
 ): Promise<void> {
   await executeStatement(
     database,
-    'INSERT INTO sessions (id, token_hash, user_id, device_id, expires_at) VALUES (?, ?, ?, ?, ?)',
+    'INSERT INTO sessions (id, token_hash, user_id, device_id, device_name, expires_at) VALUES (?, ?, ?, ?, ?, ?)',
     [
       session.id,
       session.tokenHash,
       session.userId,
       session.deviceId,
+      session.deviceName,
       session.expiresAt,
     ]
   );

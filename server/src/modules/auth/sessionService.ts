@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, type ErrorCode } from '../../errors.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../time.js';
 import type { User } from '../../types/user.js';
+import { recordActivity } from '../activities/repository.js';
 import { getLatestEventId } from '../events/repository.js';
 import { updateUser } from '../users/repository.js';
 import { runWithUserLock, type UserLockCallback } from '../users/service.js';
@@ -27,6 +28,7 @@ const REVOKE_ERROR_CODES: Record<RevokeReason, ErrorCode> = {
   signedOut: 'UNAUTHENTICATED',
   replaced: 'SESSION_REPLACED',
   suspended: 'USER_SUSPENDED',
+  frozen: 'SESSION_FROZEN',
 };
 
 export function assertNotRevoked({ revokeReason }: Session): void {
@@ -108,7 +110,11 @@ export function runWithSessionUser<Result>(
 /** Returns the token of a new session whose PIN step is not done. */
 export async function createSession(
   connection: Connection,
-  { userId, deviceId }: Pick<Session, 'userId' | 'deviceId'>,
+  {
+    userId,
+    deviceId,
+    deviceName,
+  }: Pick<Session, 'userId' | 'deviceId'> & { deviceName?: string },
   now: Date
 ): Promise<string> {
   const token = generateSecret();
@@ -117,6 +123,7 @@ export async function createSession(
     tokenHash: computeHash(token),
     userId,
     deviceId,
+    deviceName: deviceName ?? null,
     expiresAt: addMilliseconds(now, SIGN_IN_TIMEOUT_MS),
   });
   return token;
@@ -138,6 +145,16 @@ export async function activateSession(
     connection,
     session.id,
     await getLatestEventId(connection, lockedUser.id)
+  );
+  await recordActivity(
+    connection,
+    lockedUser.id,
+    {
+      type: 'signedIn',
+      deviceId: session.deviceId,
+      deviceName: session.deviceName ?? undefined,
+    },
+    now
   );
   await insertDevice(connection, session, isSignUp ? null : now);
   const device = await getDevice(connection, session);

@@ -1,8 +1,10 @@
 import { computeHash, generateSecret } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { User } from '../../types/user.js';
+import { recordActivity } from '../activities/repository.js';
 import { updateUser } from '../users/repository.js';
 import { hashUserPin, runWithCredential } from './credentialService.js';
+import { insertFormerCredentials } from './formerCredentialRepository.js';
 import type { Session } from './sessionRepository.js';
 import { runWithSessionUser } from './sessionService.js';
 
@@ -32,8 +34,16 @@ export async function changePin(
   { pin, newPin }: { pin: string; newPin: string }
 ): Promise<void> {
   const pinHash = await hashUserPin(dependencies, session, newPin);
-  await runWithCredential(dependencies, session, { pin }, (connection, user) =>
-    updateUser(connection, user, { pinHash })
+  await runWithCredential(
+    dependencies,
+    session,
+    { pin },
+    async (connection, user) => {
+      const now = dependencies.clock.now();
+      await insertFormerCredentials(connection, user, now);
+      await recordActivity(connection, user.id, { type: 'pinChanged' }, now);
+      await updateUser(connection, user, { pinHash });
+    }
   );
 }
 

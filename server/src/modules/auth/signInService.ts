@@ -42,8 +42,11 @@ async function startSignIn(
   {
     phone,
     language,
-    deviceId,
-  }: Pick<User, 'phone' | 'language'> & { deviceId: string },
+    ...device
+  }: Pick<User, 'phone' | 'language'> & {
+    deviceId: string;
+    deviceName?: string;
+  },
   now: Date
 ): Promise<Schemas['SignInProgress']> {
   const user =
@@ -56,8 +59,9 @@ async function startSignIn(
     );
   }
   return {
-    token: await createSession(connection, { userId: user.id, deviceId }, now),
+    token: await createSession(connection, { userId: user.id, ...device }, now),
     nextStep: user.pinHash ? 'verifyPin' : 'createPin',
+    isFrozen: user.frozenAt ? true : undefined,
   };
 }
 
@@ -67,6 +71,7 @@ export async function verifySmsCode(
     phone: typedPhone,
     code,
     deviceId,
+    deviceName,
     language = 'ja',
   }: RequestBody<'verifySmsCode'>
 ): Promise<Schemas['SignInProgress']> {
@@ -79,7 +84,11 @@ export async function verifySmsCode(
     });
     return (
       refusal ??
-      startSignIn(connection, { phone, language, deviceId }, clock.now())
+      startSignIn(
+        connection,
+        { phone, language, deviceId, deviceName },
+        clock.now()
+      )
     );
   });
   return throwIfRefused(result);

@@ -18,7 +18,7 @@ import { listTransactionsByIds } from '../transactions/repository.js';
 import { serializeTransaction } from '../transactions/serializer.js';
 import { saveDeviceToken } from './repository.js';
 
-async function serializeEvents(
+export async function serializeEvents(
   { pool }: Dependencies,
   events: UserEvent[]
 ): Promise<Schemas['UserEvent'][]> {
@@ -31,8 +31,9 @@ async function serializeEvents(
       ({ id }) => id === event.transactionId
     );
     return {
-      id: String(event.id),
+      id: event.id,
       type: event.type,
+      claimId: event.claimId ?? undefined,
       createdAt: event.createdAt.toISOString(),
       transaction: transaction ? serializeTransaction(transaction) : null,
     };

@@ -16,6 +16,18 @@ export const SMS_TEXTS = {
     ja: '【Jikapay】本人確認を完了できませんでした。アプリで理由をご確認のうえ、再提出してください。',
     en: 'Jikapay: we could not verify your identity. Open the app to see why and try again.',
   },
+  frozen: {
+    ja: '【Jikapay】アカウントを緊急停止しました。再開するには、アプリでパスコードを再設定してください。',
+    en: 'Jikapay: your account is frozen. To unfreeze it, reset your PIN in the app.',
+  },
+  limitRaiseScheduled: {
+    ja: '【Jikapay】24時間後に1日の利用上限が上がります。お心当たりがない場合は、アプリから緊急停止してください。',
+    en: 'Jikapay: your daily limit rises in 24 hours. If it was not you, freeze your account in the app.',
+  },
+  claimAnswered: {
+    ja: '【Jikapay】ご報告への回答をお送りしました。アプリでご確認ください。',
+    en: 'Jikapay: we have answered your report. Open the app to read it.',
+  },
   holdApproved: {
     ja: '【Jikapay】確認中のお取引を承認しました。結果はアプリでご確認ください。',
     en: 'Jikapay: your transaction under review was approved. Open the app for the result.',

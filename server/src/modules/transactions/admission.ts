@@ -12,6 +12,7 @@ import {
 } from '../auth/credentialService.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { recheckSession } from '../auth/sessionService.js';
+import { findDailyLimitRefusal } from '../dailyLimits/service.js';
 import { insertFraudFlag, type FraudAction } from '../fraud/repository.js';
 import { getStrictestAction } from '../fraud/rules.js';
 import { detectFraud } from '../fraud/service.js';
@@ -87,7 +88,9 @@ async function admitAuthorizedRequest(
   assertKycApproved(user);
 
   const account = await getUserAccount(connection, user.id, draft.accountId);
-  const refusal = findRefusal({ user, account }, draft, now);
+  const refusal =
+    findRefusal({ user, account }, draft, now) ??
+    (await findDailyLimitRefusal(connection, draft, now));
   if (refusal && payer) {
     throw new ApiError(refusal.code, refusal.message);
   }

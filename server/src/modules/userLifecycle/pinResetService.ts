@@ -17,6 +17,7 @@ import { getUser, updateUser } from '../users/repository.js';
 import { createUserRecord } from '../users/service.js';
 import { closeUserRecord } from './deletionService.js';
 import { completeSignIn } from './deviceAccess.js';
+import { announcePinResetRequest, recordPinReset } from './pinResetEffects.js';
 import { verifySignInPin } from './signInService.js';
 
 type PinReset = Schemas['PinReset'];
@@ -82,6 +83,11 @@ export async function submitPinReset(
       session.id,
       addMilliseconds(dependencies.clock.now(), REVIEW_TIMEOUT_MS)
     );
+    await announcePinResetRequest(
+      connection,
+      user.id,
+      dependencies.clock.now()
+    );
     return getPinReset(connection, session);
   });
 }
@@ -109,7 +115,8 @@ export async function completePinReset(
         );
       }
       const now = dependencies.clock.now();
-      const user = await updateUser(connection, lockedUser, {
+      const unfrozenUser = await recordPinReset(connection, lockedUser, now);
+      const user = await updateUser(connection, unfrozenUser, {
         pinHash,
         pinResetAt: now,
         pinFailureCount: 0,

@@ -14,7 +14,7 @@ const SELECT_USER = `
     device_first_seen_at AS deviceFirstSeenAt, pin_hash AS pinHash, pin_reset_at AS pinResetAt,
     pin_failure_count AS pinFailureCount, pin_locked_until AS pinLockedUntil,
     sign_in_failure_count AS signInFailureCount, sign_in_locked_until AS signInLockedUntil,
-    created_at AS createdAt, deleted_at AS deletedAt
+    frozen_at AS frozenAt, created_at AS createdAt, deleted_at AS deletedAt
   FROM users`;
 
 export function getUser(database: Queryable, userId: string): Promise<User> {
@@ -76,7 +76,7 @@ export async function updateUser(
      SET status = ?, is_phone_verified = ?, language = ?, kyc_status = ?, kyc_reject_reason = ?,
        active_session_id = ?, biometric_secret_hash = ?, device_first_seen_at = ?,
        pin_hash = ?, pin_reset_at = ?, pin_failure_count = ?, pin_locked_until = ?,
-       sign_in_failure_count = ?, sign_in_locked_until = ?, deleted_at = ?
+       sign_in_failure_count = ?, sign_in_locked_until = ?, frozen_at = ?, deleted_at = ?
      WHERE id = ?`,
     [
       user.status,
@@ -93,6 +93,7 @@ export async function updateUser(
       user.pinLockedUntil,
       user.signInFailureCount,
       user.signInLockedUntil,
+      user.frozenAt,
       user.deletedAt,
       user.id,
     ]

@@ -10,7 +10,14 @@ import {
   createRequiredSchema,
   validateValues,
 } from '../../../utils/validation';
-import { Button, Footnote, FormError, FormTextField, Screen } from '../../ui';
+import {
+  Button,
+  Footnote,
+  FormError,
+  FormTextField,
+  Screen,
+  TextButton,
+} from '../../ui';
 import { useSmsSignIn } from '../hooks/useSmsSignIn';
 import { LegalLinks } from './LegalLinks';
 import { SignOutNotice } from './SignOutNotice';
@@ -66,6 +73,10 @@ export function WelcomeScreen({
                 onPress={handleSubmit}
               />
               <Footnote text={t('auth.returningUser')} />
+              <TextButton
+                label={t('freeze.lostPhone')}
+                onPress={() => navigation.navigate('RemoteFreeze')}
+              />
             </>
           }
         >

@@ -26,9 +26,10 @@ export function useSmsSignIn(): SmsSignIn {
 
   async function verifyCode(phone: string, code: string): Promise<void> {
     const deviceId = await services.device.getDeviceId();
-    const { token, nextStep } = await readData(
+    const deviceName = services.device.modelName;
+    const { token, nextStep, isFrozen } = await readData(
       api.POST('/auth/sms/verify', {
-        body: { phone, code, deviceId, language },
+        body: { phone, code, deviceId, deviceName, language },
       })
     );
     const { signOutReason, signedOutPhone, startSession } =
@@ -37,7 +38,10 @@ export function useSmsSignIn(): SmsSignIn {
       nextStep === 'verifyPin' &&
       isSamePhone(phone, signedOutPhone ?? phone) &&
       signOutReason?.type === 'forgottenPin';
-    await startSession(token, isResettingPin ? 'resetPin' : nextStep);
+    await startSession(
+      token,
+      isFrozen || isResettingPin ? 'resetPin' : nextStep
+    );
   }
 
   return { requestCode, verifyCode };

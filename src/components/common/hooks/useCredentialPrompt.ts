@@ -10,6 +10,7 @@ import { useBiometricCheck } from './useBiometricCheck';
 const LOCKOUT_CODES: (ErrorCode | undefined)[] = [
   'PIN_LOCKED',
   'PIN_RESET_REQUIRED',
+  'USER_FROZEN',
 ];
 const CREDENTIAL_CODES: (ErrorCode | undefined)[] = [
   ...LOCKOUT_CODES,

@@ -20,13 +20,12 @@ import {
   Card,
   DetailList,
   DetailSkeleton,
-  MenuItem,
   Notice,
   Screen,
-  ShieldAlertIcon,
   TitleBar,
 } from '../../ui';
 import { useTransactionAction } from '../hooks/useTransactionAction';
+import { ReportItem } from './ReportItem';
 import { TransactionNumber } from './TransactionNumber';
 import { TransactionTiles } from './TransactionTiles';
 
@@ -87,11 +86,7 @@ export function TransactionDetailScreen({
         ]}
       />
       <Card>
-        <MenuItem
-          icon={ShieldAlertIcon}
-          title={t('history.reportProblem')}
-          onPress={() => navigation.navigate('Support')}
-        />
+        <ReportItem transactionId={transaction.id} />
       </Card>
     </Screen>
   );

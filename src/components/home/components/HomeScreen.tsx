@@ -8,6 +8,7 @@ import { QueryPlaceholder, usePullToRefresh } from '../../common';
 import { Logo, Screen, Skeleton, TabTitleBar } from '../../ui';
 import { ACCOUNT_CARD_HEIGHT, AccountCarousel } from './AccountCarousel';
 import { AttentionRow } from './AttentionRow';
+import { InboxBell } from './InboxBell';
 import { MoneyActions } from './MoneyActions';
 import { RecentTransactions } from './RecentTransactions';
 import { SetupCard } from './SetupCard';
@@ -60,6 +61,7 @@ export function HomeScreen(): ReactElement {
           title="Jikapay"
           titleVariant="wordmark"
           leading={<Logo size={30} />}
+          trailing={<InboxBell />}
         />
       }
       refreshControl={refreshControl}

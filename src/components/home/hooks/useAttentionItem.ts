@@ -8,6 +8,7 @@ import { formatShortAccount } from '../../../utils/formatAccounts';
 import { getDisplayStatus } from '../../../utils/transactions';
 import { STATUS_STYLES } from '../../common';
 import { LandmarkIcon, type IconComponent } from '../../ui';
+import { usePinResetItem } from './usePinResetItem';
 
 export interface AttentionItem {
   icon: IconComponent;
@@ -59,6 +60,7 @@ function useSuspendedAccountItem(): AttentionItem | undefined {
 /** Returns the most urgent item. The sources are listed in order of priority. */
 export function useAttentionItem(): AttentionItem | undefined {
   const items = [
+    usePinResetItem(),
     useUnsettledEntryItem('pending'),
     useUnsettledEntryItem('underReview'),
     useSuspendedAccountItem(),

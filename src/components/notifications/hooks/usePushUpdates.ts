@@ -15,7 +15,17 @@ const PROFILE_QUERY_KEYS = [
   queryKeys.allAccountLinks,
 ];
 
+/** What an event of any type can change. */
+const INBOX_QUERY_KEYS = [
+  queryKeys.alerts,
+  queryKeys.inboxEvents,
+  queryKeys.allClaims,
+];
+
 function applyEvent(runtime: Runtime, { transaction }: UserEvent): void {
+  INBOX_QUERY_KEYS.forEach((queryKey) =>
+    runtime.queryClient.invalidateQueries({ queryKey })
+  );
   if (transaction) {
     applyPushedTransaction(runtime, transaction);
   } else {

@@ -15,7 +15,7 @@ function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
 
 export function createEventNotification(
   t: TFunction,
-  { id, type, transaction }: UserEvent
+  { id, type, transaction, claimId }: UserEvent
 ): LocalNotification | undefined {
   switch (type) {
     // The charge's result follows as an event of its own.
@@ -38,13 +38,25 @@ export function createEventNotification(
         body: t(`notifications.bodies.${type}`),
         url: createAppLink('accounts'),
       };
+    case 'limitRaiseScheduled':
+    case 'pinResetRequested':
+      return {
+        id,
+        title: t(`notifications.titles.${type}`),
+        body: t(`notifications.bodies.${type}`),
+        url: createAppLink(
+          type === 'pinResetRequested' ? 'pin-reset-request' : 'security'
+        ),
+      };
     default:
       return transaction
         ? {
             id,
             title: t(`notifications.titles.${type}`),
             body: summarizeEntry(t, transaction),
-            url: createAppLink(`transactions/${transaction.id}`),
+            url: createAppLink(
+              claimId ? `claims/${claimId}` : `transactions/${transaction.id}`
+            ),
           }
         : undefined;
   }

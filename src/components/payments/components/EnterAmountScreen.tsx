@@ -58,6 +58,7 @@ export function EnterAmountScreen({
       }
       initialAmountYen={merchant.amountYen ?? route.params.amountYen}
       isKeypadHidden={isFixed || account?.status === 'suspended'}
+      dailyLimitType="payment"
       maxAmountYen={limitYen ?? Infinity}
       hint={isFixed ? t('payments.fixedAmount') : limitHint}
       overLimitMessage={t('payments.overLimit', {

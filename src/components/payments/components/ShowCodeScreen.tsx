@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import {
   AccountPicker,
   PinSheet,
+  RemainingLimitNote,
   useDuplicateQuestion,
   useOfflineMessage,
 } from '../../common';
@@ -118,6 +119,7 @@ export function ShowCodeScreen({
     >
       {renderCode()}
       <AccountPicker account={account} onSelect={selectAccount} />
+      {code && <RemainingLimitNote limitType="payment" />}
       {code && (
         <AppText variant="label" color="muted" align="center">
           {t('showCode.instruction')}

@@ -23,6 +23,7 @@ const RECOVERIES: Record<Schemas['FailureCode'], Recovery> = {
   TAX_SLIP_REFUSED: {},
   CANCELLED: {},
   PIN_LOCKED: {},
+  DAILY_LIMIT_EXCEEDED: {},
 };
 
 /** A submission that was not sent has no `failureCode`. A newer server's unknown code has an empty recovery. */

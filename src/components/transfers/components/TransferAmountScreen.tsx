@@ -39,6 +39,7 @@ export function TransferAmountScreen({
         <AccountPicker account={account} onSelect={selectAccount} />
       }
       initialAmountYen={route.params.amountYen}
+      dailyLimitType="transfer"
       maxAmountYen={LIMITS.maxTransferYen}
       hint={t('transfers.limit', { limit: formatYen(LIMITS.maxTransferYen) })}
       overLimitMessage={t('errors.TRANSFER_LIMIT_EXCEEDED')}
