@@ -67,6 +67,8 @@ test('the Link Account form', async ({ app, screens, sandbox, page }) => {
   await screens.captureState('link-form-filled', '渋谷支店');
 
   await pickDirectoryItem(app, bank.bank, 'yucho', /^ゆうちょ銀行/);
+  await screens.captureState('link-form-passbook-guide', bank.passbookGuide);
+
   await app.fillField(bank.passbookCode, '10530');
   await app.fillField(bank.passbookNumber, '12345671');
   await screens.captureState('link-form-japan-post', bank.passbookCodeHint);

@@ -62,14 +62,26 @@ test('Settings without biometrics or notifications', async ({
   await screens.captureState('settings-denied', explanation);
 });
 
-test('changing the PIN', async ({ app, screens }) => {
+test('changing the PIN', async ({ app, screens, page }) => {
   const { pin, settings } = app.texts;
   await app.pressButton(settings.changePin);
   await screens.captureState('settings-change-pin', pin.enterCurrent);
 
   await app.enterPin(user.pin);
   await app.getText(pin.enterNew).waitFor();
+  // The server changes the PIN, but no response reaches the app.
+  await page.route('**/api/me/pin', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
   await enterNewPin(app, '902817');
+  await screens.captureState(
+    'settings-change-pin-unconfirmed',
+    pin.unconfirmedTitle
+  );
+
+  await page.unroute('**/api/me/pin');
+  await app.pressButton(pin.checkResult);
   await screens.captureState('settings-change-pin-done', pin.changedTitle);
 });
 

@@ -15,6 +15,16 @@ test('rounds the duration of a lockout up to minutes', () => {
   expect(describeError(t, error)).toContain('2 min');
 });
 
+test('names the year that its era does not have', () => {
+  const error = new RefusalError(400, {
+    code: 'INVALID_BIRTH_DATE',
+    message: '',
+    eraYear: '昭和70年',
+  });
+
+  expect(describeError(t, error)).toContain('昭和70年');
+});
+
 test('shows a general message for a code of a newer server', () => {
   const error = new RefusalError(400, {
     code: 'NEW_CODE' as ErrorCode,

@@ -26,6 +26,7 @@ export function describeError(t: TFunction, error: unknown): string {
   }
   const {
     code,
+    eraYear,
     networkMessage,
     remainingAttemptCount,
     retryAfterSeconds = 0,
@@ -34,6 +35,8 @@ export function describeError(t: TFunction, error: unknown): string {
   return (
     networkMessage ??
     t([`errors.${code}`, 'errors.INTERNAL_ERROR'], {
+      context: eraYear && 'eraYear',
+      eraYear,
       remainingAttemptCount,
       seconds: retryAfterSeconds,
       minutes: Math.ceil(retryAfterSeconds / 60),

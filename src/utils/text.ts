@@ -1,6 +1,10 @@
+/** Zero-width and direction marks, which pasted text carries and the server drops. */
+const INVISIBLE_MARKS =
+  /[\u00AD\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
+
 /** Counts code points, so that 𠮷 is one character. */
 export function countCharacters(text: string): number {
-  return [...text.trim()].length;
+  return [...text.replace(INVISIBLE_MARKS, '').trim()].length;
 }
 
 /** Returns the half-width and full-width digits of `text`, all half-width. */

@@ -19,6 +19,8 @@ import {
   services,
 } from '../support';
 
+const CANCEL_ROUTE = 'POST /accounts/{id}/cancel-link';
+
 async function openAccounts(): Promise<void> {
   await launchSignedIn();
   await openTab('Accounts');
@@ -99,6 +101,35 @@ describe('linking', () => {
     await startLink();
 
     expect(queryAlert(en.errors.ACCOUNT_ALREADY_LINKED)).toBeOnTheScreen();
+  });
+
+  test("is cancelled by Back before the bank's page has opened", async () => {
+    api.setFault('POST /accounts/link', { mode: 'delay', delayMs: 5000 });
+    await startLink();
+
+    await pressButton('Back');
+    await advanceTime(5000);
+
+    expect(services.browser.openedUrls).toEqual([]);
+    expect(api.listRequests(CANCEL_ROUTE)).toHaveLength(1);
+  });
+
+  test('is cancelled while it waits for the bank', async () => {
+    await startLink();
+
+    await pressButton('Cancel linking');
+
+    expect(api.listRequests(CANCEL_ROUTE)).toHaveLength(1);
+    expect(getButton('Continue to your bank')).toBeOnTheScreen();
+  });
+
+  test('is cancelled after it was abandoned', async () => {
+    getById(api.state.accounts, 'second').status = 'linking';
+    await emitPushEvent('accountLinkFailed');
+
+    await pressButton('Cancel linking');
+
+    expect(screen.queryByText('Travel')).not.toBeOnTheScreen();
   });
 
   test('starts again for a suspended account', async () => {

@@ -1,6 +1,15 @@
-const SEPARATORS = /[\s\p{Dash}\p{Cf}ー().]/gu;
+import { removeInvisibleCharacters } from './invisible.js';
 
-/** Converts full-width digits, and removes spaces, brackets, dots, dashes and invisible marks. */
+const SEPARATORS = /[\s\p{Dash}ー().]/u;
+
+/** Converts full-width digits, removes invisible characters, and splits at spaces, brackets, dots and dashes. */
+export function splitDigitGroups(typedText: string): string[] {
+  return removeInvisibleCharacters(typedText)
+    .normalize('NFKC')
+    .split(SEPARATORS)
+    .filter(Boolean);
+}
+
 export function normalizeDigits(typedText: string): string {
-  return typedText.normalize('NFKC').replace(SEPARATORS, '');
+  return splitDigitGroups(typedText).join('');
 }

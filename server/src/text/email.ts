@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
+import { removeInvisibleCharacters } from './invisible.js';
 
 // The HTML pattern accepts consecutive dots, which older Japanese carrier addresses have.
 const emailSchema = z
@@ -9,9 +10,8 @@ const emailSchema = z
 
 /** Returns the address in half-width lower case. */
 export function parseEmail(typedEmail: string, field: string): string {
-  const email = typedEmail
+  const email = removeInvisibleCharacters(typedEmail)
     .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
     .trim()
     .toLowerCase();
   if (!emailSchema.safeParse(email).success) {

@@ -1,8 +1,8 @@
 import { ApiError } from '../errors.js';
+import { removeStrayInvisibleCharacters } from './invisible.js';
 
-// Control characters, unpaired surrogates and bidirectional overrides.
-const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
-const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+// Control characters and unpaired surrogates.
+const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}]/u;
 
 /**
  * Returns one trimmed line of at most `maxLength` code points. It applies no
@@ -13,7 +13,9 @@ export function parseOptionalText(
   field: string,
   maxLength: number
 ): string {
-  const text = typedText.replace(/[\t\r\n]+/g, ' ').trim();
+  const text = removeStrayInvisibleCharacters(typedText)
+    .replace(/[\t\r\n]+/g, ' ')
+    .trim();
   if (FORBIDDEN_CHARACTERS.test(text)) {
     throw new ApiError(
       'INVALID_CHARACTERS',
@@ -38,7 +40,7 @@ export function parseRequiredText(
   maxLength: number
 ): string {
   const text = parseOptionalText(typedText, field, maxLength);
-  if (INVISIBLE_TEXT.test(text)) {
+  if (text === '') {
     throw new ApiError('FIELD_REQUIRED', `${field} is empty`, { field });
   }
   return text;

@@ -1,6 +1,7 @@
 import { toKatakana } from 'wanakana';
 import { ApiError } from '../errors.js';
 import { parseRequiredText } from './freeText.js';
+import { removeInvisibleCharacters } from './invisible.js';
 
 /** The small and historical kana, and what banks write in their place. */
 const NON_ZENGIN_KANA = 'ァィゥェォッャュョヮヵヶヰヱヲ';
@@ -11,11 +12,12 @@ function toCombiningMarks(text: string): string {
   return text.replaceAll('゛', '\u3099').replaceAll('゜', '\u309A');
 }
 
-/** Converts hiragana and half-width katakana to katakana, and any dash to ー. */
+/** Converts hiragana and half-width katakana to katakana, a double hyphen to ・, and any dash to ー. */
 function normalizeKana(text: string): string {
-  return toCombiningMarks(text)
+  return toCombiningMarks(removeInvisibleCharacters(text))
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))
+    .replace(/[=゠]/g, '・')
     .replace(/\p{Dash}/gu, 'ー');
 }
 

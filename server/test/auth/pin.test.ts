@@ -97,6 +97,14 @@ describe('PUT /me/pin', () => {
     expect(response.status).toBe(204);
   });
 
+  it('refuses the current PIN as the new one', async () => {
+    const user = await createUser();
+
+    const response = await putPin(user, { newPin: user.pin });
+
+    expect(response.body.code).toBe('PIN_UNCHANGED');
+  });
+
   it('makes the previous PIN invalid', async () => {
     const user = await createUser();
 

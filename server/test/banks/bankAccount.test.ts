@@ -44,6 +44,11 @@ describe('parseBankAccount with a Japan Post Bank passbook', () => {
     ['12340', '45671', '238', 'ordinary', '0004567'],
     ['１０５３０', '１２３４５６７１', '058', 'ordinary', '1234567'],
     ['00120', '123456', '019', 'current', '0123456'],
+    ['00100', '1-123456', '019', 'current', '0123456'],
+    ['00100', '１　１２３４５６', '019', 'current', '0123456'],
+    ['00100-1', '123456', '019', 'current', '0123456'],
+    ['00100', '123-456', '019', 'current', '0123456'],
+    ['10530', '2-12345671', '058', 'ordinary', '1234567'],
   ])(
     'converts %s %s',
     (passbookCode, passbookNumber, branchCode, accountType, accountNumber) => {
@@ -79,6 +84,10 @@ describe('parseBankAccount with a Japan Post Bank passbook', () => {
     [
       { passbookCode: '09990', passbookNumber: '123456' },
       'INVALID_PASSBOOK_CODE',
+    ],
+    [
+      { passbookCode: '00100', passbookNumber: '1-123-456' },
+      'INVALID_PASSBOOK_NUMBER',
     ],
     [{ passbookNumber: '12345672' }, 'INVALID_PASSBOOK_NUMBER'],
     [{ passbookNumber: '123456781' }, 'INVALID_PASSBOOK_NUMBER'],

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { FORMER_BANKS } from '../../src/modules/banks/formerBanks.js';
 import { createUser } from '../support/clients.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -40,6 +41,18 @@ describe('GET /banks', () => {
     ['京都信金', '1610'],
     ['中央ろうきん', '2963'],
     ['JA横浜', '5114'],
+    ['JAバンク横浜', '5114'],
+    ['横浜しんきん', '1280'],
+    ['株式会社みずほ銀行', '0001'],
+    ['㈱みずほ銀行', '0001'],
+    ['\u200Bみずほ', '0001'],
+    ['八十二銀行', '0143'],
+    ['長野銀行', '0143'],
+    ['青森銀行', '0117'],
+    ['ジャパンネット銀行', '0033'],
+    ['ちゅうきょう銀行', '0542'],
+    ['札幌信用金庫', '1001'],
+    ['0597', '0137'],
   ])('ranks the bank for %s first', async (query, expectedBankCode) => {
     const [firstBank] = await searchItems('/banks', query);
 
@@ -68,6 +81,18 @@ describe('GET /banks', () => {
     ]);
   });
 
+  it('finds the agricultural cooperatives as JAバンク', async () => {
+    expect(await searchItems('/banks', 'JAバンク')).toHaveLength(100);
+  });
+
+  it('finds the successor of every former bank', async () => {
+    for (const { name, successorCode } of FORMER_BANKS) {
+      expect(await searchItems('/banks', name)).toContainEqual(
+        expect.objectContaining({ bankCode: successorCode })
+      );
+    }
+  });
+
   it('returns at most 100 banks', async () => {
     expect(await searchItems('/banks', '信用金庫')).toHaveLength(100);
   });
@@ -89,6 +114,11 @@ describe('GET /banks/{bankCode}/branches', () => {
     ['0001', '本店', '本店'],
     ['0169', 'hatchobori', '八丁堀支店'],
     ['9900', 'ゼロゴハチ', '〇五八店'],
+    ['9900', '〇一八支店', '〇一八店'],
+    ['9900', '○一八', '〇一八店'],
+    ['9900', '018店', '〇一八店'],
+    ['0543', '豊田営業部', '豊田支店'],
+    ['0036', '第1営業', '第一営業支店'],
   ])(
     'ranks the branch of bank %s for %s first',
     async (bankCode, query, expectedName) => {

@@ -29,6 +29,7 @@ export const accounts = {
       action: 'Continue linking',
     },
   },
+  cancelLink: 'Cancel linking',
   link: 'Link a bank account',
   linkTitle: 'Link Account',
   linkNotice:

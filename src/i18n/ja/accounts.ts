@@ -29,6 +29,7 @@ export const accounts = {
       action: '手続きを再開する',
     },
   },
+  cancelLink: '手続きを取り消す',
   link: '口座を登録する',
   linkTitle: '口座の登録',
   linkNotice:

@@ -11,7 +11,7 @@ import { listAliases } from '../aliases/repository.js';
 import { deregisterAliases } from '../aliases/service.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
-import { revokeOpenLinks } from './resultService.js';
+import { deactivateAccount, revokeOpenLinks } from './resultService.js';
 
 /** Removes the account and its aliases, and queues the revocation of its consent. */
 export async function unlinkAccount(
@@ -30,6 +30,21 @@ export async function unlinkAccount(
     status: 'removed',
     isDefault: false,
     encryptedBankToken: null,
+  });
+}
+
+/** Has no effect once the link has completed or failed. */
+export function cancelAccountLink(
+  dependencies: Dependencies,
+  session: Session,
+  accountId: string
+): Promise<void> {
+  return runWithSessionUser(dependencies, session, async (connection, user) => {
+    const account = await getUserAccount(connection, user.id, accountId);
+    if (account.status === 'linking') {
+      await revokeOpenLinks(connection, account.id, dependencies.clock.now());
+      await deactivateAccount(connection, account);
+    }
   });
 }
 

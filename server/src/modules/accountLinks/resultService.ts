@@ -8,6 +8,7 @@ import {
   getAccount,
   listAccounts,
   updateAccount,
+  type Account,
 } from '../accounts/repository.js';
 import { recordActivity } from '../activities/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';
@@ -50,6 +51,15 @@ export async function revokeOpenLinks(
 }
 
 /** Frees the slot. An account that was linked before stays listed, as `suspended`. */
+export function deactivateAccount(
+  connection: Connection,
+  account: Account
+): Promise<void> {
+  return updateAccount(connection, account, {
+    status: account.linkedAt ? 'suspended' : 'removed',
+  });
+}
+
 async function failLink(
   connection: Connection,
   link: AccountLink,
@@ -57,10 +67,10 @@ async function failLink(
   now: Date
 ): Promise<void> {
   await closeLink(connection, link.id, status, now);
-  const account = await getAccount(connection, link.accountId);
-  await updateAccount(connection, account, {
-    status: account.linkedAt ? 'suspended' : 'removed',
-  });
+  await deactivateAccount(
+    connection,
+    await getAccount(connection, link.accountId)
+  );
   await insertEvent(connection, {
     userId: link.userId,
     type: link.status === 'linked' ? 'accountSuspended' : 'accountLinkFailed',

@@ -4,7 +4,7 @@ import type { ApiRequest, ApiResponse } from '../../http/operation.js';
 import type { Schemas } from '../../types/api.js';
 import { getAccountList } from '../accounts/routes.js';
 import { getSession } from '../auth/requestSession.js';
-import { removeAccount } from './removalService.js';
+import { cancelAccountLink, removeAccount } from './removalService.js';
 import type { AccountLink } from './repository.js';
 import { getLinkResult } from './resultService.js';
 import { linkAccount, relinkAccount } from './service.js';
@@ -49,6 +49,18 @@ export function addAccountLinkRoutes(
         request.params.id
       );
       response.status(201).json(serializeLink(link));
+    }
+  );
+
+  router.post(
+    '/accounts/:id/cancel-link',
+    async (
+      request: ApiRequest<'cancelAccountLink'>,
+      response: ApiResponse<'cancelAccountLink'>
+    ) => {
+      const session = getSession(request);
+      await cancelAccountLink(dependencies, session, request.params.id);
+      response.json(await getAccountList(dependencies, session));
     }
   );
 

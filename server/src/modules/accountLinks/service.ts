@@ -13,6 +13,7 @@ import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import { getUserAccount } from '../accounts/access.js';
 import {
+  findRemovedAccount,
   insertAccount,
   listAccounts,
   updateAccount,
@@ -90,6 +91,21 @@ async function reserveAccountSlot(
     await updateAccount(connection, existingAccount, { status: 'linking' });
     return existingAccount.id;
   }
+  const sortOrder = (accounts.at(-1)?.sortOrder ?? -1) + 1;
+  // The account keeps its id, and with it its earlier transactions.
+  const removedAccount = await findRemovedAccount(
+    connection,
+    userId,
+    fingerprint
+  );
+  if (removedAccount) {
+    await updateAccount(connection, removedAccount, {
+      status: 'linking',
+      sortOrder,
+      linkedAt: null,
+    });
+    return removedAccount.id;
+  }
   const id = generateId();
   await insertAccount(connection, {
     ...bankAccount,
@@ -98,7 +114,7 @@ async function reserveAccountSlot(
     fingerprint,
     accountNumberLast4: accountNumber.slice(-4),
     encryptedAccountNumber: encryptData(config.ENCRYPTION_KEY, accountNumber),
-    sortOrder: (accounts.at(-1)?.sortOrder ?? -1) + 1,
+    sortOrder,
   });
   return id;
 }

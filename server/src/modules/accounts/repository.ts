@@ -51,6 +51,19 @@ export function findAccount(
   return selectRow(database, `${SELECT_ACCOUNT} WHERE id = ?`, [accountId]);
 }
 
+export function findRemovedAccount(
+  database: Queryable,
+  userId: string,
+  fingerprint: string
+): Promise<Account | undefined> {
+  return selectRow(
+    database,
+    `${SELECT_ACCOUNT} WHERE user_id = ? AND fingerprint = ? AND status = 'removed'
+     ORDER BY id DESC LIMIT 1`,
+    [userId, fingerprint]
+  );
+}
+
 export function listAccounts(
   database: Queryable,
   userId: string

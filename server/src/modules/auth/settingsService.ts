@@ -1,5 +1,6 @@
 import { computeHash, generateSecret } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
 import type { User } from '../../types/user.js';
 import { recordActivity } from '../activities/repository.js';
 import { updateUser } from '../users/repository.js';
@@ -33,6 +34,9 @@ export async function changePin(
   session: Session,
   { pin, newPin }: { pin: string; newPin: string }
 ): Promise<void> {
+  if (newPin === pin) {
+    throw new ApiError('PIN_UNCHANGED', 'newPin must differ from pin');
+  }
   const pinHash = await hashUserPin(dependencies, session, newPin);
   await runWithCredential(
     dependencies,

@@ -1,5 +1,5 @@
 import { ApiError } from '../../errors.js';
-import { normalizeDigits } from '../../text/digits.js';
+import { normalizeDigits, splitDigitGroups } from '../../text/digits.js';
 import type { Schemas } from '../../types/api.js';
 import { getBank, getBranch, hasBranch } from './directory.js';
 import { JAPAN_POST_BANK_CODE } from './names.js';
@@ -14,11 +14,29 @@ export type BankAccount = Schemas['Bank'] &
 
 const ACCOUNT_NUMBER_LENGTH = 7;
 
+// A single digit is often printed between 記号 and 番号, as in 00100-1-123456. It belongs to neither.
+
+function readPassbookCode(typedCode = ''): string {
+  const [firstGroup = '', ...laterGroups] = splitDigitGroups(typedCode);
+  const remainder = laterGroups.join('');
+  const hasMiddleDigit = firstGroup.length === 5 && remainder.length === 1;
+  return hasMiddleDigit ? firstGroup : firstGroup + remainder;
+}
+
+/** Returns undefined for a number such as 1-234-567, whose first digit may or may not belong to it. */
+function readPassbookNumber(typedNumber = ''): string | undefined {
+  const groups = splitDigitGroups(typedNumber);
+  if (groups.length > 1 && groups[0]?.length === 1) {
+    return groups.length === 2 ? groups[1] : undefined;
+  }
+  return groups.join('');
+}
+
 /** Converts a Japan Post Bank 記号 and 番号 to a branch code, type and account number. */
 function convertPassbook(input: BankAccountInput): BankAccountInput {
   const { bankCode, accountType } = input;
-  const passbookCode = normalizeDigits(input.passbookCode ?? '');
-  const passbookNumber = normalizeDigits(input.passbookNumber ?? '');
+  const passbookCode = readPassbookCode(input.passbookCode);
+  const passbookNumber = readPassbookNumber(input.passbookNumber) ?? '';
   const isGiroAccount = passbookCode.startsWith('0');
   const branchCode = passbookCode.slice(1, 3) + (isGiroAccount ? '9' : '8');
   if (!/^[01]\d{4}$/.test(passbookCode) || !hasBranch(bankCode, branchCode)) {
@@ -33,7 +51,7 @@ function convertPassbook(input: BankAccountInput): BankAccountInput {
   if (!(isGiroAccount ? /^\d{1,7}$/ : /^\d{1,7}1$/).test(passbookNumber)) {
     throw new ApiError(
       'INVALID_PASSBOOK_NUMBER',
-      'passbookNumber must be at most 8 digits that end with 1, or at most 7 digits if passbookCode starts with 0',
+      'passbookNumber must be at most 8 digits that end with 1, or at most 7 digits if passbookCode starts with 0, without the middle digit',
       { field: 'passbookNumber' }
     );
   }

@@ -1,6 +1,7 @@
 import zenginBanks, { type ZenginBank, type ZenginEntry } from 'zengin-code';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
+import { FORMER_BANKS } from './formerBanks.js';
 import {
   getFullBankName,
   getFullBranchName,
@@ -16,6 +17,9 @@ import {
 type Bank = Schemas['Bank'];
 type Branch = Schemas['Branch'];
 
+/** The directory omits the kind of most offices: 豊田 is 豊田営業部, and 〇一八 is also 〇一八支店. */
+const OFFICE_SUFFIX = /(?<=\S)(支?店|支所|営業部|出張所|\s+branch)\s*$/i;
+
 function compareCodes(left: ZenginEntry, right: ZenginEntry): number {
   return Number(left.code) - Number(right.code);
 }
@@ -29,14 +33,22 @@ function getZenginBank(bankCode: string): ZenginBank {
 }
 
 function createBankEntry(bank: ZenginBank): SearchEntry<Bank> {
-  const fullName = getFullBankName(bank);
-  return createSearchEntry(
-    { bankCode: bank.code, bankName: fullName.name },
-    {
-      texts: [bank.code, bank.name, fullName.name, ...listBankSynonyms(bank)],
-      readings: [bank.kana, fullName.kana],
-    }
+  const formerBanks = FORMER_BANKS.filter(
+    ({ successorCode }) => successorCode === bank.code
   );
+  const texts: string[] = [];
+  const readings: string[] = [];
+  for (const entry of [bank, ...formerBanks]) {
+    const fullName = getFullBankName(entry);
+    texts.push(
+      entry.code,
+      entry.name,
+      fullName.name,
+      ...listBankSynonyms(entry)
+    );
+    readings.push(entry.kana, fullName.kana);
+  }
+  return createSearchEntry(getBank(bank.code), { texts, readings });
 }
 
 // The largest banks have the lowest codes, except Japan Post Bank.
@@ -84,7 +96,7 @@ export function getBranch(bankCode: string, branchCode: string): Branch {
 export function searchBanks(query: string): Bank[] {
   return searchEntries(
     bankEntries,
-    query.replace(/^\s*bank of\s+|\s+bank\s*$/i, '')
+    query.replace(/^\s*bank of\s+|\s+bank\s*$|株式会社|[(（]株[)）]|㈱/gi, '')
   );
 }
 
@@ -92,5 +104,8 @@ export function searchBranches(bankCode: string, query: string): Branch[] {
   const entries =
     branchEntriesByBankCode.get(bankCode) ?? createBranchEntries(bankCode);
   branchEntriesByBankCode.set(bankCode, entries);
-  return searchEntries(entries, query.replace(/\s+branch\s*$/i, ''));
+  const branches = searchEntries(entries, query);
+  return branches.length > 0
+    ? branches
+    : searchEntries(entries, query.replace(OFFICE_SUFFIX, ''));
 }

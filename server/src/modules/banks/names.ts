@@ -16,17 +16,28 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/ロウキン$/, 'ロウドウキンコ'],
 ];
 
-/** Former names and names in common use that the directory's readings do not produce. */
+/** The trade names of cooperatives, such as JA横浜 for 横浜農協. */
+const TRADE_NAMES: [RegExp, string][] = [
+  [/^(.+)農協$/, 'JA$1'],
+  [/^(.+)(農協|信連)$/, 'JAバンク$1'],
+  [/信金$/, 'しんきん'],
+  [/信組$/, 'しんくみ'],
+  [/労金$/, 'ろうきん'],
+];
+
+/** Names in common use that the directory's readings do not produce. */
 const BANK_SYNONYMS: Record<string, string[]> = {
-  '0005': ['MUFG', 'Mitsubishi UFJ', '三菱東京UFJ銀行'],
+  '0005': ['MUFG', 'Mitsubishi UFJ'],
   '0009': ['SMBC', 'Sumitomo Mitsui'],
   '0010': ['Resona'],
   '0017': ['Saitama Resona'],
   '0034': ['Seven'],
   '0035': ['Sony'],
-  '0038': ['住信SBIネット銀行'],
   '0040': ['Aeon'],
   '0042': ['Lawson'],
+  // These two merged on 2027-01-01, after the directory's latest release.
+  '0120': ['フィデア銀行'],
+  '0121': ['フィデア銀行'],
   [JAPAN_POST_BANK_CODE]: ['Japan Post', '郵便局', '郵貯'],
 };
 
@@ -50,12 +61,11 @@ export function getFullBankName(bank: ZenginEntry): {
     : { name: expandAbbreviation(name), kana: expandAbbreviation(bank.kana) };
 }
 
-/** Includes the trade names of cooperatives: JA横浜 for 横浜農協, 中央ろうきん for 中央労金. */
 export function listBankSynonyms({ code, name }: ZenginEntry): string[] {
-  const tradeName = name
-    .replace(/^(.+)農協$/, 'JA$1')
-    .replace(/労金$/, 'ろうきん');
-  return [tradeName, ...(BANK_SYNONYMS[code] ?? [])];
+  const tradeNames = TRADE_NAMES.filter(([pattern]) => pattern.test(name)).map(
+    ([pattern, tradeName]) => name.replace(pattern, tradeName)
+  );
+  return [...tradeNames, ...(BANK_SYNONYMS[code] ?? [])];
 }
 
 export function getFullBranchName(

@@ -4,6 +4,7 @@ import { toZenginKana } from '../../text/kana.js';
 
 const MAX_RESULT_COUNT = 100;
 const MAX_QUERY_LENGTH = 100;
+const KANJI_DIGITS = '〇一二三四五六七八九';
 
 export interface SearchEntry<Item> {
   item: Item;
@@ -17,11 +18,15 @@ const MATCHERS: ((key: string, term: string) => boolean)[] = [
   (key, term) => key.includes(term),
 ];
 
-/** 自由が丘, 自由ヶ丘 and 自由ケ丘 have one key. */
+/** 自由が丘, 自由ヶ丘 and 自由ケ丘 have one key, as have 第1 and 第一, and ○一八 and 〇一八. */
 function toTextKey(text: string): string {
   return toZenginKana(text)
     .replaceAll('ー', '')
     .replace(/(?<=\p{Script=Han})ガ(?=\p{Script=Han}|$)/gu, 'ケ')
+    .replace(/[○◯]/g, '〇')
+    .replace(/(?<=第)\d|\d(?=丁目)/g, (digit) =>
+      KANJI_DIGITS.charAt(Number(digit))
+    )
     .toLowerCase();
 }
 

@@ -24,7 +24,7 @@ import {
 const CODE_LENGTH = 6;
 const MAX_ATTEMPT_COUNT = 3;
 const COOLDOWN_MS = MINUTE_MS;
-const CODE_LIFETIME_MS = 5 * MINUTE_MS;
+export const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 
 interface CodeRequest {
   /** What the code proves. One subject has one code at a time. */

@@ -19,7 +19,11 @@ import {
   TitleBar,
   XIcon,
 } from '../../ui';
-import { useAccountLink, useOpenBankPage } from '../hooks/useAccountLink';
+import {
+  useAccountLink,
+  useCancelLink,
+  useOpenBankPage,
+} from '../hooks/useAccountLink';
 
 const STATUS_ICONS: Record<
   Schemas['AccountLink']['status'],
@@ -39,6 +43,7 @@ export function LinkResultScreen({
   const { t } = useTranslation();
   const linkQuery = useAccountLink(route.params.linkId);
   const bankPage = useOpenBankPage();
+  const cancellation = useCancelLink();
   const link = linkQuery.data;
   const account = useAccounts().data?.find(({ id }) => id === link?.accountId);
 
@@ -48,10 +53,22 @@ export function LinkResultScreen({
         return undefined;
       case 'pending':
         return (
-          <Button
-            label={t('accounts.reopenBankPage')}
-            onPress={() => bankPage.mutate(link)}
-          />
+          <>
+            <Button
+              label={t('accounts.reopenBankPage')}
+              onPress={() => bankPage.mutate(link)}
+            />
+            <Button
+              variant="secondary"
+              label={t('accounts.cancelLink')}
+              isLoading={cancellation.isPending}
+              onPress={() =>
+                cancellation.mutate(link.accountId, {
+                  onSuccess: navigation.goBack,
+                })
+              }
+            />
+          </>
         );
       case 'linked':
         return (
@@ -88,7 +105,7 @@ export function LinkResultScreen({
           <ListItem {...describeAccount(t, account)} />
         </Card>
       )}
-      <ErrorNotice error={bankPage.error} />
+      <ErrorNotice error={cancellation.error ?? bankPage.error} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LinkedAccount } from '../../../types/api';
 import { formatShortAccount } from '../../../utils/formatAccounts';
 import { ErrorNotice, Notice } from '../../ui';
-import { useStartLink } from '../hooks/useAccountLink';
+import { useCancelLink, useStartLink } from '../hooks/useAccountLink';
 
 interface RelinkNoticeProps {
   account: LinkedAccount;
@@ -12,6 +12,13 @@ interface RelinkNoticeProps {
 export function RelinkNotice({ account }: RelinkNoticeProps): ReactElement {
   const { t } = useTranslation();
   const link = useStartLink();
+  const cancellation = useCancelLink();
+  const isBusy = link.isPending || cancellation.isPending;
+  const cancelAction = {
+    label: t('accounts.cancelLink'),
+    isDisabled: isBusy,
+    onPress: () => cancellation.mutate(account.id),
+  };
   const state = account.status === 'linking' ? 'linking' : 'suspended';
   return (
     <>
@@ -22,11 +29,12 @@ export function RelinkNotice({ account }: RelinkNoticeProps): ReactElement {
         })}
         action={{
           label: t(`accounts.relink.${state}.action`),
-          isDisabled: link.isPending,
+          isDisabled: isBusy,
           onPress: () => link.mutate({ accountId: account.id }),
         }}
+        secondAction={state === 'linking' ? cancelAction : undefined}
       />
-      <ErrorNotice error={link.error} />
+      <ErrorNotice error={cancellation.error ?? link.error} />
     </>
   );
 }

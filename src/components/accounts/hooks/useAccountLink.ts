@@ -4,11 +4,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { readData } from '../../../api/client';
+import { readData, readItems } from '../../../api/client';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { Schemas } from '../../../types/api';
+import type { LinkedAccount, Schemas } from '../../../types/api';
 
 type AccountLink = Schemas['AccountLink'];
 
@@ -49,7 +49,24 @@ export function useOpenBankPage(): UseMutationResult<void, Error, AccountLink> {
   });
 }
 
-/** Starts the bank's authorization for new account details, or again for a listed account. */
+/** Its variable is the id of the account that is being linked. */
+export function useCancelLink(): UseMutationResult<
+  LinkedAccount[],
+  Error,
+  string
+> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (id) =>
+      readItems(
+        api.POST('/accounts/{id}/cancel-link', { params: { path: { id } } })
+      ),
+    onSuccess: (accounts) =>
+      queryClient.setQueryData(queryKeys.accounts, accounts),
+  });
+}
+
+/** Starts the bank's authorization for new account details, or again for a listed account. Leaving the screen meanwhile cancels it. */
 export function useStartLink(): UseMutationResult<
   AccountLink,
   Error,
@@ -58,6 +75,7 @@ export function useStartLink(): UseMutationResult<
   const { api, queryClient } = useRuntime();
   const navigation = useRootNavigation();
   const bankPage = useOpenBankPage();
+  const cancellation = useCancelLink();
 
   function requestLink(target: LinkTarget): Promise<AccountLink> {
     return 'accountId' in target
@@ -76,5 +94,11 @@ export function useStartLink(): UseMutationResult<
     bankPage.mutate(link);
   }
 
-  return useMutation({ mutationFn: requestLink, onSuccess: showLink });
+  return useMutation({
+    mutationFn: requestLink,
+    onSuccess: (link) =>
+      navigation.isFocused()
+        ? showLink(link)
+        : cancellation.mutate(link.accountId),
+  });
 }
