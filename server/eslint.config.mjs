@@ -13,7 +13,7 @@ const MODULE_LAYERS = [
   ['payments', 'transfers', 'tax'],
   ['transactions', 'presentCodes', 'paymentRequests'],
   ['aliases', 'dailyLimits'],
-  ['accounts', 'kyc'],
+  ['idempotency', 'accounts', 'kyc'],
   ['auth', 'fraud'],
   ['sms', 'activities'],
   ['users', 'merchants', 'banks', 'events', 'outbox', 'verification'],

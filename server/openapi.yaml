@@ -12,6 +12,12 @@ info:
     After that it returns the transaction, whatever its `status`: 201 when the call
     created it, and 200 when the `Idempotency-Key` had been used before. After a 5xx,
     such as the 503 of an overloaded server, the result is unknown: finalize the key.
+
+    Every other write takes an optional `Idempotency-Key` header. The repeat of a request
+    that succeeded, with the same token, key and body, gets the first response and costs no
+    attempt. That holds for 24 hours, or for 5 minutes if the response is a
+    `VerificationChallenge` or a `SignInProgress`. A request that failed, or whose body
+    differs, runs again.
 security:
   - sessionToken: []
 
@@ -558,6 +564,15 @@ paths:
         - $ref: '#/components/parameters/Id'
       responses:
         '201': { $ref: '#/components/responses/AccountLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /accounts/{id}/cancel-link:
+    post:
+      operationId: cancelAccountLink
+      summary: End the authorization of an account that is `linking`. One that was linked before returns to `suspended`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/AccountList' }
         default: { $ref: '#/components/responses/Error' }
   /account-links/{id}:
     get:
@@ -1126,6 +1141,7 @@ components:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string, description: Technical English for developers. }
         field: { type: string, description: The request field that was refused. }
+        eraYear: { type: string, description: 'The year of a refused date that its era does not have, such as 昭和70年.' }
         remainingAttemptCount: { type: integer }
         retryAfterSeconds: { type: integer }
         networkMessage: { type: string, description: 'The tax network''s own text, to show as returned.' }
@@ -1173,6 +1189,7 @@ components:
         - PIN_LOCKED
         - PIN_RESET_REQUIRED
         - PIN_TOO_WEAK
+        - PIN_UNCHANGED
         - PIN_ALREADY_SET
         - PIN_RESET_NOT_ALLOWED
         - BIOMETRIC_SECRET_INVALID
@@ -1521,7 +1538,8 @@ components:
     BankAccountInput:
       description: |
         Takes `branchCode` and `accountNumber`. Japan Post Bank (9900) also accepts
-        `passbookCode` (記号) and `passbookNumber` (番号) in their place.
+        `passbookCode` (記号) and `passbookNumber` (番号) in their place. The single digit that is
+        printed between the two is dropped if a dash or a space sets it apart.
       type: object
       required: [bankCode, accountType]
       properties:

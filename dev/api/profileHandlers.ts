@@ -1,3 +1,4 @@
+import type { LinkedAccount } from '../../src/types/api';
 import { createId, createKycCase } from './factories';
 import type { RouteHandlers } from './routes';
 import { createPage, getById, type FakeApiState } from './state';
@@ -6,6 +7,14 @@ const CHALLENGE = { resendAfterSeconds: 60, expiresInSeconds: 300 };
 
 /** Sign-in, identity, accounts and aliases. Every code and credential is accepted. */
 export function createProfileHandlers(state: FakeApiState): RouteHandlers {
+  function removeAccount(accountId: string): {
+    items: LinkedAccount[];
+    nextCursor: null;
+  } {
+    state.accounts = state.accounts.filter(({ id }) => id !== accountId);
+    return createPage(state.accounts);
+  }
+
   return {
     'POST /auth/sms/start': () => CHALLENGE,
     'POST /auth/sms/verify': () => state.signInProgress,
@@ -61,10 +70,8 @@ export function createProfileHandlers(state: FakeApiState): RouteHandlers {
       Object.assign(getById(state.accounts, path.id), body);
       return createPage(state.accounts);
     },
-    'DELETE /accounts/{id}': ({ path }) => {
-      state.accounts = state.accounts.filter(({ id }) => id !== path.id);
-      return createPage(state.accounts);
-    },
+    'DELETE /accounts/{id}': ({ path }) => removeAccount(path.id),
+    'POST /accounts/{id}/cancel-link': ({ path }) => removeAccount(path.id),
 
     'GET /aliases': () => createPage(state.aliases),
     'POST /aliases/email-verifications': () => CHALLENGE,

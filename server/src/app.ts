@@ -20,6 +20,10 @@ import { addBankRoutes } from './modules/banks/routes.js';
 import { addDailyLimitRoutes } from './modules/dailyLimits/routes.js';
 import { addClaimRoutes } from './modules/disputes/routes.js';
 import { addHistoryRoutes } from './modules/history/routes.js';
+import {
+  createSessionEndReplay,
+  createWriteReplay,
+} from './modules/idempotency/middleware.js';
 import { addInboxRoutes } from './modules/inbox/routes.js';
 import { addKycRoutes } from './modules/kyc/routes.js';
 import { paymentHandler, refundHandler } from './modules/payments/handlers.js';
@@ -91,9 +95,11 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/webhooks', createWebhookRouter(dependencies));
   app.use(attachAdmissionSignal);
   app.use(createTokenLimit());
+  app.use(createSessionEndReplay(dependencies));
   app.use(createAuthentication(dependencies));
   app.use(createUploadLimits());
   app.use(createRequestValidator());
+  app.use(createWriteReplay(dependencies));
   app.use(createApiRouter(dependencies));
   app.use(handleError);
   return app;

@@ -5,6 +5,7 @@ import { purgeActivities } from '../modules/activities/repository.js';
 import { purgeFormerCredentials } from '../modules/auth/formerCredentialRepository.js';
 import { purgeSessions } from '../modules/auth/sessionRepository.js';
 import { purgeEvents } from '../modules/events/repository.js';
+import { purgeIdempotentRequests } from '../modules/idempotency/repository.js';
 import { purgeAnnouncements } from '../modules/inbox/announcementRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
@@ -24,6 +25,7 @@ export async function purgeExpiredRows({
 
   await cancelExpiredPinResets(pool, now);
   await purgeVerificationCodes(pool, subtractDays(1));
+  await purgeIdempotentRequests(pool, now);
   await purgeRecipients(pool, now);
   await purgeFormerCredentials(pool, now);
   await purgeOperatorSessions(pool, now);

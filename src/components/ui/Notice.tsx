@@ -19,6 +19,7 @@ interface NoticeProps {
   advice?: string;
   tone?: keyof typeof ICONS;
   action?: ComponentProps<typeof TextButton>;
+  secondAction?: ComponentProps<typeof TextButton>;
 }
 
 export function Notice({
@@ -26,6 +27,7 @@ export function Notice({
   advice,
   tone = 'accent',
   action,
+  secondAction,
 }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
   const isAlert = tone !== 'accent';
@@ -57,6 +59,7 @@ export function Notice({
         {action && (
           <View style={styles.action}>
             <TextButton {...action} />
+            {secondAction && <TextButton {...secondAction} />}
           </View>
         )}
       </View>
@@ -73,5 +76,10 @@ const styles = StyleSheet.create({
   },
   icon: { padding: 2 },
   content: { flex: 1 },
-  action: { alignItems: 'flex-start', marginVertical: -spacing.sm },
+  action: {
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: -spacing.sm,
+  },
 });

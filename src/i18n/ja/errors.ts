@@ -30,13 +30,14 @@ export const errors = {
   INVALID_PIN: '6桁の数字を入力してください',
   INVALID_KANA: 'カタカナかひらがなで入力してください',
   INVALID_BIRTH_DATE: '正しい生年月日を入力してください（例: 19900405）',
+  INVALID_BIRTH_DATE_eraYear: '{{eraYear}}は存在しません。年をご確認ください',
   INVALID_POSTAL_CODE: '7桁の郵便番号を入力してください',
   INVALID_IMAGE: '写真を読み込めませんでした。撮り直してください',
   INVALID_BRANCH: '該当する支店がありません。入力内容をご確認ください',
   INVALID_ACCOUNT_NUMBER: '7桁までの数字で入力してください',
   INVALID_PASSBOOK_CODE: '0か1で始まる5桁の数字を入力してください',
   INVALID_PASSBOOK_NUMBER:
-    '通帳の番号をご確認ください（総合口座は末尾が1です）',
+    '記号との間の1桁を除いて入力してください（総合口座は末尾が1です）',
   CODE_INCORRECT: 'コードが違います（残り{{remainingAttemptCount}}回）',
   CODE_LOCKED:
     '3回間違えたため、無効になりました。\n新しいコードを受け取ってください。',
