@@ -1,4 +1,9 @@
-import { getSlipKey, parseSlipCode } from '../../src/modules/tax/elqr.js';
+import {
+  getBillKey,
+  parseSlipCode,
+  WHOLE_YEAR_PERIOD,
+  type SlipCode,
+} from '../../src/modules/tax/elqr.js';
 import { toJapanTime } from '../../src/time.js';
 import type { Schemas } from '../../src/types/api.js';
 import type { GatewaySchemas, Outcome } from '../../src/types/gateway.js';
@@ -27,8 +32,35 @@ const TAX_TYPES: Record<string, Schemas['TaxType']> = {
 export const EXPIRED_SLIP_MESSAGE =
   'この納付書は取扱期限を過ぎています。発行元の自治体にお問い合わせください。';
 
+function getSlipKey(slip: SlipCode): string {
+  return [
+    slip.institutionCode,
+    slip.paymentNumber,
+    slip.confirmationNumber,
+    slip.taxItemNumber,
+    slip.fiscalYear,
+    slip.period,
+  ].join('-');
+}
+
+/**
+ * A payment at a counter also covers the slips that overlap it. A payment through the gateway
+ * covers only its own slip, so that tests exercise the server's check for overlaps.
+ */
+function isSlipPaid({ state }: Sandbox, slip: SlipCode): boolean {
+  const paidPeriods = state.counterPaidPeriods.get(getBillKey(slip)) ?? [];
+  return (
+    state.paidSlips.get(getSlipKey(slip)) ??
+    paidPeriods.some(
+      (period) =>
+        period === slip.period ||
+        [period, slip.period].includes(WHOLE_YEAR_PERIOD)
+    )
+  );
+}
+
 export function inquireSlip(
-  { state, clock }: Sandbox,
+  sandbox: Sandbox,
   qrPayload: string
 ): GatewaySchemas['SlipInquiry'] {
   const slip = parseSlipCode(qrPayload);
@@ -36,10 +68,11 @@ export function inquireSlip(
   if (!taxType) {
     return { status: 'unsupported' };
   }
-  if (state.paidSlips.get(getSlipKey(slip))) {
+  if (isSlipPaid(sandbox, slip)) {
     return { status: 'paid' };
   }
-  if (slip.lastAcceptedDate < toJapanTime(clock.now()).format('YYYY-MM-DD')) {
+  const today = toJapanTime(sandbox.clock.now()).format('YYYY-MM-DD');
+  if (slip.lastAcceptedDate < today) {
     return { status: 'refused', message: EXPIRED_SLIP_MESSAGE };
   }
   return {
@@ -50,8 +83,11 @@ export function inquireSlip(
   };
 }
 
-export function markSlipPaid({ state }: Sandbox, qrPayload: string): void {
-  state.paidSlips.set(getSlipKey(parseSlipCode(qrPayload)), true);
+export function payAtCounter({ state }: Sandbox, qrPayload: string): void {
+  const slip = parseSlipCode(qrPayload);
+  const billKey = getBillKey(slip);
+  const paidPeriods = state.counterPaidPeriods.get(billKey) ?? [];
+  state.counterPaidPeriods.set(billKey, [...paidPeriods, slip.period]);
 }
 
 export function executeTaxPayment(
@@ -67,12 +103,13 @@ export function executeTaxPayment(
       inquiry.status === 'paid' ? 'TAX_SLIP_ALREADY_PAID' : 'DECLINED'
     );
   }
+  const slip = parseSlipCode(request.qrPayload);
   const outcome = debitAccount(sandbox, {
     ...request,
-    amountYen: parseSlipCode(request.qrPayload).amountYen,
+    amountYen: slip.amountYen,
   });
   if (outcome.status === 'accepted') {
-    markSlipPaid(sandbox, request.qrPayload);
+    sandbox.state.paidSlips.set(getSlipKey(slip), true);
   }
   return outcome;
 }

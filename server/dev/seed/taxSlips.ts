@@ -6,6 +6,7 @@ import {
   ELQR_LENGTH,
   ELQR_PREFIX,
 } from '../../src/modules/tax/elqr.js';
+import type { GatewaySchemas } from '../../src/types/gateway.js';
 import { TAX_ITEM_NUMBERS } from '../sandbox/taxNetwork.js';
 
 export const testSlipSchema = z
@@ -83,4 +84,14 @@ export function createSlipPayload({
   ];
   const payload = segments.reduce(overwriteDigits, '0'.repeat(ELQR_LENGTH));
   return overwriteDigits(payload, formatField('crc', computeSlipCrc(payload)));
+}
+
+/** Returns the eL番号 as a slip prints it. */
+export function formatElNumber(slip: GatewaySchemas['ElNumber']): string {
+  return [
+    slip.institutionCode,
+    slip.paymentNumber,
+    slip.confirmationNumber,
+    slip.taxItemNumber,
+  ].join('-');
 }

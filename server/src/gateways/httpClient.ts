@@ -11,6 +11,8 @@ interface GatewayRequest<Result> {
   path: string;
   body?: object;
   responseSchema: z.ZodType<Result>;
+  /** Replaces the client's timeout. */
+  timeoutMs?: number;
 }
 
 export type SendRequest = <Result>(
@@ -30,7 +32,7 @@ export function createHttpClient({
   dispatcher,
   baseUrl,
   apiKey,
-  timeoutMs,
+  timeoutMs: defaultTimeoutMs,
 }: HttpClientOptions): SendRequest {
   const { origin, pathname } = new URL(baseUrl);
   const basePath = pathname.replace(/\/$/, '');
@@ -39,7 +41,13 @@ export function createHttpClient({
     'content-type': 'application/json',
   };
 
-  return async function sendRequest({ method, path, body, responseSchema }) {
+  return async function sendRequest({
+    method,
+    path,
+    body,
+    responseSchema,
+    timeoutMs = defaultTimeoutMs,
+  }) {
     const controller = new AbortController();
     const timer = setTimeout(
       () => controller.abort(new Error(`No response in ${timeoutMs} ms`)),

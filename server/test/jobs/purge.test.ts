@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
+import { createSlipPayload } from '../../dev/seed/taxSlips.js';
 import { purgeExpiredRows } from '../../src/jobs/purge.js';
 import { DAY_MS, HOUR_MS } from '../../src/time.js';
-import { createMerchant, createUser, postPayment } from '../support/clients.js';
+import {
+  createMerchant,
+  createUser,
+  postPayment,
+  postSubmission,
+} from '../support/clients.js';
 import { advanceClock } from '../support/sandbox.js';
 import { generatePhone, requestSmsCode, signIn } from '../support/signIn.js';
 import { selectStoredRows } from '../support/storedRows.js';
@@ -41,6 +47,23 @@ describe('the purge job', () => {
       table: 'present_codes',
       expiredAfterMs: 2 * DAY_MS,
       createRow: async () => createPresentCode(await createUser()),
+    },
+    {
+      table: 'tax_bill_locks',
+      expiredAfterMs: 2 * DAY_MS,
+      createRow: async () =>
+        postSubmission(await createUser(), '/tax-payments', {
+          qrPayload: createSlipPayload(),
+        }).expect(201),
+    },
+    {
+      table: 'saved_tax_slips',
+      expiredAfterMs: 731 * DAY_MS,
+      createRow: async () =>
+        (await createUser()).api
+          .post('/tax-slips')
+          .send({ qrPayload: createSlipPayload({ fiscalYear: 2098 }) })
+          .expect(201),
     },
     { table: 'sessions', expiredAfterMs: 121 * DAY_MS, createRow: createUser },
     { table: 'events', expiredAfterMs: 92 * DAY_MS, createRow: createUser },

@@ -6,6 +6,7 @@ import { isCalendarDate } from '../../time.js';
 
 export const ELQR_PREFIX = '00020101021227960005138000183';
 export const ELQR_LENGTH = 255;
+export const WHOLE_YEAR_PERIOD = '00';
 
 export const ELQR_FIELDS = {
   amount: { offset: 42, width: 11 },
@@ -90,14 +91,12 @@ export function parseSlipCode(qrPayload: string): SlipCode {
   };
 }
 
-/** Identifies the debt. A reissued slip with another due date has the same key. */
-export function getSlipKey(slip: SlipCode): string {
+/** Slips of one bill overlap if their periods are equal, or if either is the whole year. */
+export function getBillKey(slip: SlipCode): string {
   return [
     slip.institutionCode,
     slip.paymentNumber,
-    slip.confirmationNumber,
     slip.taxItemNumber,
     slip.fiscalYear,
-    slip.period,
   ].join('-');
 }

@@ -1,27 +1,47 @@
-import type { TaxPaymentDetails } from '../../types/transaction.js';
+import type { Connection } from '../../db/queries.js';
+import type {
+  TaxPaymentDetails,
+  Transaction,
+} from '../../types/transaction.js';
 import type { TransactionHandler } from '../../types/transactionHandler.js';
-import { getSlipKey, parseSlipCode } from './elqr.js';
+import { getBillKey, parseSlipCode } from './elqr.js';
 import {
-  clearSlipReservation,
-  findSlipPaymentStatus,
   insertTaxPayment,
+  listOverlappingPayments,
+  lockBill,
+  updateSlipReservation,
 } from './repository.js';
-import { createSlipTakenError } from './service.js';
+import { assertSlipUnreserved } from './service.js';
+
+/** Reserves the slip of a stored payment that has no reservation, or throws if an overlapping slip is reserved. */
+async function reserveSlip(
+  connection: Connection,
+  { id, details, createdAt }: Transaction<TaxPaymentDetails>
+): Promise<void> {
+  const slip = parseSlipCode(details.qrPayload);
+  // Two users hold different user locks, so the bill's lock decides between them.
+  await lockBill(connection, getBillKey(slip), createdAt);
+  await assertSlipUnreserved(connection, slip);
+  await updateSlipReservation(connection, id, getBillKey(slip));
+}
 
 export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
   network: 'tax',
 
   async insertDetails(connection, transaction) {
-    const slipKey = getSlipKey(parseSlipCode(transaction.details.qrPayload));
-    // Two users hold different user locks, so the unique index decides between them.
-    if (!(await insertTaxPayment(connection, transaction, slipKey))) {
-      throw createSlipTakenError(
-        await findSlipPaymentStatus(connection, slipKey)
-      );
-    }
+    await insertTaxPayment(connection, transaction);
+    await reserveSlip(connection, transaction);
   },
 
-  async recheckPayee({ gateways }, { details: { qrPayload } }) {
+  async recheckPayee({ pool, gateways }, { details: { qrPayload } }) {
+    // A hold that schema 8 stored may overlap a payment that has been submitted.
+    const payments = await listOverlappingPayments(
+      pool,
+      parseSlipCode(qrPayload)
+    );
+    if (payments.some(({ isUnderReview }) => !isUnderReview)) {
+      return 'TAX_SLIP_ALREADY_PAID';
+    }
     const { status } = await gateways.tax.inquireSlip({ qrPayload });
     if (status === 'payable') {
       return undefined;
@@ -39,7 +59,7 @@ export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
 
   async handleResult(connection, { id, status }) {
     if (status === 'failed') {
-      await clearSlipReservation(connection, id);
+      await updateSlipReservation(connection, id, null);
     }
   },
 };

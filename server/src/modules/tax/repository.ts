@@ -1,7 +1,8 @@
+import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
-  insertUnlessDuplicate,
   selectRow,
+  selectRows,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
@@ -9,36 +10,47 @@ import type {
   TaxPaymentDetails,
   Transaction,
 } from '../../types/transaction.js';
+import { getBillKey, WHOLE_YEAR_PERIOD, type SlipCode } from './elqr.js';
 
-/** Returns the status of the slip's payment that has not failed, if there is one. */
-export async function findSlipPaymentStatus(
+/** Lists the pending and completed payments, by any user, of the slips that overlap `slip`. */
+export function listOverlappingPayments(
   database: Queryable,
-  slipKey: string
-): Promise<Transaction['status'] | undefined> {
-  const row = await selectRow<Pick<Transaction, 'status'>>(
+  slip: SlipCode
+): Promise<Pick<Transaction, 'status' | 'isUnderReview'>[]> {
+  return selectRows(
     database,
-    `SELECT status FROM tax_payments JOIN transactions ON transactions.id = transaction_id
-     WHERE reserved_slip_key = ?`,
-    [slipKey]
+    `SELECT status, is_under_review AS isUnderReview
+     FROM tax_payments JOIN transactions ON transactions.id = transaction_id
+     WHERE reserved_bill_key = ? AND (period = ? OR '${WHOLE_YEAR_PERIOD}' IN (period, ?))`,
+    [getBillKey(slip), slip.period, slip.period]
   );
-  return row?.status;
 }
 
-/** Returns false if the slip has a payment that has not failed. */
-export function insertTaxPayment(
+export async function findLastTaxAccountId(
+  database: Queryable,
+  userId: string
+): Promise<string | undefined> {
+  const row = await selectRow<Pick<Transaction, 'accountId'>>(
+    database,
+    `SELECT account_id AS accountId FROM transactions FORCE INDEX (user_history)
+     WHERE user_id = ? AND history_type = 'taxPayment' AND status = 'completed'
+     ORDER BY created_at DESC LIMIT 1`,
+    [userId]
+  );
+  return row?.accountId;
+}
+
+export async function insertTaxPayment(
   connection: Connection,
-  { id, details }: Transaction<TaxPaymentDetails>,
-  slipKey: string
-): Promise<boolean> {
-  return insertUnlessDuplicate(
+  { id, details }: Transaction<TaxPaymentDetails>
+): Promise<void> {
+  await executeStatement(
     connection,
-    `INSERT INTO tax_payments (transaction_id, reserved_slip_key, qr_payload, tax_type,
-       includes_city_planning_tax, municipality_code, municipality_name, payment_number,
-       fiscal_year, period, due_date)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO tax_payments (transaction_id, qr_payload, tax_type, includes_city_planning_tax,
+       municipality_code, municipality_name, payment_number, fiscal_year, period, due_date)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       id,
-      slipKey,
       details.qrPayload,
       details.taxType,
       details.includesCityPlanningTax,
@@ -52,13 +64,40 @@ export function insertTaxPayment(
   );
 }
 
-export async function clearSlipReservation(
+/** A `billKey` of null frees the payment's slip. */
+export async function updateSlipReservation(
   connection: Connection,
-  transactionId: string
+  transactionId: string,
+  billKey: string | null
 ): Promise<void> {
   await executeStatement(
     connection,
-    'UPDATE tax_payments SET reserved_slip_key = NULL WHERE transaction_id = ?',
-    [transactionId]
+    'UPDATE tax_payments SET reserved_bill_key = ? WHERE transaction_id = ?',
+    [billKey, transactionId]
+  );
+}
+
+/** Holds the bill's lock until the commit. Take it after the user lock. */
+export async function lockBill(
+  connection: Connection,
+  billKey: string,
+  now: Date
+): Promise<void> {
+  await executeStatement(
+    connection,
+    `INSERT INTO tax_bill_locks (bill_key, locked_at) VALUES (?, ?) AS new
+     ON DUPLICATE KEY UPDATE locked_at = new.locked_at`,
+    [billKey, now]
+  );
+}
+
+export function purgeBillLocks(
+  database: Queryable,
+  lockedBefore: Date
+): Promise<void> {
+  return deleteInBatches(
+    database,
+    'DELETE FROM tax_bill_locks WHERE locked_at < ?',
+    [lockedBefore]
   );
 }

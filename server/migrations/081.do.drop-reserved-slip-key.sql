@@ -1,0 +1,1 @@
+ALTER TABLE tax_payments DROP COLUMN reserved_slip_key;
