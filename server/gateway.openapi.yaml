@@ -138,6 +138,20 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SlipInquiry' }
+  /tax/slip-searches:
+    post:
+      operationId: searchSlips
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ElNumber' }
+      responses:
+        '200':
+          description: The slips that have the number, whether or not they are paid.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SlipSearchResult' }
   /tax/payments:
     post:
       operationId: submitTaxPayment
@@ -369,12 +383,26 @@ components:
         - type: object
           required: [status]
           properties:
-            status: { type: string, enum: [paid, unsupported] }
+            status: { type: string, enum: [paid, unsupported], description: '`paid` may also mean that a slip for an overlapping period of the bill is paid.' }
         - type: object
           required: [status, message]
           properties:
             status: { type: string, enum: [refused] }
             message: { type: string, maxLength: 500, description: Text for the payer. }
+    ElNumber:
+      description: The four parts of a slip's eL番号, padded with leading zeros.
+      type: object
+      required: [institutionCode, paymentNumber, confirmationNumber, taxItemNumber]
+      properties:
+        institutionCode: { type: string, pattern: '^\d{5}$' }
+        paymentNumber: { type: string, pattern: '^\d{20}$' }
+        confirmationNumber: { type: string, pattern: '^\d{6}$' }
+        taxItemNumber: { type: string, pattern: '^\d{3}$' }
+    SlipSearchResult:
+      type: object
+      required: [qrPayloads]
+      properties:
+        qrPayloads: { type: array, maxItems: 100, items: { type: string }, description: The eL-QR payload of each slip. }
     TaxPaymentRequest:
       type: object
       required: [reference, bankToken, qrPayload]

@@ -785,6 +785,59 @@ paths:
         '200': { $ref: '#/components/responses/AliasList' }
         default: { $ref: '#/components/responses/Error' }
 
+  /tax-slips:
+    get:
+      operationId: listSavedTaxSlips
+      description: A slip leaves the list when it, or one that overlaps it, is paid by anyone, in Jikapay or elsewhere.
+      responses:
+        '200':
+          description: The user's unpaid saved slips, by due date. All of them are on one page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedTaxSlipList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: saveTaxSlip
+      description: |
+        Saves a slip that can be paid now, up to 100 unpaid ones. It replaces a saved slip of the
+        same bill and period.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [qrPayload]
+              properties:
+                qrPayload: { $ref: '#/components/schemas/QrPayload' }
+      responses:
+        '201':
+          description: The saved slip.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedTaxSlip' }
+        default: { $ref: '#/components/responses/Error' }
+  /tax-slips/search:
+    get:
+      operationId: searchTaxSlips
+      description: Finds slips by the four parts of their eL番号, as typed.
+      parameters:
+        - { name: institutionCode, in: query, required: true, allowReserved: true, description: 収納機関番号, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: paymentNumber, in: query, required: true, allowReserved: true, description: 納付番号, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: confirmationNumber, in: query, required: true, allowReserved: true, description: 確認番号, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: taxItemNumber, in: query, required: true, allowReserved: true, description: 納付区分, schema: { $ref: '#/components/schemas/TypedText' } }
+      responses:
+        '200':
+          description: At least one slip, by due date. Resolving a slip tells whether it can be paid.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/TaxSlipMatch' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
   /tax-slips/resolve:
     get:
       operationId: resolveTaxSlip
@@ -796,6 +849,14 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ResolvedTaxSlip' }
+        default: { $ref: '#/components/responses/Error' }
+  /tax-slips/{id}:
+    delete:
+      operationId: deleteSavedTaxSlip
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The saved slip is deleted. }
         default: { $ref: '#/components/responses/Error' }
   /tax-payments:
     post:
@@ -1236,6 +1297,9 @@ components:
         - TAX_SLIP_ALREADY_PAID
         - TAX_SLIP_IN_PROGRESS
         - TAX_SLIP_REFUSED
+        - TAX_SLIP_NOT_FOUND
+        - TAX_SLIP_LIMIT_REACHED
+        - INVALID_EL_NUMBER
     FailureCode:
       description: Why a transaction failed. No money moved.
       type: string
@@ -1684,12 +1748,11 @@ components:
         verified: { type: boolean, description: False until the transfer network confirms the alias and its account. }
 
     TaxType: { type: string, enum: [fixedProperty, cityPlanning, automobile, lightVehicle] }
-    TaxSlip:
+    PrintedTaxSlip:
+      description: The fields that a slip's code holds.
       type: object
-      required: [taxType, includesCityPlanningTax, municipalityCode, municipalityName, paymentNumber, fiscalYear, period, dueDate, amountYen]
+      required: [municipalityCode, municipalityName, paymentNumber, fiscalYear, period, dueDate, amountYen]
       properties:
-        taxType: { $ref: '#/components/schemas/TaxType' }
-        includesCityPlanningTax: { type: boolean }
         municipalityCode: { type: string }
         municipalityName: { type: string }
         paymentNumber: { type: string }
@@ -1697,6 +1760,37 @@ components:
         period: { type: string, description: 'Two digits. `00` is the whole year.' }
         dueDate: { $ref: '#/components/schemas/CalendarDate' }
         amountYen: { $ref: '#/components/schemas/AmountYen' }
+    TaxSlip:
+      allOf:
+        - $ref: '#/components/schemas/PrintedTaxSlip'
+        - type: object
+          required: [taxType, includesCityPlanningTax]
+          properties:
+            taxType: { $ref: '#/components/schemas/TaxType' }
+            includesCityPlanningTax: { type: boolean }
+    TaxSlipMatch:
+      allOf:
+        - $ref: '#/components/schemas/PrintedTaxSlip'
+        - type: object
+          required: [qrPayload]
+          properties:
+            qrPayload: { $ref: '#/components/schemas/QrPayload' }
+    SavedTaxSlip:
+      allOf:
+        - $ref: '#/components/schemas/TaxSlip'
+        - type: object
+          required: [id, qrPayload, isPaymentPending]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            qrPayload: { $ref: '#/components/schemas/QrPayload' }
+            isPaymentPending: { type: boolean, description: 'True while a payment of the slip, or of one that overlaps it, has no result.' }
+    SavedTaxSlipList:
+      type: object
+      required: [items, nextCursor, lastUsedAccountId]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SavedTaxSlip' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        lastUsedAccountId: { type: string, nullable: true, description: The account of the user's latest completed tax payment. }
     ResolvedTaxSlip:
       allOf:
         - $ref: '#/components/schemas/TaxSlip'

@@ -14,6 +14,8 @@ export type RateLimiters = Record<
   | 'freezesPerPhoneAndAddress'
   | 'freezesPerPhone'
   | 'freezesPerAddress'
+  | 'taxSlipSearchesPerUser'
+  | 'taxSlipRefreshesPerUser'
   | 'unknownPresentCodesPerMerchant'
   | 'operatorSignInsPerUsername'
   | 'operatorSignInsPerAddress',
@@ -48,6 +50,8 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     freezesPerPhoneAndAddress: createLimiter('freeze', 5, HOUR_MS),
     freezesPerPhone: createLimiter('freezePhone', 15, HOUR_MS),
     freezesPerAddress: createLimiter('freezeAddress', 30, HOUR_MS),
+    taxSlipSearchesPerUser: createLimiter('slipSearch', 20, HOUR_MS),
+    taxSlipRefreshesPerUser: createLimiter('slipRefresh', 60, HOUR_MS),
     unknownPresentCodesPerMerchant: createLimiter('charge', 20, MINUTE_MS),
     operatorSignInsPerUsername: createLimiter('operator', 5, 15 * MINUTE_MS),
     operatorSignInsPerAddress: createLimiter('console', 30, 15 * MINUTE_MS),

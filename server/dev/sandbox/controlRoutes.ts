@@ -10,14 +10,15 @@ import {
 } from '../../src/modules/transactions/holdService.js';
 import { createTestMerchant, testMerchantSchema } from '../seed/merchants.js';
 import { listSampleCodes } from '../seed/sampleCodes.js';
-import { createSlipPayload, testSlipSchema } from '../seed/taxSlips.js';
+import { testSlipSchema } from '../seed/taxSlips.js';
 import { createTestUser, testUserSchema } from '../seed/users.js';
 import { revokeConsents } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
 import { listMessages } from './inbox.js';
 import { getLinkedAccountKey } from './ledger.js';
 import { SAMPLE_REJECT_REASON } from './reviewer.js';
-import { markSlipPaid } from './taxNetwork.js';
+import { payAtCounter } from './taxNetwork.js';
+import { issueSlip } from './taxSlipSearch.js';
 import { callMerchantApi } from './terminal.js';
 import { returnTransfer } from './transferNetwork.js';
 
@@ -73,9 +74,9 @@ export function createControlRouter(sandbox: Sandbox): Router {
   addCall('post', '/merchants', testMerchantSchema, (input) =>
     createTestMerchant(sandbox, input)
   );
-  addCall('post', '/tax-slips', testSlipSchema, (input) => ({
-    qrPayload: createSlipPayload(input),
-  }));
+  addCall('post', '/tax-slips', testSlipSchema, (input) =>
+    issueSlip(sandbox, input)
+  );
   addCall('get', '/sample-codes', z.object({}), () =>
     toSinglePage(listSampleCodes())
   );
@@ -150,7 +151,7 @@ export function createControlRouter(sandbox: Sandbox): Router {
     'post',
     '/counter-payments',
     z.object({ qrPayload: z.string() }),
-    ({ qrPayload }) => markSlipPaid(sandbox, qrPayload)
+    ({ qrPayload }) => payAtCounter(sandbox, qrPayload)
   );
 
   addCall(

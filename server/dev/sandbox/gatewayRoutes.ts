@@ -12,6 +12,7 @@ import { storeMessage } from './inbox.js';
 import type { Instruction } from './state.js';
 import { finalizeReference, receiveInstruction } from './submissions.js';
 import { inquireSlip } from './taxNetwork.js';
+import { searchSlips } from './taxSlipSearch.js';
 import {
   deregisterAlias,
   lookUpRecipient,
@@ -122,6 +123,10 @@ export function createGatewayRouter(sandbox: Sandbox): Router {
   router.post(
     '/tax/slip-inquiries',
     createHandler(({ body }) => inquireSlip(sandbox, body.qrPayload))
+  );
+  router.post(
+    '/tax/slip-searches',
+    createHandler(({ body }) => searchSlips(sandbox, body))
   );
   router.post('/tax/payments', createInstructionHandler('taxPayment'));
 

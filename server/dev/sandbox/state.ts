@@ -100,6 +100,10 @@ export interface SandboxState {
   externalAliasNames: Collection<string>;
   /** By slip key. */
   paidSlips: Collection<true>;
+  /** By bill key. */
+  counterPaidPeriods: Collection<string[]>;
+  /** By payload. */
+  issuedSlips: Collection<{ qrPayload: string; elNumber: string }>;
   /** By user id. The reviewer stand-in leaves these users' cases pending. */
   manuallyReviewedUsers: Collection<true>;
   /** By digits. The phone and account numbers that were generated for test users. */
@@ -132,6 +136,8 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
     aliases: store.openCollection('aliases'),
     externalAliasNames: store.openCollection('externalAliasNames'),
     paidSlips: store.openCollection('paidSlips'),
+    counterPaidPeriods: store.openCollection('counterPaidPeriods'),
+    issuedSlips: store.openCollection('issuedSlips'),
     manuallyReviewedUsers: store.openCollection('manuallyReviewedUsers'),
     generatedNumbers: store.openCollection('generatedNumbers'),
     ledger: store.openCollection('ledger'),

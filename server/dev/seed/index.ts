@@ -2,6 +2,7 @@ import { findUserBySignInPhone } from '../../src/modules/users/repository.js';
 import { parsePhone } from '../../src/text/phone.js';
 import type { Sandbox } from '../sandbox/context.js';
 import { createTestMerchant, SAMPLE_MERCHANTS } from './merchants.js';
+import { seedSavedSlips } from './savedSlips.js';
 import { createTestUser, type TestUserOptions } from './users.js';
 
 export const SEEDED_PHONES = {
@@ -35,7 +36,10 @@ export async function seedOnce(sandbox: Sandbox): Promise<void> {
         parsePhone(user.phone, 'phone')
       ))
     ) {
-      await createTestUser(sandbox, user);
+      const { token } = await createTestUser(sandbox, user);
+      if (user.hasHistory) {
+        await seedSavedSlips(sandbox, token);
+      }
     }
   }
   state.updateSettings({ isSeeded: true });

@@ -9,6 +9,8 @@ import { purgeIdempotentRequests } from '../modules/idempotency/repository.js';
 import { purgeAnnouncements } from '../modules/inbox/announcementRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
+import { purgeBillLocks } from '../modules/tax/repository.js';
+import { purgeSavedSlips } from '../modules/tax/savedSlipRepository.js';
 import { purgeRecipients } from '../modules/transfers/recipientRepository.js';
 import { purgeVerificationCodes } from '../modules/verification/repository.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
@@ -28,6 +30,8 @@ export async function purgeExpiredRows({
   await purgeIdempotentRequests(pool, now);
   await purgeRecipients(pool, now);
   await purgeFormerCredentials(pool, now);
+  await purgeBillLocks(pool, subtractDays(1));
+  await purgeSavedSlips(pool, subtractDays(730));
   await purgeOperatorSessions(pool, now);
   // Expired codes and tokens are kept for a while, so that a refusal can name the reason.
   await purgePresentCodes(pool, subtractDays(1));

@@ -24,7 +24,7 @@ export interface Intent {
   merchant?: TestMerchant;
   /** Set for a transfer to a Jikapay user. */
   recipient?: User;
-  /** The tax slip or present code that is paid. */
+  /** The tax bill or present code that is paid. */
   singleUseCode?: string;
   amountYen: number;
   path: string;

@@ -89,5 +89,9 @@ export const errors = {
   TAX_TYPE_UNSUPPORTED: "This tax type isn't supported",
   TAX_SLIP_ALREADY_PAID: 'Already paid',
   TAX_SLIP_IN_PROGRESS: 'A payment is in progress',
+  TAX_SLIP_NOT_FOUND: 'No slip has this eL number. Check all four parts.',
+  TAX_SLIP_LIMIT_REACHED:
+    'You can save up to 100 slips. Pay or delete one to save another.',
+  INVALID_EL_NUMBER: 'Use digits only, and check how many there are',
   TAX_SLIP_REFUSED: "This slip can't be paid",
 };

@@ -101,5 +101,10 @@ export const errors = {
   TAX_TYPE_UNSUPPORTED: 'この税目には対応していません',
   TAX_SLIP_ALREADY_PAID: '納付済みです',
   TAX_SLIP_IN_PROGRESS: '納付の手続き中です',
+  TAX_SLIP_NOT_FOUND:
+    'このeL番号の納付書は見つかりません。4つの番号をご確認ください。',
+  TAX_SLIP_LIMIT_REACHED:
+    '保存できる納付書は100件までです。納付または削除してから保存してください。',
+  INVALID_EL_NUMBER: '桁数を確認し、数字で入力してください',
   TAX_SLIP_REFUSED: 'この納付書は使えません',
 };

@@ -7,6 +7,7 @@ import { listAccounts } from '../accounts/repository.js';
 import { runWithCredential } from '../auth/credentialService.js';
 import type { RevokeReason, Session } from '../auth/sessionRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
+import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
 import {
   hasPendingTransactions,
   retainTransactions,
@@ -32,6 +33,7 @@ export async function closeUserRecord(
     deletedAt: now,
     pinHash: null,
   });
+  await deleteUserSavedSlips(connection, user.id);
   await retainKycCases(connection, user.id, getRetentionEnd(now));
   await retainTransactions(connection, user.id, getRetentionEnd(now));
 }

@@ -92,7 +92,7 @@ export function* checkSingleUseCodes(snapshot: Snapshot): Iterable<string> {
       .filter(({ status }) => status !== 'failed')
       .map(({ id }) => id);
     if (transactionIds.length > 1) {
-      yield `Transactions [${transactionIds}] pay the same slip or present code`;
+      yield `Transactions [${transactionIds}] pay overlapping slips or the same present code`;
     }
   }
 }
