@@ -2,9 +2,9 @@ import {
   enableBiometrics,
   generatePhone,
   requestSmsCode,
-  submitIdentity,
   verifyPhone,
 } from '../support/flows';
+import { submitIdentity } from '../support/identity';
 import { test } from './support/fixtures';
 import { toPattern } from './support/texts';
 
@@ -76,13 +76,14 @@ test('signing in without an approved identity', async ({
   const { auth, pin } = app.texts;
   const user = await sandbox.createUser({ kycStatus: 'none' });
   await app.launch();
-  await verifyPhone(app, sandbox, user.phone);
-  await screens.captureState('auth-sign-in', auth.signInPin);
-
   await screens.captureQueryStates(
     'auth-pin-reset',
     '**/api/auth/pin-reset',
-    () => app.pressButton(pin.forgotten)
+    async () => {
+      await verifyPhone(app, sandbox, user.phone);
+      await screens.captureState('auth-sign-in', auth.signInPin);
+      await app.pressButton(pin.forgotten);
+    }
   );
   await screens.captureState('auth-pin-reset-restart', pin.restartTitle);
 });
@@ -126,6 +127,12 @@ test('the lock screen and a forgotten PIN', async ({
     app.texts.kyc.statuses.pending.title
   );
 
+  await app.pressButton(app.texts.common.back);
+  await app.pressButton(app.texts.common.close);
+  await screens.captureState('auth-pin-reset-discard', pin.abandonResetTitle);
+
+  await app.pressButton(app.texts.common.cancel);
+  await app.pressButton(pin.forgotten);
   await sandbox.post('/kyc-decisions', {
     userId: user.userId,
     status: 'approved',

@@ -1,3 +1,9 @@
+import {
+  chooseDocument,
+  completeStep,
+  fillDeclaration,
+  selectOption,
+} from '../support/identity';
 import { test } from './support/fixtures';
 
 test('the identity form', async ({ app, screens, sandbox, page }) => {
@@ -9,11 +15,18 @@ test('the identity form', async ({ app, screens, sandbox, page }) => {
   await screens.captureState('kyc-introduction', kyc.start);
 
   await app.pressButton(kyc.start);
+  await chooseDocument(app);
+  await fillDeclaration(app);
+  await completeStep(app, 'declaration');
   await screens.captureState('kyc-applicant', kyc.hints.fullName);
 
   await app.pressButton(common.next);
   await screens.captureState('kyc-applicant-invalid', kyc.checkFields);
 
+  await app.fillField(kyc.fields.postalCode, '618-0000');
+  await screens.captureState('kyc-areas', kyc.chooseArea);
+
+  await selectOption(app, '島本町');
   await app.fillField(kyc.fields.fullName, '山田 太郎');
   await app.fillField(kyc.fields.fullNameKana, 'ヤマダ タロウ');
   await app.fillField(kyc.fields.birthDate, '19900405');
@@ -24,14 +37,16 @@ test('the identity form', async ({ app, screens, sandbox, page }) => {
   await app.fillField(kyc.fields.postalCode, '2310005');
   await screens.captureKeyboardState('kyc-applicant', kyc.fields.address);
 
-  await app.pressButton(common.back);
+  for (const step of ['applicant', 'declaration', 'method']) {
+    await app.getText(kyc.steps[step]).waitFor();
+    await app.pressButton(common.back);
+  }
   await screens.captureState('kyc-discard', kyc.discardTitle);
 
   await app.pressButton(common.cancel);
-  await app.pressButton(common.next);
-  await screens.captureState('kyc-document', kyc.documentInstruction);
-
-  await app.pressButton(common.next);
+  for (const step of ['method', 'declaration', 'applicant']) {
+    await completeStep(app, step);
+  }
   for (const [kind, instruction] of Object.entries(kyc.photoInstructions)) {
     await screens.captureState(`kyc-${kind}`, instruction);
     await app.pressButton(kyc.takePhoto);
@@ -98,11 +113,9 @@ test('a rejected case and a camera failure', async ({
   await screens.captureState('kyc-status-rejected', kyc.resubmit);
 
   await app.pressButton(kyc.resubmit);
-  await app.pressButton(common.next);
-  await page
-    .getByRole('radio', { name: kyc.documentTypes.myNumberCard })
-    .click();
-  await app.pressButton(common.next);
+  await chooseDocument(app, 'myNumberCard');
+  await completeStep(app, 'declaration');
+  await completeStep(app, 'applicant');
   await screens.captureState('kyc-my-number-card', kyc.myNumberWarning);
 
   await app.pressButton(kyc.takePhoto);
@@ -119,8 +132,8 @@ test('the identity form without the camera permission', async ({
   await app.launchSignedIn(user, { camera: 'denied' });
   await app.pressButton(prerequisites.rejected.action);
   await app.pressButton(kyc.resubmit);
-  await app.pressButton(common.next);
-  await app.getText(kyc.documentInstruction).waitFor();
-  await app.pressButton(common.next);
+  await chooseDocument(app);
+  await completeStep(app, 'declaration');
+  await completeStep(app, 'applicant');
   await screens.captureState('kyc-camera-denied', common.cameraDenied);
 });

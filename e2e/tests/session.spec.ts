@@ -1,11 +1,7 @@
 import { AppPage } from '../support/AppPage';
 import { expect, test } from '../support/fixtures';
-import {
-  enableBiometrics,
-  enterNewPin,
-  submitIdentity,
-  verifyPhone,
-} from '../support/flows';
+import { enableBiometrics, enterNewPin, verifyPhone } from '../support/flows';
+import { submitIdentity } from '../support/identity';
 
 const NEW_PIN = '902817';
 

@@ -5,12 +5,18 @@ import {
   fillBankAccount,
   generatePhone,
   requestSmsCode,
-  submitIdentity,
-  submitPhotos,
   verifyPhone,
 } from '../support/flows';
+import {
+  chooseDocument,
+  completeStep,
+  fillDeclaration,
+  presentCard,
+  submitCardPassword,
+  submitPhotos,
+} from '../support/identity';
 
-test('takes a new user from sign-up to one debit', async ({
+test('takes a new user from sign-up to one debit with a card', async ({
   app,
   sandbox,
   page,
@@ -21,7 +27,14 @@ test('takes a new user from sign-up to one debit', async ({
   await verifyPhone(app, sandbox, generatePhone());
   await enterNewPin(app, '481592');
   await app.pressButton('Not now');
-  await submitIdentity(app);
+  await app.pressButton('Start verification');
+  await completeStep(app, 'method');
+  await fillDeclaration(app);
+  await completeStep(app, 'declaration');
+  await app.fillField('Name in kana', 'やまだ　たろう');
+  await submitCardPassword(app);
+  const caseResponse = page.waitForResponse('**/kyc/card-verifications');
+  await presentCard(app);
   await app.pressButton('Link a bank account');
   await fillBankAccount(app);
   const linkResponse = page.waitForResponse('**/accounts/link');
@@ -35,6 +48,7 @@ test('takes a new user from sign-up to one debit', async ({
   await expect(
     app.getButton(/喫茶こもれび 神田店.*¥1,200 Completed/)
   ).toBeVisible();
+  expect((await (await caseResponse).json()).status).toBe('approved');
   const { accountId } = await (await linkResponse).json();
   expect(await sandbox.listLedgerEntries(accountId)).toMatchObject([
     { direction: 'debit', amountYen: 1200 },
@@ -90,6 +104,9 @@ test('fills in the address from the postal code', async ({
   await app.launchSignedIn(await sandbox.createUser({ kycStatus: 'none' }));
   await app.pressButton(app.texts.prerequisites.none.action);
   await app.pressButton(app.texts.kyc.start);
+  await chooseDocument(app);
+  await fillDeclaration(app);
+  await completeStep(app, 'declaration');
 
   await app.fillField('Postal code', '２３１ー０００５');
 
@@ -106,7 +123,9 @@ test('resubmits a rejected identity case without retyping', async ({
   await app.pressButton(app.texts.prerequisites.rejected.action);
 
   await app.pressButton(app.texts.kyc.resubmit);
-  await app.pressButton('Next');
+  await chooseDocument(app);
+  await completeStep(app, 'declaration');
+  await completeStep(app, 'applicant');
   await submitPhotos(app);
 
   await expect(

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { z } from 'zod';
 import type { Config } from '../../src/config.js';
 import { computeHash, generateSecret } from '../../src/crypto.js';
@@ -20,30 +19,21 @@ import {
   runWithSessionUser,
 } from '../../src/modules/auth/sessionService.js';
 import { getLatestEventId } from '../../src/modules/events/repository.js';
-import { decideKycCase } from '../../src/modules/kyc/reviewService.js';
-import { storeKycCase } from '../../src/modules/kyc/service.js';
-import {
-  getImageKinds,
-  type KycSubmission,
-} from '../../src/modules/kyc/submission.js';
 import { updateUser } from '../../src/modules/users/repository.js';
 import { createUserRecord } from '../../src/modules/users/service.js';
 import { parsePhone } from '../../src/text/phone.js';
 import { decideAuthorization } from '../sandbox/bankNetwork.js';
 import type { Sandbox } from '../sandbox/context.js';
-import { SAMPLE_REJECT_REASON } from '../sandbox/reviewer.js';
 import { seedHistory } from './history.js';
+import { seedIdentity, testIdentitySchema } from './identities.js';
 import { generateUnusedNumber } from './numbers.js';
 
 export const TEST_PIN = '135790';
 
-export const testUserSchema = z
-  .object({
+export const testUserSchema = testIdentitySchema
+  .extend({
     phone: z.string(),
     language: z.enum(['ja', 'en']),
-    kycStatus: z.enum(['none', 'pending', 'approved', 'rejected']),
-    fullName: z.string(),
-    fullNameKana: z.string(),
     /** Only an approved user can have accounts. */
     accountCount: z.int().min(0).max(LIMITS.maxAccountCount),
     /** Adds three months of transactions to the first account. */
@@ -74,12 +64,6 @@ const SAMPLE_ACCOUNTS = [
   { bankCode: '0177', branchCode: '100', nickname: '' },
 ];
 
-const placeholderJpeg = await sharp({
-  create: { width: 320, height: 200, channels: 3, background: '#8fa3bf' },
-})
-  .jpeg()
-  .toBuffer();
-
 /** By `PIN_HASH_SECRET`. One hash costs more than the rest of a test user. */
 const testPinHashes = new Map<string, string>();
 
@@ -89,26 +73,6 @@ async function hashTestPin(config: Config): Promise<string> {
     (await hashNewPin(config, TEST_PIN));
   testPinHashes.set(config.PIN_HASH_SECRET, pinHash);
   return pinHash;
-}
-
-function createKycSubmission({
-  fullName = '山田 太郎',
-  fullNameKana = 'ヤマダ タロウ',
-}: TestUserOptions): KycSubmission {
-  return {
-    applicant: {
-      fullName,
-      fullNameKana,
-      birthDate: '1990-04-05',
-      postalCode: '2310005',
-      address: '神奈川県横浜市中区本町1-2-3',
-    },
-    documentType: 'driversLicense',
-    images: getImageKinds('driversLicense').map((kind) => ({
-      kind,
-      jpeg: placeholderJpeg,
-    })),
-  };
 }
 
 async function signUp(
@@ -145,37 +109,6 @@ async function signUp(
     }
   );
   return token;
-}
-
-async function verifyIdentity(
-  { dependencies, state }: Sandbox,
-  session: Session,
-  options: TestUserOptions
-): Promise<void> {
-  const { kycStatus = 'approved' } = options;
-  if (kycStatus === 'none') {
-    return;
-  }
-  const kycCase = await runWithSessionUser(
-    dependencies,
-    session,
-    async (connection, user) => {
-      await updateUser(connection, user, { kycStatus: 'pending' });
-      return storeKycCase(dependencies, connection, {
-        session,
-        purpose: 'signUp',
-        submission: createKycSubmission(options),
-      });
-    }
-  );
-  if (kycStatus === 'pending') {
-    state.manuallyReviewedUsers.set(session.userId, true);
-  } else {
-    await decideKycCase(dependencies, kycCase.id, {
-      status: kycStatus,
-      reason: SAMPLE_REJECT_REASON,
-    });
-  }
 }
 
 async function linkSampleAccounts(
@@ -221,7 +154,7 @@ export async function createTestUser(
   };
   const token = await signUp(sandbox.dependencies, credentials, language);
   const session = await authenticateSignIn(sandbox.dependencies, token);
-  await verifyIdentity(sandbox, session, options);
+  await seedIdentity(sandbox, session, options);
   const accountIds = await linkSampleAccounts(
     sandbox,
     session,

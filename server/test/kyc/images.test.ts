@@ -30,6 +30,23 @@ describe('the images of POST /kyc', () => {
     expect(response.status).toBe(201);
   });
 
+  it.each(['drivingHistoryCertificate', 'specialPermanentResidentCertificate'])(
+    'stores the four photos of a %s',
+    async (documentType) => {
+      const { body } = await postCase({
+        documentType,
+        idAngledImage: SAMPLE_JPEG,
+      });
+
+      expect(
+        await selectStoredRows(
+          'SELECT kind FROM kyc_images WHERE case_id = ?',
+          body.id
+        )
+      ).toHaveLength(4);
+    }
+  );
+
   it('refuses the back of a My Number card', async () => {
     const response = await postCase({ documentType: 'myNumberCard' });
 

@@ -2,7 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { listPendingKycCases } from '../../src/modules/kyc/repository.js';
 import { DAY_MS } from '../../src/time.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
-import { approveKycCase, postKycForm, rejectKycCase } from '../support/kyc.js';
+import {
+  APPLICANT,
+  approveKycCase,
+  postKycForm,
+  rejectKycCase,
+} from '../support/kyc.js';
 import { advanceClock, runServerJobs } from '../support/sandbox.js';
 import {
   NEW_PIN,
@@ -77,7 +82,7 @@ describe('POST /auth/pin-reset', () => {
     expect(response.body.code).toBe('KYC_ALREADY_SUBMITTED');
   });
 
-  it('reports a rejection with its reason', async () => {
+  it('reports a rejection with its reason and the typed details', async () => {
     const device = await submitReset();
     await rejectKycCase(user.userId, '別人です。');
 
@@ -86,6 +91,7 @@ describe('POST /auth/pin-reset', () => {
     expect(response.body).toMatchObject({
       status: 'rejected',
       rejectReason: '別人です。',
+      applicant: APPLICANT,
     });
   });
 

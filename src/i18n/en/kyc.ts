@@ -5,7 +5,7 @@ export const kyc = {
   statuses: {
     none: {
       title: 'Verify your identity',
-      description: 'It takes about three minutes',
+      description: 'Have your ID ready',
     },
     pending: {
       title: 'Identity verification in progress',
@@ -23,20 +23,31 @@ export const kyc = {
   lockedUntilApproval:
     'You can link an account and pay once the review is done.',
   steps: {
+    method: 'How to verify',
+    declaration: 'Occupation and purpose',
+    cardPassword: 'Before you tap',
+    cardReading: 'Read your card',
     applicant: 'Your details',
     document: 'ID document',
     idFrontImage: 'Front of ID',
+    idAngledImage: 'Edge of ID',
     idBackImage: 'Back of ID',
     selfieImage: 'Selfie',
     review: 'Check and submit',
   },
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   requirements: {
-    applicant: 'Typed as they appear on your ID',
-    document: "Driver's license, My Number card or residence card",
-    selfieImage: 'Taken now, with this phone',
+    card: {
+      title: 'About a minute by card',
+      description: 'With your My Number card and its signing password',
+    },
+    photos: {
+      title: 'About three minutes by photo',
+      description: 'Our staff review photos of your ID and face',
+    },
   },
   checklist: {
+    read: 'Read',
     entered: 'Entered',
     taken: 'Taken',
     review: 'Review',
@@ -59,18 +70,21 @@ export const kyc = {
   },
   addressNotFound: "We couldn't fill in the address. Please type it.",
   checkFields: 'Check the highlighted fields',
-  documentInstruction:
-    'Choose a valid document that shows your current address.',
+  chooseArea: 'Choose your area',
+  photoMethod: 'Photograph an ID and your face (reviewed by staff)',
   documentTypes: {
     driversLicense: "Driver's license",
     myNumberCard: 'My Number card',
     residenceCard: 'Residence card',
+    drivingHistoryCertificate: 'Driving history certificate',
+    specialPermanentResidentCertificate:
+      'Special permanent resident certificate',
   },
-  bothSides: 'Front and back',
   frontOnly: 'Front only',
   myNumberWarning: 'Never photograph the back, which shows your number.',
   photoInstructions: {
     idFrontImage: 'Fit the side with your photo in the frame.',
+    idAngledImage: 'Tilt the card so that its front and its thickness show.',
     idBackImage: 'Turn the card over and fit it in the frame.',
     selfieImage: 'Remove any mask or hat, and fit your face in the frame.',
   },

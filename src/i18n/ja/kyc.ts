@@ -5,7 +5,7 @@ export const kyc = {
   statuses: {
     none: {
       title: '本人確認をお願いします',
-      description: '3分ほどで提出できます',
+      description: 'お手元の本人確認書類で手続きできます',
     },
     pending: {
       title: '本人確認の審査中です',
@@ -23,20 +23,31 @@ export const kyc = {
   lockedUntilApproval:
     '口座の登録とお支払いは、審査完了後にご利用いただけます。',
   steps: {
+    method: '本人確認の方法',
+    declaration: 'ご職業・ご利用目的',
+    cardPassword: '読み取りの準備',
+    cardReading: 'カードの読み取り',
     applicant: 'お名前・ご住所',
     document: '本人確認書類',
     idFrontImage: '書類の表面',
+    idAngledImage: '書類の厚み',
     idBackImage: '書類の裏面',
     selfieImage: '顔写真',
     review: '提出内容の確認',
   },
   progress: '全{{stepCount}}ステップ中{{stepNumber}}番目',
   requirements: {
-    applicant: '書類の記載どおりに入力します',
-    document: '運転免許証、マイナンバーカード、在留カードのいずれか',
-    selfieImage: 'その場で撮影します',
+    card: {
+      title: 'カードの読み取りなら約1分',
+      description: 'マイナンバーカードと署名用パスワードを使います',
+    },
+    photos: {
+      title: '撮影なら約3分',
+      description: '運転免許証などを撮影し、担当者が審査します',
+    },
   },
   checklist: {
+    read: '読み取り済み',
     entered: '入力済み',
     taken: '撮影済み',
     review: '審査',
@@ -59,17 +70,20 @@ export const kyc = {
   },
   addressNotFound: '住所を自動入力できませんでした。直接ご入力ください',
   checkFields: '赤く表示された項目をご確認ください',
-  documentInstruction: '有効期限内で、現住所が記載された書類を選んでください。',
+  chooseArea: '住所を選択',
+  photoMethod: '書類と顔を撮影する（審査があります）',
   documentTypes: {
     driversLicense: '運転免許証',
     myNumberCard: 'マイナンバーカード',
     residenceCard: '在留カード',
+    drivingHistoryCertificate: '運転経歴証明書',
+    specialPermanentResidentCertificate: '特別永住者証明書',
   },
-  bothSides: '表面と裏面を撮影します',
   frontOnly: '表面のみ撮影します',
   myNumberWarning: '個人番号のある裏面は\n撮影しないでください。',
   photoInstructions: {
     idFrontImage: '顔写真の面を枠に合わせてください。',
+    idAngledImage: '書類を斜めに傾けて、\n厚みが写るようにしてください。',
     idBackImage: '裏面を枠に合わせてください。',
     selfieImage: 'マスクや帽子を外し、\n顔を枠に合わせてください。',
   },

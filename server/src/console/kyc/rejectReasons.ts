@@ -25,6 +25,21 @@ export const REJECT_REASONS: RejectReason[] = [
     en: 'The name, date of birth or address does not match your document. Enter them as printed.',
   },
   {
+    label: '厚みを確認できない',
+    ja: '書類の厚みを確認できませんでした。最新のアプリで、書類を斜めに傾けて撮影してください。',
+    en: 'We could not see the thickness of your document. Photograph it at an angle, with the latest app.',
+  },
+  {
+    label: '個人番号が写っている',
+    ja: '個人番号が写っていたため、画像を消去しました。マイナンバーカードは表面だけを撮影してください。',
+    en: 'A photo showed your individual number, so we erased it. Photograph only the front of a My Number card.',
+  },
+  {
+    label: 'フリガナが氏名と合わない',
+    ja: 'フリガナがお名前の読みと確認できませんでした。フリガナをご確認ください。',
+    en: 'We could not confirm that the kana is a reading of your name. Check the kana.',
+  },
+  {
     label: '顔写真を確認できない',
     ja: '顔写真でご本人と確認できませんでした。マスクや帽子を外し、正面から撮影してください。',
     en: 'We could not match your selfie to your document. Face the camera without a mask or hat.',

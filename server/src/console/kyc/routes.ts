@@ -1,25 +1,35 @@
 import type { Request, Response, Router } from 'express';
-import { decryptData } from '../../crypto.js';
+import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import {
+  findApprovedIdentity,
   findKycCase,
-  findLatestSignUpCase,
   listPendingKycCases,
+  type KycCase,
 } from '../../modules/kyc/repository.js';
 import {
   decideKycCase,
   type KycDecision,
 } from '../../modules/kyc/reviewService.js';
-import { getImageKinds } from '../../modules/kyc/submission.js';
 import { getUser } from '../../modules/users/repository.js';
 import { getText, toFieldErrors } from '../../sites/input.js';
 import { renderPage } from '../../sites/rendering.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
+import { loadDeclarationData } from './declaration.js';
+import { addKycImageRoutes } from './imageRoutes.js';
 import { REJECT_REASONS } from './rejectReasons.js';
-import { findKycImage } from './repository.js';
+import { listKycImages } from './repository.js';
+import { REVIEW_GUIDANCE } from './reviewGuidance.js';
+
+async function attachImages(
+  database: Queryable,
+  kycCase: KycCase
+): Promise<object> {
+  return { ...kycCase, images: await listKycImages(database, kycCase.id) };
+}
 
 /** The data of `kycCase.eta`. */
 async function loadCaseData(
@@ -30,15 +40,16 @@ async function loadCaseData(
   if (!kycCase) {
     throw createNotFoundError('Identity case', caseId);
   }
+  const identity = await findApprovedIdentity(pool, kycCase.userId);
   return {
-    kycCase,
+    kycCase: await attachImages(pool, kycCase),
     user: await getUser(pool, kycCase.userId),
-    // Only an approved user can submit a PIN reset, so the latest sign-up case is the approved one.
     approvedCase:
-      kycCase.purpose === 'pinReset'
-        ? await findLatestSignUpCase(pool, kycCase.userId)
+      identity && identity.id !== caseId
+        ? await attachImages(pool, identity)
         : undefined,
-    getImageKinds,
+    declaration: await loadDeclarationData(pool, kycCase.userId),
+    guidance: REVIEW_GUIDANCE[kycCase.purpose],
     rejectReasons: REJECT_REASONS,
     reason: '',
     fieldErrors: {},
@@ -46,7 +57,7 @@ async function loadCaseData(
 }
 
 export function addKycRoutes(router: Router, dependencies: Dependencies): void {
-  const { pool, config } = dependencies;
+  const { pool } = dependencies;
 
   async function submitDecision(
     request: Request<{ id: string }>,
@@ -86,21 +97,7 @@ export function addKycRoutes(router: Router, dependencies: Dependencies): void {
     );
   });
 
-  router.get('/kyc-cases/:id/images/:kind', async (request, response) => {
-    const { id, kind } = request.params;
-    const image = await findKycImage(pool, id, kind);
-    if (!image) {
-      throw createNotFoundError(`Image ${kind} of identity case`, id);
-    }
-    const jpeg = await runAuditedAction(dependencies, getActor(request), {
-      action: 'viewKycImage',
-      targetId: id,
-      detail: image.kind,
-      execute: async () =>
-        decryptData(config.ENCRYPTION_KEY, image.encryptedJpeg),
-    });
-    response.type('jpeg').send(jpeg);
-  });
+  addKycImageRoutes(router, dependencies);
 
   router.post('/kyc-cases/:id/approve', (request, response) =>
     submitDecision(request, response, { status: 'approved' })

@@ -12,8 +12,11 @@ export function parsePostalCode(typedPostalCode: string): string {
   return postalCode;
 }
 
-/** Returns the prefecture, city and district, as far as all areas with this code share them. */
-export function lookUpAddress(typedPostalCode: string): string {
+/** `address` is the prefecture, city and district, as far as all `areas` with this code share them. */
+export function lookUpAddress(typedPostalCode: string): {
+  address: string;
+  areas?: string[];
+} {
   const postalCode = parsePostalCode(typedPostalCode);
   const areas = Oaza.byZipcode(postalCode).map((oaza) => [
     oaza.pref.name,
@@ -27,7 +30,11 @@ export function lookUpAddress(typedPostalCode: string): string {
   const differenceIndex = firstArea.findIndex((name, index) =>
     areas.some((area) => area[index] !== name)
   );
-  return (
-    differenceIndex === -1 ? firstArea : firstArea.slice(0, differenceIndex)
-  ).join('');
+  const sharedNames =
+    differenceIndex === -1 ? firstArea : firstArea.slice(0, differenceIndex);
+  const areaNames = [...new Set(areas.map((names) => names.join('')))];
+  return {
+    address: sharedNames.join(''),
+    areas: areaNames.length > 1 ? areaNames : undefined,
+  };
 }

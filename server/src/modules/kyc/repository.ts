@@ -7,17 +7,23 @@ import {
 } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
 
-export type ImageKind = 'idFrontImage' | 'idBackImage' | 'selfieImage';
+export type ImageKind =
+  'idFrontImage' | 'idAngledImage' | 'idBackImage' | 'selfieImage';
 
-export type Applicant = NonNullable<Schemas['KycCase']['applicant']>;
+/** `postalCode` is empty if the details come from a card. */
+export type Applicant = Schemas['Applicant'];
 
 export interface KycCase extends Applicant {
   id: string;
   userId: string;
   sessionId: string;
-  purpose: 'signUp' | 'pinReset';
+  purpose:
+    Schemas['CardPurpose'] | 'pinReset' | 'kanaConfirmation' | 'pepReview';
+  method: Schemas['KycMethod'];
   documentType: Schemas['DocumentType'];
   status: 'pending' | 'approved' | 'rejected' | 'cancelled';
+  /** True if a card approved the case without an operator. */
+  isAutomatic: boolean;
   rejectReason: string | null;
   submittedAt: Date;
   decidedAt: Date | null;
@@ -26,7 +32,7 @@ export interface KycCase extends Applicant {
 const SELECT_CASE = `
   SELECT id, user_id AS userId, session_id AS sessionId, purpose, full_name AS fullName,
     full_name_kana AS fullNameKana, birth_date AS birthDate, postal_code AS postalCode, address,
-    document_type AS documentType, status, reject_reason AS rejectReason,
+    method, document_type AS documentType, status, is_automatic AS isAutomatic, reject_reason AS rejectReason,
     submitted_at AS submittedAt, decided_at AS decidedAt
   FROM kyc_cases`;
 
@@ -37,26 +43,77 @@ export function findKycCase(
   return selectRow(database, `${SELECT_CASE} WHERE id = ?`, [caseId]);
 }
 
-export function findLatestSignUpCase(
+export function findLatestCase(
+  database: Queryable,
+  userId: string,
+  purpose: KycCase['purpose']
+): Promise<KycCase | undefined> {
+  return selectRow(
+    database,
+    `${SELECT_CASE} WHERE user_id = ? AND purpose = ? ORDER BY id DESC LIMIT 1`,
+    [userId, purpose]
+  );
+}
+
+export function findLatestSessionCase(
+  database: Queryable,
+  session: { id: string; userId: string },
+  purpose: KycCase['purpose']
+): Promise<KycCase | undefined> {
+  return selectRow(
+    database,
+    `${SELECT_CASE} WHERE user_id = ? AND session_id = ? AND purpose = ? ORDER BY id DESC LIMIT 1`,
+    [session.userId, session.id, purpose]
+  );
+}
+
+export function findLatestProfileCase(
   database: Queryable,
   userId: string
 ): Promise<KycCase | undefined> {
   return selectRow(
     database,
-    `${SELECT_CASE} WHERE user_id = ? AND purpose = 'signUp' ORDER BY id DESC LIMIT 1`,
+    `${SELECT_CASE} WHERE user_id = ? AND purpose IN ('profileChange', 'kanaConfirmation')
+     ORDER BY id DESC LIMIT 1`,
     [userId]
   );
 }
 
-export function findLatestPinResetCase(
+export function findApprovedIdentity(
   database: Queryable,
-  session: { id: string; userId: string }
+  userId: string
 ): Promise<KycCase | undefined> {
   return selectRow(
     database,
-    `${SELECT_CASE} WHERE user_id = ? AND session_id = ? AND purpose = 'pinReset'
+    `${SELECT_CASE} WHERE user_id = ? AND purpose IN ('signUp', 'profileChange') AND status = 'approved'
      ORDER BY id DESC LIMIT 1`,
-    [session.userId, session.id]
+    [userId]
+  );
+}
+
+/** Any such case will do, because the kana changes only through an operator. */
+export async function hasOperatorConfirmedKana(
+  database: Queryable,
+  userId: string
+): Promise<boolean> {
+  const row = await selectRow(
+    database,
+    `SELECT id FROM kyc_cases WHERE user_id = ? AND status = 'approved' AND NOT is_automatic
+       AND purpose IN ('signUp', 'profileChange', 'kanaConfirmation') LIMIT 1`,
+    [userId]
+  );
+  return row !== undefined;
+}
+
+/** Lists the user's 100 newest cases. */
+export function listUserKycCases(
+  database: Queryable,
+  userId: string
+): Promise<KycCase[]> {
+  return selectRows(
+    database,
+    `${SELECT_CASE} WHERE user_id = ? ORDER BY id DESC LIMIT 100`,
+    [userId]
   );
 }
 
@@ -75,8 +132,8 @@ export async function insertKycCase(
   await executeStatement(
     connection,
     `INSERT INTO kyc_cases (id, user_id, session_id, purpose, full_name, full_name_kana, birth_date,
-       postal_code, address, document_type, status, submitted_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       postal_code, address, method, document_type, status, is_automatic, submitted_at, decided_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       kycCase.id,
       kycCase.userId,
@@ -87,23 +144,13 @@ export async function insertKycCase(
       kycCase.birthDate,
       kycCase.postalCode,
       kycCase.address,
+      kycCase.method,
       kycCase.documentType,
       kycCase.status,
+      kycCase.isAutomatic,
       kycCase.submittedAt,
+      kycCase.decidedAt,
     ]
-  );
-}
-
-export async function insertKycImage(
-  connection: Connection,
-  caseId: string,
-  kind: ImageKind,
-  encryptedJpeg: Buffer
-): Promise<void> {
-  await executeStatement(
-    connection,
-    'INSERT INTO kyc_images (case_id, kind, encrypted_jpeg) VALUES (?, ?, ?)',
-    [caseId, kind, encryptedJpeg]
   );
 }
 
@@ -121,15 +168,16 @@ export async function updateKycDecision(
   return rowCount === 1;
 }
 
-export async function cancelOpenPinResets(
+export async function cancelPendingCases(
   connection: Connection,
-  userId: string
+  userId: string,
+  purpose: KycCase['purpose']
 ): Promise<void> {
   await executeStatement(
     connection,
     `UPDATE kyc_cases SET status = 'cancelled'
-     WHERE user_id = ? AND purpose = 'pinReset' AND status = 'pending'`,
-    [userId]
+     WHERE user_id = ? AND purpose = ? AND status = 'pending'`,
+    [userId, purpose]
   );
 }
 

@@ -1,12 +1,24 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import type { ApiRequest, ApiResponse } from '../../http/operation.js';
+import {
+  toSinglePage,
+  type ApiRequest,
+  type ApiResponse,
+} from '../../http/operation.js';
 import { getSession } from '../auth/requestSession.js';
+import { issueChallenge } from './cardService.js';
+import { findDeclaration } from './declarationRepository.js';
+import { listOfferedMethods } from './methods.js';
 import { lookUpAddress } from './postalCode.js';
-import { findLatestSignUpCase } from './repository.js';
-import { serializeKycCase } from './serializer.js';
-import { submitKycCase } from './service.js';
-import { parseApplicant, type KycUpload } from './submission.js';
+import { findLatestCase } from './repository.js';
+import { serializeDeclaration, serializeKycCase } from './serializer.js';
+import { submitSignUpCard, submitSignUpCase } from './signUpService.js';
+import {
+  parseApplicant,
+  parseApplicantKana,
+  preparePhotoSubmission,
+  type KycUpload,
+} from './submission.js';
 
 export function getUpload({
   body,
@@ -22,12 +34,21 @@ export function getUpload({
 }
 
 export function addKycRoutes(router: Router, dependencies: Dependencies): void {
+  router.get(
+    '/auth/kyc-methods',
+    (_request, response: ApiResponse<'listKycMethods'>) => {
+      response.json(toSinglePage(listOfferedMethods(dependencies)));
+    }
+  );
+
   router.get('/kyc', async (request, response: ApiResponse<'getKycCase'>) => {
-    const kycCase = await findLatestSignUpCase(
-      dependencies.pool,
-      getSession(request).userId
-    );
-    response.json(serializeKycCase(kycCase));
+    const { userId } = getSession(request);
+    const kycCase = await findLatestCase(dependencies.pool, userId, 'signUp');
+    const declaration = await findDeclaration(dependencies.pool, userId);
+    response.json({
+      ...serializeKycCase(kycCase),
+      declaration: declaration && serializeDeclaration(declaration),
+    });
   });
 
   router.post(
@@ -36,12 +57,58 @@ export function addKycRoutes(router: Router, dependencies: Dependencies): void {
       request: ApiRequest<'submitKycCase'>,
       response: ApiResponse<'submitKycCase'>
     ) => {
-      const kycCase = await submitKycCase(
+      const session = getSession(request);
+      const kycCase = await submitSignUpCase(dependencies, session, {
+        submission: await preparePhotoSubmission(
+          dependencies,
+          session,
+          getUpload(request)
+        ),
+        replacesPendingCase: request.query.replacesPendingCase,
+      });
+      response.status(201).json(serializeKycCase(kycCase));
+    }
+  );
+
+  router.post(
+    '/kyc/challenges',
+    async (
+      request: ApiRequest<'issueCardChallenge'>,
+      response: ApiResponse<'issueCardChallenge'>
+    ) => {
+      const challenge = await issueChallenge(
         dependencies,
         getSession(request),
-        getUpload(request)
+        request.query.purpose ?? 'signUp'
+      );
+      response.status(201).json(challenge);
+    }
+  );
+
+  router.post(
+    '/kyc/card-verifications',
+    async (
+      request: ApiRequest<'submitCardVerification'>,
+      response: ApiResponse<'submitCardVerification'>
+    ) => {
+      const kycCase = await submitSignUpCard(
+        dependencies,
+        getSession(request),
+        request.body
       );
       response.status(201).json(serializeKycCase(kycCase));
+    }
+  );
+
+  router.post(
+    '/kyc/kana-names/normalize',
+    (
+      request: ApiRequest<'normalizeKanaName'>,
+      response: ApiResponse<'normalizeKanaName'>
+    ) => {
+      response.json({
+        fullNameKana: parseApplicantKana(request.body.fullNameKana),
+      });
     }
   );
 
@@ -51,7 +118,7 @@ export function addKycRoutes(router: Router, dependencies: Dependencies): void {
       request: ApiRequest<'resolvePostalCode'>,
       response: ApiResponse<'resolvePostalCode'>
     ) => {
-      response.json({ address: lookUpAddress(request.query.postalCode) });
+      response.json(lookUpAddress(request.query.postalCode));
     }
   );
 

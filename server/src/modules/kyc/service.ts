@@ -2,22 +2,26 @@ import { encryptData, generateId } from '../../crypto.js';
 import type { Connection, Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import type { Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { runWithSessionUser } from '../auth/sessionService.js';
-import { updateUser } from '../users/repository.js';
+import { deleteChallenge } from './challengeRepository.js';
+import { insertCardEvidence, insertKycImage } from './evidenceRepository.js';
 import {
-  findLatestSignUpCase,
+  findApprovedIdentity,
+  findLatestCase,
   insertKycCase,
-  insertKycImage,
   type KycCase,
 } from './repository.js';
-import {
-  encodeImages,
-  parseApplicant,
-  type KycSubmission,
-  type KycUpload,
-} from './submission.js';
+import type { KycSubmission } from './submission.js';
+
+interface NewCase {
+  session: Session;
+  purpose: KycCase['purpose'];
+  submission: KycSubmission;
+  /** Approves a card without an operator. Photos are always reviewed. */
+  isCardSufficient: boolean;
+}
 
 /** Approval is final: `kycStatus` never leaves `approved`. */
 export function assertKycApproved(user: User): void {
@@ -26,92 +30,103 @@ export function assertKycApproved(user: User): void {
   }
 }
 
+/** Returns the case that holds the user's current name, birth date and address. */
 export async function getApprovedIdentity(
   database: Queryable,
   userId: string
 ): Promise<KycCase> {
-  const kycCase = await findLatestSignUpCase(database, userId);
-  if (kycCase?.status !== 'approved') {
+  const identity = await findApprovedIdentity(database, userId);
+  if (!identity) {
     throw new ApiError(
       'KYC_NOT_APPROVED',
       `User ${userId} has no approved identity`
     );
   }
-  return kycCase;
+  return identity;
 }
 
-export async function prepareSubmission(
-  { clock, rateLimiters }: Dependencies,
-  session: Session,
-  upload: KycUpload
-): Promise<KycSubmission> {
-  const applicant = parseApplicant(upload.fields, clock.now());
-  await rateLimiters.kycCasesPerUser.countUse(session.userId);
-  return {
-    applicant,
-    documentType: upload.fields.documentType,
-    images: await encodeImages(upload),
-  };
+export function assertSubmissionAllowed(
+  status: Schemas['KycStatus'],
+  replacesPendingCase: boolean | undefined
+): void {
+  if (status === 'approved' || (status === 'pending' && !replacesPendingCase)) {
+    throw new ApiError(
+      'KYC_ALREADY_SUBMITTED',
+      `An earlier case has the status "${status}"`
+    );
+  }
+}
+
+async function storeEvidence(
+  { config }: Dependencies,
+  connection: Connection,
+  caseId: string,
+  { images, cardEvidence }: KycSubmission
+): Promise<void> {
+  for (const { kind, jpeg } of images) {
+    await insertKycImage(
+      connection,
+      caseId,
+      kind,
+      encryptData(config.ENCRYPTION_KEY, jpeg)
+    );
+  }
+  if (cardEvidence) {
+    if (!(await deleteChallenge(connection, cardEvidence.challengeId))) {
+      throw new ApiError('CARD_CHALLENGE_INVALID', 'challengeId has been used');
+    }
+    await insertCardEvidence(
+      connection,
+      caseId,
+      encryptData(config.ENCRYPTION_KEY, JSON.stringify(cardEvidence))
+    );
+  }
 }
 
 export async function storeKycCase(
-  { config, clock }: Dependencies,
+  dependencies: Dependencies,
   connection: Connection,
-  {
-    session,
-    purpose,
-    submission,
-  }: {
-    session: Session;
-    purpose: KycCase['purpose'];
-    submission: KycSubmission;
-  }
+  { session, purpose, submission, isCardSufficient }: NewCase
 ): Promise<KycCase> {
+  const now = dependencies.clock.now();
+  const method = submission.cardEvidence ? 'card' : 'photos';
+  const isAutomatic = method === 'card' && isCardSufficient;
   const kycCase: KycCase = {
     ...submission.applicant,
     id: generateId(),
     userId: session.userId,
     sessionId: session.id,
     purpose,
+    method,
     documentType: submission.documentType,
-    status: 'pending',
+    status: isAutomatic ? 'approved' : 'pending',
+    isAutomatic,
     rejectReason: null,
-    submittedAt: clock.now(),
-    decidedAt: null,
+    submittedAt: now,
+    decidedAt: isAutomatic ? now : null,
   };
   await insertKycCase(connection, kycCase);
-  for (const { kind, jpeg } of submission.images) {
-    await insertKycImage(
-      connection,
-      kycCase.id,
-      kind,
-      encryptData(config.ENCRYPTION_KEY, jpeg)
-    );
-  }
+  await storeEvidence(dependencies, connection, kycCase.id, submission);
   return kycCase;
 }
 
-export async function submitKycCase(
-  dependencies: Dependencies,
-  session: Session,
-  upload: KycUpload
-): Promise<KycCase> {
-  const submission = await prepareSubmission(dependencies, session, upload);
-  return runWithSessionUser(dependencies, session, async (connection, user) => {
-    if (user.kycStatus === 'pending' || user.kycStatus === 'approved') {
-      throw new ApiError(
-        'KYC_ALREADY_SUBMITTED',
-        `kycStatus is "${user.kycStatus}"`
-      );
-    }
-    await updateUser(connection, user, {
-      kycStatus: 'pending',
-      kycRejectReason: null,
+/** Asks an operator about an approved identity, unless the question is already in the queue. */
+export async function requestReview(
+  connection: Connection,
+  identity: KycCase,
+  purpose: 'kanaConfirmation' | 'pepReview',
+  now: Date
+): Promise<void> {
+  const latestCase = await findLatestCase(connection, identity.userId, purpose);
+  if (latestCase?.status !== 'pending') {
+    await insertKycCase(connection, {
+      ...identity,
+      id: generateId(),
+      purpose,
+      status: 'pending',
+      isAutomatic: false,
+      submittedAt: now,
+      decidedAt: null,
     });
-    return storeKycCase(dependencies, connection, {
-      session,
-      purpose: 'signUp',
-      submission,
-    });
-  });
+  }
 }

@@ -1,12 +1,19 @@
+import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { parseBirthDate } from '../../text/birthDate.js';
 import { parseRequiredText } from '../../text/freeText.js';
 import { parseKanaName } from '../../text/kana.js';
+import { toJapanTime } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
+import type { Session } from '../auth/sessionRepository.js';
+import type { SignedMessage } from './certificate.js';
 import { encodeJpeg } from './imageEncoding.js';
+import { assertMethodOffered } from './methods.js';
 import { parsePostalCode } from './postalCode.js';
 import type { Applicant, ImageKind } from './repository.js';
+
+const MINIMUM_AGE = 15;
 
 export interface KycUpload {
   fields: Omit<Schemas['KycSubmission'], ImageKind>;
@@ -17,6 +24,7 @@ export interface KycSubmission {
   applicant: Applicant;
   documentType: Schemas['DocumentType'];
   images: { kind: ImageKind; jpeg: Buffer }[];
+  cardEvidence?: SignedMessage & { challengeId: string };
 }
 
 /** The back of a My Number card shows the individual number, which the law forbids collecting. */
@@ -24,22 +32,35 @@ export function getImageKinds(
   documentType: Schemas['DocumentType']
 ): ImageKind[] {
   return documentType === 'myNumberCard'
-    ? ['idFrontImage', 'selfieImage']
-    : ['idFrontImage', 'idBackImage', 'selfieImage'];
+    ? ['idFrontImage', 'idAngledImage', 'selfieImage']
+    : ['idFrontImage', 'idAngledImage', 'idBackImage', 'selfieImage'];
+}
+
+export function assertMinimumAge(birthDate: string, now: Date): void {
+  const latestBirthDate = toJapanTime(now)
+    .subtract(MINIMUM_AGE, 'year')
+    .format('YYYY-MM-DD');
+  if (birthDate > latestBirthDate) {
+    throw new ApiError(
+      'UNDER_MINIMUM_AGE',
+      `birthDate must be ${latestBirthDate} or earlier`,
+      { field: 'birthDate' }
+    );
+  }
+}
+
+export function parseApplicantKana(typedKana: string): string {
+  return parseKanaName(typedKana, 'fullNameKana', LIMITS.maxNameLength);
 }
 
 export function parseApplicant(fields: Applicant, now: Date): Applicant {
-  return {
+  const applicant = {
     fullName: parseRequiredText(
       fields.fullName,
       'fullName',
       LIMITS.maxNameLength
     ),
-    fullNameKana: parseKanaName(
-      fields.fullNameKana,
-      'fullNameKana',
-      LIMITS.maxNameLength
-    ),
+    fullNameKana: parseApplicantKana(fields.fullNameKana),
     birthDate: parseBirthDate(fields.birthDate, 'birthDate', now),
     postalCode: parsePostalCode(fields.postalCode),
     address: parseRequiredText(
@@ -48,9 +69,11 @@ export function parseApplicant(fields: Applicant, now: Date): Applicant {
       LIMITS.maxAddressLength
     ),
   };
+  assertMinimumAge(applicant.birthDate, now);
+  return applicant;
 }
 
-export async function encodeImages({
+async function encodeImages({
   fields,
   files,
 }: KycUpload): Promise<KycSubmission['images']> {
@@ -63,9 +86,26 @@ export async function encodeImages({
     );
   }
   return Promise.all(
-    imageKinds.map(async (kind) => ({
-      kind,
-      jpeg: await encodeJpeg(kind, files[kind]),
-    }))
+    imageKinds
+      .filter((kind) => kind !== 'idAngledImage' || files[kind])
+      .map(async (kind) => ({
+        kind,
+        jpeg: await encodeJpeg(kind, files[kind]),
+      }))
   );
+}
+
+export async function preparePhotoSubmission(
+  dependencies: Dependencies,
+  session: Session,
+  upload: KycUpload
+): Promise<KycSubmission> {
+  assertMethodOffered(dependencies, 'photos');
+  const applicant = parseApplicant(upload.fields, dependencies.clock.now());
+  await dependencies.rateLimiters.kycCasesPerUser.countUse(session.userId);
+  return {
+    applicant,
+    documentType: upload.fields.documentType,
+    images: await encodeImages(upload),
+  };
 }

@@ -1,11 +1,12 @@
 import type { Dependencies } from '../../dependencies.js';
-import { listAliases } from '../aliases/repository.js';
-import { deregisterAliases } from '../aliases/service.js';
-import { revokeSessions } from '../auth/sessionRepository.js';
-import { cancelOpenPinResets } from '../kyc/repository.js';
+import { parsePhone } from '../../text/phone.js';
+import type { User } from '../../types/user.js';
+import { hasPendingTransactions } from '../transactions/repository.js';
 import { updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
+import { removeUser } from './deletionService.js';
 import { revokeAccess } from './deviceAccess.js';
+import { assignPhone, detachPhone } from './phoneService.js';
 
 /** Signs the user out, and blocks sign-in and payments. Returns false unless the user was active. */
 export function suspendUser(
@@ -53,15 +54,49 @@ export function releasePhone(
       return false;
     }
     await updateUser(connection, user, { isPhoneVerified: false });
-    // Sign-ins that the number's new owner started belong to the former owner's record.
-    await revokeSessions(connection, userId, 'signedOut', user.activeSessionId);
-    await cancelOpenPinResets(connection, userId);
-    const aliases = await listAliases(connection, userId);
-    await deregisterAliases(
-      connection,
-      aliases.filter((alias) => alias.kind === 'phone'),
-      dependencies.clock.now()
-    );
+    await detachPhone(connection, user, dependencies.clock.now());
+    return true;
+  });
+}
+
+/** True if the user has neither a number to sign in with nor a signed-in device to register one from. */
+export function isUnreachable(
+  user: Pick<User, 'status' | 'isPhoneVerified' | 'activeSessionId'>
+): boolean {
+  return (
+    user.status !== 'deleted' && !user.isPhoneVerified && !user.activeSessionId
+  );
+}
+
+/** The user still needs their PIN, or a PIN reset. Returns false unless they were unreachable. */
+export async function moveToNewPhone(
+  dependencies: Dependencies,
+  userId: string,
+  typedPhone: string
+): Promise<boolean> {
+  const phone = parsePhone(typedPhone, 'phone');
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
+    if (!isUnreachable(user)) {
+      return false;
+    }
+    await assignPhone(dependencies, connection, user, phone);
+    return true;
+  });
+}
+
+/** Returns false unless the user was unreachable and had no pending transaction. */
+export function closeUnreachableUser(
+  dependencies: Dependencies,
+  userId: string
+): Promise<boolean> {
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
+    if (
+      !isUnreachable(user) ||
+      (await hasPendingTransactions(connection, userId))
+    ) {
+      return false;
+    }
+    await removeUser(dependencies, connection, user);
     return true;
   });
 }

@@ -6,6 +6,7 @@ import { unlinkAccount } from '../accountLinks/removalService.js';
 import { listAccounts } from '../accounts/repository.js';
 import { runWithCredential } from '../auth/credentialService.js';
 import type { RevokeReason, Session } from '../auth/sessionRepository.js';
+import { retainDeclarations } from '../kyc/declarationRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
 import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
 import {
@@ -34,33 +35,37 @@ export async function closeUserRecord(
     pinHash: null,
   });
   await deleteUserSavedSlips(connection, user.id);
+  await retainDeclarations(connection, user.id, getRetentionEnd(now));
   await retainKycCases(connection, user.id, getRetentionEnd(now));
   await retainTransactions(connection, user.id, getRetentionEnd(now));
 }
 
 /** Removes what the law does not require to be kept, and revokes the banks' consents. */
+export async function removeUser(
+  dependencies: Dependencies,
+  connection: Connection,
+  lockedUser: User
+): Promise<void> {
+  if (await hasPendingTransactions(connection, lockedUser.id)) {
+    throw new ApiError(
+      'PENDING_TRANSACTIONS_EXIST',
+      `User ${lockedUser.id} has a pending transaction`
+    );
+  }
+  const now = dependencies.clock.now();
+  for (const account of await listAccounts(connection, lockedUser.id)) {
+    await unlinkAccount(connection, account, now);
+  }
+  await deleteUserPayees(connection, lockedUser.id);
+  await closeUserRecord(dependencies, connection, lockedUser, 'signedOut');
+}
+
 export function deleteUser(
   dependencies: Dependencies,
   session: Session,
   pin: string
 ): Promise<void> {
-  return runWithCredential(
-    dependencies,
-    session,
-    { pin },
-    async (connection, user) => {
-      if (await hasPendingTransactions(connection, user.id)) {
-        throw new ApiError(
-          'PENDING_TRANSACTIONS_EXIST',
-          `User ${user.id} has a pending transaction`
-        );
-      }
-      const now = dependencies.clock.now();
-      for (const account of await listAccounts(connection, user.id)) {
-        await unlinkAccount(connection, account, now);
-      }
-      await deleteUserPayees(connection, user.id);
-      await closeUserRecord(dependencies, connection, user, 'signedOut');
-    }
+  return runWithCredential(dependencies, session, { pin }, (connection, user) =>
+    removeUser(dependencies, connection, user)
   );
 }

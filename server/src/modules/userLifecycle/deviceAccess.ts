@@ -8,7 +8,7 @@ import {
 } from '../auth/sessionRepository.js';
 import { activateSession } from '../auth/sessionService.js';
 import { insertEvent } from '../events/repository.js';
-import { cancelOpenPinResets } from '../kyc/repository.js';
+import { cancelPendingCases } from '../kyc/repository.js';
 import { cancelUserPresentCodes } from '../presentCodes/repository.js';
 import { deleteDeviceToken } from '../push/repository.js';
 import { enqueueSms } from '../sms/service.js';
@@ -29,6 +29,7 @@ export async function deactivateDevice(
   const userId = lockedUser.id;
   const now = dependencies.clock.now();
   await deleteDeviceToken(connection, userId);
+  await cancelPendingCases(connection, userId, 'deviceVerification');
   await cancelUserPresentCodes(connection, userId, now);
   await cancelUserHolds(dependencies, connection, lockedUser);
   await insertEvent(connection, {
@@ -50,7 +51,7 @@ export async function revokeAccess(
   { reason, exceptSessionId = null }: Revocation
 ): Promise<User> {
   await revokeSessions(connection, lockedUser.id, reason, exceptSessionId);
-  await cancelOpenPinResets(connection, lockedUser.id);
+  await cancelPendingCases(connection, lockedUser.id, 'pinReset');
   return deactivateDevice(dependencies, connection, lockedUser);
 }
 

@@ -3,12 +3,15 @@ import type { Dependencies } from '../../dependencies.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
 import { getSession } from '../auth/requestSession.js';
 import { serializeUser } from '../auth/serializer.js';
+import { issueChallenge } from '../kyc/cardService.js';
 import { getUpload } from '../kyc/routes.js';
+import { preparePhotoSubmission } from '../kyc/submission.js';
 import {
   completePinReset,
   getPinReset,
   restartSignUp,
   submitPinReset,
+  submitPinResetCard,
 } from './pinResetService.js';
 
 export function addPinResetRoutes(
@@ -28,10 +31,41 @@ export function addPinResetRoutes(
       request: ApiRequest<'submitPinReset'>,
       response: ApiResponse<'submitPinReset'>
     ) => {
-      const pinReset = await submitPinReset(
+      const session = getSession(request);
+      const pinReset = await submitPinReset(dependencies, session, {
+        submission: await preparePhotoSubmission(
+          dependencies,
+          session,
+          getUpload(request)
+        ),
+        replacesPendingCase: request.query.replacesPendingCase,
+      });
+      response.status(201).json(pinReset);
+    }
+  );
+
+  router.post(
+    '/auth/pin-reset/challenges',
+    async (request, response: ApiResponse<'issuePinResetChallenge'>) => {
+      const challenge = await issueChallenge(
         dependencies,
         getSession(request),
-        getUpload(request)
+        'pinReset'
+      );
+      response.status(201).json(challenge);
+    }
+  );
+
+  router.post(
+    '/auth/pin-reset/card-verifications',
+    async (
+      request: ApiRequest<'submitPinResetCard'>,
+      response: ApiResponse<'submitPinResetCard'>
+    ) => {
+      const pinReset = await submitPinResetCard(
+        dependencies,
+        getSession(request),
+        request.body
       );
       response.status(201).json(pinReset);
     }

@@ -9,10 +9,24 @@ import {
   updateSessionExpiry,
   type Session,
 } from '../auth/sessionRepository.js';
-import { createSession, runWithSessionUser } from '../auth/sessionService.js';
-import { findLatestPinResetCase } from '../kyc/repository.js';
-import { prepareSubmission, storeKycCase } from '../kyc/service.js';
-import type { KycUpload } from '../kyc/submission.js';
+import {
+  createSession,
+  runWithSessionUser,
+  trustDevice,
+} from '../auth/sessionService.js';
+import { prepareCardSubmission } from '../kyc/cardService.js';
+import { isSamePerson } from '../kyc/identityMatching.js';
+import {
+  cancelSessionPinResets,
+  findLatestSessionCase,
+} from '../kyc/repository.js';
+import { serializeApplicant, serializeReviewState } from '../kyc/serializer.js';
+import {
+  assertSubmissionAllowed,
+  getApprovedIdentity,
+  storeKycCase,
+} from '../kyc/service.js';
+import type { KycSubmission } from '../kyc/submission.js';
 import { getUser, updateUser } from '../users/repository.js';
 import { createUserRecord } from '../users/service.js';
 import { closeUserRecord } from './deletionService.js';
@@ -52,31 +66,38 @@ export async function getPinReset(
   session: Session
 ): Promise<PinReset> {
   const method = getResetMethod(await getUser(database, session.userId));
-  const kycCase = await findLatestPinResetCase(database, session);
-  return !kycCase || kycCase.status === 'cancelled'
-    ? { method, status: 'none', rejectReason: null }
-    : { method, status: kycCase.status, rejectReason: kycCase.rejectReason };
+  const kycCase = await findLatestSessionCase(database, session, 'pinReset');
+  // A card's case has the registered kana, which this token must not read.
+  const isTypedByCaller = kycCase?.method === 'photos';
+  return {
+    method,
+    ...serializeReviewState(kycCase),
+    applicant:
+      isTypedByCaller && kycCase.status === 'rejected'
+        ? serializeApplicant(kycCase)
+        : undefined,
+  };
 }
 
-export async function submitPinReset(
+export function submitPinReset(
   dependencies: Dependencies,
   session: Session,
-  upload: KycUpload
+  {
+    submission,
+    replacesPendingCase,
+  }: { submission: KycSubmission; replacesPendingCase?: boolean }
 ): Promise<PinReset> {
-  const submission = await prepareSubmission(dependencies, session, upload);
   return runWithSessionUser(dependencies, session, async (connection, user) => {
     assertResetAllowed(user, session, 'identityCase');
     const { status } = await getPinReset(connection, session);
-    if (status === 'pending' || status === 'approved') {
-      throw new ApiError(
-        'KYC_ALREADY_SUBMITTED',
-        `The PIN reset has the status "${status}"`
-      );
-    }
+    assertSubmissionAllowed(status, replacesPendingCase);
+    await cancelSessionPinResets(connection, session);
+    const identity = await getApprovedIdentity(connection, user.id);
     await storeKycCase(dependencies, connection, {
       session,
       purpose: 'pinReset',
       submission,
+      isCardSufficient: isSamePerson(submission.applicant, identity),
     });
     await updateSessionExpiry(
       connection,
@@ -89,6 +110,25 @@ export async function submitPinReset(
       dependencies.clock.now()
     );
     return getPinReset(connection, session);
+  });
+}
+
+export async function submitPinResetCard(
+  dependencies: Dependencies,
+  session: Session,
+  proof: Schemas['CardProof']
+): Promise<PinReset> {
+  const { fullNameKana } = await getApprovedIdentity(
+    dependencies.pool,
+    session.userId
+  );
+  return submitPinReset(dependencies, session, {
+    submission: await prepareCardSubmission(dependencies, session, {
+      ...proof,
+      purpose: 'pinReset',
+      fullNameKana,
+    }),
+    replacesPendingCase: true,
   });
 }
 
@@ -107,11 +147,15 @@ export async function completePinReset(
     session,
     async (connection, lockedUser) => {
       assertResetAllowed(lockedUser, session, 'identityCase');
-      const { status } = await getPinReset(connection, session);
-      if (status !== 'approved') {
+      const kycCase = await findLatestSessionCase(
+        connection,
+        session,
+        'pinReset'
+      );
+      if (kycCase?.status !== 'approved') {
         throw new ApiError(
           'PIN_RESET_NOT_ALLOWED',
-          `The PIN reset of this token has the status "${status}"`
+          'This token has no approved PIN reset'
         );
       }
       const now = dependencies.clock.now();
@@ -124,10 +168,15 @@ export async function completePinReset(
         signInFailureCount: 0,
         signInLockedUntil: null,
       });
-      return completeSignIn(dependencies, connection, user, {
-        session,
-        isSignUp: false,
-      });
+      const signedInUser = await completeSignIn(
+        dependencies,
+        connection,
+        user,
+        { session, isSignUp: false }
+      );
+      return kycCase.isAutomatic
+        ? trustDevice(connection, signedInUser, session)
+        : signedInUser;
     }
   );
 }

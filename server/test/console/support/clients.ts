@@ -4,7 +4,7 @@ import { listAuditEntries } from '../../../src/console/audit/repository.js';
 import { generateCredentials } from '../../../src/console/operators/credentials.js';
 import { createOperator } from '../../../src/console/operators/service.js';
 import { generateDigits } from '../../../src/crypto.js';
-import { findLatestSignUpCase } from '../../../src/modules/kyc/repository.js';
+import { findLatestCase } from '../../../src/modules/kyc/repository.js';
 import { createUser } from '../../support/clients.js';
 import { server } from '../../support/testServer.js';
 import { consoleServer } from './consoleServer.js';
@@ -56,9 +56,10 @@ export async function createSignedInOperator() {
 /** Returns a user whose identity case awaits a decision. */
 export async function createApplicant(options = {}) {
   const user = await createUser({ kycStatus: 'pending', ...options });
-  const { id } = await findLatestSignUpCase(
+  const { id } = await findLatestCase(
     server.dependencies.pool,
-    user.userId
+    user.userId,
+    'signUp'
   );
   return { ...user, caseId: id, casePath: `/kyc-cases/${id}` };
 }

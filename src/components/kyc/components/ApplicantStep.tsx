@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
-import { Form } from 'react-final-form';
+import { useState, type ReactElement } from 'react';
+import { Form, FormSpy } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { object, type Schema } from 'yup';
 import { readData } from '../../../api/client';
@@ -13,11 +13,17 @@ import {
   validateValues,
 } from '../../../utils/validation';
 import { Button, Footnote, FormError, FormTextField, Screen } from '../../ui';
-import { APPLICANT_FIELDS, type Applicant } from '../utils/kycDraft';
+import {
+  APPLICANT_FIELDS,
+  EMPTY_APPLICANT,
+  type Applicant,
+} from '../utils/kycDraft';
 import { PostalCodeField } from './PostalCodeField';
 
 interface ApplicantStepProps {
   initialApplicant: Applicant;
+  isBirthDateEditable: boolean;
+  onChange: (applicant: Applicant) => void;
   onComplete: (applicant: Applicant) => void;
 }
 
@@ -42,10 +48,13 @@ function createApplicantSchema(t: TFunction): Schema {
 
 export function ApplicantStep({
   initialApplicant,
+  isBirthDateEditable,
+  onChange,
   onComplete,
 }: ApplicantStepProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
+  const [initialValues] = useState(initialApplicant);
 
   async function normalizeApplicant(body: Applicant): Promise<void> {
     onComplete(
@@ -55,7 +64,7 @@ export function ApplicantStep({
 
   return (
     <Form<Applicant>
-      initialValues={initialApplicant}
+      initialValues={initialValues}
       validate={(values) => validateValues(createApplicantSchema(t), values)}
       onSubmit={(values) =>
         collectSubmitErrors(t, APPLICANT_FIELDS, normalizeApplicant(values))
@@ -88,6 +97,12 @@ export function ApplicantStep({
             </>
           }
         >
+          <FormSpy<Applicant>
+            subscription={{ values: true }}
+            onChange={({ values }) =>
+              onChange({ ...EMPTY_APPLICANT, ...values })
+            }
+          />
           <FormTextField
             name="fullName"
             label={t('kyc.fields.fullName')}
@@ -100,12 +115,14 @@ export function ApplicantStep({
             hint={t('kyc.hints.fullNameKana')}
             autoComplete="off"
           />
-          <FormTextField
-            name="birthDate"
-            label={t('kyc.fields.birthDate')}
-            hint={t('kyc.hints.birthDate')}
-            inputMode="numeric"
-          />
+          {isBirthDateEditable && (
+            <FormTextField
+              name="birthDate"
+              label={t('kyc.fields.birthDate')}
+              hint={t('kyc.hints.birthDate')}
+              inputMode="numeric"
+            />
+          )}
           <PostalCodeField />
           <FormTextField
             multiline

@@ -17,22 +17,29 @@ export function KycChecklist({ kycCase }: KycChecklistProps): ReactElement {
     : t('kyc.checklist.received', {
         time: formatRelativeTime(t, kycCase.submittedAt),
       });
+  const documentName = t(`kyc.documentTypes.${kycCase.documentType}`);
+  const submittedItems =
+    kycCase.method === 'card'
+      ? [
+          {
+            title: t('kyc.steps.declaration'),
+            state: t('kyc.checklist.entered'),
+          },
+          { title: documentName, state: t('kyc.checklist.read') },
+        ]
+      : [
+          {
+            title: t('kyc.steps.applicant'),
+            state: t('kyc.checklist.entered'),
+          },
+          { title: documentName, state: t('kyc.checklist.taken') },
+          {
+            title: t('kyc.steps.selfieImage'),
+            state: t('kyc.checklist.taken'),
+          },
+        ];
   const items = [
-    {
-      title: t('kyc.steps.applicant'),
-      state: t('kyc.checklist.entered'),
-      isDone: true,
-    },
-    {
-      title: t('kyc.steps.document'),
-      state: t(`kyc.documentTypes.${kycCase.documentType}`),
-      isDone: true,
-    },
-    {
-      title: t('kyc.steps.selfieImage'),
-      state: t('kyc.checklist.taken'),
-      isDone: true,
-    },
+    ...submittedItems.map((item) => ({ ...item, isDone: true })),
     {
       title: t('kyc.checklist.review'),
       state: reviewState,

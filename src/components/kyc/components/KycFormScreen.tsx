@@ -5,13 +5,11 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
+import { PinCheck } from '../../common';
 import { Confirmation, Sheet, TitleBar } from '../../ui';
 import { useKycSubmission } from '../hooks/useKycSubmission';
 import { EMPTY_APPLICANT, listSteps, type KycDraft } from '../utils/kycDraft';
-import { ApplicantStep } from './ApplicantStep';
-import { DocumentStep } from './DocumentStep';
-import { PhotoStep } from './PhotoStep';
-import { ReviewStep } from './ReviewStep';
+import { KycStepView } from './KycStepView';
 import { StepIndicator } from './StepIndicator';
 
 export function KycFormScreen({
@@ -19,90 +17,84 @@ export function KycFormScreen({
   route,
 }: ScreenProps<'KycForm'>): ReactElement {
   const { t } = useTranslation();
-  const { purpose, applicant: initialApplicant = EMPTY_APPLICANT } =
-    route.params;
-  const [draft, setDraft] = useState<KycDraft>({
-    applicant: initialApplicant,
+  const { purpose, applicant = EMPTY_APPLICANT, declaration } = route.params;
+  const [initialDraft] = useState<KycDraft>({
+    purpose,
+    applicant,
+    declaration,
+    method: 'card',
+    cardPassword: '',
     documentType: 'driversLicense',
     photos: {},
   });
+  const [draft, setDraft] = useState(initialDraft);
+  // -1 closes the form.
   const [stepIndex, setStepIndex] = useState(0);
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
-  const submission = useKycSubmission(purpose);
-  const steps = listSteps(draft.documentType);
-  const step = steps[stepIndex] ?? 'review';
+  const submission = useKycSubmission(draft);
+  const steps = listSteps(draft);
+  const step = steps.at(stepIndex) ?? 'review';
+  const isClosing = submission.isSuccess || stepIndex < 0;
+  const hasInput =
+    draft.applicant !== applicant || draft.photos !== initialDraft.photos;
 
-  // Back, by button, gesture or key, goes one step back, and asks before it discards the form.
-  usePreventRemove(!submission.isSuccess, ({ data }) => {
+  // Back goes one step back, and asks before it discards the form.
+  usePreventRemove(!isClosing && (stepIndex > 0 || hasInput), ({ data }) => {
     if (stepIndex === 0) {
       setLeaveAction(data.action);
     } else if (!submission.isPending) {
-      setStepIndex(stepIndex - 1);
+      returnToStep(stepIndex - 1);
     }
   });
 
   useEffect(() => {
-    if (submission.isSuccess) {
+    if (isClosing) {
       navigation.goBack();
     }
-  }, [submission.isSuccess, navigation]);
+  }, [isClosing, navigation]);
+
+  function returnToStep(index: number): void {
+    submission.reset();
+    setStepIndex(index);
+  }
+
+  function updateDraft(changes: Partial<KycDraft>): void {
+    setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+  }
 
   function completeStep(changes: Partial<KycDraft>): void {
-    setDraft({ ...draft, ...changes });
-    setStepIndex(stepIndex + 1);
+    updateDraft(changes);
+    // A step's request can finish after the user has gone back.
+    setStepIndex((index) => (index === stepIndex ? index + 1 : index));
   }
 
-  function renderStep(): ReactElement {
-    switch (step) {
-      case 'applicant':
-        return (
-          <ApplicantStep
-            initialApplicant={draft.applicant}
-            onComplete={(applicant) => completeStep({ applicant })}
+  if (purpose === 'profileChange' && !draft.pin) {
+    return (
+      <PinCheck
+        header={
+          <TitleBar
+            title={t('profile.changeDetails')}
+            onBack={navigation.goBack}
           />
-        );
-      case 'document':
-        return (
-          <DocumentStep
-            initialDocumentType={draft.documentType}
-            onComplete={(documentType) =>
-              completeStep(
-                documentType === draft.documentType
-                  ? {}
-                  : { documentType, photos: {} }
-              )
-            }
-          />
-        );
-      case 'review':
-        return (
-          <ReviewStep
-            draft={draft}
-            isSubmitting={submission.isPending}
-            error={submission.error}
-            onSubmit={() => submission.mutate(draft)}
-          />
-        );
-      default:
-        return (
-          <PhotoStep
-            key={step}
-            kind={step}
-            documentType={draft.documentType}
-            initialPhoto={draft.photos[step]}
-            onComplete={(photo) =>
-              completeStep({ photos: { ...draft.photos, [step]: photo } })
-            }
-          />
-        );
-    }
+        }
+        onVerified={(pin) => updateDraft({ pin })}
+      />
+    );
   }
-
   return (
     <>
       <TitleBar title={t(`kyc.steps.${step}`)} onBack={navigation.goBack} />
       <StepIndicator stepIndex={stepIndex} stepCount={steps.length} />
-      {renderStep()}
+      <KycStepView
+        key={step}
+        step={step}
+        draft={draft}
+        submission={submission}
+        onChange={updateDraft}
+        onComplete={completeStep}
+        onBack={() => returnToStep(stepIndex - 1)}
+        onChangeMethod={() => returnToStep(steps.indexOf('method'))}
+      />
       {leaveAction && (
         <Sheet
           title={t('kyc.discardTitle')}

@@ -1,32 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  IconTile,
-  IdCardIcon,
-  ListItem,
-  PencilIcon,
-  ScanFaceIcon,
-} from '../../ui';
+import { CameraIcon, Card, IconTile, IdCardIcon, ListItem } from '../../ui';
+import { useKycMethods } from '../hooks/useKycMethods';
 
-const REQUIREMENTS = [
-  { step: 'applicant', icon: PencilIcon },
-  { step: 'document', icon: IdCardIcon },
-  { step: 'selfieImage', icon: ScanFaceIcon },
-] as const;
+const METHOD_STYLES = {
+  card: { icon: IdCardIcon, color: 'rose' },
+  photos: { icon: CameraIcon, color: 'accent' },
+} as const;
 
-export function KycRequirements(): ReactElement {
+/** What each offered method needs. */
+export function KycRequirements(): ReactElement | undefined {
   const { t } = useTranslation();
+  const methods = useKycMethods().data;
   return (
-    <Card>
-      {REQUIREMENTS.map(({ step, icon }) => (
-        <ListItem
-          key={step}
-          title={t(`kyc.steps.${step}`)}
-          subtitle={t(`kyc.requirements.${step}`)}
-          leading={<IconTile icon={icon} />}
-        />
-      ))}
-    </Card>
+    methods && (
+      <Card>
+        {methods.map((method) => (
+          <ListItem
+            key={method}
+            title={t(`kyc.requirements.${method}.title`)}
+            subtitle={t(`kyc.requirements.${method}.description`)}
+            leading={<IconTile {...METHOD_STYLES[method]} />}
+          />
+        ))}
+      </Card>
+    )
   );
 }

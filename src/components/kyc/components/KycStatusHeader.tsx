@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '../../../theme';
 import type { Schemas } from '../../../types/api';
-import { IdCardIcon, Notice, StatusHeader, XIcon } from '../../ui';
+import {
+  DocumentsIllustration,
+  IdCardIcon,
+  Notice,
+  StatusHeader,
+  XIcon,
+} from '../../ui';
+import { IllustratedHeader } from './IllustratedHeader';
 
-const STATUS_TONES: Record<Schemas['KycStatus'], Tone> = {
-  none: 'accent',
-  pending: 'accent',
-  approved: 'success',
-  rejected: 'danger',
-};
+const STATUS_ICONS = {
+  pending: { icon: IdCardIcon, tone: 'accent' },
+  approved: { icon: IdCardIcon, tone: 'success' },
+  rejected: { icon: XIcon, tone: 'danger' },
+} as const;
 
 interface KycStatusHeaderProps {
   status: Schemas['KycStatus'];
@@ -21,14 +26,18 @@ export function KycStatusHeader({
   rejectReason,
 }: KycStatusHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const texts = {
+    title: t(`kyc.statuses.${status}.title`),
+    description: t(`kyc.statuses.${status}.description`),
+  };
+  if (status === 'none') {
+    return (
+      <IllustratedHeader illustration={<DocumentsIllustration />} {...texts} />
+    );
+  }
   return (
     <>
-      <StatusHeader
-        icon={status === 'rejected' ? XIcon : IdCardIcon}
-        tone={STATUS_TONES[status]}
-        title={t(`kyc.statuses.${status}.title`)}
-        description={t(`kyc.statuses.${status}.description`)}
-      />
+      <StatusHeader {...STATUS_ICONS[status]} {...texts} />
       {rejectReason ? <Notice tone="danger" message={rejectReason} /> : null}
     </>
   );

@@ -28,6 +28,7 @@ export function KycStatusScreen({
             navigation.navigate('KycForm', {
               purpose: 'signUp',
               applicant: kycCase?.applicant,
+              declaration: kycCase?.declaration,
             })
           }
         />
@@ -52,6 +53,7 @@ export function KycStatusScreen({
 
   return (
     <Screen
+      isCentered
       header={<TitleBar title={t('kyc.title')} onClose={navigation.goBack} />}
       footer={renderAction()}
     >

@@ -7,6 +7,7 @@ import type { Photo, PhotoCamera } from '../../../services/CameraService';
 import { CameraGate } from '../../common';
 import { AppText, Button, CameraIcon, Notice, Screen } from '../../ui';
 import type { DocumentType, ImageKind } from '../utils/kycDraft';
+import { PhotoInstruction } from './PhotoInstruction';
 import { Viewfinder } from './Viewfinder';
 
 interface PhotoStepProps {
@@ -75,9 +76,7 @@ export function PhotoStep({
             />
           }
         >
-          <AppText color="secondary">
-            {t(`kyc.photoInstructions.${kind}`)}
-          </AppText>
+          <PhotoInstruction kind={kind} documentType={documentType} />
           {documentType === 'myNumberCard' && !isSelfie && (
             <Notice tone="warning" message={t('kyc.myNumberWarning')} />
           )}

@@ -1,5 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readData } from '../../../api/client';
+import { usePinReset } from '../../../hooks/usePinReset';
 import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
 import { submitNewPin } from '../../../runtime/session';
 import type { ScreenProps } from '../../../types/navigation';
@@ -14,7 +17,6 @@ import {
   StatusSkeleton,
   TitleBar,
 } from '../../ui';
-import { usePinReset } from '../hooks/usePinReset';
 import { KycRequirements } from './KycRequirements';
 import { KycStatusHeader } from './KycStatusHeader';
 
@@ -24,13 +26,21 @@ export function PinResetScreen({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const updateSession = useSessionStore((state) => state.updateSession);
-  const { query, restart } = usePinReset();
+  const query = usePinReset();
+  const restart = useMutation({ mutationFn: restartSignUp });
   const header = (
     <TitleBar
       title={t('pin.resetTitle')}
       onBack={() => updateSession({ step: 'verifyPin' })}
     />
   );
+
+  async function restartSignUp(): Promise<void> {
+    const { token, nextStep } = await readData(
+      runtime.api.POST('/auth/restart')
+    );
+    await runtime.sessionStore.getState().startSession(token, nextStep);
+  }
 
   if (!query.data) {
     return (
@@ -40,7 +50,7 @@ export function PinResetScreen({
     );
   }
 
-  const { method, status, rejectReason } = query.data;
+  const { method, status, rejectReason, applicant } = query.data;
   if (method === 'restart') {
     return (
       <Screen
@@ -77,13 +87,14 @@ export function PinResetScreen({
   }
   return (
     <Screen
+      isCentered
       header={header}
       footer={
         status !== 'pending' && (
           <Button
             label={status === 'none' ? t('kyc.start') : t('kyc.resubmit')}
             onPress={() =>
-              navigation.navigate('KycForm', { purpose: 'pinReset' })
+              navigation.navigate('KycForm', { purpose: 'pinReset', applicant })
             }
           />
         )

@@ -1,33 +1,71 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getRefusalCode } from '../../../api/errors';
+import type { ApiClient } from '../../../api/client';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
-import type { RootParamList } from '../../../types/navigation';
 import { createKycFormData, type KycDraft } from '../utils/kycDraft';
 
-export function useKycSubmission(
-  purpose: RootParamList['KycForm']['purpose']
-): UseMutationResult<void, Error, KycDraft> {
-  const { uploadApi, queryClient } = useRuntime();
+type CardProof = Schemas['CardProof'];
 
-  async function submitDraft(draft: KycDraft): Promise<void> {
-    // openapi-fetch sends FormData as it is, but the generated type describes its fields.
-    const body = createKycFormData(
-      draft
-    ) as unknown as Schemas['KycSubmission'];
-    try {
-      await uploadApi.POST(purpose === 'signUp' ? '/kyc' : '/auth/pin-reset', {
-        body,
-      });
-    } catch (error) {
-      // This refusal means that an earlier attempt arrived although its response did not.
-      if (getRefusalCode(error) !== 'KYC_ALREADY_SUBMITTED') {
-        throw error;
-      }
-    }
+/** Takes the card's proof, or undefined to submit the draft's photos. */
+export type KycSubmission = UseMutationResult<
+  void,
+  Error,
+  CardProof | undefined
+>;
+
+const IDENTITY_QUERY_KEYS = [
+  queryKeys.user,
+  queryKeys.kycCase,
+  queryKeys.pinReset,
+  queryKeys.profile,
+  queryKeys.deviceVerification,
+];
+
+function submitPhotos(api: ApiClient, draft: KycDraft): Promise<unknown> {
+  // openapi-fetch sends FormData as it is, but the generated type describes its fields.
+  const body = createKycFormData(
+    draft
+  ) as unknown as Schemas['ProfileSubmission'];
+  // An earlier submission of this form may have arrived although its response did not.
+  const params = { query: { replacesPendingCase: true } };
+  switch (draft.purpose) {
+    case 'signUp':
+      return api.POST('/kyc', { body, params });
+    case 'pinReset':
+      return api.POST('/auth/pin-reset', { body, params });
+    default:
+      return api.POST('/me/profile/cases', { body });
+  }
+}
+
+function submitCardProof(
+  api: ApiClient,
+  { purpose, applicant: { fullNameKana }, declaration, pin }: KycDraft,
+  proof: CardProof
+): Promise<unknown> {
+  if (purpose === 'signUp' && declaration) {
+    const body = { ...proof, fullNameKana, declaration };
+    return api.POST('/kyc/card-verifications', { body });
+  }
+  if (purpose === 'profileChange' && pin) {
+    const body = { ...proof, fullNameKana, pin };
+    return api.POST('/me/profile/card-verifications', { body });
+  }
+  return purpose === 'pinReset'
+    ? api.POST('/auth/pin-reset/card-verifications', { body: proof })
+    : api.POST('/me/device-verification', { body: proof });
+}
+
+export function useKycSubmission(draft: KycDraft): KycSubmission {
+  const { api, uploadApi, queryClient } = useRuntime();
+
+  async function submitDraft(proof: CardProof | undefined): Promise<void> {
+    await (proof
+      ? submitCardProof(api, draft, proof)
+      : submitPhotos(uploadApi, draft));
     await Promise.all(
-      [queryKeys.user, queryKeys.kycCase, queryKeys.pinReset].map((queryKey) =>
+      IDENTITY_QUERY_KEYS.map((queryKey) =>
         queryClient.invalidateQueries({ queryKey })
       )
     );

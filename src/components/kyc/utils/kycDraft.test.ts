@@ -1,7 +1,12 @@
 import { createKycFormData, EMPTY_APPLICANT } from './kycDraft';
 
 const PHOTO = { uri: 'file:///photo.jpg', uploadPart: new Blob([]) };
-const PHOTOS = { idFrontImage: PHOTO, idBackImage: PHOTO, selfieImage: PHOTO };
+const PHOTOS = {
+  idFrontImage: PHOTO,
+  idAngledImage: PHOTO,
+  idBackImage: PHOTO,
+  selfieImage: PHOTO,
+};
 
 test.each(['driversLicense', 'residenceCard'] as const)(
   'uploads the back of a %s',

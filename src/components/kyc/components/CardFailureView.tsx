@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
+import { Button, IdCardIcon, Screen, StatusHeader, XIcon } from '../../ui';
+import type { CardAction, CardFailure } from '../utils/cardFailures';
+
+interface CardFailureViewProps {
+  failure: CardFailure;
+  handlers: Record<CardAction, () => void>;
+}
+
+export function CardFailureView({
+  failure: { title, description, actions },
+  handlers,
+}: CardFailureViewProps): ReactElement {
+  const { t } = useTranslation();
+  const primaryAction = actions.at(-1);
+  const isFinal = primaryAction === 'changeMethod';
+  useHapticFeedback('error');
+
+  return (
+    <Screen
+      isCentered
+      footer={actions.map((action) => (
+        <Button
+          key={action}
+          variant={action === primaryAction ? 'primary' : 'secondary'}
+          label={t(`card.actions.${action}`)}
+          onPress={handlers[action]}
+        />
+      ))}
+    >
+      <StatusHeader
+        icon={isFinal ? XIcon : IdCardIcon}
+        tone={isFinal ? 'danger' : 'warning'}
+        title={title}
+        description={description}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../types/navigation';
+import { TitleBar } from '../../ui';
+import { DeclarationForm } from './DeclarationForm';
+
+export function DeclarationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Declaration'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TitleBar title={t('kyc.steps.declaration')} onBack={navigation.goBack} />
+      <DeclarationForm
+        initialDeclaration={route.params.declaration}
+        submitLabel={t('common.save')}
+        onSaved={() => navigation.goBack()}
+      />
+    </>
+  );
+}

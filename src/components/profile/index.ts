@@ -1,0 +1,2 @@
+export { ChangePhoneScreen } from './components/ChangePhoneScreen';
+export { ProfileScreen } from './components/ProfileScreen';
