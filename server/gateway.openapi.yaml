@@ -3,7 +3,7 @@ info:
   title: Jikapay gateway contract
   version: 0.1.0
   description: |
-    What the server requires of the bank, transfer, tax and SMS networks. Each network has its
+    What the server requires of the bank, transfer, tax, card and SMS networks. Each network has its
     own base URL and API key, and implements the paths under its name.
 
     A submission carries the transaction id as its `reference`. A network executes a reference
@@ -176,6 +176,22 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Outcome' }
 
+  /card/certificate-inquiries:
+    post:
+      operationId: inquireCertificate
+      summary: Get the revocation status of a My Number card's signing certificate.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CertificateInquiry' }
+      responses:
+        '200':
+          description: The current status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CertificateStatus' }
+
   /sms/messages:
     post:
       operationId: sendSms
@@ -258,6 +274,8 @@ components:
         accountNumber: { type: string }
         applicantNameKana: { type: string }
         applicantBirthDate: { type: string, format: date }
+        applicantName: { type: string, description: From a My Number card. Sent with `applicantAddress` for the bank to match. }
+        applicantAddress: { type: string }
         returnUrl: { type: string }
     AuthorizationPage:
       oneOf:
@@ -285,6 +303,7 @@ components:
         bankToken: { type: string }
         holderNameKana: { type: string }
         holderBirthDate: { type: string, format: date }
+        isApplicantMatched: { type: boolean, description: True if the holder has `applicantName` and `applicantAddress`. }
         paymentLimitYen: { type: integer }
     DebitRequest:
       type: object
@@ -411,6 +430,16 @@ components:
         bankToken: { type: string }
         qrPayload: { type: string }
 
+    CertificateInquiry:
+      type: object
+      required: [certificate]
+      properties:
+        certificate: { type: string, description: Base64 DER. }
+    CertificateStatus:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [valid, revoked, unknown] }
     SmsRequest:
       type: object
       required: [recipient, text]

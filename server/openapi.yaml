@@ -114,7 +114,25 @@ paths:
       operationId: submitPinReset
       summary: Submit an identity case for an operator to compare with the approved one.
       security: [{ signInToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/ReplacesPendingCase'
       requestBody: { $ref: '#/components/requestBodies/KycSubmission' }
+      responses:
+        '201': { $ref: '#/components/responses/PinReset' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin-reset/challenges:
+    post:
+      operationId: issuePinResetChallenge
+      security: [{ signInToken: [] }]
+      responses:
+        '201': { $ref: '#/components/responses/CardChallenge' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/pin-reset/card-verifications:
+    post:
+      operationId: submitPinResetCard
+      summary: Approve the reset at once if the card matches the approved identity. Otherwise an operator decides.
+      security: [{ signInToken: [] }]
+      requestBody: { $ref: '#/components/requestBodies/CardProof' }
       responses:
         '201': { $ref: '#/components/responses/PinReset' }
         default: { $ref: '#/components/responses/Error' }
@@ -419,9 +437,64 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: submitKycCase
+      parameters:
+        - $ref: '#/components/parameters/ReplacesPendingCase'
       requestBody: { $ref: '#/components/requestBodies/KycSubmission' }
       responses:
         '201': { $ref: '#/components/responses/KycCase' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/kyc-methods:
+    get:
+      operationId: listKycMethods
+      security: [{ signInToken: [] }]
+      responses:
+        '200':
+          description: The methods that are offered today.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/KycMethod' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /kyc/challenges:
+    post:
+      operationId: issueCardChallenge
+      summary: Issue a challenge for this token. `purpose` defaults to `signUp`.
+      parameters:
+        - { name: purpose, in: query, schema: { $ref: '#/components/schemas/CardPurpose' } }
+      responses:
+        '201': { $ref: '#/components/responses/CardChallenge' }
+        default: { $ref: '#/components/responses/Error' }
+  /kyc/card-verifications:
+    post:
+      operationId: submitCardVerification
+      summary: Verify a new user by My Number card. It replaces a pending case.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CardVerification' }
+      responses:
+        '201': { $ref: '#/components/responses/KycCase' }
+        default: { $ref: '#/components/responses/Error' }
+  /kyc/kana-names/normalize:
+    post:
+      operationId: normalizeKanaName
+      summary: Validate the typed kana before the card is read. Stores nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/KanaName' }
+      responses:
+        '200':
+          description: The kana as it would be stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/KanaName' }
         default: { $ref: '#/components/responses/Error' }
   /auth/applicants/normalize:
     post:
@@ -456,6 +529,101 @@ paths:
                 required: [address]
                 properties:
                   address: { type: string }
+                  areas: { type: array, items: { type: string }, description: Present if several areas share the code. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/profile:
+    get:
+      operationId: getProfile
+      summary: Get the approved identity. `KYC_NOT_APPROVED` before there is one.
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/profile/cases:
+    post:
+      operationId: submitProfilePhotos
+      summary: Ask an operator to change the name, kana or address. It replaces a pending change.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ProfileSubmission' }
+      responses:
+        '201': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/profile/card-verifications:
+    post:
+      operationId: submitProfileCard
+      summary: Change the address at once, or ask an operator to change the name or kana. It replaces a pending change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileCardVerification' }
+      responses:
+        '201': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/declaration:
+    put:
+      operationId: changeDeclaration
+      summary: Store the declaration, and record that the current terms were accepted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Declaration' }
+      responses:
+        '200':
+          description: The stored declaration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Declaration' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/device-verification:
+    get:
+      operationId: getDeviceVerification
+      responses:
+        '200': { $ref: '#/components/responses/ReviewState' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: verifyDevice
+      summary: End the new-device limits if the card matches the approved identity. Otherwise an operator decides.
+      requestBody: { $ref: '#/components/requestBodies/CardProof' }
+      responses:
+        '201': { $ref: '#/components/responses/ReviewState' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone-verifications:
+    post:
+      operationId: startPhoneVerification
+      summary: Send a code to a new mobile number.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone]
+              properties:
+                phone: { $ref: '#/components/schemas/TypedText' }
+      responses:
+        '200': { $ref: '#/components/responses/VerificationChallenge' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone:
+    put:
+      operationId: changePhone
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone, code, pin]
+              properties:
+                phone: { $ref: '#/components/schemas/TypedText' }
+                code: { $ref: '#/components/schemas/TypedText' }
+                pin: { $ref: '#/components/schemas/Pin' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Error' }
 
   /banks:
@@ -1037,6 +1205,11 @@ components:
     IdempotencyKeyHeader: { name: Idempotency-Key, in: header, required: true, schema: { $ref: '#/components/schemas/IdempotencyKey' } }
     IdempotencyKeyPath: { name: idempotencyKey, in: path, required: true, schema: { $ref: '#/components/schemas/IdempotencyKey' } }
     QrPayload: { name: qrPayload, in: query, required: true, allowReserved: true, schema: { $ref: '#/components/schemas/QrPayload' } }
+    ReplacesPendingCase:
+      name: replacesPendingCase
+      in: query
+      description: Without it, a pending case causes `KYC_ALREADY_SUBMITTED`.
+      schema: { type: boolean }
     SearchQuery:
       name: query
       in: query
@@ -1075,6 +1248,11 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/AccountSelection' }
+    CardProof:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CardProof' }
     KycSubmission:
       required: true
       content:
@@ -1122,6 +1300,21 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/PinReset' }
+    CardChallenge:
+      description: A challenge that lasts 5 minutes and yields one case.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CardChallenge' }
+    Profile:
+      description: The registered details.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Profile' }
+    ReviewState:
+      description: The state of the latest case of this token.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ReviewState' }
     KycCase:
       description: An identity case.
       content:
@@ -1257,6 +1450,18 @@ components:
         # Identity
         - KYC_NOT_APPROVED
         - KYC_ALREADY_SUBMITTED
+        - KYC_METHOD_UNAVAILABLE
+        - UNDER_MINIMUM_AGE
+        - INVALID_RESIDENCE_PERIOD
+        - BIRTH_DATE_MISMATCH
+        - CARD_CHALLENGE_INVALID
+        - CARD_INVALID
+        - CARD_EXPIRED
+        - CARD_REVOKED
+        - CARD_BIRTH_DATE_UNKNOWN
+        - PHONE_UNCHANGED
+        - PHONE_IN_USE
+        - NEW_DEVICE_RESTRICTED
         - PENDING_TRANSACTIONS_EXIST
         # Freezes and claims
         - USER_FROZEN
@@ -1356,6 +1561,8 @@ components:
         phoneVerified: { type: boolean }
         kycStatus: { $ref: '#/components/schemas/KycStatus' }
         kycRejectReason: { type: string, nullable: true }
+        isDeclarationDue: { type: boolean, description: True for an approved user who has made no declaration. }
+        newDeviceUntil: { type: string, format: date-time, description: The end of the new-device limits. Absent on a trusted device. }
         biometricEnabled: { type: boolean }
         language: { $ref: '#/components/schemas/Language' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
@@ -1376,6 +1583,7 @@ components:
           enum: [identityCase, restart]
         status: { $ref: '#/components/schemas/KycStatus' }
         rejectReason: { type: string, nullable: true }
+        applicant: { $ref: '#/components/schemas/Applicant' }
     UserEvent:
       type: object
       additionalProperties: false
@@ -1394,6 +1602,8 @@ components:
             - transferReceived
             - kycApproved
             - kycRejected
+            - profileReviewed
+            - deviceReviewed
             - accountLinked
             - accountLinkFailed
             - accountSuspended
@@ -1542,11 +1752,84 @@ components:
         createdAt: { $ref: '#/components/schemas/Timestamp' }
 
     KycStatus: { type: string, enum: [none, pending, approved, rejected] }
-    DocumentType: { type: string, enum: [driversLicense, myNumberCard, residenceCard] }
+    KycMethod: { type: string, enum: [card, photos] }
+    DocumentType:
+      type: string
+      enum: [driversLicense, myNumberCard, residenceCard, drivingHistoryCertificate, specialPermanentResidentCertificate]
+    CardPurpose: { type: string, enum: [signUp, profileChange, deviceVerification] }
+    CardChallenge:
+      type: object
+      additionalProperties: false
+      required: [challengeId, message]
+      properties:
+        challengeId: { $ref: '#/components/schemas/Id' }
+        message: { type: string, description: The text whose UTF-8 bytes the card signs. }
+    CardProof:
+      type: object
+      required: [challengeId, certificate, signature]
+      properties:
+        challengeId: { $ref: '#/components/schemas/Id' }
+        certificate: { type: string, maxLength: 8192, description: The signing certificate in base64 DER. }
+        signature: { type: string, maxLength: 1024, description: RSASSA-PKCS1-v1_5 with SHA-256 in base64. }
+    KanaName:
+      type: object
+      required: [fullNameKana]
+      properties:
+        fullNameKana: { $ref: '#/components/schemas/TypedText' }
+    CardVerification:
+      allOf:
+        - $ref: '#/components/schemas/CardProof'
+        - $ref: '#/components/schemas/KanaName'
+        - { type: object, required: [declaration], properties: { declaration: { $ref: '#/components/schemas/Declaration' } } }
+    ProfileCardVerification:
+      allOf:
+        - $ref: '#/components/schemas/CardProof'
+        - $ref: '#/components/schemas/KanaName'
+        - { type: object, required: [pin], properties: { pin: { $ref: '#/components/schemas/Pin' } } }
+    ProfileSubmission:
+      allOf:
+        - $ref: '#/components/schemas/KycSubmission'
+        - { type: object, required: [pin], properties: { pin: { $ref: '#/components/schemas/Pin' } } }
+    Declaration:
+      description: A foreign national gives `residenceExpiryDate`, unless `isPermanentResident` is true.
+      type: object
+      required: [occupation, purpose, nationality, isForeignPep]
+      properties:
+        occupation:
+          type: string
+          enum: [employee, executive, publicServant, selfEmployed, partTime, homemaker, student, notEmployed, other]
+        purpose: { type: string, enum: [livingExpenses, personalTransfers, taxPayments, businessExpenses, other] }
+        nationality: { type: string, pattern: '^[A-Z]{2}$', description: ISO 3166-1. }
+        isPermanentResident: { type: boolean }
+        residenceExpiryDate: { $ref: '#/components/schemas/TypedText' }
+        isForeignPep: { type: boolean, description: A foreign politically exposed person or a family member of one. }
+    Profile:
+      description: '`openCase` is the latest change or kana check while it is pending or rejected.'
+      type: object
+      additionalProperties: false
+      required: [fullName, fullNameKana, birthDate, postalCode, address, declaration]
+      properties:
+        fullName: { type: string }
+        fullNameKana: { type: string }
+        birthDate: { $ref: '#/components/schemas/CalendarDate' }
+        postalCode: { type: string, description: Empty if the details come from a card. }
+        address: { type: string }
+        declaration:
+          oneOf:
+            - $ref: '#/components/schemas/Declaration'
+            - { type: object, nullable: true, enum: [null] }
+        openCase: { $ref: '#/components/schemas/KycCase' }
+    ReviewState:
+      type: object
+      additionalProperties: false
+      required: [status, rejectReason]
+      properties:
+        status: { $ref: '#/components/schemas/KycStatus' }
+        rejectReason: { type: string, nullable: true }
     KycSubmission:
       description: |
         Images are JPEG or PNG of at most 5 MB each. `idBackImage` is required, except for a
-        My Number card, whose back is refused.
+        My Number card, whose back is refused. `idAngledImage` shows the document's thickness.
       type: object
       required: [fullName, fullNameKana, birthDate, postalCode, address, documentType, idFrontImage, selfieImage]
       properties:
@@ -1557,21 +1840,24 @@ components:
         address: { $ref: '#/components/schemas/TypedText' }
         documentType: { $ref: '#/components/schemas/DocumentType' }
         idFrontImage: { type: string, format: binary }
+        idAngledImage: { type: string, format: binary }
         idBackImage: { type: string, format: binary }
         selfieImage: { type: string, format: binary }
     KycCase:
-      description: Only a rejected case has `applicant`, to prefill the resubmission.
+      description: To prefill a resubmission, a rejected case has `applicant`, and `getKycCase` adds `declaration`.
       type: object
       additionalProperties: false
-      required: [id, status, documentType, rejectReason, submittedAt, decidedAt]
+      required: [id, status, method, documentType, rejectReason, submittedAt, decidedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         status: { type: string, enum: [pending, approved, rejected] }
+        method: { $ref: '#/components/schemas/KycMethod' }
         documentType: { $ref: '#/components/schemas/DocumentType' }
         rejectReason: { type: string, nullable: true }
         submittedAt: { $ref: '#/components/schemas/Timestamp' }
         decidedAt: { type: string, format: date-time, nullable: true }
         applicant: { $ref: '#/components/schemas/Applicant' }
+        declaration: { $ref: '#/components/schemas/Declaration' }
     Applicant:
       type: object
       additionalProperties: false
@@ -1643,7 +1929,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         accountId: { $ref: '#/components/schemas/Id' }
-        status: { type: string, enum: [pending, linked, refused, holderMismatch, expired] }
+        status: { type: string, enum: [pending, linked, refused, holderMismatch, kanaUnconfirmed, expired] }
         authorizationUrl:
           description: The bank's page. It returns to `jikapay://account-links/{id}`.
           type: string

@@ -1,6 +1,7 @@
 import type { HttpTransport } from '../../src/api/client';
 import { RefusalError } from '../../src/api/errors';
 import type { ErrorCode, Schemas, Transaction } from '../../src/types/api';
+import { createIdentityHandlers } from './identityHandlers';
 import { createProfileHandlers } from './profileHandlers';
 import {
   matchRoute,
@@ -55,6 +56,7 @@ export class FakeApi {
   private readonly faults = new Map<Route, Fault>();
   private readonly handlers: RouteHandlers = {
     'GET /health': () => ({ status: 'ok' }),
+    ...createIdentityHandlers(this.state),
     ...createProfileHandlers(this.state),
     ...createSecurityHandlers(this.state),
     ...createTransactionHandlers(this.state),

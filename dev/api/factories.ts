@@ -38,6 +38,7 @@ export const createAccount: Factory<LinkedAccount> = (overrides) => ({
 export const createKycCase: Factory<Schemas['KycCase']> = (overrides) => ({
   id: createId(),
   status: 'pending',
+  method: 'photos',
   documentType: 'driversLicense',
   rejectReason: null,
   submittedAt: getTimestamp(),

@@ -1,11 +1,11 @@
 import type { LinkedAccount } from '../../src/types/api';
-import { createId, createKycCase } from './factories';
+import { createId } from './factories';
 import type { RouteHandlers } from './routes';
 import { createPage, getById, type FakeApiState } from './state';
 
 const CHALLENGE = { resendAfterSeconds: 60, expiresInSeconds: 300 };
 
-/** Sign-in, identity, accounts and aliases. Every code and credential is accepted. */
+/** Sign-in, accounts and aliases. Every code and credential is accepted. */
 export function createProfileHandlers(state: FakeApiState): RouteHandlers {
   function removeAccount(accountId: string): {
     items: LinkedAccount[];
@@ -36,17 +36,7 @@ export function createProfileHandlers(state: FakeApiState): RouteHandlers {
     'POST /me/pin/verify': () => undefined,
     'POST /me/biometrics': () => ({ biometricSecret: state.biometricSecret }),
     'DELETE /me/biometrics': () => undefined,
-
-    'POST /auth/applicants/normalize': ({ body }) => body,
-    'GET /auth/postal-codes/resolve': () => ({
-      address: '東京都千代田区千代田',
-    }),
-    'GET /kyc': () => state.kycCase,
-    'POST /kyc': () => {
-      state.user.kycStatus = 'pending';
-      state.kycCase = createKycCase();
-      return state.kycCase;
-    },
+    'POST /me/phone-verifications': () => CHALLENGE,
 
     'GET /banks': () => createPage(state.banks),
     'GET /banks/{bankCode}/branches': () =>

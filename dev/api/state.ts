@@ -32,6 +32,8 @@ export interface FakeApiState {
   dailyLimits: Schemas['DailyLimits'];
   pinResetRequest?: Schemas['Alerts']['pinResetRequest'];
   kycCase: Schemas['KycCase'];
+  kycMethods: Schemas['KycMethod'][];
+  profile: Schemas['Profile'];
   merchant: Schemas['ResolvedMerchant'];
   pinReset: Schemas['PinReset'];
   recipient: Schemas['Recipient'];
@@ -87,6 +89,15 @@ export function createInitialState(): FakeApiState {
       scheduledChanges: [],
     },
     kycCase: createKycCase({ status: 'approved' }),
+    kycMethods: ['card', 'photos'],
+    profile: {
+      fullName: '山田 太郎',
+      fullNameKana: 'ヤマダ タロウ',
+      birthDate: '1990-04-05',
+      postalCode: '2310005',
+      address: '神奈川県横浜市中区本町1-2-3',
+      declaration: null,
+    },
     merchant: { merchantCode: 'bakery', storeName: 'Komugi Bakery' },
     pinReset: { method: 'identityCase', status: 'none', rejectReason: null },
     recipient: {

@@ -32,32 +32,6 @@ export async function enterNewPin(app: AppPage, pin: string) {
   await app.enterPin(pin);
 }
 
-/** Starts on the introduction of Identity Verification, and types as people do. */
-export async function submitIdentity(app: AppPage) {
-  const { kyc, common } = app.texts;
-  await app.pressButton(kyc.start);
-  await app.fillField(kyc.fields.fullName, '𠮷田　翔子');
-  await app.fillField(kyc.fields.fullNameKana, 'よしだ　しょうこ');
-  await app.fillField(kyc.fields.birthDate, '１９９２/７/３');
-  await app.fillField(kyc.fields.address, '神奈川県横浜市中区本町1-2-3');
-  await app.fillField(kyc.fields.postalCode, '231-0005');
-  await app.pressButton(common.next);
-  await submitPhotos(app);
-}
-
-/** Starts on the document choice, and keeps the driver's license. */
-export async function submitPhotos(app: AppPage) {
-  const { kyc, common } = app.texts;
-  await app.getText(kyc.documentInstruction).waitFor();
-  await app.pressButton(common.next);
-  for (const instruction of Object.values(kyc.photoInstructions)) {
-    await app.getText(instruction).waitFor();
-    await app.pressButton(kyc.takePhoto);
-    await app.pressButton(kyc.usePhoto);
-  }
-  await app.pressButton(kyc.submit);
-}
-
 export async function pickDirectoryItem(
   app: AppPage,
   fieldLabel: string,
@@ -94,7 +68,7 @@ export async function fillBankAccount(
 
 export async function decideAtBank(
   app: AppPage,
-  decision: 'Approve' | 'Refuse' | 'Other holder'
+  decision: 'Approve' | 'Refuse' | 'Other holder' | 'No name match'
 ) {
   await app.page
     .getByTitle('In-app browser')

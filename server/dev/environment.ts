@@ -21,6 +21,7 @@ const DEFAULTS = {
   TAX_GATEWAY_API_KEY: 'sandbox',
   TAX_WEBHOOK_SECRET: 'development-only-tax-webhook-secret',
   SMS_GATEWAY_API_KEY: 'sandbox',
+  CARD_GATEWAY_API_KEY: 'sandbox',
   MAIL_FROM: 'Jikapay <no-reply@jikapay.example>',
   PRESENT_CODE_PROVIDER_CODE: '12345678',
 };

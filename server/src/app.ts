@@ -25,6 +25,7 @@ import {
   createWriteReplay,
 } from './modules/idempotency/middleware.js';
 import { addInboxRoutes } from './modules/inbox/routes.js';
+import { addProfileRoutes } from './modules/kyc/profileRoutes.js';
 import { addKycRoutes } from './modules/kyc/routes.js';
 import { paymentHandler, refundHandler } from './modules/payments/handlers.js';
 import { addPaymentRoutes } from './modules/payments/routes.js';
@@ -37,6 +38,7 @@ import { addTransactionRoutes } from './modules/transactions/routes.js';
 import { transferHandler } from './modules/transfers/handler.js';
 import { addTransferRoutes } from './modules/transfers/routes.js';
 import { addFreezeRoutes } from './modules/userLifecycle/freezeRoutes.js';
+import { addPhoneRoutes } from './modules/userLifecycle/phoneRoutes.js';
 import { addPinResetRoutes } from './modules/userLifecycle/pinResetRoutes.js';
 import { addUserLifecycleRoutes } from './modules/userLifecycle/routes.js';
 import type { TransactionHandlers } from './types/transactionHandler.js';
@@ -69,6 +71,8 @@ function createApiRouter(dependencies: Dependencies): Router {
   addClaimRoutes(router, dependencies);
   addInboxRoutes(router, dependencies);
   addFreezeRoutes(router, dependencies);
+  addProfileRoutes(router, dependencies);
+  addPhoneRoutes(router, dependencies);
   addUserLifecycleRoutes(router, dependencies);
   addPinResetRoutes(router, dependencies);
   addAuthRoutes(router, dependencies);

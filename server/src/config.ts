@@ -1,3 +1,4 @@
+import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -7,6 +8,16 @@ const secret = z.string().min(32);
 const port = z.coerce.number().int().min(0).max(65_535);
 const positiveInteger = z.coerce.number().int().positive();
 const proxyCount = z.coerce.number().int().nonnegative();
+const certificateList = z.string().transform((text, context) => {
+  try {
+    return text
+      .split(',')
+      .map((base64) => new X509Certificate(Buffer.from(base64, 'base64')));
+  } catch {
+    context.addIssue('Expected base64 DER certificates, separated by commas');
+    return z.NEVER;
+  }
+});
 
 const configSchema = z.object({
   HOST: z.string().min(1),
@@ -44,6 +55,12 @@ const configSchema = z.object({
   GATEWAY_TIMEOUT_MS: positiveInteger.default(20_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
+
+  CARD_GATEWAY_URL: httpUrl.optional(),
+  CARD_GATEWAY_API_KEY: z.string().optional(),
+  CARD_ROOT_CERTIFICATES: certificateList.default([]),
+  PHOTO_KYC_END_DATE: z.iso.date().optional(),
+  TERMS_VERSION: z.string().max(32).default('1'),
 
   PRESENT_CODE_PROVIDER_CODE: z.string().regex(/^\d{8}$/),
   SMS_DAILY_LIMIT_PER_ADDRESS: positiveInteger.default(100),

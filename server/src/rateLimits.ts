@@ -7,8 +7,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 export type RateLimiters = Record<
   | 'codesPerRecipient'
   | 'smsPerAddress'
+  | 'smsPerUser'
   | 'mailPerUser'
   | 'kycCasesPerUser'
+  | 'cardCallsPerUser'
+  | 'declarationsPerUser'
   | 'accountLinksPerUser'
   | 'recipientLookupsPerUser'
   | 'freezesPerPhoneAndAddress'
@@ -43,8 +46,11 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
       config.SMS_DAILY_LIMIT_PER_ADDRESS,
       DAY_MS
     ),
+    smsPerUser: createLimiter('phone', 10, DAY_MS),
     mailPerUser: createLimiter('mail', 10, DAY_MS),
     kycCasesPerUser: createLimiter('kyc', 10, DAY_MS),
+    cardCallsPerUser: createLimiter('card', 60, HOUR_MS),
+    declarationsPerUser: createLimiter('declaration', 30, DAY_MS),
     accountLinksPerUser: createLimiter('link', 50, DAY_MS),
     recipientLookupsPerUser: createLimiter('lookup', 30, HOUR_MS),
     freezesPerPhoneAndAddress: createLimiter('freeze', 5, HOUR_MS),

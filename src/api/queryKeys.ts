@@ -3,6 +3,10 @@ import type { HistoryFilter } from '../types/api';
 export const queryKeys = {
   user: ['user'],
   kycCase: ['kycCase'],
+  kycMethods: ['kycMethods'],
+  profile: ['profile'],
+  deviceVerification: ['deviceVerification'],
+  nfcStatus: ['nfcStatus'],
   pinReset: ['pinReset'],
   dailyLimits: ['dailyLimits'],
   activities: ['activities'],

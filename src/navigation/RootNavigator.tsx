@@ -16,12 +16,15 @@ import {
 } from '../components/claims';
 import { ReceiptScreen, TransactionDetailScreen } from '../components/history';
 import {
+  DeclarationScreen,
+  DeviceVerificationScreen,
   KycFormScreen,
   KycStatusScreen,
   PinResetScreen,
 } from '../components/kyc';
 import { InboxScreen } from '../components/notifications';
 import { EnterAmountScreen, ShowCodeScreen } from '../components/payments';
+import { ChangePhoneScreen, ProfileScreen } from '../components/profile';
 import {
   SubmissionResultScreen,
   TransactionResultScreen,
@@ -82,6 +85,10 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     Tabs: () => SignedInRoot,
     KycStatus: () => KycStatusScreen,
     KycForm: () => KycFormScreen,
+    Declaration: () => DeclarationScreen,
+    DeviceVerification: () => DeviceVerificationScreen,
+    Profile: () => ProfileScreen,
+    ChangePhone: () => ChangePhoneScreen,
     LinkAccount: () => LinkAccountScreen,
     LinkResult: () => LinkResultScreen,
     Scan: () => ScanScreen,

@@ -51,7 +51,15 @@ export type RootParamList = RetryParamList & {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   KycStatus: undefined;
-  KycForm: { purpose: 'signUp' | 'pinReset'; applicant?: Schemas['Applicant'] };
+  KycForm: {
+    purpose: Schemas['CardPurpose'] | 'pinReset';
+    applicant?: Schemas['Applicant'];
+    declaration?: Schemas['Declaration'];
+  };
+  Declaration: { declaration?: Schemas['Declaration'] };
+  DeviceVerification: undefined;
+  Profile: undefined;
+  ChangePhone: undefined;
   LinkAccount: undefined;
   LinkResult: { linkId: string };
   Scan: AccountParams & { target: 'anyCode' | 'taxSlip' };

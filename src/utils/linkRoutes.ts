@@ -43,6 +43,9 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
   'show-code': requireAccount((navigation, { credential }) =>
     navigation.navigate('ShowCode', { credential }, { merge: true, pop: true })
   ),
+  'device-verification': (navigation) =>
+    navigation.navigate('DeviceVerification'),
+  'profile': (navigation) => navigation.navigate('Profile'),
   'transactions/:id': (navigation, { id }) =>
     navigation.navigate('TransactionDetail', { transactionId: id }),
 };

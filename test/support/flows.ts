@@ -99,26 +99,3 @@ export async function signIn(): Promise<void> {
   await enterPin();
   await pressButton('Not now');
 }
-
-export async function completeApplicantStep(): Promise<void> {
-  await fillField('Full name', '山田 太郎');
-  await fillField('Name in kana', 'ヤマダ タロウ');
-  await fillField('Date of birth', '1990-04-05');
-  await fillField('Postal code', '1000001');
-  await pressButton('Next');
-}
-
-export async function completePhotoStep(): Promise<void> {
-  await pressButton('Take photo');
-  await pressButton('Use this photo');
-}
-
-/** Goes from the start of Identity Verification to its review step, with a My Number card. */
-export async function fillIdentityCase(): Promise<void> {
-  await pressButton('Start verification');
-  await completeApplicantStep();
-  await selectOption(/My Number card/);
-  await pressButton('Next');
-  await completePhotoStep();
-  await completePhotoStep();
-}

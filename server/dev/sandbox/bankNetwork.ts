@@ -62,10 +62,8 @@ export function describeAuthorization(
   sandbox: Sandbox,
   reference: string
 ): GatewaySchemas['Authorization'] {
-  const { status, holderNameKana, applicantBirthDate } = getAuthorization(
-    sandbox,
-    reference
-  );
+  const { status, holderNameKana, applicantBirthDate, isApplicantMatched } =
+    getAuthorization(sandbox, reference);
   if (status !== 'approved') {
     return { status };
   }
@@ -74,12 +72,13 @@ export function describeAuthorization(
     bankToken: BANK_TOKEN_PREFIX + reference,
     holderNameKana: toZenginKana(holderNameKana),
     holderBirthDate: applicantBirthDate,
+    isApplicantMatched,
     paymentLimitYen: PAYMENT_LIMIT_YEN,
   };
 }
 
 export type AuthorizationDecision =
-  'approve' | 'approveAsOtherHolder' | 'refuse';
+  'approve' | 'approveWithoutMatching' | 'approveAsOtherHolder' | 'refuse';
 
 export function decideAuthorization(
   sandbox: Sandbox,
@@ -91,6 +90,8 @@ export function decideAuthorization(
     sandbox.state.authorizations.set(reference, {
       ...authorization,
       status: decision === 'refuse' ? 'refused' : 'approved',
+      isApplicantMatched:
+        decision === 'approve' && authorization.applicantName !== undefined,
       holderNameKana:
         decision === 'approveAsOtherHolder'
           ? 'ベツノ メイギニン'

@@ -8,6 +8,13 @@ import {
   approveHold,
   failHold,
 } from '../../src/modules/transactions/holdService.js';
+import {
+  createSampleCards,
+  createTestCard,
+  signatureRequestSchema,
+  signDigestInfo,
+  testCardSchema,
+} from '../seed/identityCards.js';
 import { createTestMerchant, testMerchantSchema } from '../seed/merchants.js';
 import { listSampleCodes } from '../seed/sampleCodes.js';
 import { testSlipSchema } from '../seed/taxSlips.js';
@@ -33,7 +40,9 @@ const faultSchema = accountSchema.extend({
 const settingsSchema = z
   .object({
     isReviewerEnabled: z.boolean().or(z.stringbool()),
-    unreachableNetworks: z.array(z.enum(['bank', 'transfer', 'tax', 'sms'])),
+    unreachableNetworks: z.array(
+      z.enum(['bank', 'transfer', 'tax', 'sms', 'card'])
+    ),
     webhookCopyCount: z.int().positive(),
   })
   .partial();
@@ -71,6 +80,13 @@ export function createControlRouter(sandbox: Sandbox): Router {
   addCall('post', '/users', testUserSchema, (input) =>
     createTestUser(sandbox, input)
   );
+  addCall('post', '/identity-cards', testCardSchema, (input) =>
+    createTestCard(sandbox, input)
+  );
+  addCall('get', '/sample-cards', z.object({}), async () =>
+    toSinglePage(await createSampleCards(sandbox))
+  );
+  addCall('post', '/card-signatures', signatureRequestSchema, signDigestInfo);
   addCall('post', '/merchants', testMerchantSchema, (input) =>
     createTestMerchant(sandbox, input)
   );

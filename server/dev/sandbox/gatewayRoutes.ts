@@ -7,6 +7,7 @@ import {
   describeAuthorization,
   revokeAuthorization,
 } from './bankNetwork.js';
+import { inquireCertificate } from './cardAuthority.js';
 import type { Sandbox } from './context.js';
 import { storeMessage } from './inbox.js';
 import type { Instruction } from './state.js';
@@ -133,6 +134,10 @@ export function createGatewayRouter(sandbox: Sandbox): Router {
   router.post(
     '/:network/references/:reference/finalize',
     createHandler(({ params }) => finalizeReference(sandbox, params.reference))
+  );
+  router.post(
+    '/card/certificate-inquiries',
+    createHandler(({ body }) => inquireCertificate(sandbox, body))
   );
   router.post(
     '/sms/messages',

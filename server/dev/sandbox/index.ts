@@ -8,6 +8,7 @@ import { startScheduler, type Scheduler } from '../../src/jobs/scheduler.js';
 import { closeDependencies, createDependencies } from '../../src/server.js';
 import { createToolPool } from '../database.js';
 import type { DevEnvironment } from '../environment.js';
+import { loadAuthority } from './cardAuthority.js';
 import type { AdjustableClock, Sandbox } from './context.js';
 import { createControlRouter } from './controlRoutes.js';
 import { createGatewayRouter } from './gatewayRoutes.js';
@@ -60,6 +61,8 @@ export async function startSandbox(
     TRANSFER_GATEWAY_URL: listener.url,
     TAX_GATEWAY_URL: listener.url,
     SMS_GATEWAY_URL: listener.url,
+    CARD_GATEWAY_URL: listener.url,
+    CARD_ROOT_CERTIFICATES: (await loadAuthority(state)).certificate,
     SMTP_URL: inbox.url,
   };
   const dependencies = createDependencies(

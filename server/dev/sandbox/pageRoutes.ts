@@ -12,7 +12,12 @@ const eta = new Eta({
 });
 
 const decisionSchema = z.object({
-  decision: z.enum(['approve', 'approveAsOtherHolder', 'refuse']),
+  decision: z.enum([
+    'approve',
+    'approveWithoutMatching',
+    'approveAsOtherHolder',
+    'refuse',
+  ]),
 });
 
 /** Serves the sandbox page and the bank's authorization page. */

@@ -1,3 +1,4 @@
+import type { webcrypto } from 'node:crypto';
 import type { Pool } from '../../src/db/Pool.js';
 import type {
   GatewaySchemas,
@@ -13,6 +14,7 @@ export interface Authorization extends Omit<
   reference: string;
   accountKey: string;
   holderNameKana: string;
+  isApplicantMatched?: boolean;
   status: 'pending' | 'approved' | 'refused';
 }
 
@@ -46,6 +48,12 @@ export interface AliasRecord {
   registration?: GatewaySchemas['AliasRequest'];
 }
 
+export interface CardAuthority {
+  /** Base64 DER. */
+  certificate: string;
+  privateKey: webcrypto.JsonWebKey;
+}
+
 export interface Message {
   recipient: string;
   text: string;
@@ -69,7 +77,7 @@ export interface Settings {
   isSeeded: boolean;
   isReviewerEnabled: boolean;
   /** These answer every call with 503. */
-  unreachableNetworks: (Network | 'sms')[];
+  unreachableNetworks: (Network | 'sms' | 'card')[];
   /** How many times each webhook is delivered. */
   webhookCopyCount: number;
 }
@@ -104,6 +112,9 @@ export interface SandboxState {
   counterPaidPeriods: Collection<string[]>;
   /** By payload. */
   issuedSlips: Collection<{ qrPayload: string; elNumber: string }>;
+  cardAuthorities: Collection<CardAuthority>;
+  /** By serial number. */
+  revokedCertificates: Collection<true>;
   /** By user id. The reviewer stand-in leaves these users' cases pending. */
   manuallyReviewedUsers: Collection<true>;
   /** By digits. The phone and account numbers that were generated for test users. */
@@ -138,6 +149,8 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
     paidSlips: store.openCollection('paidSlips'),
     counterPaidPeriods: store.openCollection('counterPaidPeriods'),
     issuedSlips: store.openCollection('issuedSlips'),
+    cardAuthorities: store.openCollection('cardAuthorities'),
+    revokedCertificates: store.openCollection('revokedCertificates'),
     manuallyReviewedUsers: store.openCollection('manuallyReviewedUsers'),
     generatedNumbers: store.openCollection('generatedNumbers'),
     ledger: store.openCollection('ledger'),

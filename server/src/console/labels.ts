@@ -24,16 +24,23 @@ export const LABELS = {
   kycPurpose: {
     signUp: { text: '新規登録', tone: 'accent' },
     pinReset: { text: 'パスコード再設定', tone: 'warning' },
+    profileChange: { text: '登録情報の変更', tone: 'warning' },
+    deviceVerification: { text: '新しい端末', tone: 'warning' },
+    kanaConfirmation: { text: 'フリガナの確認', tone: 'accent' },
+    pepReview: { text: '外国PEPs', tone: 'warning' },
   } satisfies Record<KycCase['purpose'], TonedText>,
 
   documentType: {
     driversLicense: '運転免許証',
     myNumberCard: 'マイナンバーカード',
     residenceCard: '在留カード',
+    drivingHistoryCertificate: '運転経歴証明書',
+    specialPermanentResidentCertificate: '特別永住者証明書',
   } satisfies Record<Schemas['DocumentType'], string>,
 
   imageKind: {
     idFrontImage: '書類の表面',
+    idAngledImage: '書類の厚み',
     idBackImage: '書類の裏面',
     selfieImage: '顔写真',
   } satisfies Record<ImageKind, string>,

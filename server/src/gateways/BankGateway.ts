@@ -17,6 +17,7 @@ const authorizationSchema = z.discriminatedUnion('status', [
     bankToken: z.string(),
     holderNameKana: z.string(),
     holderBirthDate: z.iso.date(),
+    isApplicantMatched: z.boolean().optional(),
     paymentLimitYen: z.int().positive(),
   }),
 ]);

@@ -1,6 +1,7 @@
 import { Agent } from 'undici';
 import type { Config } from '../config.js';
 import { BankGateway } from './BankGateway.js';
+import { CardGateway } from './CardGateway.js';
 import { createHttpClient, type SendRequest } from './httpClient.js';
 import { MailGateway } from './MailGateway.js';
 import { SmsGateway } from './SmsGateway.js';
@@ -13,6 +14,8 @@ export interface Gateways {
   bank: BankGateway;
   transfer: TransferGateway;
   tax: TaxGateway;
+  /** Undefined if it is not configured. */
+  card: CardGateway | undefined;
   sms: SmsGateway;
   mail: MailGateway;
   close(): Promise<void>;
@@ -43,6 +46,12 @@ export function createGateways(config: Config): Gateways {
       'tax',
       createClient(config.TAX_GATEWAY_URL, config.TAX_GATEWAY_API_KEY)
     ),
+    card:
+      config.CARD_GATEWAY_URL && config.CARD_GATEWAY_API_KEY
+        ? new CardGateway(
+            createClient(config.CARD_GATEWAY_URL, config.CARD_GATEWAY_API_KEY)
+          )
+        : undefined,
     sms: new SmsGateway(
       createClient(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_API_KEY)
     ),

@@ -82,7 +82,7 @@ export function createRequestValidator(): (
       fileUploader: {
         limits: {
           fileSize: MAX_IMAGE_BYTES,
-          files: 3,
+          files: 4,
           fields: 10,
           fieldSize: MAX_BODY_BYTES,
         },

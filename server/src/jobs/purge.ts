@@ -7,6 +7,7 @@ import { purgeSessions } from '../modules/auth/sessionRepository.js';
 import { purgeEvents } from '../modules/events/repository.js';
 import { purgeIdempotentRequests } from '../modules/idempotency/repository.js';
 import { purgeAnnouncements } from '../modules/inbox/announcementRepository.js';
+import { purgeChallenges } from '../modules/kyc/challengeRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
 import { purgeBillLocks } from '../modules/tax/repository.js';
@@ -26,6 +27,7 @@ export async function purgeExpiredRows({
   }
 
   await cancelExpiredPinResets(pool, now);
+  await purgeChallenges(pool, now);
   await purgeVerificationCodes(pool, subtractDays(1));
   await purgeIdempotentRequests(pool, now);
   await purgeRecipients(pool, now);

@@ -7,6 +7,8 @@ export const FIELD_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   FIELD_REQUIRED: '入力してください。',
   TEXT_TOO_LONG: '文字数が上限を超えています。',
   INVALID_CHARACTERS: '使用できない文字が含まれています。',
+  INVALID_PHONE: '携帯電話番号を入力してください。',
+  PHONE_IN_USE: 'この番号は別の利用者が使用しています。',
   INVALID_REQUEST: '形式が正しくありません。',
 };
 

@@ -8,6 +8,7 @@ export interface User {
   language: Schemas['Language'];
   kycStatus: Schemas['KycStatus'];
   kycRejectReason: string | null;
+  hasDeclaration: boolean;
   activeSessionId: string | null;
   biometricSecretHash: string | null;
   deviceFirstSeenAt: Date | null;

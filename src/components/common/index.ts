@@ -18,6 +18,7 @@ export { NotificationsOffNotice } from './components/NotificationsOffNotice';
 export { OfflineBanner } from './components/OfflineBanner';
 export { PagedList } from './components/PagedList';
 export { PermissionDenied } from './components/PermissionDenied';
+export { PinCheck } from './components/PinCheck';
 export { PinSheet } from './components/PinSheet';
 export { QueryPlaceholder } from './components/QueryPlaceholder';
 export { RemainingLimitNote } from './components/RemainingLimitNote';

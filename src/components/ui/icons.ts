@@ -27,6 +27,8 @@ export { default as DeleteIcon } from 'lucide-react-native/icons/delete';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';
+export { default as EyeIcon } from 'lucide-react-native/icons/eye';
+export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileCheckIcon } from 'lucide-react-native/icons/file-check';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FileXIcon } from 'lucide-react-native/icons/file-x';

@@ -50,6 +50,11 @@ export const accounts = {
       description:
         "The link wasn't approved. Check the account details, or ask your bank.",
     },
+    kanaUnconfirmed: {
+      title: "We're checking your kana",
+      description:
+        "Your bank couldn't confirm your name and address. We'll tell you when you can link the account again.",
+    },
     holderMismatch: {
       title: "The account holder doesn't match",
       description:

@@ -61,6 +61,10 @@ export const pin = {
   resetAction: 'Sign out and reset',
   resetAfterReview:
     'We compare it with your earlier verification. Once approved, you can set a new PIN on this phone.',
+  abandonResetTitle: 'Give up your PIN reset?',
+  abandonResetMessage:
+    'Closing discards any reset that you submitted from this phone.',
+  abandonResetAction: 'Discard and close',
   restartTitle: 'You can start over',
   restartDescription:
     "Your identity was never verified, so you'll sign up again with the same number. Anything you submitted won't carry over.",

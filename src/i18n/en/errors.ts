@@ -49,7 +49,24 @@ export const errors = {
   PIN_RESET_NOT_ALLOWED: 'To reset your PIN, start again with an SMS code',
   BIOMETRIC_SECRET_INVALID: "Biometrics didn't work. Enter your PIN.",
   KYC_NOT_APPROVED: 'This is available once your identity is verified',
-  KYC_ALREADY_SUBMITTED: 'Your verification is already submitted',
+  KYC_ALREADY_SUBMITTED:
+    "Your earlier submission is already approved, so this one wasn't saved. You can change your details in Profile.",
+  UNDER_MINIMUM_AGE: 'You must be 15 or older to use Jikapay',
+  INVALID_RESIDENCE_PERIOD: "Enter a date that hasn't passed, e.g. 20290331",
+  KYC_METHOD_UNAVAILABLE: "This method isn't available now",
+  BIRTH_DATE_MISMATCH:
+    'The date of birth differs from your registered one. Use your own ID.',
+  CARD_CHALLENGE_INVALID: 'This check has timed out. Read the card again.',
+  CARD_INVALID:
+    "The card's certificate couldn't be verified. Ask your municipal office.",
+  CARD_EXPIRED: 'Renew it at your municipal office.',
+  CARD_REVOKED:
+    'A change of name or address revokes it. Your municipal office can issue a new one.',
+  CARD_BIRTH_DATE_UNKNOWN:
+    "The card doesn't hold a full date of birth. Contact support.",
+  PHONE_UNCHANGED: "That's your current number",
+  PHONE_IN_USE: 'Another account uses this number. Contact support.',
+  NEW_DEVICE_RESTRICTED: "A new phone can't change your number for 24 hours.",
   PENDING_TRANSACTIONS_EXIST:
     'You can delete your account once your pending transactions have a result.',
   USER_FROZEN: 'Your account is frozen. Reset your PIN to unfreeze it.',

@@ -2,6 +2,7 @@ import type { ja } from '../ja';
 import { accounts, bank } from './accounts';
 import { auth, pin, verification } from './auth';
 import { claims } from './claims';
+import { card, newDevice } from './card';
 import { common, dateFormats, tabs } from './common';
 import { errors } from './errors';
 import { history } from './history';
@@ -17,6 +18,7 @@ import {
   pinResetAlert,
   security,
 } from './security';
+import { declaration, profile } from './profile';
 import { deletion, settings, support } from './settings';
 import { tax } from './tax';
 import {
@@ -36,9 +38,11 @@ export const en: typeof ja = {
   auth,
   bank,
   claims,
+  card,
   common,
   dailyLimits,
   dateFormats,
+  declaration,
   deletion,
   errors,
   failures,
@@ -47,12 +51,14 @@ export const en: typeof ja = {
   home,
   inbox,
   kyc,
+  newDevice,
   notifications,
   payees,
   payments,
   pin,
   pinResetAlert,
   prerequisites,
+  profile,
   results,
   scan,
   security,

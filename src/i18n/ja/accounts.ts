@@ -50,6 +50,11 @@ export const accounts = {
       description:
         '金融機関で同意が完了しませんでした。\n口座の情報をご確認ください。',
     },
+    kanaUnconfirmed: {
+      title: 'フリガナを確認しています',
+      description:
+        '金融機関で照合できませんでした。\n確認完了のお知らせが届いたら、\nもう一度ご登録ください。',
+    },
     holderMismatch: {
       title: '口座名義が一致しません',
       description:

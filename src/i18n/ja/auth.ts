@@ -60,6 +60,10 @@ export const pin = {
   resetAction: 'ログアウトして再設定',
   resetAfterReview:
     'ご登録時の内容と照合します。審査完了後、この端末で新しいパスコードを設定できます。',
+  abandonResetTitle: '再設定をやめますか？',
+  abandonResetMessage:
+    '閉じると、この端末から提出した\n再設定の申請は取り消されます。',
+  abandonResetAction: '取り消して閉じる',
   restartTitle: '最初から登録し直せます',
   restartDescription:
     '本人確認が完了していないため、\n同じ電話番号で新しく登録します。\n提出済みの内容は引き継がれません。',

@@ -57,7 +57,26 @@ export const errors = {
   BIOMETRIC_SECRET_INVALID:
     '生体認証を使えません。パスコードを入力してください',
   KYC_NOT_APPROVED: '本人確認の完了後にご利用いただけます',
-  KYC_ALREADY_SUBMITTED: '本人確認は提出済みです',
+  KYC_ALREADY_SUBMITTED:
+    '先に届いた内容で本人確認が完了したため、今回の内容は保存されていません。変更は「お客さま情報」から行えます。',
+  UNDER_MINIMUM_AGE: 'Jikapayは15歳からご利用いただけます',
+  INVALID_RESIDENCE_PERIOD: '今日以降の日付を入力してください（例: 20290331）',
+  KYC_METHOD_UNAVAILABLE: 'この方法は、現在ご利用いただけません',
+  BIRTH_DATE_MISMATCH:
+    '生年月日がご登録内容と異なります。\nご本人の書類をお使いください。',
+  CARD_CHALLENGE_INVALID:
+    '手続きの有効期限が切れました。\nもう一度カードを読み取ってください。',
+  CARD_INVALID:
+    'カードの証明書を確認できません。\n市区町村の窓口にご相談ください。',
+  CARD_EXPIRED: 'お住まいの市区町村の窓口で、\n電子証明書を更新してください。',
+  CARD_REVOKED:
+    '引っ越しや氏名の変更で失効します。\n市区町村の窓口で再発行できます。',
+  CARD_BIRTH_DATE_UNKNOWN:
+    'カードの生年月日に不詳の部分が\nあります。サポートへご連絡ください。',
+  PHONE_UNCHANGED: '現在ご登録の番号と同じです',
+  PHONE_IN_USE:
+    'この番号は別のアカウントで使われています。サポートへご連絡ください',
+  NEW_DEVICE_RESTRICTED: '新しい端末では、24時間は\n電話番号を変更できません。',
   PENDING_TRANSACTIONS_EXIST:
     '処理中のお取引があります。\n結果が出てから退会できます。',
   USER_FROZEN: '緊急停止中です。再開するには、\nパスコードの再設定が必要です',

@@ -1,6 +1,7 @@
 import { accounts, bank } from './accounts';
 import { auth, pin, verification } from './auth';
 import { claims } from './claims';
+import { card, newDevice } from './card';
 import { common, dateFormats, tabs } from './common';
 import { errors } from './errors';
 import { history } from './history';
@@ -16,6 +17,7 @@ import {
   pinResetAlert,
   security,
 } from './security';
+import { declaration, profile } from './profile';
 import { deletion, settings, support } from './settings';
 import { tax } from './tax';
 import {
@@ -34,9 +36,11 @@ export const ja = {
   auth,
   bank,
   claims,
+  card,
   common,
   dailyLimits,
   dateFormats,
+  declaration,
   deletion,
   errors,
   failures,
@@ -45,12 +49,14 @@ export const ja = {
   home,
   inbox,
   kyc,
+  newDevice,
   notifications,
   payees,
   payments,
   pin,
   pinResetAlert,
   prerequisites,
+  profile,
   results,
   scan,
   security,

@@ -7,6 +7,7 @@ export const ACTION_LABELS: Record<
   { text: string; targetPath?: string }
 > = {
   viewKycImage: { text: '本人確認画像の閲覧', targetPath: '/kyc-cases' },
+  eraseKycImage: { text: '本人確認画像の消去', targetPath: '/kyc-cases' },
   approveKycCase: { text: '本人確認の承認', targetPath: '/kyc-cases' },
   rejectKycCase: { text: '本人確認の却下', targetPath: '/kyc-cases' },
   approveHold: { text: '取引の承認', targetPath: '/transactions' },
@@ -14,6 +15,8 @@ export const ACTION_LABELS: Record<
   inquireTransaction: { text: '取引の照会', targetPath: '/transactions' },
   suspendUser: { text: '利用の停止', targetPath: '/users' },
   restoreUser: { text: '利用の再開', targetPath: '/users' },
+  closeUser: { text: '登録の抹消', targetPath: '/users' },
+  movePhone: { text: '電話番号の移行', targetPath: '/users' },
   releasePhone: { text: '電話番号の解放', targetPath: '/users' },
   createMerchant: { text: '加盟店の追加', targetPath: '/merchants' },
   closeMerchant: { text: '加盟店の取り扱い終了', targetPath: '/merchants' },

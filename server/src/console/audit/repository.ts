@@ -15,6 +15,7 @@ export type AccessAction = 'signIn' | 'createOperator' | 'disableOperator';
 export type AuditAction =
   | AccessAction
   | 'viewKycImage'
+  | 'eraseKycImage'
   | 'approveKycCase'
   | 'rejectKycCase'
   | 'approveHold'
@@ -22,6 +23,8 @@ export type AuditAction =
   | 'inquireTransaction'
   | 'suspendUser'
   | 'restoreUser'
+  | 'closeUser'
+  | 'movePhone'
   | 'releasePhone'
   | 'createMerchant'
   | 'closeMerchant'

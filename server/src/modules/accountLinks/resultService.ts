@@ -13,7 +13,8 @@ import {
 import { recordActivity } from '../activities/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';
 import { insertEvent } from '../events/repository.js';
-import { getApprovedIdentity } from '../kyc/service.js';
+import { hasOperatorConfirmedKana } from '../kyc/repository.js';
+import { getApprovedIdentity, requestReview } from '../kyc/service.js';
 import { insertOutboxTask } from '../outbox/repository.js';
 import { runWithUserLock } from '../users/service.js';
 import {
@@ -92,6 +93,15 @@ async function applyConsent(
     consent.holderBirthDate === identity.birthDate;
   if (!isSameHolder) {
     await failLink(connection, link, 'holderMismatch', now);
+    return;
+  }
+  // A card has no kana, so someone must confirm that the typed one is the user's.
+  if (
+    !consent.isApplicantMatched &&
+    !(await hasOperatorConfirmedKana(connection, link.userId))
+  ) {
+    await requestReview(connection, identity, 'kanaConfirmation', now);
+    await failLink(connection, link, 'kanaUnconfirmed', now);
     return;
   }
 

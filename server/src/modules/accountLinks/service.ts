@@ -43,6 +43,10 @@ async function requestAuthorization(
     accountNumber,
     applicantNameKana: identity.fullNameKana,
     applicantBirthDate: identity.birthDate,
+    ...(identity.method === 'card' && {
+      applicantName: identity.fullName,
+      applicantAddress: identity.address,
+    }),
     returnUrl: `jikapay://account-links/${linkId}`,
   });
   if (page.status === 'unavailable') {

@@ -147,7 +147,7 @@ export async function runWithCredential<Result>(
   dependencies: Dependencies,
   session: Session,
   typedCredential: Schemas['Credential'],
-  callback: UserLockCallback<Result>
+  callback: UserLockCallback<Result | ApiError>
 ): Promise<Result> {
   const credential = await hashCredential(
     dependencies,

@@ -133,6 +133,17 @@ export async function insertDevice(
   );
 }
 
+export async function clearDeviceFirstSeenAt(
+  connection: Connection,
+  { userId, deviceId }: Session
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE devices SET first_seen_at = NULL WHERE user_id = ? AND device_id = ?',
+    [userId, deviceId]
+  );
+}
+
 export function getDevice(
   database: Queryable,
   { userId, deviceId }: Session

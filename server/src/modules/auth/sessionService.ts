@@ -10,6 +10,7 @@ import { updateUser } from '../users/repository.js';
 import { runWithUserLock, type UserLockCallback } from '../users/service.js';
 import {
   acknowledgeEvents,
+  clearDeviceFirstSeenAt,
   findSessionByTokenHash,
   getDevice,
   getSessionById,
@@ -127,6 +128,19 @@ export async function createSession(
     expiresAt: addMilliseconds(now, SIGN_IN_TIMEOUT_MS),
   });
   return token;
+}
+
+/** Exempts the signed-in device from the new-device rule. */
+export async function trustDevice(
+  connection: Connection,
+  lockedUser: User,
+  session: Session
+): Promise<User> {
+  await clearDeviceFirstSeenAt(connection, session);
+  return updateUser(connection, lockedUser, {
+    deviceFirstSeenAt: null,
+    pinResetAt: null,
+  });
 }
 
 /** Marks the PIN step of `session` as done. `isSignUp` exempts its device from the new-device rule. */

@@ -4,7 +4,7 @@ import type { FraudAction, FraudFlag, RecentActivity } from './repository.js';
 export const FRAUD_THRESHOLDS = {
   countWindowMs: HOUR_MS,
   sumWindowMs: DAY_MS,
-  /** How long a payee or a device counts as new. */
+  /** How long a payee counts as new. */
   newAgeMs: DAY_MS,
   maxPaymentAndTransferCount: 10,
   maxTaxPaymentCount: 30,

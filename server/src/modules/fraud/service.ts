@@ -2,12 +2,9 @@ import type { Connection } from '../../db/queries.js';
 import { addMilliseconds } from '../../time.js';
 import type { SubmittedDetails } from '../../types/transaction.js';
 import type { User } from '../../types/user.js';
+import { isOnNewDevice } from '../users/newDevice.js';
 import { getRecentActivity, type FraudFlag } from './repository.js';
-import {
-  evaluateFraudRules,
-  FRAUD_THRESHOLDS,
-  isWithinNewAge,
-} from './rules.js';
+import { evaluateFraudRules, FRAUD_THRESHOLDS } from './rules.js';
 
 export async function detectFraud(
   connection: Connection,
@@ -27,9 +24,7 @@ export async function detectFraud(
     type: details.type,
     amountYen,
     isNewPayee: details.type === 'transfer' && details.isNewPayee,
-    isNewDevice: [lockedUser.deviceFirstSeenAt, lockedUser.pinResetAt].some(
-      (date) => date !== null && isWithinNewAge(date, now)
-    ),
+    isNewDevice: isOnNewDevice(lockedUser, now),
     activity,
   });
 }

@@ -28,6 +28,14 @@ export const SMS_TEXTS = {
     ja: '【Jikapay】ご報告への回答をお送りしました。アプリでご確認ください。',
     en: 'Jikapay: we have answered your report. Open the app to read it.',
   },
+  profileChangeReceived: {
+    ja: '【Jikapay】お名前・ご住所の変更を受け付けました。お心当たりがない場合は、すぐにサポートへご連絡ください。',
+    en: 'Jikapay: we received a change of your name or address. If it was not you, contact support now.',
+  },
+  phoneChanged: {
+    ja: '【Jikapay】ご登録の電話番号が変更されました。お心当たりがない場合は、すぐにサポートへご連絡ください。',
+    en: 'Jikapay: your account has moved to another mobile number. If it was not you, contact support now.',
+  },
   holdApproved: {
     ja: '【Jikapay】確認中のお取引を承認しました。結果はアプリでご確認ください。',
     en: 'Jikapay: your transaction under review was approved. Open the app for the result.',

@@ -9,7 +9,7 @@ import type { User } from '../../types/user.js';
 
 const SELECT_USER = `
   SELECT id, status, phone, is_phone_verified AS isPhoneVerified, language,
-    kyc_status AS kycStatus, kyc_reject_reason AS kycRejectReason,
+    kyc_status AS kycStatus, kyc_reject_reason AS kycRejectReason, has_declaration AS hasDeclaration,
     active_session_id AS activeSessionId, biometric_secret_hash AS biometricSecretHash,
     device_first_seen_at AS deviceFirstSeenAt, pin_hash AS pinHash, pin_reset_at AS pinResetAt,
     pin_failure_count AS pinFailureCount, pin_locked_until AS pinLockedUntil,
@@ -67,23 +67,26 @@ export async function insertUser(
 export async function updateUser(
   connection: Connection,
   lockedUser: User,
-  changes: Partial<Omit<User, 'id' | 'phone' | 'createdAt'>>
+  changes: Partial<Omit<User, 'id' | 'createdAt'>>
 ): Promise<User> {
   const user = { ...lockedUser, ...changes };
   await executeStatement(
     connection,
     `UPDATE users
-     SET status = ?, is_phone_verified = ?, language = ?, kyc_status = ?, kyc_reject_reason = ?,
+     SET status = ?, phone = ?, is_phone_verified = ?, language = ?,
+       kyc_status = ?, kyc_reject_reason = ?, has_declaration = ?,
        active_session_id = ?, biometric_secret_hash = ?, device_first_seen_at = ?,
        pin_hash = ?, pin_reset_at = ?, pin_failure_count = ?, pin_locked_until = ?,
        sign_in_failure_count = ?, sign_in_locked_until = ?, frozen_at = ?, deleted_at = ?
      WHERE id = ?`,
     [
       user.status,
+      user.phone,
       user.isPhoneVerified,
       user.language,
       user.kycStatus,
       user.kycRejectReason,
+      user.hasDeclaration,
       user.activeSessionId,
       user.biometricSecretHash,
       user.deviceFirstSeenAt,

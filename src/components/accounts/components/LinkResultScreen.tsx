@@ -33,6 +33,7 @@ const STATUS_ICONS: Record<
   linked: { icon: LandmarkIcon, tone: 'success' },
   refused: { icon: XIcon, tone: 'danger' },
   holderMismatch: { icon: XIcon, tone: 'danger' },
+  kanaUnconfirmed: { icon: ClockIcon, tone: 'warning' },
   expired: { icon: ClockIcon, tone: 'warning' },
 };
 
@@ -71,8 +72,23 @@ export function LinkResultScreen({
           </>
         );
       case 'linked':
+      case 'kanaUnconfirmed':
         return (
           <Button label={t('common.done')} onPress={navigation.popToTop} />
+        );
+      case 'holderMismatch':
+        return (
+          <>
+            <Button
+              variant="secondary"
+              label={t('common.retry')}
+              onPress={navigation.goBack}
+            />
+            <Button
+              label={t('profile.checkDetails')}
+              onPress={() => navigation.navigate('Profile')}
+            />
+          </>
         );
       default:
         return <Button label={t('common.retry')} onPress={navigation.goBack} />;

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readData } from '../../../api/client';
+import { usePinReset } from '../../../hooks/usePinReset';
 import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
 import { completeSignIn, signOut } from '../../../runtime/session';
 import { CredentialPad, useCredentialPrompt } from '../../common';
-import { Screen, TitleBar } from '../../ui';
+import { Confirmation, Screen, Sheet, TitleBar } from '../../ui';
 
 export function SignInPinScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,6 +15,8 @@ export function SignInPinScreen(): ReactElement {
     (state) => state.session?.unconfirmedWrite === 'newPin'
   );
   const prompt = useCredentialPrompt({ onPin: verifyPin });
+  const resetStatus = usePinReset().data?.status;
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   async function verifyPin(pin: string): Promise<void> {
     const user = await readData(
@@ -22,14 +25,18 @@ export function SignInPinScreen(): ReactElement {
     await completeSignIn(runtime, user, pin);
   }
 
+  // A sign-out cancels this token's PIN reset, so it is confirmed unless none can be open.
+  function handleClose(): void {
+    if (resetStatus === 'none' || resetStatus === 'rejected') {
+      signOut(runtime);
+    } else {
+      setIsConfirmingClose(true);
+    }
+  }
+
   return (
     <Screen
-      header={
-        <TitleBar
-          title={t('pin.enterTitle')}
-          onClose={() => signOut(runtime)}
-        />
-      }
+      header={<TitleBar title={t('pin.enterTitle')} onClose={handleClose} />}
     >
       <CredentialPad
         description={
@@ -38,6 +45,19 @@ export function SignInPinScreen(): ReactElement {
         prompt={prompt}
         onForgottenPin={() => updateSession({ step: 'resetPin' })}
       />
+      {isConfirmingClose && (
+        <Sheet
+          title={t('pin.abandonResetTitle')}
+          onClose={() => setIsConfirmingClose(false)}
+        >
+          <Confirmation
+            message={t('pin.abandonResetMessage')}
+            confirmLabel={t('pin.abandonResetAction')}
+            onConfirm={() => signOut(runtime)}
+            onCancel={() => setIsConfirmingClose(false)}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { getDisplayStatus } from '../../../utils/transactions';
 import { STATUS_STYLES } from '../../common';
 import { LandmarkIcon, type IconComponent } from '../../ui';
 import { usePinResetItem } from './usePinResetItem';
+import { useProfileAttentionItem } from './useProfileAttentionItem';
 
 export interface AttentionItem {
   icon: IconComponent;
@@ -64,6 +65,7 @@ export function useAttentionItem(): AttentionItem | undefined {
     useUnsettledEntryItem('pending'),
     useUnsettledEntryItem('underReview'),
     useSuspendedAccountItem(),
+    useProfileAttentionItem(),
   ];
   return items.find((item) => item !== undefined);
 }

@@ -10,6 +10,8 @@ import type { UserEvent } from '../../../types/api';
 const PROFILE_QUERY_KEYS = [
   queryKeys.user,
   queryKeys.kycCase,
+  queryKeys.profile,
+  queryKeys.deviceVerification,
   queryKeys.accounts,
   queryKeys.aliases,
   queryKeys.allAccountLinks,

@@ -9,6 +9,16 @@ import {
   type HistoryEntry,
 } from '../../../utils/transactions';
 
+const EVENT_PATHS = {
+  kycApproved: 'kyc',
+  kycRejected: 'kyc',
+  profileReviewed: 'profile',
+  deviceReviewed: 'device-verification',
+  accountLinked: 'accounts',
+  accountLinkFailed: 'accounts',
+  accountSuspended: 'accounts',
+};
+
 function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
   return `${formatEntryTitle(t, entry)} ${formatYen(entry.amountYen)}`;
 }
@@ -23,12 +33,8 @@ export function createEventNotification(
       return undefined;
     case 'kycApproved':
     case 'kycRejected':
-      return {
-        id,
-        title: t(`notifications.titles.${type}`),
-        body: t(`notifications.bodies.${type}`),
-        url: createAppLink('kyc'),
-      };
+    case 'profileReviewed':
+    case 'deviceReviewed':
     case 'accountLinked':
     case 'accountLinkFailed':
     case 'accountSuspended':
@@ -36,7 +42,7 @@ export function createEventNotification(
         id,
         title: t(`notifications.titles.${type}`),
         body: t(`notifications.bodies.${type}`),
-        url: createAppLink('accounts'),
+        url: createAppLink(EVENT_PATHS[type]),
       };
     case 'limitRaiseScheduled':
     case 'pinResetRequested':

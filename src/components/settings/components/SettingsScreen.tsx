@@ -9,6 +9,7 @@ import {
   AppText,
   AtSignIcon,
   Card,
+  ContactIcon,
   FileTextIcon,
   Footnote,
   GaugeIcon,
@@ -42,7 +43,7 @@ export function SettingsScreen(): ReactElement {
         <TabTitleBar
           title={t('tabs.Settings')}
           trailing={
-            user && (
+            user?.phoneVerified && (
               <AppText variant="label" color="muted">
                 {formatPhone(user.phone)}
               </AppText>
@@ -51,6 +52,13 @@ export function SettingsScreen(): ReactElement {
         />
       }
     >
+      <Card>
+        <MenuItem
+          icon={ContactIcon}
+          title={t('profile.title')}
+          onPress={() => navigate('Profile')}
+        />
+      </Card>
       <Section isMinor title={t('settings.paymentSection')}>
         <Card>
           <DefaultAccountItem />

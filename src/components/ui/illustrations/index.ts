@@ -1,3 +1,4 @@
 export * from './emptyStates';
+export * from './identity';
 export { Illustration } from './Illustration';
 export * from './shapes';
