@@ -118,8 +118,11 @@ describe('the images of POST /kyc', () => {
     expect(response.body.code).toBe('PAYLOAD_TOO_LARGE');
   });
 
-  it('refuses a fourth file', async () => {
-    const response = await postCase({ extraImage: SAMPLE_JPEG });
+  it('refuses a fifth file', async () => {
+    const response = await postCase({
+      idAngledImage: SAMPLE_JPEG,
+      extraImage: SAMPLE_JPEG,
+    });
 
     expect(response.body.code).toBe('PAYLOAD_TOO_LARGE');
   });

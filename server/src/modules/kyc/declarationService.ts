@@ -1,7 +1,7 @@
 import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { parseTypedDate } from '../../text/birthDate.js';
+import { parseTypedDate } from '../../text/date.js';
 import { toJapanTime } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';

@@ -5,12 +5,14 @@ import { ApiError } from '../../errors.js';
 import { parsePhone } from '../../text/phone.js';
 import type { RequestBody, Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';
-import { enqueueRegistration } from '../aliases/registrationService.js';
+import { recordActivity } from '../activities/repository.js';
 import { insertAlias, listAliases, type Alias } from '../aliases/repository.js';
 import { deregisterAliases } from '../aliases/service.js';
 import { runWithCredential } from '../auth/credentialService.js';
+import { insertFormerCredentials } from '../auth/formerCredentialRepository.js';
 import { revokeSessions, type Session } from '../auth/sessionRepository.js';
 import { cancelPendingCases } from '../kyc/repository.js';
+import { insertOutboxTask } from '../outbox/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { formatCodeMessage } from '../sms/texts.js';
 import { isOnNewDevice } from '../users/newDevice.js';
@@ -72,10 +74,20 @@ export async function assignPhone(
   }
   const now = dependencies.clock.now();
   await enqueueSms(connection, lockedUser, 'phoneChanged', now);
+  await recordActivity(
+    connection,
+    lockedUser.id,
+    { type: 'phoneChanged' },
+    now
+  );
   for (const formerAlias of await detachPhone(connection, lockedUser, now)) {
     const alias = { ...formerAlias, id: generateId(), value: phone };
     if (await insertAlias(connection, alias)) {
-      await enqueueRegistration(dependencies, connection, alias.id);
+      await insertOutboxTask(
+        connection,
+        { type: 'registerAlias', aliasId: alias.id },
+        now
+      );
     }
   }
   return updateUser(connection, lockedUser, { phone, isPhoneVerified: true });
@@ -131,7 +143,8 @@ export async function changePhone(
     session,
     { pin },
     async (connection, user) => {
-      assertChangeAllowed(user, phone, dependencies.clock.now());
+      const now = dependencies.clock.now();
+      assertChangeAllowed(user, phone, now);
       const refusal = await consumeVerificationCode(dependencies, connection, {
         subject,
         code,
@@ -140,6 +153,7 @@ export async function changePhone(
         return refusal;
       }
       await closeUnapprovedRecord(dependencies, connection, phone);
+      await insertFormerCredentials(connection, user, now);
       return assignPhone(dependencies, connection, user, phone);
     }
   );
