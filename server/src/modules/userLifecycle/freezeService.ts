@@ -16,7 +16,7 @@ import { hashNewPin, verifyPinHash } from '../auth/pinHash.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
 import { cancelScheduledRaises } from '../dailyLimits/repository.js';
-import { findLatestSignUpCase } from '../kyc/repository.js';
+import { findLatestCase } from '../kyc/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { getUser, updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
@@ -82,7 +82,7 @@ async function listCandidates(
   const now = clock.now();
   const candidates = [];
   for (const userId of await listRecentPhoneOwnerIds(pool, phone, now)) {
-    const identity = await findLatestSignUpCase(pool, userId);
+    const identity = await findLatestCase(pool, userId, 'signUp');
     if (identity?.birthDate === birthDate) {
       const user = await getUser(pool, userId);
       const pinHashes = await listAcceptedPinHashes(pool, user, now);
