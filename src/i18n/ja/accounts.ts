@@ -26,7 +26,7 @@ export const accounts = {
     },
     linking: {
       message: '{{account}}でのお手続きが完了していません。',
-      action: '手続きを再開する',
+      action: '再開する',
     },
   },
   cancelLink: '手続きを取り消す',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { UnknownOutcomeError } from '../../../api/errors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { EmptyState, KeyRoundIcon } from '../../ui';
+import { EmptyState, WifiOffIcon } from '../../ui';
 import { PinPad } from './PinPad';
 
 interface NewPinPadProps {
@@ -69,7 +69,7 @@ export function NewPinPad({
   if (unconfirmedPin) {
     return (
       <EmptyState
-        icon={KeyRoundIcon}
+        icon={WifiOffIcon}
         title={t('pin.unconfirmedTitle')}
         description={t('pin.unconfirmedDescription')}
         action={{
