@@ -68,20 +68,24 @@ export async function finalizeSubmission(
   { pool }: Dependencies,
   key: SubmissionKey
 ): Promise<Transaction> {
-  // The pipeline inserts into the same unique index, so exactly one of the two wins.
-  await runInTransaction(pool, (connection) =>
-    insertSubmission(connection, {
+  const transaction = await runInTransaction(pool, async (connection) => {
+    // The pipeline inserts into the same unique index, so exactly one of the two wins.
+    await insertSubmission(connection, {
       ...key,
       parametersHash: null,
       transactionId: null,
-    })
-  );
-  const submission = await findSubmission(pool, key);
-  if (!submission?.transactionId) {
+    });
+    // Another connection could reach a demoted primary, which may lack the row.
+    const submission = await findSubmission(connection, key);
+    return submission?.transactionId
+      ? getTransaction(connection, submission.transactionId)
+      : undefined;
+  });
+  if (!transaction) {
     throw new ApiError(
       'SUBMISSION_NOT_RECEIVED',
       `No transaction has the idempotency key ${key.idempotencyKey}`
     );
   }
-  return getTransaction(pool, submission.transactionId);
+  return transaction;
 }
