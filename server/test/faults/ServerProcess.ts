@@ -1,9 +1,9 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import type { Environment } from '../../src/config.js';
+import { killProcess } from './killProcess.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 const START_TIMEOUT_MS = 60_000;
@@ -58,7 +58,7 @@ export class ServerProcess {
   }
 
   async killAndRestart(): Promise<void> {
-    await this.kill();
+    await killProcess(this.child);
     if (!this.isStopped) {
       await this.start();
     }
@@ -67,12 +67,6 @@ export class ServerProcess {
   /** Also cancels a restart that is in progress. */
   stop(): Promise<void> {
     this.isStopped = true;
-    return this.kill();
-  }
-
-  private async kill(): Promise<void> {
-    if (this.child?.kill('SIGKILL')) {
-      await once(this.child, 'exit');
-    }
+    return killProcess(this.child);
   }
 }

@@ -4,7 +4,7 @@ import type { Sandbox } from '../../dev/sandbox/context.js';
 
 const RESPONSE_TIMEOUT_MS = 30_000;
 const RETRY_INTERVAL_MS = 100;
-const MAX_ATTEMPT_COUNT = 100;
+const MAX_ATTEMPT_COUNT = 400;
 
 export interface ApiRequest {
   method: 'GET' | 'POST';

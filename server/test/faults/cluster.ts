@@ -30,7 +30,7 @@ export async function createCluster(
       PORT: '0',
       CONSOLE_PORT: '0',
       SANDBOX_PORT: '0',
-      LOG_LEVEL: 'error',
+      LOG_LEVEL: 'silent',
     })
   );
   sandbox.state.updateSettings({

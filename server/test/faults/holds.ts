@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DatabaseUnavailableError } from '../../src/db/availability.js';
 import { GatewayError } from '../../src/gateways/httpClient.js';
 import {
   approveHold,
@@ -40,15 +41,21 @@ async function cancelHold(
   }
 }
 
-/** During a network outage the payee cannot be rechecked, and the hold is left to expire. */
-async function approveUnlessUnreachable(
+/** During an outage of a network or the database, the operator sees an error and the hold may stay. */
+async function decideAsOperator(
   { cluster }: TaskContext,
-  transactionId: string
+  transactionId: string,
+  decision: 'approve' | 'decline'
 ): Promise<void> {
+  const { dependencies } = cluster.sandbox;
   try {
-    await approveHold(cluster.sandbox.dependencies, transactionId);
+    await (decision === 'approve'
+      ? approveHold(dependencies, transactionId)
+      : failHold(dependencies, transactionId, 'REVIEW_DECLINED'));
   } catch (error) {
-    if (!(error instanceof GatewayError)) {
+    if (!(
+      error instanceof GatewayError || error instanceof DatabaseUnavailableError
+    )) {
       throw error;
     }
   }
@@ -79,10 +86,10 @@ export async function decideHold(
 
   switch (random.pickItem(DECISIONS)) {
     case 'approve':
-      await approveUnlessUnreachable(context, id);
+      await decideAsOperator(context, id, 'approve');
       break;
     case 'decline':
-      await failHold(sandbox.dependencies, id, 'REVIEW_DECLINED');
+      await decideAsOperator(context, id, 'decline');
       break;
     case 'cancel':
       await cancelHold(context, submission, id);
@@ -91,7 +98,7 @@ export async function decideHold(
       await Promise.all([
         cancelHold(context, submission, id),
         sleep(random.nextInteger(0, MAX_APPROVAL_DELAY_MS)).then(() =>
-          approveUnlessUnreachable(context, id)
+          decideAsOperator(context, id, 'approve')
         ),
       ]);
       break;

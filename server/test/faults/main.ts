@@ -5,6 +5,7 @@ import { checkCoverage } from './coverage.js';
 import { createFixtures } from './fixtures.js';
 import { checkInvariants } from './invariants/index.js';
 import { parseOptions, type Options } from './options.js';
+import { ReplicationGroup } from './replication/ReplicationGroup.js';
 import { printCheckResult, printStatistics } from './report.js';
 import { takeSnapshot } from './snapshot.js';
 import { collectStatistics } from './statistics.js';
@@ -12,11 +13,16 @@ import type { Workload } from './types.js';
 import { runWorkload } from './workload.js';
 
 /** Returns true if every check passed. */
-async function runTest(cluster: Cluster, options: Options): Promise<boolean> {
+async function runTest(
+  cluster: Cluster,
+  options: Options,
+  replicationGroup?: ReplicationGroup
+): Promise<boolean> {
   await Promise.all(cluster.servers.map((server) => server.start()));
   const workload: Workload = {
     ...(await createFixtures(cluster.sandbox, options.submissionCount)),
     cluster,
+    replicationGroup,
     submissions: [],
     appliedFaults: [],
   };
@@ -46,19 +52,30 @@ async function runTestWithCleanup(options: Options): Promise<boolean> {
     process.on(signal, () => controller.abort(new Error(`Received ${signal}`)));
   }
 
-  const databaseUrl = await createTemporaryDatabase();
+  const replicationGroup = options.hasFailovers
+    ? new ReplicationGroup()
+    : undefined;
+  let databaseUrl: string | undefined;
   let cluster: Cluster | undefined;
   try {
+    if (replicationGroup) {
+      process.env.DATABASE_URL = await replicationGroup.start();
+    }
+    databaseUrl = await createTemporaryDatabase();
     cluster = await createCluster(databaseUrl, (error) =>
       controller.abort(error)
     );
     return await Promise.race([
-      runTest(cluster, options),
+      runTest(cluster, options, replicationGroup),
       rejectOnAbort(controller.signal),
     ]);
   } finally {
     await cluster?.stop().catch(console.error);
-    await dropDatabase(databaseUrl);
+    if (replicationGroup) {
+      await replicationGroup.stop();
+    } else if (databaseUrl) {
+      await dropDatabase(databaseUrl);
+    }
   }
 }
 

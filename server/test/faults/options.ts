@@ -5,6 +5,8 @@ export interface Options {
   seed: string;
   submissionCount: number;
   killCount: number;
+  /** Adds one failover of the database to each kill of a server. */
+  hasFailovers: boolean;
 }
 
 const positiveInteger = z.coerce.number().int().positive();
@@ -13,6 +15,7 @@ const argumentsSchema = z.object({
   seed: z.string(),
   submissions: positiveInteger,
   kills: positiveInteger,
+  failovers: z.boolean(),
 });
 
 export function parseOptions(): Options {
@@ -21,12 +24,18 @@ export function parseOptions(): Options {
       seed: { type: 'string', default: '1' },
       submissions: { type: 'string', default: '600' },
       kills: { type: 'string', default: '3' },
+      failovers: { type: 'boolean', default: false },
     },
   });
   const result = argumentsSchema.safeParse(values);
   if (!result.success) {
     throw new Error(`Invalid options:\n${z.prettifyError(result.error)}`);
   }
-  const { seed, submissions, kills } = result.data;
-  return { seed, submissionCount: submissions, killCount: kills };
+  const { seed, submissions, kills, failovers } = result.data;
+  return {
+    seed,
+    submissionCount: submissions,
+    killCount: kills,
+    hasFailovers: failovers,
+  };
 }

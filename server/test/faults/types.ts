@@ -3,6 +3,7 @@ import type { TestUser } from '../../dev/seed/users.js';
 import type { Schemas } from '../../src/types/api.js';
 import type { Cluster } from './cluster.js';
 import type { Random } from './Random.js';
+import type { ReplicationGroup } from './replication/ReplicationGroup.js';
 
 export type Status = Schemas['TransactionStatus'];
 
@@ -49,13 +50,17 @@ export interface Submission extends Intent {
 
 export interface Workload {
   cluster: Cluster;
+  /** Set in a run with failovers. */
+  replicationGroup: ReplicationGroup | undefined;
   users: User[];
   /** The users whose phone number is a receiving alias. */
   recipients: User[];
   merchants: TestMerchant[];
   submissions: Submission[];
   /** The sandbox and the database proxy record their own faults. */
-  appliedFaults: ('serverKill' | 'networkOutage')[];
+  appliedFaults: (
+    'serverKill' | 'networkOutage' | 'primaryKill' | 'primaryDemotion'
+  )[];
 }
 
 /** Each scenario and each round has its own `random`, so that the others do not consume its values. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { injectNetworkOutage, injectServerKill } from './faults.js';
 import type { Options } from './options.js';
 import { Random } from './Random.js';
+import { injectFailover } from './replication/failover.js';
 import { runCharge, runScanPayment } from './scenarios/payments.js';
 import { runTaxPayment } from './scenarios/tax.js';
 import {
@@ -26,9 +27,10 @@ const SCENARIOS = [
 /** Faults follow the submission count, so that requests are in flight on a machine of any speed. */
 async function injectRoundFaults(
   context: TaskContext,
+  roundNumber: number,
   endCount: number
 ): Promise<void> {
-  const { submissions, cluster } = context;
+  const { submissions, cluster, replicationGroup } = context;
   const startCount = submissions.length;
 
   async function waitForProgress(fraction: number): Promise<void> {
@@ -46,6 +48,14 @@ async function injectRoundFaults(
   await injectNetworkOutage(context);
   await waitForProgress(0.5);
   cluster.databaseProxy.resetConnections();
+  if (replicationGroup) {
+    await waitForProgress(0.6);
+    await injectFailover(
+      context,
+      replicationGroup,
+      roundNumber % 2 === 1 ? 'primaryKill' : 'primaryDemotion'
+    );
+  }
   await waitForProgress(0.8);
   await injectServerKill(context);
 }
@@ -69,7 +79,7 @@ export async function runWorkload(
     const endCount = (submissionCount * roundNumber) / killCount;
     const random = new Random(`${seed}:round:${roundNumber}`);
     await Promise.all([
-      injectRoundFaults({ ...workload, random }, endCount),
+      injectRoundFaults({ ...workload, random }, roundNumber, endCount),
       ...Array.from({ length: CLIENT_COUNT }, () => runClient(endCount)),
     ]);
   }

@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createEmptyDatabase, dropDatabase } from '../../dev/database.js';
+import { findFreePort } from '../../dev/ports.js';
 import {
   confirmAction,
   followLink,
@@ -27,7 +28,6 @@ import {
   startBuiltServer,
   useDeployment,
 } from './support/deployment.js';
-import { findFreePort } from './support/processes.js';
 
 const STACK_FRAME_PATTERN = /^\s+at /m;
 const WAIT_TIMEOUT_MS = 15_000;

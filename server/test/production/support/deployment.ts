@@ -7,10 +7,11 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from '../../../dev/database.js';
+import { findFreePort } from '../../../dev/ports.js';
 import { SETTING_NAMES, type Environment } from '../../../src/config.js';
 import { generateDigits } from '../../../src/crypto.js';
 import { MINUTE_MS } from '../../../src/time.js';
-import { findFreePort, startNpm } from './processes.js';
+import { startNpm } from './processes.js';
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '../../..');
 const BUILD_TIMEOUT_MS = 5 * MINUTE_MS;

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, vi } from 'vitest';
 import type { Environment } from '../../../src/config.js';
-import { startHttpListener } from '../../../src/http/listener.js';
 
 const OUTPUT_TIMEOUT_MS = 50_000;
 
@@ -37,10 +36,4 @@ export function startNpm(
       return result;
     },
   };
-}
-
-export async function findFreePort() {
-  const listener = await startHttpListener(() => undefined, '127.0.0.1', 0);
-  await listener.close();
-  return new URL(listener.url).port;
 }
