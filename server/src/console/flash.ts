@@ -32,6 +32,13 @@ const FLASH_MESSAGES = {
   phoneMoved: { tone: 'success', text: '新しい電話番号に移しました。' },
   phoneReleased: { tone: 'success', text: '電話番号を解放しました。' },
   merchantCreated: { tone: 'success', text: '加盟店を追加しました。' },
+  merchantEdited: { tone: 'success', text: '登録情報を保存しました。' },
+  merchantReopened: { tone: 'success', text: '取り扱いを再開しました。' },
+  memberRemoved: { tone: 'success', text: 'メンバーを削除しました。' },
+  apiKeyChanged: {
+    tone: 'warning',
+    text: 'このページを開いたあとに新しいAPIキーが発行されたため、再発行していません。操作の記録をご確認ください。',
+  },
   merchantClosed: { tone: 'success', text: '取り扱いを終了しました。' },
 } satisfies Record<string, TonedText>;
 

@@ -2,7 +2,7 @@ import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config.js';
 import { GatewayError } from './httpClient.js';
 
-interface Mail {
+export interface Mail {
   to: string;
   subject: string;
   text: string;

@@ -9,6 +9,11 @@ export const FIELD_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   INVALID_CHARACTERS: '使用できない文字が含まれています。',
   INVALID_PHONE: '携帯電話番号を入力してください。',
   PHONE_IN_USE: 'この番号は別の利用者が使用しています。',
+  INVALID_EMAIL: 'メールアドレスの形式が正しくありません。',
+  INVALID_POSTAL_CODE: '7桁の数字で入力してください。',
+  CODE_INCORRECT: 'コードが正しくありません。',
+  CODE_LOCKED: '3回間違えたため、このコードは使えません。再送してください。',
+  CODE_EXPIRED: 'コードの有効期限が切れています。再送してください。',
   INVALID_REQUEST: '形式が正しくありません。',
 };
 

@@ -72,7 +72,7 @@ describe('the audit log', () => {
   });
 
   it.each([
-    ['issueApiKey', 'api-key'],
+    ['issueApiKey', 'api-key?apiKeyVersion=1'],
     ['closeMerchant', 'close'],
   ])('records %s', async (action, pathSuffix) => {
     const merchant = await createMerchant({ storeName: '見本商店' });
@@ -96,6 +96,9 @@ describe('the audit log', () => {
       merchantCode,
       name: '見本',
       storeName: '見本',
+      category: 'cafe',
+      postalCode: '101-0047',
+      address: '東京都千代田区内神田1-2-3',
     });
 
     expect(await getLatestAuditEntry(operator)).toMatchObject({

@@ -28,7 +28,11 @@ describe('GET /merchants/resolve', () => {
 
       const response = await resolveMerchant(qrPayload);
 
-      expect(response.body).toEqual({ ...expected, storeName: 'まるや青果' });
+      expect(response.body).toEqual({
+        ...expected,
+        storeName: 'まるや青果',
+        category: 'cafe',
+      });
     }
   );
 

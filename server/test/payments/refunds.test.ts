@@ -8,7 +8,8 @@ import {
   injectFault,
   runJobsAfterGatewayTimeout,
 } from '../support/interruptions.js';
-import { listLedgerEntries, runServerJobs } from '../support/sandbox.js';
+import { listCreditsYen } from '../support/refunds.js';
+import { runServerJobs } from '../support/sandbox.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
   listEventTypes,
@@ -31,13 +32,6 @@ describe('POST /merchant/payments/{id}/refund', () => {
     ({ body: payment } = await postPayment(user, merchant));
   });
 
-  async function listCreditsYen() {
-    const entries = await listLedgerEntries(user.accountId);
-    return entries
-      .filter((entry) => entry.direction === 'credit')
-      .map((entry) => entry.amountYen);
-  }
-
   async function getMerchantPayment() {
     const response = await merchant.api.get(`/merchant/payments/${payment.id}`);
     return response.body;
@@ -52,14 +46,19 @@ describe('POST /merchant/payments/{id}/refund', () => {
       status: 'refunded',
       refundStatus: 'completed',
     });
-    expect(await listCreditsYen()).toEqual([1200]);
+    expect(await listCreditsYen(user)).toEqual([1200]);
   });
 
   it("shows in History as the payment's status, not as a row", async () => {
     await postRefund(merchant, payment);
 
     expect(await listHistory(user)).toEqual([
-      { ...payment, status: 'refunded' },
+      {
+        ...payment,
+        status: 'refunded',
+        refundedYen: 1200,
+        refunds: [expect.objectContaining({ amountYen: 1200 })],
+      },
     ]);
   });
 
@@ -80,7 +79,7 @@ describe('POST /merchant/payments/{id}/refund', () => {
     );
 
     expect(countResponses(responses)).toEqual({ 201: 1, 200: 19 });
-    expect(await listCreditsYen()).toEqual([1200]);
+    expect(await listCreditsYen(user)).toEqual([1200]);
   });
 
   it('leaves the payment completed, and the payer unnotified, when the bank refuses', async () => {
@@ -102,7 +101,7 @@ describe('POST /merchant/payments/{id}/refund', () => {
     const response = await postRefund(merchant, payment);
 
     expect(response.body.refundStatus).toBe('completed');
-    expect(await listCreditsYen()).toEqual([1200]);
+    expect(await listCreditsYen(user)).toEqual([1200]);
   });
 
   it('makes no new attempt under the key of a failed one', async () => {
@@ -124,7 +123,7 @@ describe('POST /merchant/payments/{id}/refund', () => {
       status: 'completed',
       refundStatus: 'pending',
     });
-    expect(await listCreditsYen()).toEqual([1200]);
+    expect(await listCreditsYen(user)).toEqual([1200]);
   });
 
   it.each([

@@ -1,49 +1,31 @@
 import { getPageCondition, joinConditions } from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
-import { selectRow, selectRows, type Queryable } from '../../db/queries.js';
+import { selectRows, type Queryable } from '../../db/queries.js';
+import type { Merchant } from '../../modules/merchants/repository.js';
+import { normalizeDigits } from '../../text/digits.js';
 
-export interface MerchantSummary {
-  id: string;
-  merchantCode: string;
-  name: string;
-  storeName: string;
-  status: 'active' | 'closed';
-  apiKeyStatus: 'none' | 'issued';
-  createdAt: Date;
-}
+type MerchantSummary = Pick<
+  Merchant,
+  'id' | 'merchantCode' | 'name' | 'storeName' | 'status' | 'createdAt'
+>;
 
-const SELECT_MERCHANT_SUMMARY = `
-  SELECT id, merchant_code AS merchantCode, name, store_name AS storeName, status,
-    IF(api_key_hash IS NULL, 'none', 'issued') AS apiKeyStatus, created_at AS createdAt
-  FROM merchants`;
-
-export function findMerchantSummary(
-  database: Queryable,
-  merchantCode: string
-): Promise<MerchantSummary | undefined> {
-  return selectRow(
-    database,
-    `${SELECT_MERCHANT_SUMMARY} WHERE merchant_code = ?`,
-    [merchantCode]
-  );
-}
-
-/** Lists the merchants whose names contain `text` or whose code contains `digits`, newest first. */
+/** Lists the merchants that have every term of `toSearchTerms` in a name, the address or the code, newest first. */
 export function listMerchantSummaries(
   database: Queryable,
-  { text, digits }: { text: string; digits: string },
+  terms: string[],
   { after, rowCount }: PageRequest
 ): Promise<MerchantSummary[]> {
   const where = joinConditions([
-    {
-      sql: 'INSTR(store_name, ?) OR INSTR(name, ?) OR INSTR(merchant_code, ?)',
-      values: [text, text, digits],
-    },
+    ...terms.map((term) => ({
+      sql: 'INSTR(search_store_name, ?) OR INSTR(search_name, ?) OR INSTR(search_address, ?) OR INSTR(merchant_code, ?)',
+      values: [term, term, term, normalizeDigits(term) || term],
+    })),
     getPageCondition('created_at', 'id', after),
   ]);
   return selectRows(
     database,
-    `${SELECT_MERCHANT_SUMMARY} WHERE ${where.sql} ORDER BY created_at DESC, id DESC LIMIT ?`,
+    `SELECT id, merchant_code AS merchantCode, name, store_name AS storeName, status, created_at AS createdAt
+     FROM merchants WHERE ${where.sql} ORDER BY created_at DESC, id DESC LIMIT ?`,
     [...where.values, String(rowCount)]
   );
 }

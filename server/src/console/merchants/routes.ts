@@ -1,124 +1,98 @@
 import type { Router } from 'express';
-import QRCode from 'qrcode';
 import type { Dependencies } from '../../dependencies.js';
-import { createNotFoundError } from '../../errors.js';
-import { formatMerchantQrCode } from '../../modules/merchants/jpqr.js';
-import { closeMerchant } from '../../modules/merchants/repository.js';
 import {
-  createMerchant,
+  closeMerchant,
+  reopenMerchant,
+} from '../../modules/merchants/repository.js';
+import {
+  drawMerchantQrCode,
   issueApiKey,
 } from '../../modules/merchants/service.js';
-import { getText, toFieldErrors } from '../../sites/input.js';
+import { getText } from '../../sites/input.js';
 import { loadRequestedPage } from '../../sites/paging.js';
 import { renderPage } from '../../sites/rendering.js';
-import { normalizeDigits } from '../../text/digits.js';
+import { toSearchTerms } from '../../text/search.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import {
-  findMerchantSummary,
-  listMerchantSummaries,
-  type MerchantSummary,
-} from './repository.js';
+import { addFormRoutes } from './formRoutes.js';
+import { addMemberRoutes } from './memberRoutes.js';
+import { getMerchantByCode, renderMerchantPage } from './merchantPage.js';
+import { listMerchantSummaries } from './repository.js';
+
+const STATUS_ACTIONS = [
+  {
+    path: '/merchants/:code/close',
+    action: 'closeMerchant',
+    changeMerchant: closeMerchant,
+    flashType: 'merchantClosed',
+  },
+  {
+    path: '/merchants/:code/reopen',
+    action: 'reopenMerchant',
+    changeMerchant: reopenMerchant,
+    flashType: 'merchantReopened',
+  },
+] as const;
 
 export function addMerchantRoutes(
   router: Router,
   dependencies: Dependencies
 ): void {
   const { pool } = dependencies;
-
-  async function getMerchant(merchantCode: string): Promise<MerchantSummary> {
-    const merchant = await findMerchantSummary(pool, merchantCode);
-    if (!merchant) {
-      throw createNotFoundError('Merchant', merchantCode);
-    }
-    return merchant;
-  }
+  addFormRoutes(router, dependencies);
+  addMemberRoutes(router, dependencies);
 
   router.get('/merchants', async (request, response) => {
     const query = getText(request.query, 'query').trim();
-    const search = { text: query, digits: normalizeDigits(query) };
     renderPage(response, 'merchants', {
       query,
       page: await loadRequestedPage(request, (pageRequest) =>
-        listMerchantSummaries(pool, search, pageRequest)
+        listMerchantSummaries(pool, toSearchTerms(query), pageRequest)
       ),
     });
   });
 
-  router.get('/merchants/new', (_request, response) => {
-    renderPage(response, 'newMerchant', { input: {}, fieldErrors: {} });
-  });
-
-  router.post('/merchants/new', async (request, response) => {
-    const input = {
-      merchantCode: normalizeDigits(getText(request.body, 'merchantCode')),
-      name: getText(request.body, 'name'),
-      storeName: getText(request.body, 'storeName'),
-    };
-    try {
-      await runAuditedAction(dependencies, getActor(request), {
-        action: 'createMerchant',
-        targetId: input.merchantCode,
-        execute: () => createMerchant(dependencies, input),
-      });
-      redirectWithFlash(
-        response,
-        `/merchants/${input.merchantCode}`,
-        'merchantCreated'
-      );
-    } catch (error) {
-      const fieldErrors = toFieldErrors(error);
-      renderPage(response.status(400), 'newMerchant', {
-        input,
-        fieldErrors,
-        existingMerchant: await findMerchantSummary(pool, input.merchantCode),
-      });
-    }
-  });
-
-  router.get('/merchants/:code', async (request, response) => {
-    renderPage(response, 'merchant', {
-      merchant: await getMerchant(request.params.code),
-    });
-  });
+  router.get('/merchants/:code', (request, response) =>
+    renderMerchantPage(dependencies, response, request.params.code)
+  );
 
   router.get('/merchants/:code/jpqr.svg', async (request, response) => {
-    const { merchantCode } = await getMerchant(request.params.code);
-    const qrPayload = formatMerchantQrCode({ merchantCode });
-    response
-      .type('svg')
-      .send(await QRCode.toString(qrPayload, { type: 'svg' }));
+    const merchant = await getMerchantByCode(dependencies, request.params.code);
+    response.type('svg').send(await drawMerchantQrCode(merchant));
   });
 
   router.post('/merchants/:code/api-key', async (request, response) => {
-    const { id, merchantCode } = await getMerchant(request.params.code);
+    const { code } = request.params;
+    const { id } = await getMerchantByCode(dependencies, code);
+    const apiKeyVersion = Number(getText(request.query, 'apiKeyVersion')) || 0;
     const apiKey = await runAuditedAction(dependencies, getActor(request), {
       action: 'issueApiKey',
-      targetId: merchantCode,
-      execute: () => issueApiKey(dependencies, id),
+      targetId: code,
+      execute: () => issueApiKey(dependencies, { id, apiKeyVersion }),
     });
+    if (!apiKey) {
+      redirectWithFlash(response, `/merchants/${code}`, 'apiKeyChanged');
+      return;
+    }
     // Only the hash is stored, so a page after a redirect could not show the key.
-    renderPage(response, 'merchant', {
-      merchant: await getMerchant(merchantCode),
-      apiKey,
-    });
+    await renderMerchantPage(dependencies, response, code, { apiKey });
   });
 
-  router.post('/merchants/:code/close', async (request, response) => {
-    const { id, merchantCode, status } = await getMerchant(request.params.code);
-    const isChanged = await runAuditedAction(dependencies, getActor(request), {
-      action: 'closeMerchant',
-      targetId: merchantCode,
-      execute: async () => {
-        await closeMerchant(pool, id);
-        return status === 'active';
-      },
+  for (const { path, action, changeMerchant, flashType } of STATUS_ACTIONS) {
+    router.post(path, async (request, response) => {
+      const { code } = request.params;
+      const { id } = await getMerchantByCode(dependencies, code);
+      const isChanged = await runAuditedAction(
+        dependencies,
+        getActor(request),
+        { action, targetId: code, execute: () => changeMerchant(pool, id) }
+      );
+      redirectWithFlash(
+        response,
+        `/merchants/${code}`,
+        isChanged ? flashType : 'unchanged'
+      );
     });
-    redirectWithFlash(
-      response,
-      `/merchants/${merchantCode}`,
-      isChanged ? 'merchantClosed' : 'unchanged'
-    );
-  });
+  }
 }

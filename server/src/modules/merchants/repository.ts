@@ -1,25 +1,63 @@
 import {
   executeStatement,
   insertUnlessDuplicate,
+  selectRequiredRow,
   selectRow,
   type Queryable,
+  type SqlValue,
 } from '../../db/queries.js';
+import { toSearchText } from '../../text/search.js';
+import type { Schemas } from '../../types/api.js';
 
-export interface Merchant {
-  id: string;
-  merchantCode: string;
+/** What an operator can edit. */
+export interface MerchantProfile {
   name: string;
   storeName: string;
+  category: Schemas['MerchantCategory'];
+  /** Both are null for a merchant whose address has never been entered. */
+  postalCode: string | null;
+  address: string | null;
+}
+
+export interface Merchant extends MerchantProfile {
+  id: string;
+  merchantCode: string;
   status: 'active' | 'closed';
   apiKeyHash: string | null;
+  apiKeyVersion: number;
   chargesBlockedUntil: Date | null;
   createdAt: Date;
 }
 
 const SELECT_MERCHANT = `
-  SELECT id, merchant_code AS merchantCode, name, store_name AS storeName, status,
-    api_key_hash AS apiKeyHash, charges_blocked_until AS chargesBlockedUntil, created_at AS createdAt
+  SELECT id, merchant_code AS merchantCode, name, store_name AS storeName, category,
+    postal_code AS postalCode, address, status, api_key_hash AS apiKeyHash, api_key_version AS apiKeyVersion,
+    charges_blocked_until AS chargesBlockedUntil, created_at AS createdAt
   FROM merchants`;
+
+const SET_PROFILE = `
+  SET name = ?, store_name = ?, category = ?, postal_code = ?, address = ?,
+    search_name = ?, search_store_name = ?, search_address = ?`;
+
+function getProfileValues({
+  name,
+  storeName,
+  category,
+  postalCode,
+  address,
+}: MerchantProfile): SqlValue[] {
+  const searchTexts = [name, storeName, address ?? ''].map(toSearchText);
+  return [name, storeName, category, postalCode, address, ...searchTexts];
+}
+
+export function getMerchant(
+  database: Queryable,
+  merchantId: string
+): Promise<Merchant> {
+  return selectRequiredRow(database, `${SELECT_MERCHANT} WHERE id = ?`, [
+    merchantId,
+  ]);
+}
 
 export function findMerchantByCode(
   database: Queryable,
@@ -46,40 +84,72 @@ export function insertMerchant(
 ): Promise<boolean> {
   return insertUnlessDuplicate(
     database,
-    `INSERT INTO merchants (id, merchant_code, name, store_name, status, created_at)
-     VALUES (?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO merchants ${SET_PROFILE}, id = ?, merchant_code = ?, status = ?, created_at = ?`,
     [
+      ...getProfileValues(merchant),
       merchant.id,
       merchant.merchantCode,
-      merchant.name,
-      merchant.storeName,
       merchant.status,
       merchant.createdAt,
     ]
   );
 }
 
-export async function updateApiKeyHash(
+/** Returns false if no merchant has the id. */
+export async function updateMerchantProfile(
   database: Queryable,
   merchantId: string,
-  apiKeyHash: string
-): Promise<void> {
-  await executeStatement(
+  profile: MerchantProfile
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     database,
-    'UPDATE merchants SET api_key_hash = ? WHERE id = ?',
-    [apiKeyHash, merchantId]
+    `UPDATE merchants ${SET_PROFILE} WHERE id = ?`,
+    [...getProfileValues(profile), merchantId]
   );
+  return rowCount === 1;
 }
 
-export async function closeMerchant(
+/** Returns false if the stored version is not `apiKeyVersion`. */
+export async function replaceApiKeyHash(
+  database: Queryable,
+  { id, apiKeyVersion }: Pick<Merchant, 'id' | 'apiKeyVersion'>,
+  apiKeyHash: string
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    `UPDATE merchants SET api_key_hash = ?, api_key_version = api_key_version + 1
+     WHERE id = ? AND api_key_version = ?`,
+    [apiKeyHash, id, apiKeyVersion]
+  );
+  return rowCount === 1;
+}
+
+/** Returns false if the merchant already has `status`. */
+async function updateMerchantStatus(
+  database: Queryable,
+  merchantId: string,
+  status: Merchant['status']
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    'UPDATE merchants SET status = ? WHERE id = ? AND status <> ?',
+    [status, merchantId, status]
+  );
+  return rowCount === 1;
+}
+
+export function closeMerchant(
   database: Queryable,
   merchantId: string
-): Promise<void> {
-  await executeStatement(
-    database,
-    "UPDATE merchants SET status = 'closed' WHERE id = ?",
-    [merchantId]
-  );
+): Promise<boolean> {
+  return updateMerchantStatus(database, merchantId, 'closed');
+}
+
+export function reopenMerchant(
+  database: Queryable,
+  merchantId: string
+): Promise<boolean> {
+  return updateMerchantStatus(database, merchantId, 'active');
 }
 
 export async function blockCharges(

@@ -1,15 +1,15 @@
+import QRCode from 'qrcode';
 import { computeHash, generateId, generateSecret } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { LIMITS } from '../../limits.js';
 import { normalizeDigits } from '../../text/digits.js';
-import { parseRequiredText } from '../../text/freeText.js';
-import { parseMerchantQrCode } from './jpqr.js';
+import { formatMerchantQrCode, parseMerchantQrCode } from './jpqr.js';
+import { parseProfile, type ProfileInput } from './profile.js';
 import {
   findMerchantByApiKeyHash,
   findMerchantByCode,
   insertMerchant,
-  updateApiKeyHash,
+  replaceApiKeyHash,
   type Merchant,
 } from './repository.js';
 
@@ -52,7 +52,7 @@ export async function resolveMerchantQrCode(
 
 export async function createMerchant(
   { pool, clock }: Dependencies,
-  input: Pick<Merchant, 'merchantCode' | 'name' | 'storeName'>
+  input: ProfileInput & { merchantCode: string }
 ): Promise<Merchant> {
   const merchantCode = normalizeDigits(input.merchantCode);
   if (!/^\d{29}$/.test(merchantCode)) {
@@ -63,14 +63,10 @@ export async function createMerchant(
   const merchant: Merchant = {
     id: generateId(),
     merchantCode,
-    name: parseRequiredText(input.name, 'name', LIMITS.maxNameLength),
-    storeName: parseRequiredText(
-      input.storeName,
-      'storeName',
-      LIMITS.maxNameLength
-    ),
+    ...parseProfile(input),
     status: 'active',
     apiKeyHash: null,
+    apiKeyVersion: 0,
     chargesBlockedUntil: null,
     createdAt: clock.now(),
   };
@@ -84,12 +80,24 @@ export async function createMerchant(
   return merchant;
 }
 
-/** Returns the new key, which replaces any earlier one and is stored only as a hash. */
+/**
+ * Returns the new key, which replaces any earlier one and is stored only as a hash.
+ * Returns undefined if another key has been issued since `merchant` was read.
+ */
 export async function issueApiKey(
   { pool }: Dependencies,
-  merchantId: string
-): Promise<string> {
+  merchant: Pick<Merchant, 'id' | 'apiKeyVersion'>
+): Promise<string | undefined> {
   const apiKey = `jkp_${generateSecret()}`;
-  await updateApiKeyHash(pool, merchantId, computeHash(apiKey));
-  return apiKey;
+  const isStored = await replaceApiKeyHash(pool, merchant, computeHash(apiKey));
+  return isStored ? apiKey : undefined;
+}
+
+/** Returns an SVG document. */
+export function drawMerchantQrCode(
+  merchant: Merchant,
+  amountYen?: number
+): Promise<string> {
+  const qrPayload = formatMerchantQrCode({ ...merchant, amountYen });
+  return QRCode.toString(qrPayload, { type: 'svg' });
 }

@@ -1,16 +1,34 @@
-import { ApiError } from '../../errors.js';
-import type { PaymentDetails, RefundDetails } from '../../types/transaction.js';
+import type { Connection } from '../../db/queries.js';
+import type {
+  PaymentDetails,
+  RefundDetails,
+  Transaction,
+} from '../../types/transaction.js';
 import type { TransactionHandler } from '../../types/transactionHandler.js';
 import { insertEvent } from '../events/repository.js';
 import { findMerchantByCode } from '../merchants/repository.js';
 import { consumePresentCode } from '../presentCodes/service.js';
 import { getTransaction } from '../transactions/repository.js';
 import { changeStatus } from '../transactions/status.js';
+import { assertRefundFits } from './refundService.js';
 import {
-  clearRefundReservation,
+  getRefundTotals,
   insertPayment,
   insertRefund,
+  updateRefundedYen,
 } from './repository.js';
+import { deleteSalesEntry, insertSalesEntry } from './salesRepository.js';
+
+/** A payment or refund counts towards its merchant's sales only while its result is a success. */
+function updateSales(
+  connection: Connection,
+  { id, status }: Transaction,
+  paymentId: string
+): Promise<void> {
+  return status === 'completed'
+    ? insertSalesEntry(connection, id, paymentId)
+    : deleteSalesEntry(connection, id);
+}
 
 export const paymentHandler: TransactionHandler<PaymentDetails> = {
   network: 'bank',
@@ -42,18 +60,19 @@ export const paymentHandler: TransactionHandler<PaymentDetails> = {
       amountYen,
     });
   },
+
+  handleResult(connection, payment) {
+    return updateSales(connection, payment, payment.id);
+  },
 };
 
+/** A refund holds its amount while its status is not `failed`, so a failure frees the amount by itself. */
 export const refundHandler: TransactionHandler<RefundDetails> = {
   network: 'bank',
 
   async insertDetails(connection, refund) {
-    if (!(await insertRefund(connection, refund))) {
-      throw new ApiError(
-        'PAYMENT_NOT_REFUNDABLE',
-        `Payment ${refund.details.paymentId} already has a refund`
-      );
-    }
+    await insertRefund(connection, refund);
+    await assertRefundFits(connection, refund);
   },
 
   submitToNetwork({ bank }, { id, amountYen, details }) {
@@ -65,14 +84,13 @@ export const refundHandler: TransactionHandler<RefundDetails> = {
   },
 
   async handleResult(connection, refund) {
-    if (refund.status === 'completed') {
-      const payment = await getTransaction(
-        connection,
-        refund.details.paymentId
-      );
+    const { paymentId } = refund.details;
+    const totals = await getRefundTotals(connection, paymentId);
+    await updateRefundedYen(connection, paymentId, totals.refundedYen);
+    await updateSales(connection, refund, paymentId);
+    if (totals.refundedYen === totals.paidYen) {
+      const payment = await getTransaction(connection, paymentId);
       await changeStatus(connection, payment, 'refunded');
-    } else if (refund.status === 'failed') {
-      await clearRefundReservation(connection, refund.id);
     }
   },
 };

@@ -1,72 +1,150 @@
+import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createUnavailableError } from '../../errors.js';
+import type { RefundDetails, Transaction } from '../../types/transaction.js';
 import {
   submitTransaction,
   type MerchantCaller,
   type SubmissionResult,
 } from '../transactions/pipeline.js';
+import type { MerchantPayment } from './merchantPaymentRepository.js';
 import {
   getMerchantPayment,
   type MerchantSubmissionResult,
 } from './merchantPaymentService.js';
+import { getRefundTotals } from './repository.js';
 
-function submitRefund(
+/** Bounds the list of refunds that every response about a payment carries. */
+export const MAX_PARTIAL_REFUND_COUNT = 50;
+
+const MAX_REMAINDER_ATTEMPT_COUNT = 10;
+
+function createExcessError(refundableYen: number): ApiError {
+  return new ApiError(
+    'REFUND_AMOUNT_EXCEEDED',
+    `amountYen exceeds the ${refundableYen} yen that the payment's other refunds leave`,
+    { field: 'amountYen' }
+  );
+}
+
+/** A pending refund holds its amount until it fails. */
+export function getRefundableYen({
+  status,
+  amountYen,
+  refunds,
+}: MerchantPayment): number {
+  const reservedYen = refunds
+    .filter((refund) => refund.status !== 'failed')
+    .reduce((sumYen, refund) => sumYen + refund.amountYen, 0);
+  return status === 'completed' ? amountYen - reservedYen : 0;
+}
+
+/** Throws unless the stored `refund` fits its payment. `connection` must hold the user lock. */
+export async function assertRefundFits(
+  connection: Connection,
+  refund: Transaction<RefundDetails>
+): Promise<void> {
+  const { paidYen, reservedYen, refundCount } = await getRefundTotals(
+    connection,
+    refund.details.paymentId
+  );
+  if (reservedYen > paidYen) {
+    throw createExcessError(paidYen - (reservedYen - refund.amountYen));
+  }
+  if (reservedYen < paidYen && refundCount > MAX_PARTIAL_REFUND_COUNT) {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `amountYen must be the whole remainder after ${MAX_PARTIAL_REFUND_COUNT} partial refunds`,
+      { field: 'amountYen' }
+    );
+  }
+}
+
+/** Without `amountYen`, it submits what remains when it reads the payment. */
+export function submitRefund(
   dependencies: Dependencies,
   caller: MerchantCaller,
-  paymentId: string
+  paymentId: string,
+  amountYen?: number
 ): Promise<SubmissionResult> {
+  const { merchantId, idempotencyKey } = caller;
   return submitTransaction(dependencies, {
     caller,
-    parameters: ['refund', paymentId],
+    parameters: ['refund', paymentId, ...(amountYen ? [amountYen] : [])],
     async createDraft() {
-      const { userId, accountId, amountYen, status } = await getMerchantPayment(
+      const payment = await getMerchantPayment(
         dependencies,
-        caller.merchantId,
+        merchantId,
         paymentId
       );
-      if (status !== 'completed') {
+      if (payment.status === 'pending' || payment.status === 'failed') {
         throw new ApiError(
           'PAYMENT_NOT_REFUNDABLE',
-          `Payment ${paymentId} has the status "${status}"`
+          `Payment ${paymentId} has the status "${payment.status}"`
         );
       }
+      const refundableYen = getRefundableYen(payment);
+      if (refundableYen === 0) {
+        throw createExcessError(refundableYen);
+      }
       return {
-        userId,
-        accountId,
-        amountYen,
-        details: { type: 'refund', paymentId },
+        userId: payment.userId,
+        accountId: payment.accountId,
+        amountYen: amountYen ?? refundableYen,
+        details: { type: 'refund', paymentId, idempotencyKey },
       };
     },
   });
 }
 
-/** A request under a new key is answered like a replay if the payment already has a refund. */
-export async function refundPayment(
+/** Is answered like a replay if nothing remains. It reads the remainder again if another refund took the lock first. */
+async function refundRemainder(
   dependencies: Dependencies,
   caller: MerchantCaller,
   paymentId: string
-): Promise<MerchantSubmissionResult> {
-  try {
-    const { isReplay } = await submitRefund(dependencies, caller, paymentId);
-    return {
-      payment: await getMerchantPayment(
-        dependencies,
-        caller.merchantId,
-        paymentId
-      ),
-      isReplay,
-    };
-  } catch (error) {
-    if (error instanceof ApiError && error.code === 'PAYMENT_NOT_REFUNDABLE') {
-      const payment = await getMerchantPayment(
-        dependencies,
-        caller.merchantId,
-        paymentId
-      );
-      if (payment.refundStatus !== 'none') {
-        return { payment, isReplay: true };
+): Promise<{ isReplay: boolean }> {
+  for (
+    let attemptCount = 0;
+    attemptCount < MAX_REMAINDER_ATTEMPT_COUNT;
+    attemptCount++
+  ) {
+    try {
+      return await submitRefund(dependencies, caller, paymentId);
+    } catch (error) {
+      const isExcess =
+        error instanceof ApiError && error.code === 'REFUND_AMOUNT_EXCEEDED';
+      if (!isExcess) {
+        throw error;
       }
     }
-    throw error;
+    const payment = await getMerchantPayment(
+      dependencies,
+      caller.merchantId,
+      paymentId
+    );
+    if (getRefundableYen(payment) === 0) {
+      return { isReplay: true };
+    }
   }
+  throw createUnavailableError(
+    `The remainder of payment ${paymentId} changed ${MAX_REMAINDER_ATTEMPT_COUNT} times`
+  );
+}
+
+/** Refunds `amountYen`, or else the remainder, and returns the payment's current state. */
+export async function refundPayment(
+  dependencies: Dependencies,
+  caller: MerchantCaller,
+  paymentId: string,
+  amountYen?: number
+): Promise<MerchantSubmissionResult> {
+  const { isReplay } = amountYen
+    ? await submitRefund(dependencies, caller, paymentId, amountYen)
+    : await refundRemainder(dependencies, caller, paymentId);
+  const payment = await getMerchantPayment(
+    dependencies,
+    caller.merchantId,
+    paymentId
+  );
+  return { payment, isReplay };
 }

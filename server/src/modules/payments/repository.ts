@@ -1,72 +1,20 @@
-import { getPageCondition } from '../../db/conditions.js';
-import type { PageRequest } from '../../db/paging.js';
 import {
   executeStatement,
-  insertUnlessDuplicate,
-  selectRow,
-  selectRows,
+  selectRequiredRow,
   type Connection,
-  type Queryable,
 } from '../../db/queries.js';
-import type { Schemas } from '../../types/api.js';
 import type {
   PaymentDetails,
   RefundDetails,
   Transaction,
 } from '../../types/transaction.js';
 
-export type MerchantPayment = Pick<
-  Schemas['MerchantPayment'],
-  'mode' | 'refundStatus'
-> &
-  Pick<
-    Transaction,
-    | 'id'
-    | 'transactionNumber'
-    | 'userId'
-    | 'accountId'
-    | 'status'
-    | 'amountYen'
-    | 'createdAt'
-    | 'completedAt'
-  >;
-
-const SELECT_MERCHANT_PAYMENT = `
-  SELECT id, transaction_number AS transactionNumber, user_id AS userId, account_id AS accountId,
-    mode, status, amount_yen AS amountYen, payments.created_at AS createdAt, completed_at AS completedAt,
-    COALESCE((
-      SELECT attempts.status
-      FROM refunds JOIN transactions AS attempts ON attempts.id = refunds.transaction_id
-      WHERE payment_id = payments.transaction_id
-      ORDER BY reserved_payment_id IS NULL LIMIT 1
-    ), 'none') AS refundStatus
-  FROM payments JOIN transactions ON transactions.id = payments.transaction_id
-  WHERE merchant_id = ?`;
-
-export function findMerchantPayment(
-  database: Queryable,
-  merchantId: string,
-  paymentId: string
-): Promise<MerchantPayment | undefined> {
-  return selectRow(
-    database,
-    `${SELECT_MERCHANT_PAYMENT} AND transaction_id = ?`,
-    [merchantId, paymentId]
-  );
-}
-
-export function listMerchantPayments(
-  database: Queryable,
-  merchantId: string,
-  { after, rowCount }: PageRequest
-): Promise<MerchantPayment[]> {
-  const page = getPageCondition('payments.created_at', 'transaction_id', after);
-  return selectRows(
-    database,
-    `${SELECT_MERCHANT_PAYMENT} AND (${page.sql})
-     ORDER BY payments.created_at DESC, transaction_id DESC LIMIT ?`,
-    [merchantId, ...page.values, String(rowCount)]
-  );
+interface RefundTotals {
+  paidYen: number;
+  refundedYen: number;
+  /** These two cover the pending refunds as well as the completed ones. */
+  reservedYen: number;
+  refundCount: number;
 }
 
 export async function insertPayment(
@@ -81,25 +29,40 @@ export async function insertPayment(
   );
 }
 
-/** Returns false if the payment has a refund that has not failed. */
-export function insertRefund(
+export async function insertRefund(
   connection: Connection,
   { id, details }: Transaction<RefundDetails>
-): Promise<boolean> {
-  return insertUnlessDuplicate(
-    connection,
-    'INSERT INTO refunds (transaction_id, payment_id, reserved_payment_id) VALUES (?, ?, ?)',
-    [id, details.paymentId, details.paymentId]
-  );
-}
-
-export async function clearRefundReservation(
-  connection: Connection,
-  refundId: string
 ): Promise<void> {
   await executeStatement(
     connection,
-    'UPDATE refunds SET reserved_payment_id = NULL WHERE transaction_id = ?',
-    [refundId]
+    'INSERT INTO refunds (transaction_id, payment_id, idempotency_key) VALUES (?, ?, ?)',
+    [id, details.paymentId, details.idempotencyKey]
+  );
+}
+
+export function getRefundTotals(
+  connection: Connection,
+  paymentId: string
+): Promise<RefundTotals> {
+  return selectRequiredRow(
+    connection,
+    `SELECT (SELECT amount_yen FROM transactions WHERE id = ?) AS paidYen,
+       COALESCE(SUM(IF(status = 'completed', amount_yen, 0)), 0) AS refundedYen,
+       COALESCE(SUM(amount_yen), 0) AS reservedYen, COUNT(*) AS refundCount
+     FROM refunds JOIN transactions ON transactions.id = transaction_id
+     WHERE payment_id = ? AND status <> 'failed'`,
+    [paymentId, paymentId]
+  );
+}
+
+export async function updateRefundedYen(
+  connection: Connection,
+  paymentId: string,
+  refundedYen: number
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE payments SET refunded_yen = ? WHERE transaction_id = ?',
+    [refundedYen, paymentId]
   );
 }

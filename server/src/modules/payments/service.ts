@@ -20,7 +20,10 @@ export function createPaymentDetails(
     merchantId: merchant.id,
     merchantCode: merchant.merchantCode,
     storeName: merchant.storeName,
+    category: merchant.category,
     presentCodeId,
+    refundedYen: 0,
+    refunds: [],
   };
 }
 

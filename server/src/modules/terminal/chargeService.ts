@@ -89,6 +89,12 @@ export async function submitCharge(
     isReplay,
     payment: isReplay
       ? await getMerchantPayment(dependencies, merchant.id, transaction.id)
-      : { ...transaction, mode: 'present', refundStatus: 'none' },
+      : {
+          ...transaction,
+          merchantId: merchant.id,
+          mode: 'present',
+          refundedYen: 0,
+          refunds: [],
+        },
   };
 }

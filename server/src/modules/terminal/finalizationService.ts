@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.js';
+import type { MerchantPayment } from '../payments/merchantPaymentRepository.js';
 import { getMerchantPayment } from '../payments/merchantPaymentService.js';
-import type { MerchantPayment } from '../payments/repository.js';
 import { failHold } from '../transactions/holdService.js';
 import { finalizeSubmission } from '../transactions/idempotency.js';
 

@@ -8,16 +8,28 @@ import {
   type ApiResponse,
 } from '../../http/operation.js';
 import type { Schemas } from '../../types/api.js';
-import { getMerchantPayment } from '../payments/merchantPaymentService.js';
-import { refundPayment } from '../payments/refundService.js';
 import {
   listMerchantPayments,
   type MerchantPayment,
-} from '../payments/repository.js';
+} from '../payments/merchantPaymentRepository.js';
+import { getMerchantPayment } from '../payments/merchantPaymentService.js';
+import { refundPayment } from '../payments/refundService.js';
 import type { MerchantCaller } from '../transactions/pipeline.js';
 import { submitCharge } from './chargeService.js';
 import { finalizeMerchantSubmission } from './finalizationService.js';
 import { getMerchant } from './requestMerchant.js';
+
+/** Summarizes the refunds for a terminal that refunds only in full. */
+function getRefundStatus({
+  status,
+  refunds,
+}: MerchantPayment): Schemas['MerchantPayment']['refundStatus'] {
+  if (status === 'refunded') {
+    return 'completed';
+  }
+  const pendingRefund = refunds.find((refund) => refund.status === 'pending');
+  return (pendingRefund ?? refunds.at(-1))?.status ?? 'none';
+}
 
 function serializePayment(
   payment: MerchantPayment
@@ -27,8 +39,10 @@ function serializePayment(
     transactionNumber: payment.transactionNumber,
     mode: payment.mode,
     status: payment.status,
-    refundStatus: payment.refundStatus,
     amountYen: payment.amountYen,
+    refundedYen: payment.refundedYen,
+    refundStatus: getRefundStatus(payment),
+    refunds: payment.refunds,
     createdAt: payment.createdAt.toISOString(),
     completedAt: payment.completedAt?.toISOString() ?? null,
   };
@@ -119,7 +133,8 @@ export function addTerminalRoutes(
       const { payment, isReplay } = await refundPayment(
         dependencies,
         getCaller(request),
-        request.params.id
+        request.params.id,
+        request.body?.amountYen
       );
       response.status(isReplay ? 200 : 201).json(serializePayment(payment));
     }

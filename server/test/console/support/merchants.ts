@@ -19,6 +19,9 @@ export async function submitMerchant(
   await page.goto('/merchants/new');
   await page.getByLabel('事業者名').fill('株式会社見本');
   await page.getByLabel('店舗名').fill(storeName);
+  await page.getByLabel('業種').selectOption('スーパー・食品');
+  await page.getByLabel('郵便番号').fill('101-0047');
+  await page.getByLabel('住所').fill('東京都千代田区内神田1-2-3');
   await page.getByLabel('店舗識別コード').fill(merchantCode);
   await submitForm(page, '追加する');
 }
