@@ -752,6 +752,31 @@ paths:
         '200': { $ref: '#/components/responses/AccountLink' }
         default: { $ref: '#/components/responses/Error' }
 
+  /merchants:
+    get:
+      operationId: listMerchants
+      parameters:
+        - name: query
+          in: query
+          description: Words of the store name or the address, or a postal code. Case, width and kana script do not count.
+          allowEmptyValue: true
+          allowReserved: true
+          schema: { $ref: '#/components/schemas/TypedText' }
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/MerchantCategory' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the stores that accept Jikapay, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ListedMerchant' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
   /merchants/resolve:
     get:
       operationId: resolveMerchant
@@ -1176,11 +1201,21 @@ paths:
   /merchant/payments/{id}/refund:
     post:
       operationId: refundPayment
-      summary: Refund a completed payment in full. It credits once, however often it is requested.
+      summary: Refund part of a completed payment, or all that remains of it.
       security: [{ merchantApiKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKeyHeader'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              description: Without `amountYen`, the remainder is credited once, however often it is requested.
+              type: object
+              additionalProperties: false
+              properties:
+                amountYen: { $ref: '#/components/schemas/AmountYen' }
       responses:
         '200': { $ref: '#/components/responses/MerchantPayment' }
         '201': { $ref: '#/components/responses/MerchantPayment' }
@@ -1489,6 +1524,7 @@ components:
         - PRESENT_CODE_EXPIRED
         - PRESENT_CODE_USED
         - PAYMENT_NOT_REFUNDABLE
+        - REFUND_AMOUNT_EXCEEDED
         # Transfers
         - ALIAS_NOT_REGISTERED
         - RECIPIENT_NOT_FOUND
@@ -1934,13 +1970,27 @@ components:
           description: The bank's page. It returns to `jikapay://account-links/{id}`.
           type: string
 
+    MerchantCategory:
+      type: string
+      enum: [restaurant, cafe, grocery, convenience, drugstore, books, fashion, beauty, transport, leisure, other]
+    ListedMerchant:
+      type: object
+      additionalProperties: false
+      required: [id, storeName, category, address, isNew]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        storeName: { type: string }
+        category: { $ref: '#/components/schemas/MerchantCategory' }
+        address: { type: string, nullable: true }
+        isNew: { type: boolean, description: True for 30 days after the store was added. }
     ResolvedMerchant:
       type: object
       additionalProperties: false
-      required: [merchantCode, storeName]
+      required: [merchantCode, storeName, category]
       properties:
         merchantCode: { type: string }
         storeName: { type: string }
+        category: { $ref: '#/components/schemas/MerchantCategory' }
         amountYen: { $ref: '#/components/schemas/AmountYen' }
     PaymentInput:
       type: object
@@ -2115,13 +2165,27 @@ components:
         completedAt: { type: string, format: date-time, nullable: true }
     PaymentDetails:
       type: object
-      required: [type, mode, merchantCode, storeName, presentCodeId]
+      required: [type, mode, merchantCode, storeName, category, presentCodeId, refundedYen, refunds]
       properties:
         type: { type: string, enum: [payment] }
         mode: { type: string, enum: [scan, present] }
         merchantCode: { type: string }
         storeName: { type: string }
+        category: { $ref: '#/components/schemas/MerchantCategory' }
         presentCodeId: { type: string, nullable: true }
+        refundedYen: { type: integer, description: 'The sum of `refunds`. The status is `refunded` once it equals `amountYen`.' }
+        refunds:
+          description: The completed refunds, oldest first.
+          type: array
+          items: { $ref: '#/components/schemas/Refund' }
+    Refund:
+      type: object
+      additionalProperties: false
+      required: [id, amountYen, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        completedAt: { $ref: '#/components/schemas/Timestamp' }
     TransferDetails:
       type: object
       required: [type, destination, resolvedName, message]
@@ -2171,20 +2235,36 @@ components:
         spentYen: { type: integer }
         receivedYen: { type: integer }
 
+    MerchantRefund:
+      type: object
+      additionalProperties: false
+      required: [id, idempotencyKey, amountYen, status, createdAt, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        idempotencyKey: { $ref: '#/components/schemas/IdempotencyKey' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        status: { type: string, enum: [pending, completed, failed] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        completedAt: { type: string, format: date-time, nullable: true }
     MerchantPayment:
       description: A payment as its merchant sees it, with nothing about the payer.
       type: object
       additionalProperties: false
-      required: [id, transactionNumber, mode, status, refundStatus, amountYen, createdAt, completedAt]
+      required: [id, transactionNumber, mode, status, refundedYen, refundStatus, refunds, amountYen, createdAt, completedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         transactionNumber: { type: string }
         mode: { type: string, enum: [scan, present] }
         status: { $ref: '#/components/schemas/TransactionStatus' }
+        refundedYen: { type: integer, description: The sum of the completed refunds. }
         refundStatus:
-          description: The status of the latest refund attempt.
+          description: '`completed` once nothing remains, `pending` while any refund is, and otherwise the status of the latest.'
           type: string
           enum: [none, pending, completed, failed]
+        refunds:
+          description: Every refund attempt, oldest first.
+          type: array
+          items: { $ref: '#/components/schemas/MerchantRefund' }
         amountYen: { $ref: '#/components/schemas/AmountYen' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         completedAt: { type: string, format: date-time, nullable: true }

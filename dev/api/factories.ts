@@ -101,7 +101,10 @@ export const createPayment: Factory<TransactionOfType<'payment'>> = (
   mode: 'scan',
   merchantCode: 'bakery',
   storeName: 'Komugi Bakery',
+  category: 'grocery',
   presentCodeId: null,
+  refundedYen: 0,
+  refunds: [],
   ...overrides,
 });
 

@@ -99,6 +99,11 @@ export function createInitialState(): FakeApiState {
       declaration: null,
     },
     merchant: { merchantCode: 'bakery', storeName: 'Komugi Bakery' },
+    merchant: {
+      merchantCode: 'bakery',
+      storeName: 'Komugi Bakery',
+      category: 'grocery',
+    },
     pinReset: { method: 'identityCase', status: 'none', rejectReason: null },
     recipient: {
       recipientId: 'recipient',

@@ -27,6 +27,7 @@ import {
 import { addInboxRoutes } from './modules/inbox/routes.js';
 import { addProfileRoutes } from './modules/kyc/profileRoutes.js';
 import { addKycRoutes } from './modules/kyc/routes.js';
+import { addMerchantRoutes } from './modules/merchants/routes.js';
 import { paymentHandler, refundHandler } from './modules/payments/handlers.js';
 import { addPaymentRoutes } from './modules/payments/routes.js';
 import { addPresentCodeRoutes } from './modules/presentCodes/routes.js';
@@ -54,6 +55,7 @@ export const transactionHandlers: TransactionHandlers = {
 function createApiRouter(dependencies: Dependencies): Router {
   const router = Router({ caseSensitive: true });
   addPaymentRoutes(router, dependencies);
+  addMerchantRoutes(router, dependencies);
   addTerminalRoutes(router, dependencies);
   addTransferRoutes(router, dependencies);
   addTaxRoutes(router, dependencies);

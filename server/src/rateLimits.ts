@@ -20,6 +20,8 @@ export type RateLimiters = Record<
   | 'taxSlipSearchesPerUser'
   | 'taxSlipRefreshesPerUser'
   | 'unknownPresentCodesPerMerchant'
+  | 'invitationsPerMerchant'
+  | 'portalCodesPerAddress'
   | 'operatorSignInsPerUsername'
   | 'operatorSignInsPerAddress',
   RateLimiter
@@ -59,6 +61,12 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     taxSlipSearchesPerUser: createLimiter('slipSearch', 20, HOUR_MS),
     taxSlipRefreshesPerUser: createLimiter('slipRefresh', 60, HOUR_MS),
     unknownPresentCodesPerMerchant: createLimiter('charge', 20, MINUTE_MS),
+    invitationsPerMerchant: createLimiter('invitation', 50, DAY_MS),
+    portalCodesPerAddress: createLimiter(
+      'portal',
+      config.SMS_DAILY_LIMIT_PER_ADDRESS,
+      DAY_MS
+    ),
     operatorSignInsPerUsername: createLimiter('operator', 5, 15 * MINUTE_MS),
     operatorSignInsPerAddress: createLimiter('console', 30, 15 * MINUTE_MS),
   };

@@ -15,6 +15,12 @@ export interface Clock {
   now(): Date;
 }
 
+/** Includes `start` and excludes `end`. */
+export interface TimeRange {
+  start: Date;
+  end: Date;
+}
+
 export const systemClock: Clock = { now: () => new Date() };
 
 export function addMilliseconds(date: Date, durationMs: number): Date {

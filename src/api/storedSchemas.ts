@@ -1,4 +1,4 @@
-import { boolean, lazy, number, object, string } from 'yup';
+import { array, boolean, lazy, number, object, string } from 'yup';
 import type { Language, Schemas, Transaction } from '../types/api';
 
 // The API records in the persisted query cache. A field that a release adds to
@@ -110,7 +110,17 @@ const TRANSACTION_SCHEMAS = {
     mode: string<Schemas['PaymentDetails']['mode']>().defined(),
     merchantCode: text,
     storeName: text,
+    category: string<Schemas['MerchantCategory']>().default('other'),
     presentCodeId: nullableText,
+    // Storage v1 knew only full refunds, and not their dates.
+    refundedYen: integer.when(
+      ['status', 'amountYen'],
+      ([status, amountYen], schema) =>
+        schema.default(status === 'refunded' ? amountYen : 0)
+    ),
+    refunds: array(
+      object({ id: text, amountYen: integer, completedAt: text })
+    ).default([]),
   }),
   transfer: transactionBaseSchema.shape({
     type: string<'transfer'>().defined(),

@@ -2,6 +2,7 @@ import type { FraudFlag } from '../modules/fraud/repository.js';
 import type { ImageKind, KycCase } from '../modules/kyc/repository.js';
 import type { Merchant } from '../modules/merchants/repository.js';
 import type { TonedText } from '../sites/flash.js';
+import { MERCHANT_LABELS } from '../sites/merchantLabels.js';
 import type { Schemas } from '../types/api.js';
 import type { TransactionDetails } from '../types/transaction.js';
 import type { User } from '../types/user.js';
@@ -57,6 +58,8 @@ export const LABELS = {
     suspended: { text: '連携解除', tone: 'danger' },
     removed: { text: '削除済み', tone: 'neutral' },
   } satisfies Record<Schemas['LinkedAccount']['status'], TonedText>,
+
+  ...MERCHANT_LABELS,
 
   merchantStatus: {
     active: { text: '取り扱い中', tone: 'success' },

@@ -4,6 +4,7 @@ import Postgrator from 'postgrator';
 import { ConfigError, type DatabaseSettings } from '../config.js';
 import { getConnectionOptions, getDatabaseName } from './connectionOptions.js';
 import { hasErrorCode } from './queries.js';
+import { backfillSearchColumns } from './searchColumns.js';
 
 const MIGRATION_PATTERN = fileURLToPath(
   new URL('../../migrations/*.sql', import.meta.url)
@@ -39,7 +40,10 @@ async function executeScript(
 
 async function runWithMigrator<Result>(
   settings: DatabaseSettings,
-  callback: (migrator: Postgrator) => Promise<Result>
+  callback: (
+    migrator: Postgrator,
+    connection: mysql.Connection
+  ) => Promise<Result>
 ): Promise<Result> {
   const connection = await mysql.createConnection(
     getConnectionOptions(settings)
@@ -54,7 +58,8 @@ async function runWithMigrator<Result>(
         migrationPattern: MIGRATION_PATTERN,
         schemaTable: 'schema_versions',
         execQuery: (script) => executeScript(connection, script),
-      })
+      }),
+      connection
     );
   } finally {
     await connection.end();
@@ -62,14 +67,17 @@ async function runWithMigrator<Result>(
 }
 
 /** Applies the pending migrations up to `targetVersion`, and returns their count. */
-export async function migrateDatabase(
+export function migrateDatabase(
   settings: DatabaseSettings,
   targetVersion = 'max'
 ): Promise<number> {
-  const migrations = await runWithMigrator(settings, (migrator) =>
-    migrator.migrate(targetVersion)
-  );
-  return migrations.length;
+  return runWithMigrator(settings, async (migrator, connection) => {
+    const migrations = await migrator.migrate(targetVersion);
+    if (targetVersion === 'max') {
+      await backfillSearchColumns(connection);
+    }
+    return migrations.length;
+  });
 }
 
 /** Throws a `ConfigError` if a migration is pending. A newer schema is accepted, for rolling upgrades. */

@@ -56,6 +56,18 @@ function refuseUndeclaredBody(
   next();
 }
 
+/** The validator takes an optional body that has no `Content-Type` for an absent one. */
+function refuseUntypedBody(
+  request: Request,
+  _response: Response,
+  next: NextFunction
+): void {
+  if (Buffer.isBuffer(request.body) && request.body.length > 0) {
+    throw new ApiError('INVALID_REQUEST', 'A body needs a Content-Type header');
+  }
+  next();
+}
+
 /** The validator coerces "Infinity" to an integer, and then skips its bounds. */
 function refuseInfiniteNumbers(
   request: Request,
@@ -90,6 +102,11 @@ export function createRequestValidator(): (
     }),
     translateUploadError,
     refuseUndeclaredBody,
+    express.raw({
+      type: ({ headers }) => !headers['content-type'],
+      limit: MAX_BODY_BYTES,
+    }),
+    refuseUntypedBody,
     refuseInfiniteNumbers,
   ];
 }

@@ -13,7 +13,7 @@ function toCombiningMarks(text: string): string {
 }
 
 /** Converts hiragana and half-width katakana to katakana, a double hyphen to ・, and any dash to ー. */
-function normalizeKana(text: string): string {
+export function normalizeKana(text: string): string {
   return toCombiningMarks(removeInvisibleCharacters(text))
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))

@@ -16,6 +16,8 @@ export type TaxPaymentDetails = Omit<Schemas['TaxSlip'], 'amountYen'> & {
 export interface RefundDetails {
   type: 'refund';
   paymentId: string;
+  /** The merchant's key. */
+  idempotencyKey: string;
 }
 
 export type IncomingTransferDetails = Schemas['IncomingTransferDetails'];

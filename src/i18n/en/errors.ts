@@ -94,6 +94,7 @@ export const errors = {
   PRESENT_CODE_INVALID: "This code can't be used",
   PRESENT_CODE_EXPIRED: 'This code has expired',
   PRESENT_CODE_USED: "The store has read your code. We're checking the result.",
+  REFUND_AMOUNT_EXCEEDED: 'This is more than can be refunded',
   PAYMENT_NOT_REFUNDABLE: "This payment can't be refunded",
   ALIAS_NOT_REGISTERED: 'No account registered for this number/address',
   RECIPIENT_NOT_FOUND: 'No recipient found. Check the details.',

@@ -106,6 +106,7 @@ export const errors = {
   PRESENT_CODE_INVALID: 'このコードは使えません',
   PRESENT_CODE_EXPIRED: 'コードの有効期限が切れました',
   PRESENT_CODE_USED: 'お店がコードを読み取りました。結果を確認しています',
+  REFUND_AMOUNT_EXCEEDED: '返金できる金額を超えています',
   PAYMENT_NOT_REFUNDABLE: 'このお支払いは返金できません',
   ALIAS_NOT_REGISTERED:
     'この電話番号・メールアドレスには、口座が登録されていません',

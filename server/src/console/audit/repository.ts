@@ -27,7 +27,11 @@ export type AuditAction =
   | 'movePhone'
   | 'releasePhone'
   | 'createMerchant'
+  | 'editMerchant'
   | 'closeMerchant'
+  | 'reopenMerchant'
+  | 'inviteOwner'
+  | 'removeMember'
   | 'issueApiKey';
 
 export interface Actor {

@@ -5,6 +5,7 @@ import { parseBirthDate } from '../../text/birthDate.js';
 import { parseRequiredText } from '../../text/freeText.js';
 import { parseKanaName } from '../../text/kana.js';
 import { toJapanTime } from '../../time.js';
+import { parsePostalCode } from '../../text/postalCode.js';
 import type { Schemas } from '../../types/api.js';
 import type { Session } from '../auth/sessionRepository.js';
 import type { SignedMessage } from './certificate.js';

@@ -3,6 +3,7 @@ import {
   joinConditions,
   type SqlCondition,
 } from '../../db/conditions.js';
+import { getIsoTimestampSql } from '../../db/json.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
   executeListStatement,
@@ -27,7 +28,13 @@ const SELECT_TRANSACTION = `
     CASE type
       WHEN 'payment' THEN (
         SELECT JSON_OBJECT('type', type, 'mode', mode, 'merchantId', merchant_id,
-          'merchantCode', merchant_code, 'storeName', store_name, 'presentCodeId', present_code_id)
+          'merchantCode', merchant_code, 'storeName', store_name, 'category', category,
+          'presentCodeId', present_code_id, 'refundedYen', refunded_yen,
+          'refunds', IF(refunded_yen = 0, JSON_ARRAY(), (
+            SELECT JSON_ARRAYAGG(JSON_OBJECT('id', credits.id, 'amountYen', credits.amount_yen,
+              'completedAt', ${getIsoTimestampSql('credits.completed_at')}))
+            FROM refunds JOIN transactions AS credits ON credits.id = refunds.transaction_id
+            WHERE payment_id = payments.transaction_id AND credits.status = 'completed')))
         FROM payments JOIN merchants ON merchants.id = merchant_id
         WHERE transaction_id = transactions.id)
       WHEN 'transfer' THEN (
@@ -42,7 +49,7 @@ const SELECT_TRANSACTION = `
           'paymentNumber', payment_number, 'fiscalYear', fiscal_year, 'period', period, 'dueDate', due_date)
         FROM tax_payments WHERE transaction_id = transactions.id)
       WHEN 'refund' THEN (
-        SELECT JSON_OBJECT('type', type, 'paymentId', payment_id)
+        SELECT JSON_OBJECT('type', type, 'paymentId', payment_id, 'idempotencyKey', refunds.idempotency_key)
         FROM refunds WHERE transaction_id = transactions.id)
       WHEN 'incomingTransfer' THEN (
         SELECT JSON_OBJECT('type', type, 'senderName', sender_name, 'message', message)

@@ -9,8 +9,11 @@ function serializeDetails({
 }: Transaction): Schemas['TransactionDetails'] {
   switch (details.type) {
     case 'payment': {
-      const { type, mode, merchantCode, storeName, presentCodeId } = details;
-      return { type, mode, merchantCode, storeName, presentCodeId };
+      const { merchantId, ...payment } = details;
+      const refunds = payment.refunds.toSorted((left, right) =>
+        left.completedAt.localeCompare(right.completedAt)
+      );
+      return { ...payment, refunds };
     }
     case 'transfer': {
       const { type, destination, resolvedName, message } = details;
