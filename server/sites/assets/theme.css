@@ -13,6 +13,8 @@
   --success: #4caf50;
   --warning: #ff9500;
   --danger: #ff6b6b;
+  --amber: #f2b866;
+  --mint: #6fd3a8;
   --radius-badge: 8px;
   --radius-control: 12px;
   --radius-card: 20px;

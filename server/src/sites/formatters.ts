@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toJapanTime } from '../time.js';
 
 export function formatYen(amountYen: number): string {
-  return `¥${amountYen.toLocaleString('ja-JP')}`;
+  const sign = amountYen < 0 ? '−' : '';
+  return `${sign}¥${Math.abs(amountYen).toLocaleString('ja-JP')}`;
 }
 
 export function formatDateTime(date: Date): string {

@@ -25,6 +25,7 @@ const DEPLOYED_PATHS = [
   'openapi.yaml',
   'console',
   'migrations',
+  'portal',
   'sites',
   'src',
 ];
