@@ -42,6 +42,7 @@ import { addFreezeRoutes } from './modules/userLifecycle/freezeRoutes.js';
 import { addPhoneRoutes } from './modules/userLifecycle/phoneRoutes.js';
 import { addPinResetRoutes } from './modules/userLifecycle/pinResetRoutes.js';
 import { addUserLifecycleRoutes } from './modules/userLifecycle/routes.js';
+import { createPortalRouter } from './portal/router.js';
 import type { TransactionHandlers } from './types/transactionHandler.js';
 import { createWebhookRouter } from './webhooks/routes.js';
 
@@ -96,6 +97,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
 
   app.use(createRequestLogger(dependencies.logger));
+  app.use(createPortalRouter(dependencies));
   app.use(helmet());
   app.use(disableCaching);
   app.use('/webhooks', createWebhookRouter(dependencies));

@@ -14,6 +14,7 @@ import { purgeBillLocks } from '../modules/tax/repository.js';
 import { purgeSavedSlips } from '../modules/tax/savedSlipRepository.js';
 import { purgeRecipients } from '../modules/transfers/recipientRepository.js';
 import { purgeVerificationCodes } from '../modules/verification/repository.js';
+import { purgePortalSessions } from '../portal/sessions/repository.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 
 export async function purgeExpiredRows({
@@ -35,6 +36,7 @@ export async function purgeExpiredRows({
   await purgeBillLocks(pool, subtractDays(1));
   await purgeSavedSlips(pool, subtractDays(730));
   await purgeOperatorSessions(pool, now);
+  await purgePortalSessions(pool, now);
   // Expired codes and tokens are kept for a while, so that a refusal can name the reason.
   await purgePresentCodes(pool, subtractDays(1));
   await purgeSessions(pool, subtractDays(30));

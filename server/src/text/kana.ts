@@ -12,13 +12,17 @@ function toCombiningMarks(text: string): string {
   return text.replaceAll('゛', '\u3099').replaceAll('゜', '\u309A');
 }
 
-/** Converts hiragana and half-width katakana to katakana, a double hyphen to ・, and any dash to ー. */
-export function normalizeKana(text: string): string {
+/** Converts hiragana and half-width katakana to katakana, and any dash to ー. */
+export function unifyKanaScript(text: string): string {
   return toCombiningMarks(removeInvisibleCharacters(text))
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))
-    .replace(/[=゠]/g, '・')
     .replace(/\p{Dash}/gu, 'ー');
+}
+
+/** Also converts the double hyphen of a foreign name to ・. */
+function normalizeKana(text: string): string {
+  return unifyKanaScript(text.replace(/[=＝゠]/g, '・'));
 }
 
 /** Returns the form that banks hold: no small or historical kana, spaces or middle dots. */
