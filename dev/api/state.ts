@@ -98,7 +98,6 @@ export function createInitialState(): FakeApiState {
       address: '神奈川県横浜市中区本町1-2-3',
       declaration: null,
     },
-    merchant: { merchantCode: 'bakery', storeName: 'Komugi Bakery' },
     merchant: {
       merchantCode: 'bakery',
       storeName: 'Komugi Bakery',

@@ -11,7 +11,6 @@ import type { Session } from '../auth/sessionRepository.js';
 import type { SignedMessage } from './certificate.js';
 import { encodeJpeg } from './imageEncoding.js';
 import { assertMethodOffered } from './methods.js';
-import { parsePostalCode } from './postalCode.js';
 import type { Applicant, ImageKind } from './repository.js';
 
 const MINIMUM_AGE = 15;
