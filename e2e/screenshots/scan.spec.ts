@@ -1,3 +1,5 @@
+import { pickQrPhoto } from '../support/qrPhotos';
+import { createHouseholdSlips } from '../support/taxSlips';
 import { test } from './support/fixtures';
 import { holdRequests } from './support/network';
 
@@ -24,6 +26,28 @@ test('Scan and the codes that it rejects', async ({
   await holdRequests(page, /\/api\/merchants\/resolve/);
   await app.presentToCamera(merchant.qrPayload);
   await screens.captureState('scan-resolving', scan.resolving);
+});
+
+test('photos with no code and with several', async ({
+  app,
+  screens,
+  sandbox,
+}) => {
+  const { home, scan } = app.texts;
+  const merchant = await sandbox.createMerchant({ storeName: '見本商店' });
+  const slipPayloads = await createHouseholdSlips(sandbox);
+  await app.launchSignedIn(await sandbox.createUser());
+  await app.pressButton(home.scan);
+
+  await pickQrPhoto(app, scan.photo.pick, []);
+  await screens.captureState('scan-photo-no-code', scan.photo.noCodeTitle);
+
+  await pickQrPhoto(app, scan.photo.pickAnother, [
+    ...slipPayloads.slice(0, 2),
+    merchant.qrPayload,
+  ]);
+  await app.getText('見本商店').waitFor();
+  await screens.captureState('scan-photo-several', /^¥32,000/);
 });
 
 test('Scan without the camera permission', async ({

@@ -1,6 +1,7 @@
+import { PROPERTY_TAX_ITEM_NUMBER } from '../support/taxSlips';
 import { test } from './support/fixtures';
 
-const PROPERTY_TAX_ITEM_NUMBER = '904';
+const RESOLVE_URL = /\/api\/tax-slips\/resolve/;
 const UNSUPPORTED_TAX_ITEM_NUMBER = '999';
 const PAST_DUE_SLIP = { fiscalYear: 2025, dueDate: '2025-06-02' };
 
@@ -17,7 +18,7 @@ test('a completed tax payment', async ({ app, screens, sandbox }) => {
   const { qrPayload } = await sandbox.post('/tax-slips');
   await screens.captureState('tax-scan', scan.instructions.taxSlip);
 
-  await screens.captureQueryStates('tax-confirm', /\/api\/tax-slips/, () =>
+  await screens.captureQueryStates('tax-confirm', RESOLVE_URL, () =>
     app.presentToCamera(qrPayload)
   );
   await screens.captureState('tax-confirm', tax.fixedAmount);
@@ -72,10 +73,17 @@ test('slips that cannot be paid', async ({ app, screens, sandbox, page }) => {
   await app.presentToCamera(validSlip.qrPayload.slice(0, -1));
   await screens.captureState('tax-damaged', errors.TAX_SLIP_DAMAGED);
 
-  await page.route(/\/api\/tax-slips/, (route) =>
+  await page.route(RESOLVE_URL, (route) =>
     route.fulfill({ status: 409, json: { code: 'TAX_SLIP_IN_PROGRESS' } })
   );
   await app.pressButton(tax.scanAnother);
   await app.presentToCamera(validSlip.qrPayload);
   await screens.captureState('tax-in-progress', errors.TAX_SLIP_IN_PROGRESS);
+
+  await page.route(RESOLVE_URL, (route) =>
+    route.fulfill({ status: 503, json: { code: 'GATEWAY_UNAVAILABLE' } })
+  );
+  await app.pressButton(tax.scanAnother);
+  await app.presentToCamera(validSlip.qrPayload);
+  await screens.captureState('tax-outage', tax.outageTitle);
 });

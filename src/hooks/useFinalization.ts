@@ -3,10 +3,12 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { queryKeys } from '../api/queryKeys';
 import type { Runtime } from '../runtime/Runtime';
 import { finalizeSubmission } from '../runtime/submissions';
 import type { StoredSubmission } from '../types/submission';
+import { useRootNavigation } from './useRootNavigation';
 import { useRuntime, useSubmissionStore } from './useRuntime';
 
 const RETRY_DELAY_MS = 2000;
@@ -30,7 +32,24 @@ function createFinalizationQuery(
 export function useFinalization(
   submission: StoredSubmission
 ): string | null | undefined {
-  return useQuery(createFinalizationQuery(useRuntime(), submission)).data;
+  const runtime = useRuntime();
+  const navigation = useRootNavigation();
+  const { idempotencyKey } = submission;
+  const transactionId = useQuery(
+    createFinalizationQuery(runtime, submission)
+  ).data;
+
+  // A submission that was not sent stays in History until the user leaves a screen that says so.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (transactionId === null) {
+          runtime.submissionStore.getState().removeSubmission(idempotencyKey);
+        }
+      }),
+    [navigation, runtime, transactionId, idempotencyKey]
+  );
+  return transactionId;
 }
 
 /** Finalizes every submission whose outcome is unknown, whichever screen is open. */

@@ -1,7 +1,13 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { readData, type ApiClient } from '../api/client';
+import {
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { readData } from '../api/client';
 import { getRefusalCode, RefusalError } from '../api/errors';
 import { queryKeys } from '../api/queryKeys';
+import { evictSavedSlip } from '../api/taxSlipCache';
+import type { Runtime } from '../runtime/Runtime';
 import type { Schemas } from '../types/api';
 import { useRuntime } from './useRuntime';
 
@@ -11,7 +17,7 @@ const IN_PROGRESS_POLL_INTERVAL_MS = 3000;
 type SlipResolution = Schemas['ResolvedTaxSlip'] | RefusalError;
 
 async function resolveSlip(
-  api: ApiClient,
+  { api, queryClient }: Runtime,
   qrPayload: string
 ): Promise<SlipResolution> {
   try {
@@ -19,23 +25,32 @@ async function resolveSlip(
       api.GET('/tax-slips/resolve', { params: { query: { qrPayload } } })
     );
   } catch (error) {
-    if (error instanceof RefusalError) {
-      return error;
+    if (!(error instanceof RefusalError)) {
+      throw error;
     }
-    throw error;
+    if (error.body.code === 'TAX_SLIP_ALREADY_PAID') {
+      evictSavedSlip(queryClient, qrPayload);
+    }
+    return error;
   }
 }
 
 /** Asks again on every scan, because the slip may have been paid meanwhile, and polls while its payment is pending. */
-export function useTaxSlip(qrPayload: string): UseQueryResult<SlipResolution> {
-  const { api } = useRuntime();
-  return useQuery({
+export function createTaxSlipQuery(
+  runtime: Runtime,
+  qrPayload: string
+): UseQueryOptions<SlipResolution> {
+  return {
     queryKey: queryKeys.taxSlip(qrPayload),
-    queryFn: () => resolveSlip(api, qrPayload),
+    queryFn: () => resolveSlip(runtime, qrPayload),
     staleTime: Infinity,
     gcTime: 0,
     refetchInterval: ({ state }) =>
       getRefusalCode(state.data) === 'TAX_SLIP_IN_PROGRESS' &&
       IN_PROGRESS_POLL_INTERVAL_MS,
-  });
+  };
+}
+
+export function useTaxSlip(qrPayload: string): UseQueryResult<SlipResolution> {
+  return useQuery(createTaxSlipQuery(useRuntime(), qrPayload));
 }

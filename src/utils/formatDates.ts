@@ -16,6 +16,15 @@ export function getJapanMonth(timestamp: string): string {
   return toJapanTime(timestamp).format('YYYY-MM');
 }
 
+/** Counts from today in Japan. The result is negative for a past date. */
+export function countDaysUntil(isoDate: string): number {
+  return dayjs.utc(isoDate).diff(toJapanTime(Date.now()).startOf('day'), 'day');
+}
+
+export function subtractDays(isoDate: string, dayCount: number): string {
+  return dayjs.utc(isoDate).subtract(dayCount, 'day').format('YYYY-MM-DD');
+}
+
 export function formatTimestamp(timestamp: string): string {
   return toJapanTime(timestamp).format('YYYY/MM/DD HH:mm:ss');
 }
@@ -42,6 +51,10 @@ export function formatRelativeTime(
 
 export function formatCalendarDate(t: TFunction, isoDate: string): string {
   return dayjs.utc(isoDate).format(t('dateFormats.date'));
+}
+
+export function formatMonthAndDay(t: TFunction, isoDate: string): string {
+  return dayjs.utc(isoDate).format(t('dateFormats.monthAndDay'));
 }
 
 export function formatMonth(t: TFunction, month: string): string {

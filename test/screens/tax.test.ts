@@ -83,6 +83,17 @@ describe('the confirmation', () => {
     expect(queryButton('Pay tax')).not.toBeOnTheScreen();
   });
 
+  test('names other places to pay an unsupported tax', async () => {
+    api.setFault(
+      'GET /tax-slips/resolve',
+      createRefusal('TAX_TYPE_UNSUPPORTED')
+    );
+
+    await scanTaxSlip();
+
+    expect(screen.getByText(/Local Tax Payment Site/)).toBeOnTheScreen();
+  });
+
   test("shows the network's refusal as returned", async () => {
     const networkMessage = '取扱期限を過ぎています';
     api.setFault(
@@ -94,6 +105,41 @@ describe('the confirmation', () => {
 
     expect(screen.getByText(networkMessage)).toBeOnTheScreen();
   });
+});
+
+describe('an outage of the tax network', () => {
+  beforeEach(async () => {
+    api.setFault(
+      'GET /tax-slips/resolve',
+      createRefusal('GATEWAY_UNAVAILABLE', { status: 503 })
+    );
+    await scanTaxSlip();
+    await advanceTime(2000);
+  });
+
+  test('is shown as an outage, with other places to pay', () => {
+    expect(queryHeading('The tax network is unavailable')).toBeOnTheScreen();
+    expect(screen.getByText(/Local Tax Payment Site/)).toBeOnTheScreen();
+  });
+
+  test('keeps the slip for a retry', async () => {
+    api.clearFault('GET /tax-slips/resolve');
+
+    await pressButton('Try again');
+
+    expect(getButton('Pay tax')).toBeEnabled();
+  });
+});
+
+test('an outage during the payment is not blamed on the connection', async () => {
+  api.setFault(
+    'POST /tax-payments',
+    createRefusal('GATEWAY_UNAVAILABLE', { status: 503 })
+  );
+
+  await submitTaxPayment();
+
+  expect(queryAlert(/not a problem with your phone/)).toBeOnTheScreen();
 });
 
 describe('a slip whose payment is pending', () => {

@@ -1,2 +1,3 @@
+export { AddTaxSlipsScreen } from './components/AddTaxSlipsScreen';
 export { PhotoCodesScreen } from './components/PhotoCodesScreen';
 export { ScanScreen } from './components/ScanScreen';

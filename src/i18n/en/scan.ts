@@ -26,5 +26,14 @@ export const scan = {
     severalDescription: 'Choose the one to open',
     merchant: "Store's code",
     taxSlip: 'Tax slip',
+    saveSlips: 'Save {{slipCount}} slips for later',
+  },
+  slips: {
+    start: 'Save several',
+    instruction: "Fit each slip's eL-QR code\nin the frame, one by one",
+    explanation: 'Each slip is saved as you scan it. Nothing is paid yet.',
+    addedCount: 'Added: {{slipCount}}',
+    alreadySaved: '{{name}} is already saved',
+    notTaxSlip: "That isn't a tax slip's eL-QR code",
   },
 };

@@ -26,5 +26,14 @@ export const scan = {
     severalDescription: '開くコードをお選びください',
     merchant: 'お店のコード',
     taxSlip: '納付書',
+    saveSlips: '納付書{{slipCount}}件を保存する',
+  },
+  slips: {
+    start: 'まとめて保存',
+    instruction: '納付書の「eL-QR」を\n1枚ずつ枠に合わせてください',
+    explanation: '読み取った納付書を保存します。まだ納付はされません。',
+    addedCount: '{{slipCount}}件を追加しました',
+    alreadySaved: '{{name}}は保存済みです',
+    notTaxSlip: '納付書の「eL-QR」ではありません',
   },
 };

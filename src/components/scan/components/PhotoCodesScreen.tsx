@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
+import { SaveTaxSlipsButton } from '../../common';
 import {
   Button,
   Card,
@@ -13,6 +14,7 @@ import {
   TitleBar,
 } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
+import { usePayableSlipCodes } from '../hooks/usePayableSlipCodes';
 import { listSupportedCodes } from '../utils/classifyCode';
 import { PhotoCodeItem } from './PhotoCodeItem';
 
@@ -26,6 +28,7 @@ export function PhotoCodesScreen({
   const { isPickingPhoto, errorMessage, openCode, pickPhoto } =
     useCodeRouting(accountId);
   const supportedPayloads = listSupportedCodes(qrPayloads);
+  const slipPayloads = usePayableSlipCodes(qrPayloads);
   const hasChoices = supportedPayloads.length > 0;
 
   return (
@@ -46,6 +49,15 @@ export function PhotoCodesScreen({
             isLoading={isPickingPhoto}
             onPress={pickPhoto}
           />
+          {slipPayloads.length > 1 && (
+            <SaveTaxSlipsButton
+              label={t('scan.photo.saveSlips', {
+                slipCount: slipPayloads.length,
+              })}
+              qrPayloads={slipPayloads}
+              accountId={accountId}
+            />
+          )}
         </>
       }
     >

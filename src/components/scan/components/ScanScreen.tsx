@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../types/navigation';
-import { ClosedMerchantFooter } from '../../common';
-import { Button, ImageIcon, Notice, QrCodeIcon } from '../../ui';
+import { ClosedMerchantFooter, TaxSlipCard } from '../../common';
+import { Notice } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
+import { ScanActions } from './ScanActions';
 import { Scanner } from './Scanner';
 
 export function ScanScreen({
@@ -14,7 +14,6 @@ export function ScanScreen({
 }: ScreenProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
   const { accountId, target } = route.params;
-  const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
   const routing = useCodeRouting(accountId);
   const { isResolving, isPickingPhoto, errorMessage } = routing;
@@ -34,24 +33,10 @@ export function ScanScreen({
         />
       )}
       {target === 'taxSlip' && errorMessage === undefined && !isLargeText && (
-        <Notice message={t('tax.supportedTypes')} />
+        <TaxSlipCard description={t('tax.supportedTypes')} />
       )}
       {!isErrorOnly && (
-        <Button
-          variant="secondary"
-          icon={ImageIcon}
-          label={t('scan.photo.pick')}
-          onPress={routing.pickPhoto}
-        />
-      )}
-      {target === 'anyCode' && !isErrorOnly && (
-        <Button
-          variant="secondary"
-          icon={QrCodeIcon}
-          label={t('scan.showCodeInstead')}
-          isDisabled={!isOnline}
-          onPress={() => navigation.replace('ShowCode', { accountId })}
-        />
+        <ScanActions {...route.params} onPickPhoto={routing.pickPhoto} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { describeError } from '../../../api/describeError';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import { classifyCode, listSupportedCodes } from '../utils/classifyCode';
 import { resolveMerchant } from '../utils/resolveMerchant';
 
@@ -28,6 +29,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
   const { t } = useTranslation();
   const { api, services } = useRuntime();
   const navigation = useRootNavigation();
+  const taxAccountId = useTaxAccountId(accountId);
   const [errorMessage, setErrorMessage] = useState<string>();
   // The scanner reports a code on every frame, which is faster than state changes render.
   const isBusyRef = useRef(false);
@@ -64,7 +66,10 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
 
     switch (classifyCode(qrPayload)) {
       case 'taxSlip':
-        navigation.navigate('TaxConfirm', { qrPayload, accountId });
+        navigation.navigate('TaxConfirm', {
+          qrPayload,
+          accountId: taxAccountId,
+        });
         break;
       case 'merchant':
         merchantLookup.mutate(qrPayload, {

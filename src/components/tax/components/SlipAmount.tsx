@@ -2,22 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
-import type { Schemas } from '../../../types/api';
-import { formatTaxType } from '../../../utils/formatTax';
 import { AmountText, AppText, LockIcon } from '../../ui';
 
 interface SlipAmountProps {
-  slip: Schemas['TaxSlip'];
+  title: string;
+  amountYen: number;
 }
 
-export function SlipAmount({ slip }: SlipAmountProps): ReactElement {
+export function SlipAmount({
+  title,
+  amountYen,
+}: SlipAmountProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.summary}>
       <AppText variant="heading" align="center">
-        {formatTaxType(t, slip)}
+        {title}
       </AppText>
-      <AmountText amountYen={slip.amountYen} maxFontSize={48} />
+      <AmountText amountYen={amountYen} maxFontSize={48} />
       <View style={styles.note}>
         <LockIcon size={14} color={colors.muted} />
         <AppText variant="label" color="muted">

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import type { RefusalError } from '../../../api/errors';
-import { ClockIcon, FileCheckIcon, FileXIcon, StatusHeader } from '../../ui';
+import {
+  ClockIcon,
+  FileCheckIcon,
+  FileXIcon,
+  Notice,
+  StatusHeader,
+} from '../../ui';
 
 interface SlipRefusalProps {
   refusal: RefusalError;
@@ -32,12 +38,15 @@ export function SlipRefusal({ refusal }: SlipRefusalProps): ReactElement {
       );
     case 'TAX_TYPE_UNSUPPORTED':
       return (
-        <StatusHeader
-          icon={FileXIcon}
-          tone="warning"
-          title={message}
-          description={t('tax.supportedTypes')}
-        />
+        <>
+          <StatusHeader
+            icon={FileXIcon}
+            tone="warning"
+            title={message}
+            description={t('tax.supportedTypes')}
+          />
+          <Notice message={t('tax.otherPlaces')} />
+        </>
       );
     case 'TAX_SLIP_DAMAGED':
       return (

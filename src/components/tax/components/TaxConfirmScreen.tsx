@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefusalError } from '../../../api/errors';
+import { isGatewayOutage, RefusalError } from '../../../api/errors';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useTaxSlip } from '../../../hooks/useTaxSlip';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatTaxTitle } from '../../../utils/formatTax';
-import { getSlipKey } from '../../../utils/transactions';
+import { formatTaxType } from '../../../utils/formatTax';
 import {
   AccountPicker,
   listSlipDetails,
   QueryPlaceholder,
+  SaveTaxSlipsButton,
   SubmissionFooter,
 } from '../../common';
 import {
@@ -18,12 +18,14 @@ import {
   DetailList,
   DetailSkeleton,
   Notice,
-  ScanLineIcon,
   Screen,
   TitleBar,
 } from '../../ui';
+import { createTaxDraft } from '../utils/createTaxDraft';
 import { SlipAmount } from './SlipAmount';
 import { SlipRefusal } from './SlipRefusal';
+import { SlipRefusalActions } from './SlipRefusalActions';
+import { TaxOutage } from './TaxOutage';
 
 export function TaxConfirmScreen({
   navigation,
@@ -51,19 +53,27 @@ export function TaxConfirmScreen({
         isCentered
         header={header}
         footer={
-          <Button
-            icon={ScanLineIcon}
-            label={t('tax.scanAnother')}
-            onPress={() =>
-              navigation.popTo('Scan', {
-                accountId: account?.id,
-                target: 'taxSlip',
-              })
-            }
+          <SlipRefusalActions
+            code={slip.body.code}
+            qrPayload={qrPayload}
+            accountId={account?.id}
           />
         }
       >
         <SlipRefusal refusal={slip} />
+      </Screen>
+    );
+  }
+  if (!slip && isGatewayOutage(slipQuery.error)) {
+    return (
+      <Screen
+        isCentered
+        header={header}
+        footer={
+          <Button label={t('common.retry')} onPress={slipQuery.refetch} />
+        }
+      >
+        <TaxOutage />
       </Screen>
     );
   }
@@ -78,20 +88,24 @@ export function TaxConfirmScreen({
     <Screen
       header={header}
       footer={
-        <SubmissionFooter
-          label={t('tax.pay')}
-          account={account}
-          createDraft={(accountId) => ({
-            request: { type: 'taxPayment', input: { qrPayload, accountId } },
-            title: formatTaxTitle(t, slip),
-            counterpartyKey: getSlipKey(slip),
-            amountYen: slip.amountYen,
-            retryRoute: { name: 'TaxConfirm', params: { qrPayload } },
-          })}
-        />
+        <>
+          <SaveTaxSlipsButton
+            variant="secondary"
+            label={t('tax.payLater')}
+            qrPayloads={[qrPayload]}
+            accountId={account?.id}
+          />
+          <SubmissionFooter
+            label={t('tax.pay')}
+            account={account}
+            createDraft={(accountId) =>
+              createTaxDraft(t, { ...slip, qrPayload }, accountId)
+            }
+          />
+        </>
       }
     >
-      <SlipAmount slip={slip} />
+      <SlipAmount title={formatTaxType(t, slip)} amountYen={slip.amountYen} />
       {/* A short screen would hide the account and the notice below the details. */}
       {isCompact && accountPicker}
       {slip.isPastDue && <Notice tone="warning" message={t('tax.pastDue')} />}

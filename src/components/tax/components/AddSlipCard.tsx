@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { sizes, spacing } from '../../../theme';
+import { isTaxSlipCode } from '../../../utils/taxSlips';
+import { TaxSlipCard } from '../../common';
+import {
+  Button,
+  ImageIcon,
+  KeyboardIcon,
+  Notice,
+  ScanLineIcon,
+} from '../../ui';
+
+interface AddSlipCardProps {
+  accountId: string | undefined;
+}
+
+export function AddSlipCard({ accountId }: AddSlipCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useRootNavigation();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { isPickingPhoto, pickPhoto } = usePhotoPicker({
+    onDecode: openPhotoCodes,
+    onError: setErrorMessage,
+  });
+
+  function openPhotoCodes(qrPayloads: string[]): void {
+    const [qrPayload, ...otherPayloads] = qrPayloads.filter(isTaxSlipCode);
+    setErrorMessage(undefined);
+    if (qrPayload && otherPayloads.length === 0) {
+      navigate('TaxConfirm', { qrPayload, accountId });
+    } else {
+      navigate('PhotoCodes', { qrPayloads, accountId });
+    }
+  }
+
+  const sources = [
+    {
+      label: t('tax.add.camera'),
+      icon: ScanLineIcon,
+      onPress: () => navigate('AddTaxSlips', { accountId }),
+    },
+    {
+      label: t('scan.photo.pick'),
+      icon: ImageIcon,
+      isLoading: isPickingPhoto,
+      onPress: pickPhoto,
+    },
+    {
+      label: t('tax.add.elNumber'),
+      icon: KeyboardIcon,
+      onPress: () => navigate('ElNumber', { accountId }),
+    },
+  ];
+
+  return (
+    <TaxSlipCard
+      title={t('tax.add.title')}
+      description={t('tax.add.description')}
+    >
+      <View style={styles.sources}>
+        {sources.map((source) => (
+          <Button
+            key={source.label}
+            {...source}
+            variant="onSheet"
+            style={styles.source}
+          />
+        ))}
+      </View>
+      {errorMessage !== undefined && (
+        <Notice tone="danger" message={errorMessage} />
+      )}
+    </TaxSlipCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  source: { flexGrow: 1, gap: spacing.xs, minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ScreenProps } from '../../../types/navigation';
+import { countDaysUntil } from '../../../utils/formatDates';
+import { formatDueDate, formatTaxTitle } from '../../../utils/formatTax';
+import { sumSlipAmounts } from '../../../utils/taxSlips';
+import { AccountPicker } from '../../common';
+import { Button, Card, Footnote, Notice, Screen, TitleBar } from '../../ui';
+import { SlipAmount } from './SlipAmount';
+import { SlipItem } from './SlipItem';
+import { TaxBatchSheet } from './TaxBatchSheet';
+
+export function TaxBatchConfirmScreen({
+  navigation,
+  route,
+}: ScreenProps<'TaxBatchConfirm'>): ReactElement {
+  const { t } = useTranslation();
+  const { slips, accountId } = route.params;
+  const { account, selectAccount } = useAccountSelection(accountId);
+  const isCompact = useIsCompactScreen();
+  const isOnline = useIsOnline();
+  const [isAuthorizing, setIsAuthorizing] = useState(false);
+  const isAccountActive = account?.status === 'active';
+  const accountPicker = (
+    <AccountPicker account={account} onSelect={selectAccount} />
+  );
+
+  return (
+    <Screen
+      header={
+        <TitleBar title={t('tax.confirmTitle')} onBack={navigation.goBack} />
+      }
+      footer={
+        <>
+          {!isAccountActive && (
+            <Notice tone="warning" message={t('errors.ACCOUNT_NOT_ACTIVE')} />
+          )}
+          <Button
+            label={t('tax.batch.pay', { slipCount: slips.length })}
+            isDisabled={!isOnline || !isAccountActive}
+            onPress={() => setIsAuthorizing(true)}
+          />
+          <Footnote text={t('submission.compensation')} />
+        </>
+      }
+    >
+      <SlipAmount
+        title={t('tax.saved.selectedTotal', { slipCount: slips.length })}
+        amountYen={sumSlipAmounts(slips)}
+      />
+      {/* A short screen would hide the account below the slips. */}
+      {isCompact && accountPicker}
+      {slips.some(({ dueDate }) => countDaysUntil(dueDate) < 0) && (
+        <Notice tone="warning" message={t('tax.batch.pastDue')} />
+      )}
+      <Card>
+        {slips.map((slip) => (
+          <SlipItem
+            key={slip.id}
+            title={formatTaxTitle(t, slip)}
+            subtitle={`${slip.municipalityName} · ${formatDueDate(t, slip.dueDate)}`}
+            amountYen={slip.amountYen}
+          />
+        ))}
+      </Card>
+      {!isCompact && accountPicker}
+      <Notice message={t('tax.noOfficialReceipt')} />
+      {isAuthorizing && account && (
+        <TaxBatchSheet
+          slips={slips}
+          account={account}
+          onClose={() => setIsAuthorizing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

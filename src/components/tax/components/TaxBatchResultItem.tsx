@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenEntry } from '../../../hooks/useOpenEntry';
+import { colors, sizes } from '../../../theme';
+import type { SavedTaxSlip } from '../../../types/api';
+import { formatDueDate, formatTaxTitle } from '../../../utils/formatTax';
+import {
+  getDisplayStatus,
+  isTransaction,
+  type HistoryEntry,
+} from '../../../utils/transactions';
+import { StatusBadge } from '../../common';
+import { Badge, ChevronRightIcon } from '../../ui';
+import { SlipItem } from './SlipItem';
+
+interface TaxBatchResultItemProps {
+  slip: SavedTaxSlip;
+  /** Undefined if the batch made no payment of the slip. */
+  entry: HistoryEntry | undefined;
+}
+
+/** A slip that has a transaction opens its details, which offer the receipt. */
+export function TaxBatchResultItem({
+  slip,
+  entry,
+}: TaxBatchResultItemProps): ReactElement {
+  const { t } = useTranslation();
+  const openEntry = useOpenEntry();
+  const payment =
+    entry && isTransaction(entry) && entry.type === 'taxPayment'
+      ? entry
+      : undefined;
+  return (
+    <SlipItem
+      title={formatTaxTitle(t, slip)}
+      subtitle={
+        payment?.receiptNo
+          ? `${t('tax.receiptNumber')} ${payment.receiptNo}`
+          : formatDueDate(t, slip.dueDate)
+      }
+      amountYen={slip.amountYen}
+      badge={
+        entry ? (
+          <StatusBadge status={getDisplayStatus(entry)} />
+        ) : (
+          <Badge tone="secondary" label={t('transactions.statuses.notSent')} />
+        )
+      }
+      trailing={
+        payment && <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+      }
+      onPress={payment && (() => openEntry(payment))}
+    />
+  );
+}

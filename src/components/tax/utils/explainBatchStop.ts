@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+import type { RootParamList } from '../../../types/navigation';
+import { formatTaxTitle } from '../../../utils/formatTax';
+import {
+  getDisplayStatus,
+  isTransaction,
+  type HistoryEntry,
+} from '../../../utils/transactions';
+import { explainNotSent, explainStatus } from '../../common';
+
+export function countPaidEntries(entries: HistoryEntry[]): number {
+  return entries.filter((entry) => getDisplayStatus(entry) === 'completed')
+    .length;
+}
+
+function explainEntry(t: TFunction, entry: HistoryEntry): string | undefined {
+  if (isTransaction(entry)) {
+    return explainStatus(t, entry);
+  }
+  return entry.state === 'notSent'
+    ? explainNotSent(t, entry)
+    : t('transactions.explanations.pending');
+}
+
+/** Says what happened to the first slip that is not paid. Returns undefined if all are paid. */
+export function explainBatchStop(
+  t: TFunction,
+  { slips, entries, refusalMessage }: RootParamList['TaxBatchResult']
+): string | undefined {
+  const stopIndex = countPaidEntries(entries);
+  const slip = slips[stopIndex];
+  const entry = entries[stopIndex];
+  if (!slip) {
+    return undefined;
+  }
+  if (!entry && !refusalMessage) {
+    return t('tax.batch.interrupted');
+  }
+  return t('tax.batch.stopped', {
+    name: formatTaxTitle(t, slip),
+    reason: entry
+      ? explainEntry(t, entry)
+      : t('submission.refused', { reason: refusalMessage }),
+  });
+}
