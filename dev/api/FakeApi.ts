@@ -11,6 +11,7 @@ import {
 } from './routes';
 import { createSecurityHandlers } from './securityHandlers';
 import { createInitialState, requireRecord } from './state';
+import { createTaxSlipHandlers } from './taxSlipHandlers';
 import { createTransactionHandlers } from './transactionHandlers';
 
 export const FAKE_API_URL = 'https://api.jikapay.example';
@@ -59,6 +60,7 @@ export class FakeApi {
     ...createIdentityHandlers(this.state),
     ...createProfileHandlers(this.state),
     ...createSecurityHandlers(this.state),
+    ...createTaxSlipHandlers(this.state),
     ...createTransactionHandlers(this.state),
   };
 

@@ -59,6 +59,19 @@ export const createTaxSlip: Factory<Schemas['TaxSlip']> = (overrides) => ({
   ...overrides,
 });
 
+export const createSavedTaxSlip: Factory<Schemas['SavedTaxSlip']> = (
+  overrides
+) => {
+  const id = createId();
+  return {
+    ...createTaxSlip(),
+    id,
+    qrPayload: `slip-${id}`,
+    isPaymentPending: false,
+    ...overrides,
+  };
+};
+
 export function createPresentCode(
   accountId: string,
   clockOffsetMs: number

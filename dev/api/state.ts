@@ -26,6 +26,7 @@ export interface FakeApiState {
   monthlyTotals: Schemas['MonthlyTotal'][];
   payees: Schemas['Payee'][];
   presentCodes: Schemas['PresentCode'][];
+  savedTaxSlips: Schemas['SavedTaxSlip'][];
   /** Newest first. */
   transactions: Transaction[];
   accountLink: Schemas['AccountLink'];
@@ -39,6 +40,7 @@ export interface FakeApiState {
   recipient: Schemas['Recipient'];
   signInProgress: Schemas['SignInProgress'];
   taxSlip: Schemas['ResolvedTaxSlip'];
+  taxSlipMatches: Schemas['TaxSlipMatch'][];
   biometricSecret: string;
   /** Overrides the fields of each submitted transaction, which otherwise completes. */
   submissionOutcome: Partial<Schemas['TransactionBase']>;
@@ -75,6 +77,7 @@ export function createInitialState(): FakeApiState {
     monthlyTotals: [],
     payees: [],
     presentCodes: [],
+    savedTaxSlips: [],
     transactions: [],
     accountLink: {
       id: 'link',
@@ -112,6 +115,7 @@ export function createInitialState(): FakeApiState {
     },
     signInProgress: { token: 'fake-session-token', nextStep: 'verifyPin' },
     taxSlip: { ...createTaxSlip(), isPastDue: false },
+    taxSlipMatches: [],
     biometricSecret: 'fake-biometric-secret',
     submissionOutcome: {},
     clockOffsetMs: 0,

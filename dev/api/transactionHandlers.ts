@@ -9,6 +9,7 @@ import {
 } from './factories';
 import type { RouteHandlers } from './routes';
 import { createPage, getById, requireRecord, type FakeApiState } from './state';
+import { getTaxSlip } from './taxSlipHandlers';
 
 /** Lookups, money calls and History. */
 export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
@@ -65,10 +66,16 @@ export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
       state.payees = state.payees.filter(({ id }) => id !== path.id);
     },
 
-    'GET /tax-slips/resolve': () => state.taxSlip,
-    'POST /tax-payments': ({ body: { accountId }, idempotencyKey }) =>
+    'POST /tax-payments': ({
+      body: { accountId, qrPayload },
+      idempotencyKey,
+    }) =>
       recordSubmission(
-        createTaxPayment({ ...state.taxSlip, accountId, idempotencyKey })
+        createTaxPayment({
+          ...getTaxSlip(state, qrPayload),
+          accountId,
+          idempotencyKey,
+        })
       ),
 
     'POST /submissions/{idempotencyKey}/finalize': ({ path }) =>

@@ -46,3 +46,10 @@ export class UnconfirmedWriteError extends UnknownOutcomeError {
 export function getRefusalCode(error: unknown): ErrorCode | undefined {
   return error instanceof RefusalError ? error.body.code : undefined;
 }
+
+/** True if the server answered, and a network behind it did not. */
+export function isGatewayOutage(error: unknown): boolean {
+  return (
+    error instanceof UnknownOutcomeError && error.code === 'GATEWAY_UNAVAILABLE'
+  );
+}

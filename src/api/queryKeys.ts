@@ -17,6 +17,7 @@ export const queryKeys = {
   aliases: ['aliases'],
   payees: ['payees'],
   providers: ['providers'],
+  savedTaxSlips: ['savedTaxSlips'],
   contacts: ['contacts'],
   biometricSupport: ['biometricSupport'],
   allAccountLinks: ['accountLink'],

@@ -8,6 +8,7 @@ import {
   aliasSchema,
   monthlyTotalSchema,
   payeeSchema,
+  savedTaxSlipListSchema,
   transactionSchema,
   userSchema,
 } from './storedSchemas';
@@ -38,6 +39,10 @@ const QUERY_SCHEMAS = new Map([
   defineQuery<LinkedAccount[]>(queryKeys.accounts, array(accountSchema)),
   defineQuery<Schemas['ReceiveAlias'][]>(queryKeys.aliases, array(aliasSchema)),
   defineQuery<Schemas['Payee'][]>(queryKeys.payees, array(payeeSchema)),
+  defineQuery<Schemas['SavedTaxSlipList']>(
+    queryKeys.savedTaxSlips,
+    savedTaxSlipListSchema
+  ),
   defineQuery<HistoryData>(queryKeys.allHistories, historySchema),
   defineQuery<Schemas['MonthlyTotal'][]>(
     queryKeys.allMonthlyTotals,

@@ -75,7 +75,7 @@ export const payeeSchema = object({
   lastUsedAt: text,
 });
 
-export const taxSlipSchema = object({
+const taxSlipSchema = object({
   taxType: string<Schemas['TaxType']>().defined(),
   includesCityPlanningTax: flag,
   municipalityCode: text,
@@ -85,6 +85,14 @@ export const taxSlipSchema = object({
   period: text,
   dueDate: text,
   amountYen: integer,
+});
+
+export const savedTaxSlipListSchema = object({
+  items: array(
+    taxSlipSchema.shape({ id: text, qrPayload: text, isPaymentPending: flag })
+  ).defined(),
+  nextCursor: nullableText,
+  lastUsedAccountId: nullableText,
 });
 
 const transactionBaseSchema = object({

@@ -8,6 +8,7 @@ import type { HistoryFilter, Schemas, Transaction } from '../types/api';
 import { compareByNewest, matchesFilter } from '../utils/historyFilter';
 import { keepFirstPage } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { applyTaxPayment } from './taxSlipCache';
 
 export type HistoryData = InfiniteData<Schemas['TransactionPage']>;
 
@@ -163,6 +164,9 @@ export function cacheTransaction(
   invalidateTotals(queryClient);
   if (received.type === 'transfer') {
     queryClient.invalidateQueries({ queryKey: queryKeys.payees });
+  }
+  if (latest.type === 'taxPayment') {
+    applyTaxPayment(queryClient, latest);
   }
   return latest;
 }

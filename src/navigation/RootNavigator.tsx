@@ -29,7 +29,11 @@ import {
   SubmissionResultScreen,
   TransactionResultScreen,
 } from '../components/results';
-import { PhotoCodesScreen, ScanScreen } from '../components/scan';
+import {
+  AddTaxSlipsScreen,
+  PhotoCodesScreen,
+  ScanScreen,
+} from '../components/scan';
 import {
   ActivityScreen,
   DailyLimitScreen,
@@ -43,7 +47,14 @@ import {
   DeleteUserScreen,
   SupportScreen,
 } from '../components/settings';
-import { TaxConfirmScreen } from '../components/tax';
+import {
+  ElNumberScreen,
+  SavedTaxSlipScreen,
+  TaxBatchConfirmScreen,
+  TaxBatchResultScreen,
+  TaxConfirmScreen,
+  TaxSlipsScreen,
+} from '../components/tax';
 import {
   AddAliasScreen,
   PayeesScreen,
@@ -103,6 +114,12 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     ReceiveSettings: () => ReceiveSettingsScreen,
     AddAlias: () => AddAliasScreen,
     TaxConfirm: () => TaxConfirmScreen,
+    TaxSlips: () => TaxSlipsScreen,
+    AddTaxSlips: () => AddTaxSlipsScreen,
+    ElNumber: () => ElNumberScreen,
+    SavedTaxSlip: () => SavedTaxSlipScreen,
+    TaxBatchConfirm: () => TaxBatchConfirmScreen,
+    TaxBatchResult: () => TaxBatchResultScreen,
     Receipt: () => ReceiptScreen,
     TransactionResult: () => TransactionResultScreen,
     SubmissionResult: () => SubmissionResultScreen,

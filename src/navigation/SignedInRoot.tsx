@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNotifications, usePushUpdates } from '../components/notifications';
 import { useLanguageSync } from '../components/settings';
+import { useSlipReminders } from '../components/tax';
 import { useBackgroundFinalization } from '../hooks/useFinalization';
 import { TabNavigator } from './TabNavigator';
 import { useLaunchRoute } from './useLaunchRoute';
@@ -9,6 +10,7 @@ import { useLaunchRoute } from './useLaunchRoute';
 function SessionEffects(): null {
   usePushUpdates();
   useNotifications();
+  useSlipReminders();
   useBackgroundFinalization();
   useLanguageSync();
   useLaunchRoute();

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import { readData, type ApiClient } from '../api/client';
-import { getRefusalCode, RefusalError } from '../api/errors';
+import { getRefusalCode, isGatewayOutage, RefusalError } from '../api/errors';
 import { queryKeys } from '../api/queryKeys';
 import { cacheTransaction } from '../api/transactionCache';
 import type { PushService } from '../services/PushService';
@@ -112,7 +112,11 @@ export async function sendSubmission(
       throw error;
     }
     reportFailedWrite(runtime, updateSubmission(idempotencyKey, 'unknown'));
-    return { ...submission, state: 'unknown' };
+    return {
+      ...submission,
+      state: 'unknown',
+      isGatewayOutage: isGatewayOutage(error),
+    };
   }
 }
 

@@ -18,7 +18,9 @@ export interface SubmissionState {
   clearSubmissions(): Promise<void>;
 }
 
-const submissionSchema: ObjectSchema<StoredSubmission> = object({
+const submissionSchema: ObjectSchema<
+  Omit<StoredSubmission, 'isGatewayOutage'>
+> = object({
   idempotencyKey: string().required(),
   createdAt: string().required(),
   state: string()

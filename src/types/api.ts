@@ -7,6 +7,7 @@ export type Destination = Schemas['Destination'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type Language = Schemas['Language'];
 export type LinkedAccount = Schemas['LinkedAccount'];
+export type SavedTaxSlip = Schemas['SavedTaxSlip'];
 export type Transaction = Schemas['Transaction'];
 export type User = Schemas['User'];
 export type UserEvent = Schemas['UserEvent'];
@@ -15,6 +16,8 @@ export type TransactionOfType<Type extends Transaction['type']> = Extract<
   Transaction,
   { type: Type }
 >;
+
+export type ElNumber = operations['searchTaxSlips']['parameters']['query'];
 
 export type RecipientQuery =
   operations['resolveRecipient']['parameters']['query'];

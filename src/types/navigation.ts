@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Credential, Destination, Schemas } from './api';
+import type {
+  Credential,
+  Destination,
+  SavedTaxSlip,
+  Schemas,
+  Transaction,
+} from './api';
 import type { StoredSubmission } from './submission';
 
 export type TabParamList = {
@@ -64,6 +70,18 @@ export type RootParamList = RetryParamList & {
   LinkResult: { linkId: string };
   Scan: AccountParams & { target: 'anyCode' | 'taxSlip' };
   PhotoCodes: AccountParams & { qrPayloads: string[] };
+  AddTaxSlips: AccountParams;
+  ElNumber: AccountParams;
+  TaxSlips: AccountParams & { selectedSlipIds?: string[] };
+  SavedTaxSlip: { slipId: string };
+  TaxBatchConfirm: AccountParams & { slips: SavedTaxSlip[] };
+  TaxBatchResult: {
+    slips: SavedTaxSlip[];
+    /** One for each slip that was sent, in order. All but the last are completed. */
+    entries: (Transaction | StoredSubmission)[];
+    /** Set if the request for the next slip was refused. */
+    refusalMessage?: string;
+  };
   Send: AccountParams & { method?: 'account' };
   SendAgain: AccountParams & {
     destination: Destination;

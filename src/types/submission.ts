@@ -21,4 +21,6 @@ export interface StoredSubmission extends SubmissionSummary {
   idempotencyKey: string;
   createdAt: string;
   state: 'sending' | 'unknown' | 'notSent';
+  /** True if the server answered that a network is unavailable. It is not stored. */
+  isGatewayOutage?: boolean;
 }

@@ -46,6 +46,8 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
   'device-verification': (navigation) =>
     navigation.navigate('DeviceVerification'),
   'profile': (navigation) => navigation.navigate('Profile'),
+  'tax-slips/:id': (navigation, { id }) =>
+    navigation.navigate('SavedTaxSlip', { slipId: id }),
   'transactions/:id': (navigation, { id }) =>
     navigation.navigate('TransactionDetail', { transactionId: id }),
 };

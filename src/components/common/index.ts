@@ -22,9 +22,11 @@ export { PinCheck } from './components/PinCheck';
 export { PinSheet } from './components/PinSheet';
 export { QueryPlaceholder } from './components/QueryPlaceholder';
 export { RemainingLimitNote } from './components/RemainingLimitNote';
+export { SaveTaxSlipsButton } from './components/SaveTaxSlipsButton';
 export { SearchSheet } from './components/SearchSheet';
 export { StatusBadge } from './components/StatusBadge';
 export { SubmissionFooter } from './components/SubmissionFooter';
+export { TaxSlipCard } from './components/TaxSlipCard';
 export { TransactionItem } from './components/TransactionItem';
 export { VerificationCodeForm } from './components/VerificationCodeForm';
 export { useCredentialPrompt } from './hooks/useCredentialPrompt';
@@ -35,7 +37,7 @@ export {
 } from './hooks/useOfflineMessage';
 export { usePrerequisites } from './hooks/usePrerequisites';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
-export { type SubmissionDraft } from './hooks/useSubmission';
+export { type SubmissionDraft, sendDraft } from './hooks/useSubmission';
 export { reduceAmount } from './utils/amountReducer';
 export {
   type BankAccountValues,
@@ -56,5 +58,6 @@ export {
   listSlipDetails,
   listTypeDetails,
   describeFailure,
+  explainNotSent,
   explainStatus,
 } from './utils/transactionDetails';

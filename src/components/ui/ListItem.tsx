@@ -13,6 +13,7 @@ export interface ListItemProps extends Pick<
   titleColor?: ColorName;
   titleAccessory?: ReactNode;
   subtitle?: string;
+  subtitleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
   isDisabled?: boolean;
@@ -25,6 +26,7 @@ export function ListItem({
   titleColor,
   titleAccessory,
   subtitle,
+  subtitleColor = 'muted',
   leading,
   trailing,
   isDisabled,
@@ -42,7 +44,7 @@ export function ListItem({
           {titleAccessory}
         </View>
         {subtitle ? (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color={subtitleColor}>
             {subtitle}
           </AppText>
         ) : null}

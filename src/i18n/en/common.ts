@@ -52,5 +52,6 @@ export const dateFormats = {
   thisYear: 'MMM D, H:mm',
   otherYear: 'MMM D, YYYY H:mm',
   date: 'MMM D, YYYY',
+  monthAndDay: 'MMM D',
   month: 'MMMM YYYY',
 };

@@ -78,6 +78,8 @@ export const results = {
   failedTitle: "It didn't go through",
   noMoneyMoved: 'No money moved',
   notSentTitle: 'Not sent. No money moved',
+  outageReason:
+    "The payment network isn't responding. This is not a problem with your phone or your account. Try again in a while.",
   notSentReason:
     "The connection dropped before it reached us. It's safe to try again.",
   useOtherAccount: 'Use another account',

@@ -52,5 +52,6 @@ export const dateFormats = {
   thisYear: 'M月D日 H:mm',
   otherYear: 'YYYY年M月D日 H:mm',
   date: 'YYYY年M月D日',
+  monthAndDay: 'M月D日',
   month: 'YYYY年M月',
 };

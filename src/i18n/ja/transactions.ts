@@ -76,6 +76,8 @@ export const results = {
   failedTitle: '完了できませんでした',
   noMoneyMoved: '口座からの引き落としはありません',
   notSentTitle: '未送信のため、\n引き落としはありません',
+  outageReason:
+    '接続先のシステムが応答していません。お使いの端末や口座の問題ではありません。時間をおいてお試しください。',
   notSentReason:
     '通信が途切れ、お手続きは届きませんでした。もう一度お手続きしても、二重払いにはなりません。',
   useOtherAccount: '別の口座を使う',

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas, Transaction } from '../../../types/api';
+import type { StoredSubmission } from '../../../types/submission';
 import {
   formatDestination,
   formatShortAccount,
@@ -107,6 +108,15 @@ export function listTypeDetails(
         ...listSlipDetails(t, transaction),
       ];
   }
+}
+
+export function explainNotSent(
+  t: TFunction,
+  { isGatewayOutage }: StoredSubmission
+): string {
+  return isGatewayOutage
+    ? t('results.outageReason')
+    : t('results.notSentReason');
 }
 
 export function describeFailure(

@@ -5,6 +5,7 @@ import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useSavedTaxSlips } from '../../../hooks/useSavedTaxSlips';
 import { spacing } from '../../../theme';
 import { usePrerequisites } from '../../common';
 import {
@@ -29,6 +30,7 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
   const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText();
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
+  const hasSavedSlips = Boolean(useSavedTaxSlips().data?.items.length);
   const gapStyle = isCompact ? styles.compactGap : styles.gap;
   const buttonStyle = isLargeText ? styles.fullWidthButton : styles.button;
 
@@ -51,7 +53,9 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
       icon: FileTextIcon,
       color: 'violet',
       ...guardMoneyFlow(() =>
-        navigate('Scan', { accountId, target: 'taxSlip' })
+        hasSavedSlips
+          ? navigate('TaxSlips', { accountId })
+          : navigate('Scan', { accountId, target: 'taxSlip' })
       ),
     },
   ];

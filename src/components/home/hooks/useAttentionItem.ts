@@ -8,6 +8,7 @@ import { formatShortAccount } from '../../../utils/formatAccounts';
 import { getDisplayStatus } from '../../../utils/transactions';
 import { STATUS_STYLES } from '../../common';
 import { LandmarkIcon, type IconComponent } from '../../ui';
+import { useDueSlipItem } from './useDueSlipItem';
 import { usePinResetItem } from './usePinResetItem';
 import { useProfileAttentionItem } from './useProfileAttentionItem';
 
@@ -66,6 +67,7 @@ export function useAttentionItem(): AttentionItem | undefined {
     useUnsettledEntryItem('underReview'),
     useSuspendedAccountItem(),
     useProfileAttentionItem(),
+    useDueSlipItem(),
   ];
   return items.find((item) => item !== undefined);
 }

@@ -9,6 +9,7 @@ import type { PushMessage } from '../../../services/PushService';
 import type { SubmissionState } from '../../../stores/submissionStore';
 import type { UserEvent } from '../../../types/api';
 import type { RootParamList } from '../../../types/navigation';
+import { areSlipsOverlapping } from '../../../utils/taxSlips';
 import {
   createEventNotification,
   createNotSentNotification,
@@ -18,6 +19,7 @@ import {
 type ResultParams = Partial<
   RootParamList['ShowCode'] &
     RootParamList['SubmissionResult'] &
+    RootParamList['TaxBatchConfirm'] &
     RootParamList['TransactionResult']
 >;
 
@@ -69,7 +71,7 @@ export function useNotifications(): void {
     ) {
       return false;
     }
-    const { issuedCodeIds, transactionId } = getResultParams();
+    const { issuedCodeIds, slips, transactionId } = getResultParams();
     const isSending = submissionStore
       .getState()
       .submissions.some(
@@ -79,8 +81,12 @@ export function useNotifications(): void {
     const isChargeOfIssuedCode =
       transaction.type === 'payment' &&
       issuedCodeIds?.some((id) => id === transaction.presentCodeId);
+    const isPaymentOfBatch =
+      transaction.type === 'taxPayment' &&
+      slips?.some((slip) => areSlipsOverlapping(slip, transaction));
     return (
       isSending ||
+      isPaymentOfBatch ||
       isSubmissionOnScreen(transaction.idempotencyKey) ||
       isChargeOfIssuedCode ||
       transactionId === transaction.id
