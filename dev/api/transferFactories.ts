@@ -1,7 +1,9 @@
-import type { Destination, Schemas } from '../../src/types/api';
+import type { Destination, PaymentRequest, Schemas } from '../../src/types/api';
 import { createId, getTimestamp } from './factories';
 
 type AccountDestination = Extract<Destination, { method: 'account' }>;
+
+const REQUEST_LIFETIME_MS = 30 * 24 * 3_600_000;
 
 export function createAccountDestination(
   overrides?: Partial<AccountDestination>
@@ -26,6 +28,41 @@ export function createPayee(
     destination: { method: 'alias', aliasValue: 'hanako@example.com' },
     resolvedName: 'サトウ ハナコ',
     lastUsedAt: getTimestamp(),
+    ...overrides,
+  };
+}
+
+export function createRequestShare(
+  overrides?: Partial<Schemas['RequestShare']>
+): Schemas['RequestShare'] {
+  return {
+    id: createId(),
+    payerName: 'タナカ ユイ',
+    amountYen: 3100,
+    status: 'paid',
+    createdAt: getTimestamp(),
+    ...overrides,
+  };
+}
+
+export function createPaymentRequest(
+  overrides?: Partial<PaymentRequest>
+): PaymentRequest {
+  const id = createId();
+  const token = id.padStart(32, 'a');
+  return {
+    id,
+    token,
+    url: `https://jikapay.example/r/${token}`,
+    status: 'open',
+    accountId: 'main',
+    requesterName: 'ヤマダ タロウ',
+    amountYen: null,
+    shareCount: null,
+    message: '',
+    shares: [],
+    createdAt: getTimestamp(),
+    expiresAt: getTimestamp(REQUEST_LIFETIME_MS),
     ...overrides,
   };
 }

@@ -14,6 +14,7 @@ const stack = await startDevStack(
     PORT: '0',
     SANDBOX_PORT: '0',
     CONSOLE_PORT: '0',
+    PUBLIC_URL: 'https://jikapay.example',
     LOG_LEVEL: 'error',
   })
 );

@@ -14,7 +14,7 @@ export function useAliases(): UseQueryResult<Schemas['ReceiveAlias'][]> {
     queryKey: queryKeys.aliases,
     queryFn: () => readItems(api.GET('/aliases')),
     refetchInterval: ({ state }) =>
-      state.data?.some(({ verified }) => !verified) &&
+      state.data?.some(({ verified, isRemoving }) => !verified || isRemoving) &&
       REGISTRATION_POLL_INTERVAL_MS,
   });
 }

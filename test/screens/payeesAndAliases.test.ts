@@ -19,6 +19,15 @@ import {
   selectOption,
 } from '../support';
 
+const EMAIL_ALIAS = {
+  id: 'alias',
+  kind: 'email',
+  value: 'taro@example.com',
+  accountId: 'main',
+  verified: true,
+  isRemoving: false,
+} as const;
+
 describe('a saved payee', () => {
   beforeEach(async () => {
     api.state.transactions = [createTransfer()];
@@ -136,15 +145,7 @@ describe('a new alias', () => {
 
 describe('a registered alias', () => {
   beforeEach(async () => {
-    api.state.aliases = [
-      {
-        id: 'alias',
-        kind: 'email',
-        value: 'taro@example.com',
-        accountId: 'main',
-        verified: true,
-      },
-    ];
+    api.state.aliases = [{ ...EMAIL_ALIAS }];
     await launchSignedIn();
     await openSetting('Receive Settings');
     await pressButton(/taro@example.com/);
@@ -163,4 +164,14 @@ describe('a registered alias', () => {
 
     expect(queryButton(/taro@example.com/)).not.toBeOnTheScreen();
   });
+});
+
+test('an alias that the network still delivers to says so', async () => {
+  api.state.aliases = [{ ...EMAIL_ALIAS, isRemoving: true }];
+  await launchSignedIn();
+
+  await openSetting('Receive Settings');
+
+  expect(screen.getByText(en.aliases.removing)).toBeOnTheScreen();
+  expect(queryAlert(en.aliases.removingMessage)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type { GatewaySchemas, Outcome } from '../../src/types/gateway.js';
 import { debitAccount, getTokenAuthorization } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
 import { getAccountKey, postLedgerEntry } from './ledger.js';
-import type { AliasRecord } from './state.js';
+import type { AliasRecord, Authorization } from './state.js';
 import { enqueueWebhook } from './webhooks.js';
 
 type RecipientLookup = GatewaySchemas['RecipientLookup'];
@@ -27,7 +27,7 @@ export const PROVIDER_USER_NAMES = new Map([
 /** Every other account number exists. */
 export const UNKNOWN_ACCOUNT_NUMBER = '0000000';
 
-/** The token of a registered alias is its authorization reference. Any other token has this prefix. */
+/** The token of a registered alias or a linked account is its authorization reference. Any other token has this prefix. */
 const EXTERNAL_TOKEN_PREFIX = 'external:';
 
 function findExternalAliasName(
@@ -58,6 +58,13 @@ function describeExternalRecipient(
     : { status: 'notFound' };
 }
 
+function describeHolder({
+  reference,
+  holderNameKana,
+}: Authorization): RecipientLookup {
+  return { status: 'found', recipientToken: reference, name: holderNameKana };
+}
+
 function lookUpAlias(sandbox: Sandbox, aliasValue: string): RecipientLookup {
   const registration = findAlias(sandbox, aliasValue)?.registration;
   if (!registration) {
@@ -66,11 +73,7 @@ function lookUpAlias(sandbox: Sandbox, aliasValue: string): RecipientLookup {
       findExternalAliasName(sandbox, aliasValue)
     );
   }
-  const { reference, holderNameKana } = getTokenAuthorization(
-    sandbox,
-    registration.bankToken
-  );
-  return { status: 'found', recipientToken: reference, name: holderNameKana };
+  return describeHolder(getTokenAuthorization(sandbox, registration.bankToken));
 }
 
 export function lookUpRecipient(
@@ -92,6 +95,15 @@ export function lookUpRecipient(
         destination.providerUserId,
         PROVIDER_USER_NAMES.get(destination.providerUserId)
       );
+    case 'linkedAccount': {
+      const authorization = getTokenAuthorization(
+        sandbox,
+        destination.bankToken
+      );
+      return authorization.status === 'approved'
+        ? describeHolder(authorization)
+        : { status: 'notFound' };
+    }
   }
 }
 
@@ -123,13 +135,24 @@ export function deregisterAlias({ state }: Sandbox, reference: string): void {
   state.aliases.set(reference, { reference });
 }
 
+/** Returns undefined for a recipient outside Jikapay, and for a closed account. */
+function findCreditedAccount(
+  { state }: Sandbox,
+  recipientToken: string
+): Authorization | undefined {
+  const recipient = state.authorizations.get(recipientToken);
+  return recipient && !state.closedAccounts.get(recipient.accountKey)
+    ? recipient
+    : undefined;
+}
+
 export function executeTransfer(
   sandbox: Sandbox,
   request: GatewaySchemas['TransferRequest']
 ): Outcome {
   const { reference, amountYen, message } = request;
   const outcome = debitAccount(sandbox, request);
-  const recipient = sandbox.state.authorizations.get(request.recipientToken);
+  const recipient = findCreditedAccount(sandbox, request.recipientToken);
   if (outcome.status === 'accepted' && recipient) {
     postLedgerEntry(sandbox, {
       accountKey: recipient.accountKey,
@@ -150,18 +173,18 @@ export function executeTransfer(
   return outcome;
 }
 
-/** Plays a receiving bank outside Jikapay that rejects an accepted transfer. */
+/** Plays a receiving bank that rejects an accepted transfer, which it has not credited. */
 export function returnTransfer(sandbox: Sandbox, reference: string): void {
   const { instruction, outcome } =
     sandbox.state.references.get(reference) ?? {};
   if (
     instruction?.type !== 'transfer' ||
     outcome?.status !== 'accepted' ||
-    !instruction.recipientToken.startsWith(EXTERNAL_TOKEN_PREFIX)
+    findCreditedAccount(sandbox, instruction.recipientToken)
   ) {
     throw new ApiError(
       'INVALID_REQUEST',
-      `Reference ${reference} is not an accepted transfer to an external recipient`
+      `Reference ${reference} is not an accepted transfer to an external recipient or a closed account`
     );
   }
   const { accountKey } = getTokenAuthorization(sandbox, instruction.bankToken);

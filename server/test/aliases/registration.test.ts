@@ -166,7 +166,6 @@ describe('DELETE /aliases/{id}', () => {
     const alias = await createPhoneAlias(user);
 
     await user.api.delete(`/aliases/${alias.id}`);
-    await flushOutbox();
 
     expect(await listAliases(user)).toEqual([]);
     expect(findNetworkAliasLinkId(user.phone)).toBeUndefined();
@@ -180,6 +179,44 @@ describe('DELETE /aliases/{id}', () => {
     await retryOutbox();
 
     expect(findNetworkAliasLinkId(user.phone)).toBe(link.id);
+  });
+});
+
+describe('an alias that was deleted during a network outage', () => {
+  let alias;
+
+  beforeEach(async () => {
+    alias = await createPhoneAlias(user);
+    startOutage('transfer');
+    await user.api.delete(`/aliases/${alias.id}`).expect(200);
+    endOutage();
+  });
+
+  it('is listed as being removed while the network still delivers to it', async () => {
+    expect(findNetworkAliasLinkId(user.phone)).toBeDefined();
+    expect(await listAliases(user)).toMatchObject([{ isRemoving: true }]);
+  });
+
+  it('leaves the list and the network after the outage', async () => {
+    await retryOutbox();
+
+    expect(await listAliases(user)).toEqual([]);
+    expect(findNetworkAliasLinkId(user.phone)).toBeUndefined();
+  });
+
+  it('can be registered again before the network confirms the removal', async () => {
+    await createPhoneAlias(user, link.accountId);
+
+    await retryOutbox();
+
+    expect(await listAliases(user)).toMatchObject([{ isRemoving: false }]);
+    expect(findNetworkAliasLinkId(user.phone)).toBe(link.id);
+  });
+
+  it('cannot move to another account', async () => {
+    const response = await patchAlias(alias, link.accountId);
+
+    expect(response.body.code).toBe('NOT_FOUND');
   });
 });
 

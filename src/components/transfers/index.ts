@@ -1,7 +1,11 @@
 export { AddAliasScreen } from './components/AddAliasScreen';
+export { PayeeReminderScreen } from './components/PayeeReminderScreen';
 export { PayeesScreen } from './components/PayeesScreen';
+export { PayRequestScreen } from './components/PayRequestScreen';
 export { ReceiveSettingsScreen } from './components/ReceiveSettingsScreen';
+export { ReminderTransferScreen } from './components/ReminderTransferScreen';
 export { SendAgainScreen } from './components/SendAgainScreen';
 export { SendScreen } from './components/SendScreen';
 export { TransferAmountScreen } from './components/TransferAmountScreen';
 export { TransferConfirmScreen } from './components/TransferConfirmScreen';
+export { usePayeeReminderSchedule } from './hooks/usePayeeReminders';

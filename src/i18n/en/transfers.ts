@@ -17,6 +17,18 @@ export const transfers = {
   nameChanged:
     "The name has changed since your last transfer ({{previousName}}). Make sure it's still the same person.",
   confirmName: 'Yes, enter amount',
+  confirmRequester: 'Yes, pay this person',
+  request: 'Receive code or link',
+  requestedAmount: 'Requested',
+  lastTransfer: 'Last transfer',
+  strangerWarning:
+    "This is your first payment to this person by code or link. Don't pay a stranger's request: it can't be undone.",
+  secondShare: {
+    title: 'Pay another share?',
+    message: "You've already sent one share of this request.",
+    action: 'Pay another share',
+  },
+  invalidAmount: 'Enter a whole number of yen, from 1',
   limit: 'Up to {{limit}} per transfer',
   confirm: 'Confirm',
   confirmTitle: 'Confirm Transfer',
@@ -31,7 +43,15 @@ export const transfers = {
   refusalTitles: {
     ALIAS_NOT_REGISTERED: 'No longer registered',
     RECIPIENT_NOT_FOUND: 'Recipient not found',
+    KYC_NOT_APPROVED: 'Verify your identity first',
+    PAYMENT_REQUEST_NOT_FOUND: 'Request not found',
+    PAYMENT_REQUEST_OWN: 'This is your own request',
+    PAYMENT_REQUEST_PAID: 'Already fully paid',
+    PAYMENT_REQUEST_CANCELLED: 'Request closed',
+    PAYMENT_REQUEST_EXPIRED: 'Request expired',
+    PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE: "Their account can't receive",
   },
+  verifyIdentity: 'Go to identity verification',
   useBankAccount: 'Send to their bank account',
   invite: 'Invite them to Jikapay',
   invitation:
@@ -56,6 +76,21 @@ export const payees = {
   deleteMessage: '{{name}} will be removed from this list. Your history stays.',
 };
 
+export const reminders = {
+  title: 'Monthly Reminder',
+  editLabel: 'Monthly reminder for {{name}}',
+  dayOfMonth: 'Remind me',
+  day: 'Monthly on day {{dayOfMonth}}',
+  lastDay: 'Monthly on the last day',
+  endOfMonth: 'Last day',
+  amount: 'Amount in yen',
+  sendsNothing: 'At 9:00 Japan time. Nothing is sent by itself',
+  remove: 'Turn off this reminder',
+  removed: 'This reminder has been turned off',
+  notificationTitle: 'Time for your monthly transfer',
+  notificationBody: 'Tap to check your transfer to {{name}}.',
+};
+
 export const aliases = {
   title: 'Receive Settings',
   description:
@@ -70,6 +105,10 @@ export const aliases = {
   nameDisclosure: "Senders will see the account holder's name in kana.",
   register: 'Register',
   registering: 'Registering',
+  removing: 'Stopping',
+  removingMessage:
+    "The transfer network hasn't confirmed this yet, so money can still arrive here. Jikapay keeps asking until it does.",
+  offer: 'Receive by phone number',
   remove: 'Stop receiving here',
   removeMessage:
     "You'll no longer receive money sent to this number or address.",

@@ -17,6 +17,18 @@ export const transfers = {
   nameChanged:
     '前回の送金時（{{previousName}}）と名義が異なります。別の方でないか、ご確認ください。',
   confirmName: 'この方への金額を入力',
+  confirmRequester: 'この方に送る',
+  request: '受け取りコード・リンク',
+  requestedAmount: 'リクエスト金額',
+  lastTransfer: '前回の送金',
+  strangerWarning:
+    'コードやリンクでこの方に送るのは初めてです。心当たりのないリクエストには、送金しないでください。',
+  secondShare: {
+    title: 'もう1人分を送りますか？',
+    message: 'このリクエストには、\nすでに1人分を送金しています。',
+    action: 'もう1人分を送る',
+  },
+  invalidAmount: '1円以上の金額を、数字で入力してください',
   limit: '1回の上限 {{limit}}',
   confirm: '確認へ',
   confirmTitle: '送金内容の確認',
@@ -31,7 +43,15 @@ export const transfers = {
   refusalTitles: {
     ALIAS_NOT_REGISTERED: '登録が解除されています',
     RECIPIENT_NOT_FOUND: '送金先が見つかりません',
+    KYC_NOT_APPROVED: '本人確認が必要です',
+    PAYMENT_REQUEST_NOT_FOUND: 'リクエストがありません',
+    PAYMENT_REQUEST_OWN: 'ご自身のリクエストです',
+    PAYMENT_REQUEST_PAID: 'すべて支払い済みです',
+    PAYMENT_REQUEST_CANCELLED: '受付は終了しました',
+    PAYMENT_REQUEST_EXPIRED: '有効期限が切れています',
+    PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE: '相手の口座に送れません',
   },
+  verifyIdentity: '本人確認へ',
   useBankAccount: '銀行口座を指定して送る',
   invite: 'Jikapayに招待する',
   invitation:
@@ -56,6 +76,21 @@ export const payees = {
   deleteMessage: '{{name}} を削除します。\n取引履歴は残ります。',
 };
 
+export const reminders = {
+  title: '毎月のリマインダー',
+  editLabel: '{{name}}の毎月のリマインダー',
+  dayOfMonth: 'お知らせする日',
+  day: '毎月{{dayOfMonth}}日',
+  lastDay: '毎月末',
+  endOfMonth: '月末',
+  amount: '金額',
+  sendsNothing: '朝9時にお知らせします。自動では送金しません',
+  remove: 'リマインダーを解除',
+  removed: 'このリマインダーは解除されています',
+  notificationTitle: '毎月の送金日です',
+  notificationBody: 'タップして、{{name}} への送金内容をご確認ください。',
+};
+
 export const aliases = {
   title: '受け取り設定',
   description:
@@ -70,6 +105,10 @@ export const aliases = {
   nameDisclosure: '送る方の画面には、カナの口座名義が表示されます。',
   register: '登録する',
   registering: '登録中',
+  removing: '解除中',
+  removingMessage:
+    '送金ネットワークでの解除が終わるまでは、この宛先に送金が届くことがあります。解除は自動で完了します。',
+  offer: '電話番号で受け取る設定へ',
   remove: '登録を解除',
   removeMessage: 'この宛先では、\n送金を受け取れなくなります。',
 };

@@ -12,6 +12,7 @@ import {
   deleteAlias,
   findAlias,
   listAliases,
+  listReachableAliases,
   markAliasRegistered,
   updateAliasAccount,
   type Alias,
@@ -81,26 +82,54 @@ export async function renewRegistrations(
   }
 }
 
+/** The outbox repeats a call that fails at the gateway. */
+async function ignoreGatewayError(
+  { logger }: Dependencies,
+  callGateway: () => Promise<unknown>
+): Promise<void> {
+  try {
+    await callGateway();
+  } catch (error) {
+    if (!(error instanceof GatewayError)) {
+      throw error;
+    }
+    logger.warn({ error }, 'An alias change is left to the outbox');
+  }
+}
+
 /** Registers within the user's request, so that a conflict can be reported. */
-export async function attemptRegistration(
+export function attemptRegistration(
   dependencies: Dependencies,
   aliasId: string
 ): Promise<void> {
-  try {
+  return ignoreGatewayError(dependencies, async () => {
     const { conflictingAlias } = await registerAlias(dependencies, aliasId);
     if (conflictingAlias) {
       await deleteAlias(dependencies.pool, aliasId);
       throw createConflictError();
     }
-  } catch (error) {
-    if (!(error instanceof GatewayError)) {
-      throw error;
+  });
+}
+
+export async function completeDeregistration(
+  { pool, gateways }: Dependencies,
+  aliasId: string
+): Promise<void> {
+  await gateways.transfer.deregisterAlias(aliasId);
+  await deleteAlias(pool, aliasId);
+}
+
+/** Deregisters within the user's request, so that its response usually lists no alias as being removed. */
+export async function attemptDeregistrations(
+  dependencies: Dependencies,
+  userId: string
+): Promise<void> {
+  const aliases = await listReachableAliases(dependencies.pool, userId);
+  await ignoreGatewayError(dependencies, async () => {
+    for (const alias of aliases.filter(({ isRemoving }) => isRemoving)) {
+      await completeDeregistration(dependencies, alias.id);
     }
-    dependencies.logger.warn(
-      { error, aliasId },
-      'Alias registration is left to the outbox'
-    );
-  }
+  });
 }
 
 /** Registers from the outbox. No request is waiting, so a conflict is reported by SMS. */

@@ -16,23 +16,40 @@ export interface Alias {
   value: string;
   version: number;
   isRegistered: boolean;
+  isRemoving: boolean;
 }
 
-export type NewAlias = Omit<Alias, 'version' | 'isRegistered'>;
+export type NewAlias = Omit<Alias, 'version' | 'isRegistered' | 'isRemoving'>;
 
 const SELECT_ALIAS = `
   SELECT id, user_id AS userId, account_id AS accountId, kind, value, version,
-    is_registered AS isRegistered
+    is_registered AS isRegistered, is_removing AS isRemoving
   FROM receive_aliases`;
 
 export function findAlias(
   database: Queryable,
   aliasId: string
 ): Promise<Alias | undefined> {
-  return selectRow(database, `${SELECT_ALIAS} WHERE id = ?`, [aliasId]);
+  return selectRow(
+    database,
+    `${SELECT_ALIAS} WHERE id = ? AND NOT is_removing`,
+    [aliasId]
+  );
 }
 
 export function listAliases(
+  database: Queryable,
+  userId: string
+): Promise<Alias[]> {
+  return selectRows(
+    database,
+    `${SELECT_ALIAS} WHERE user_id = ? AND NOT is_removing ORDER BY kind, id`,
+    [userId]
+  );
+}
+
+/** Unlike `listAliases`, it includes the deleted aliases that the transfer network may still deliver to. */
+export function listReachableAliases(
   database: Queryable,
   userId: string
 ): Promise<Alias[]> {
@@ -77,6 +94,17 @@ export async function markAliasRegistered(
     database,
     'UPDATE receive_aliases SET is_registered = TRUE WHERE id = ? AND version = ?',
     [id, version]
+  );
+}
+
+export async function markAliasRemoving(
+  connection: Connection,
+  aliasId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE receive_aliases SET is_removing = TRUE WHERE id = ?',
+    [aliasId]
   );
 }
 

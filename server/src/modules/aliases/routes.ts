@@ -8,7 +8,7 @@ import {
 import type { ResponseBody, Schemas } from '../../types/api.js';
 import { getSession } from '../auth/requestSession.js';
 import type { Session } from '../auth/sessionRepository.js';
-import { listAliases, type Alias } from './repository.js';
+import { listReachableAliases, type Alias } from './repository.js';
 import {
   changeAliasAccount,
   createAlias,
@@ -22,8 +22,9 @@ function serializeAlias({
   value,
   accountId,
   isRegistered,
+  isRemoving,
 }: Alias): Schemas['ReceiveAlias'] {
-  return { id, kind, value, accountId, verified: isRegistered };
+  return { id, kind, value, accountId, verified: isRegistered, isRemoving };
 }
 
 export function addAliasRoutes(
@@ -33,7 +34,10 @@ export function addAliasRoutes(
   async function getAliasList(
     session: Session
   ): Promise<ResponseBody<'listAliases'>> {
-    const aliases = await listAliases(dependencies.pool, session.userId);
+    const aliases = await listReachableAliases(
+      dependencies.pool,
+      session.userId
+    );
     return toSinglePage(aliases.map(serializeAlias));
   }
 

@@ -15,15 +15,16 @@ import {
   sendVerificationCode,
 } from '../verification/service.js';
 import {
+  attemptDeregistrations,
   attemptRegistration,
   createConflictError,
   enqueueRegistration,
 } from './registrationService.js';
 import {
-  deleteAlias,
   findAlias,
   insertAlias,
   listAliases,
+  markAliasRemoving,
   updateAliasAccount,
   type Alias,
   type NewAlias,
@@ -144,14 +145,14 @@ export async function changeAliasAccount(
   await attemptRegistration(dependencies, aliasId);
 }
 
-/** Deletes the aliases and queues their removal from the transfer network. */
+/** Queues the aliases' removal from the transfer network, after which they are deleted. */
 export async function deregisterAliases(
   connection: Connection,
   aliases: Alias[],
   now: Date
 ): Promise<void> {
   for (const alias of aliases) {
-    await deleteAlias(connection, alias.id);
+    await markAliasRemoving(connection, alias.id);
     await insertOutboxTask(
       connection,
       { type: 'deregisterAlias', aliasId: alias.id },
@@ -160,13 +161,14 @@ export async function deregisterAliases(
   }
 }
 
-export function removeAlias(
+export async function removeAlias(
   dependencies: Dependencies,
   session: Session,
   aliasId: string
 ): Promise<void> {
-  return runWithSessionUser(dependencies, session, async (connection, user) => {
+  await runWithSessionUser(dependencies, session, async (connection, user) => {
     const alias = await getUserAlias(connection, user.id, aliasId);
     await deregisterAliases(connection, [alias], dependencies.clock.now());
   });
+  await attemptDeregistrations(dependencies, session.userId);
 }

@@ -16,34 +16,52 @@ import {
   insertRecipient,
   type Recipient,
 } from './recipientRepository.js';
-import { getFirstTransferTime } from './repository.js';
+import { findLastTransfer, getFirstTransferTime } from './repository.js';
 
 const RECIPIENT_LIFETIME_MS = 10 * MINUTE_MS;
 
+function createLookupRefusal(method: DestinationInput['method']): ApiError {
+  switch (method) {
+    case 'alias':
+      return new ApiError(
+        'ALIAS_NOT_REGISTERED',
+        'No account is registered for aliasValue',
+        { field: 'aliasValue' }
+      );
+    case 'request':
+      return new ApiError(
+        'PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE',
+        "The network does not find the requester's account"
+      );
+    default:
+      return new ApiError(
+        'RECIPIENT_NOT_FOUND',
+        'No account exists at the destination'
+      );
+  }
+}
+
 /** Lookups need an approved identity and are rate limited, because they disclose names. */
 export async function resolveRecipient(
-  { pool, clock, gateways, rateLimiters }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   input: DestinationInput
 ): Promise<Schemas['Recipient']> {
+  const { pool, clock, gateways, rateLimiters } = dependencies;
   assertKycApproved(await getUser(pool, userId));
-  const destination = await parseDestination(gateways, input);
+  const parsed = await parseDestination(dependencies, userId, input);
+  const { destination, networkDestination } = parsed;
   await rateLimiters.recipientLookupsPerUser.countUse(userId);
-  const lookup = await gateways.transfer.lookUpRecipient(destination);
+  const lookup = await gateways.transfer.lookUpRecipient(networkDestination);
   if (lookup.status === 'notFound') {
-    throw destination.method === 'alias'
-      ? new ApiError(
-          'ALIAS_NOT_REGISTERED',
-          'No account is registered for aliasValue',
-          { field: 'aliasValue' }
-        )
-      : new ApiError(
-          'RECIPIENT_NOT_FOUND',
-          'No account exists at the destination'
-        );
+    throw createLookupRefusal(destination.method);
   }
 
-  const destinationHash = computeDestinationHash(userId, destination);
+  const destinationHash = computeDestinationHash(
+    userId,
+    destination.method,
+    parsed.identifyingFields
+  );
   const recipient: Recipient = {
     id: generateId(),
     userId,
@@ -60,12 +78,21 @@ export async function resolveRecipient(
   };
   await insertRecipient(pool, recipient);
   const payee = await findPayee(pool, userId, destinationHash);
+  const lastTransfer = await findLastTransfer(
+    pool,
+    destinationHash,
+    lookup.name
+  );
   return {
+    ...parsed.requestFields,
     recipientId: recipient.id,
     resolvedName: lookup.name,
     previousName:
       payee && payee.resolvedName !== lookup.name ? payee.resolvedName : null,
     destination,
+    lastTransfer: lastTransfer
+      ? { ...lastTransfer, completedAt: lastTransfer.completedAt.toISOString() }
+      : null,
   };
 }
 

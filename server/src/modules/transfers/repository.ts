@@ -48,6 +48,21 @@ export async function getFirstTransferTime(
   return row.completedAt;
 }
 
+export function findLastTransfer(
+  database: Queryable,
+  destinationHash: string,
+  resolvedName: string
+): Promise<{ amountYen: number; completedAt: Date } | undefined> {
+  return selectRow(
+    database,
+    `SELECT amount_yen AS amountYen, completed_at AS completedAt
+     FROM transfers JOIN transactions ON transactions.id = transaction_id
+     WHERE destination_hash = ? AND resolved_name = ? AND status = 'completed'
+     ORDER BY transaction_id DESC LIMIT 1`,
+    [destinationHash, resolvedName]
+  );
+}
+
 export async function hasIncomingTransfer(
   connection: Connection,
   networkRef: string

@@ -1,7 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
-import { LIMITS } from '../../limits.js';
-import { parseOptionalText } from '../../text/freeText.js';
+import {
+  assertTransferAmount,
+  parseTransferMessage,
+} from '../../text/transferFields.js';
 import type { Schemas } from '../../types/api.js';
 import { isWithinNewAge } from '../fraud/rules.js';
 import type { TransactionDraft } from '../transactions/admission.js';
@@ -20,20 +21,8 @@ async function createTransferDraft(
   input: TransferInput
 ): Promise<TransactionDraft> {
   const { accountId, amountYen } = input;
-  if (amountYen > LIMITS.maxTransferYen) {
-    throw new ApiError(
-      'TRANSFER_LIMIT_EXCEEDED',
-      `amountYen ${amountYen} exceeds the maximum of ${LIMITS.maxTransferYen}`,
-      {
-        field: 'amountYen',
-      }
-    );
-  }
-  const message = parseOptionalText(
-    input.message ?? '',
-    'message',
-    LIMITS.maxMessageLength
-  );
+  assertTransferAmount(amountYen);
+  const message = parseTransferMessage(input.message);
   const {
     destination,
     destinationHash,

@@ -28,14 +28,25 @@ export function AliasItem({ alias, onPress }: AliasItemProps): ReactElement {
     <ListItem
       title={formatPhone(alias.value)}
       titleAccessory={
-        !alias.verified && (
-          <Badge tone="warning" label={t('aliases.registering')} />
+        (alias.isRemoving || !alias.verified) && (
+          <Badge
+            tone="warning"
+            label={
+              alias.isRemoving
+                ? t('aliases.removing')
+                : t('aliases.registering')
+            }
+          />
         )
       }
       subtitle={account && formatAccount(t, account)}
       leading={<IconTile icon={ALIAS_ICONS[alias.kind]} />}
-      trailing={<ChevronRightIcon size={sizes.icon} color={colors.muted} />}
-      onPress={onPress}
+      trailing={
+        !alias.isRemoving && (
+          <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+        )
+      }
+      onPress={alias.isRemoving ? undefined : onPress}
     />
   );
 }

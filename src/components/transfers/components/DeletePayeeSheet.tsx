@@ -24,6 +24,10 @@ export function DeletePayeeSheet({
       queryClient.setQueryData<Schemas['Payee'][]>(queryKeys.payees, (payees) =>
         payees?.filter(({ id }) => id !== payee.id)
       );
+      queryClient.setQueryData<Schemas['PayeeReminder'][]>(
+        queryKeys.payeeReminders,
+        (reminders) => reminders?.filter(({ payeeId }) => payeeId !== payee.id)
+      );
       onClose();
     },
   });

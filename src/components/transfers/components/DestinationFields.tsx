@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import type { Destination } from '../../../types/api';
 import { BankAccountFields } from '../../common';
 import { SegmentedControl } from '../../ui';
+import type { TypedMethod } from '../utils/recipientQueries';
 import { AliasField } from './AliasField';
 import { ProviderFields } from './ProviderFields';
 
-const METHODS: Destination['method'][] = ['alias', 'account', 'providerId'];
+const METHODS: TypedMethod[] = ['alias', 'account', 'providerId'];
 
 export function DestinationFields(): ReactElement {
   const { t } = useTranslation();
-  const { input: method } = useField<Destination['method']>('method');
+  const { input: method } = useField<TypedMethod>('method');
   return (
     <>
       <SegmentedControl

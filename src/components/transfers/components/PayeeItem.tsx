@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Schemas } from '../../../types/api';
 import { formatDestination } from '../../../utils/formatAccounts';
-import { Avatar, ListItem } from '../../ui';
+import { Avatar, Badge, ListItem } from '../../ui';
+import { formatMonthlyDay } from '../utils/monthlyReminders';
 
 interface PayeeItemProps {
   payee: Schemas['Payee'];
   accountId: string | undefined;
+  reminder?: Schemas['PayeeReminder'];
   trailing?: ReactNode;
 }
 
 export function PayeeItem({
   payee,
   accountId,
+  reminder,
   trailing,
 }: PayeeItemProps): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +25,14 @@ export function PayeeItem({
   return (
     <ListItem
       title={resolvedName}
+      titleAccessory={
+        reminder && (
+          <Badge
+            tone="accent"
+            label={formatMonthlyDay(t, reminder.dayOfMonth)}
+          />
+        )
+      }
       subtitle={formatDestination(t, destination)}
       leading={<Avatar name={resolvedName} />}
       trailing={trailing}

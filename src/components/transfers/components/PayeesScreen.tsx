@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
@@ -8,17 +7,15 @@ import { QueryPlaceholder, usePrerequisites } from '../../common';
 import {
   Card,
   EmptyState,
-  IconButton,
   ListSkeleton,
   PeopleIllustration,
   Screen,
   SendIcon,
   TitleBar,
-  Trash2Icon,
 } from '../../ui';
 import { usePayees } from '../hooks/usePayees';
 import { DeletePayeeSheet } from './DeletePayeeSheet';
-import { PayeeItem } from './PayeeItem';
+import { PayeeRow } from './PayeeRow';
 
 export function PayeesScreen({
   navigation,
@@ -58,17 +55,12 @@ export function PayeesScreen({
       {payees && payees.length > 0 && (
         <Card>
           {payees.map((payee) => (
-            <View key={payee.id} style={styles.row}>
-              <View style={styles.payee}>
-                <PayeeItem payee={payee} accountId={accountId} />
-              </View>
-              <IconButton
-                icon={Trash2Icon}
-                color="muted"
-                label={t('payees.deleteLabel', { name: payee.resolvedName })}
-                onPress={() => setPayeeToDelete(payee)}
-              />
-            </View>
+            <PayeeRow
+              key={payee.id}
+              payee={payee}
+              accountId={accountId}
+              onDelete={() => setPayeeToDelete(payee)}
+            />
           ))}
         </Card>
       )}
@@ -82,8 +74,3 @@ export function PayeesScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  payee: { flex: 1 },
-});

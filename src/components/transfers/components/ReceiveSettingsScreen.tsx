@@ -13,6 +13,7 @@ import {
   EmptyState,
   ListSkeleton,
   MailIllustration,
+  Notice,
   Screen,
   TitleBar,
 } from '../../ui';
@@ -29,9 +30,10 @@ export function ReceiveSettingsScreen({
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
   const [openAliasId, setOpenAliasId] = useState<string>();
   const aliases = aliasesQuery.data;
-  const openAlias = aliases?.find(({ id }) => id === openAliasId);
+  const activeAliases = aliases?.filter(({ isRemoving }) => !isRemoving);
+  const openAlias = activeAliases?.find(({ id }) => id === openAliasId);
   const canAddPhone =
-    user?.phoneVerified && !aliases?.some(({ kind }) => kind === 'phone');
+    user?.phoneVerified && !activeAliases?.some(({ kind }) => kind === 'phone');
   const addableKinds: Schemas['AliasKind'][] = canAddPhone
     ? ['phone', 'email']
     : ['email'];
@@ -83,6 +85,9 @@ export function ReceiveSettingsScreen({
             </Card>
           )}
         </View>
+      )}
+      {aliases?.some(({ isRemoving }) => isRemoving) && (
+        <Notice tone="warning" message={t('aliases.removingMessage')} />
       )}
       {openAlias && (
         <AliasSheet

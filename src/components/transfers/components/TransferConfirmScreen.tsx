@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { getRefusalCode } from '../../../api/errors';
-import { LIMITS } from '../../../api/limits';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { getDestinationKey } from '../../../utils/transactions';
-import {
-  createMaxLengthSchema,
-  validateValues,
-} from '../../../utils/validation';
+import { validateValues } from '../../../utils/validation';
 import {
   AccountPicker,
+  createMessageSchema,
+  MessageField,
+  RemainingLimitNote,
   SubmissionFooter,
   type SubmissionDraft,
 } from '../../common';
@@ -23,7 +22,6 @@ import {
   AmountText,
   AppText,
   DetailList,
-  FormTextField,
   Notice,
   Screen,
   TitleBar,
@@ -44,12 +42,7 @@ export function TransferConfirmScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
-  const schema = object({
-    message: createMaxLengthSchema(
-      LIMITS.maxMessageLength,
-      t('errors.TEXT_TOO_LONG')
-    ),
-  });
+  const schema = object({ message: createMessageSchema(t) });
 
   function createDraft(
     accountId: string,
@@ -130,6 +123,7 @@ export function TransferConfirmScreen({
               {resolvedName}
             </AppText>
             <AmountText amountYen={amountYen} maxFontSize={48} />
+            {!amountRouteKey && <RemainingLimitNote limitType="transfer" />}
           </View>
           <DetailList
             details={[
@@ -145,10 +139,7 @@ export function TransferConfirmScreen({
             }}
           />
           <Notice message={t('transfers.irrevocable')} />
-          <FormTextField
-            name="message"
-            label={t('transfers.optionalMessage')}
-            maxCharacterCount={LIMITS.maxMessageLength}
+          <MessageField
             onChangeText={(message) => updateAmountStep(account?.id, message)}
           />
         </Screen>

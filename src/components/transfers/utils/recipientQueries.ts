@@ -13,8 +13,11 @@ import {
   type BankAccountValues,
 } from '../../common';
 
+/** A request is scanned or opened, never typed. */
+export type TypedMethod = Exclude<Destination['method'], 'request'>;
+
 export interface DestinationValues extends BankAccountValues {
-  method: Destination['method'];
+  method: TypedMethod;
   aliasValue?: string;
   provider?: Schemas['Provider'];
   providerUserId?: string;
@@ -64,6 +67,7 @@ export function createQueryFromDestination(
 ): RecipientQuery {
   switch (destination.method) {
     case 'alias':
+    case 'request':
       return destination;
     case 'account': {
       const { method, bankCode, branchCode, accountType, accountNumber } =

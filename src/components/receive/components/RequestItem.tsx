@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../hooks/useAccounts';
+import { colors, sizes } from '../../../theme';
+import type { PaymentRequest } from '../../../types/api';
+import { getAccountName } from '../../../utils/formatAccounts';
+import { formatRelativeTime } from '../../../utils/formatDates';
+import { formatYen } from '../../../utils/formatNumbers';
+import {
+  AppText,
+  ChevronRightIcon,
+  IconTile,
+  ListItem,
+  QrCodeIcon,
+  UsersIcon,
+} from '../../ui';
+import { countReceivedShares } from '../utils/splits';
+
+interface RequestItemProps {
+  request: PaymentRequest;
+  onPress: () => void;
+}
+
+export function RequestItem({
+  request,
+  onPress,
+}: RequestItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { split, shares, message, amountYen, expiresAt } = request;
+  const account = useAccounts().data?.find(
+    ({ id }) => id === request.accountId
+  );
+  const summary = split
+    ? t('splits.progress', {
+        receivedCount: countReceivedShares(split, shares),
+        shareCount: split.participantCount - 1,
+      })
+    : account && getAccountName(account);
+  const expiry = t('receive.validUntil', {
+    time: formatRelativeTime(t, expiresAt),
+  });
+
+  return (
+    <ListItem
+      title={message || (split ? t('splits.title') : t('receive.code'))}
+      subtitle={[summary, expiry].filter(Boolean).join('\n')}
+      leading={
+        split ? (
+          <IconTile icon={UsersIcon} color="amber" />
+        ) : (
+          <IconTile icon={QrCodeIcon} />
+        )
+      }
+      trailing={
+        <>
+          {amountYen !== null && (
+            <AppText variant="number">{formatYen(amountYen)}</AppText>
+          )}
+          <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
