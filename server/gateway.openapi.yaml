@@ -348,6 +348,12 @@ components:
             method: { type: string, enum: [providerId] }
             providerCode: { type: string }
             providerUserId: { type: string }
+        - description: The account of a consent. It is `notFound` after the consent is revoked.
+          type: object
+          required: [method, bankToken]
+          properties:
+            method: { type: string, enum: [linkedAccount] }
+            bankToken: { type: string }
     RecipientLookup:
       oneOf:
         - type: object
@@ -464,7 +470,7 @@ components:
             type: { type: string, enum: [consentRevoked] }
             authorizationReference: { type: string }
     TransferReceivedWebhook:
-      description: From the transfer network, when a transfer arrives at a registered alias.
+      description: From the transfer network, when a transfer arrives at a registered alias or a `linkedAccount` destination.
       type: object
       required: [type, networkRef, authorizationReference, senderName, message, amountYen]
       properties:

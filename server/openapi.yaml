@@ -864,7 +864,7 @@ paths:
       operationId: resolveRecipient
       summary: Look up the name at a destination. Takes the parameters of the given `method`.
       parameters:
-        - { name: method, in: query, required: true, schema: { type: string, enum: [alias, account, providerId] } }
+        - { name: method, in: query, required: true, schema: { type: string, enum: [alias, account, providerId, request] } }
         - { name: aliasValue, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/TypedText' } }
         - { name: bankCode, in: query, schema: { $ref: '#/components/schemas/BankCode' } }
         - { name: branchCode, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
@@ -874,6 +874,7 @@ paths:
         - { name: passbookNumber, in: query, schema: { $ref: '#/components/schemas/TypedText' } }
         - { name: providerCode, in: query, schema: { type: string, maxLength: 32 } }
         - { name: providerUserId, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/TypedText' } }
+        - { name: requestToken, in: query, schema: { type: string, maxLength: 300 } }
       responses:
         '200':
           description: The name to confirm.
@@ -920,6 +921,96 @@ paths:
         - $ref: '#/components/parameters/Id'
       responses:
         '204': { description: The payee is deleted. Its transfers remain. }
+        default: { $ref: '#/components/responses/Error' }
+  /payees/{id}/reminder:
+    put:
+      operationId: setPayeeReminder
+      summary: Store a monthly reminder, which the app shows. Nothing is sent.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PayeeReminderInput' }
+      responses:
+        '200': { $ref: '#/components/responses/PayeeReminderList' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePayeeReminder
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/PayeeReminderList' }
+        default: { $ref: '#/components/responses/Error' }
+  /payee-reminders:
+    get:
+      operationId: listPayeeReminders
+      responses:
+        '200': { $ref: '#/components/responses/PayeeReminderList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payment-requests:
+    get:
+      operationId: listPaymentRequests
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the user's open requests, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/PaymentRequest' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPaymentRequest
+      summary: Issue a token that other users resolve and transfer to.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRequestInput' }
+      responses:
+        '201': { $ref: '#/components/responses/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+  /payment-requests/{id}:
+    get:
+      operationId: getPaymentRequest
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updatePaymentRequest
+      summary: Set how many shares of a split were paid in cash.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [cashShareCount]
+              properties:
+                cashShareCount: { type: integer, minimum: 0, maximum: 19 }
+      responses:
+        '200': { $ref: '#/components/responses/PaymentRequest' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: cancelPaymentRequest
+      summary: Accept no more payments. A transfer that the network already has still completes.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/PaymentRequest' }
         default: { $ref: '#/components/responses/Error' }
 
   /aliases:
@@ -1370,6 +1461,21 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/AccountLink' }
+    PayeeReminderList:
+      description: The user's monthly reminders.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [items, nextCursor]
+            properties:
+              items: { type: array, items: { $ref: '#/components/schemas/PayeeReminder' } }
+              nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    PaymentRequest:
+      description: The request's current state.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/PaymentRequest' }
     AliasList:
       description: The user's receiving aliases.
       content:
@@ -1412,11 +1518,12 @@ components:
     Limits:
       description: The limits that both sides enforce. Each side declares a constant of this type.
       type: object
-      required: [maxAccountCount, maxClaimCommentLength, maxTransferYen, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
+      required: [maxAccountCount, maxClaimCommentLength, maxTransferYen, maxParticipantCount, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
       properties:
         maxAccountCount: { type: integer, enum: [8] }
         maxClaimCommentLength: { type: integer, enum: [500] }
         maxTransferYen: { type: integer, enum: [100000] }
+        maxParticipantCount: { type: integer, enum: [20] }
         maxMessageLength: { type: integer, enum: [20] }
         maxNicknameLength: { type: integer, enum: [20] }
         maxNameLength: { type: integer, enum: [100] }
@@ -1532,6 +1639,13 @@ components:
         - TRANSFER_LIMIT_EXCEEDED
         - ALIAS_ALREADY_REGISTERED
         - ALIAS_REGISTERED_ELSEWHERE
+        # Payment requests
+        - PAYMENT_REQUEST_NOT_FOUND
+        - PAYMENT_REQUEST_EXPIRED
+        - PAYMENT_REQUEST_CANCELLED
+        - PAYMENT_REQUEST_PAID
+        - PAYMENT_REQUEST_OWN
+        - PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE
         # Tax
         - TAX_SLIP_DAMAGED
         - TAX_TYPE_UNSUPPORTED
@@ -2043,10 +2157,16 @@ components:
             providerCode: { type: string }
             providerName: { type: string }
             providerUserId: { type: string }
+        - type: object
+          additionalProperties: false
+          required: [method, requestToken]
+          properties:
+            method: { type: string, enum: [request] }
+            requestToken: { type: string }
     Recipient:
       type: object
       additionalProperties: false
-      required: [recipientId, resolvedName, previousName, destination]
+      required: [recipientId, resolvedName, previousName, destination, lastTransfer]
       properties:
         recipientId:
           description: Binds this name and destination to this user for 10 minutes.
@@ -2054,6 +2174,18 @@ components:
         resolvedName: { type: string, description: 'As the network returned it, masked or not.' }
         previousName: { type: string, nullable: true, description: 'The saved payee''s name, if it differs.' }
         destination: { $ref: '#/components/schemas/Destination' }
+        lastTransfer:
+          description: The user's latest completed transfer to this destination and name.
+          type: object
+          nullable: true
+          additionalProperties: false
+          required: [amountYen, completedAt]
+          properties:
+            amountYen: { $ref: '#/components/schemas/AmountYen' }
+            completedAt: { $ref: '#/components/schemas/Timestamp' }
+        amountYen: { type: integer, nullable: true, description: 'Of a request: the only amount that it accepts, or null for any.' }
+        message: { type: string, description: 'Of a request: the requester''s message.' }
+        hasOwnShare: { type: boolean, description: 'Of a request: true if the user has paid it already, or is paying it.' }
     Payee:
       type: object
       additionalProperties: false
@@ -2063,6 +2195,27 @@ components:
         destination: { $ref: '#/components/schemas/Destination' }
         resolvedName: { type: string }
         lastUsedAt: { $ref: '#/components/schemas/Timestamp' }
+    DayOfMonth: { type: integer, minimum: 1, maximum: 31, description: A shorter month uses its last day. }
+    PayeeReminderInput:
+      type: object
+      required: [dayOfMonth, accountId, amountYen]
+      properties:
+        dayOfMonth: { $ref: '#/components/schemas/DayOfMonth' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        message: { $ref: '#/components/schemas/TypedText' }
+    PayeeReminder:
+      type: object
+      additionalProperties: false
+      required: [payeeId, destination, resolvedName, dayOfMonth, accountId, amountYen, message]
+      properties:
+        payeeId: { $ref: '#/components/schemas/Id' }
+        destination: { $ref: '#/components/schemas/Destination' }
+        resolvedName: { type: string }
+        dayOfMonth: { $ref: '#/components/schemas/DayOfMonth' }
+        accountId: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        message: { type: string }
     TransferInput:
       type: object
       required: [recipientId, accountId, amountYen]
@@ -2071,17 +2224,75 @@ components:
         accountId: { $ref: '#/components/schemas/Id' }
         amountYen: { $ref: '#/components/schemas/AmountYen' }
         message: { $ref: '#/components/schemas/TypedText' }
+    SplitInput:
+      description: The participants include the requester, who takes the remainder. Each of the others has one share.
+      type: object
+      required: [totalYen, participantCount]
+      properties:
+        totalYen: { $ref: '#/components/schemas/AmountYen' }
+        participantCount: { type: integer, minimum: 2, maximum: 20 }
+    Split:
+      type: object
+      additionalProperties: false
+      required: [totalYen, participantCount, cashShareCount]
+      properties:
+        totalYen: { $ref: '#/components/schemas/AmountYen' }
+        participantCount: { type: integer }
+        cashShareCount: { type: integer }
+    PaymentRequestInput:
+      description: Takes `amountYen` or `split`. With neither, the request accepts any number of payments of any amount.
+      type: object
+      required: [accountId]
+      properties:
+        accountId: { $ref: '#/components/schemas/Id' }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        shareCount: { type: integer, minimum: 1, maximum: 20, description: The number of payments of `amountYen` to accept. Defaults to 1. }
+        split: { $ref: '#/components/schemas/SplitInput' }
+        message: { $ref: '#/components/schemas/TypedText' }
+    RequestShare:
+      description: One transfer to a request. A held transfer is `pending`, and a failed or returned one has no share.
+      type: object
+      additionalProperties: false
+      required: [id, payerName, amountYen, status, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        payerName: { type: string }
+        amountYen: { $ref: '#/components/schemas/AmountYen' }
+        status: { type: string, enum: [pending, paid] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    PaymentRequest:
+      type: object
+      additionalProperties: false
+      required: [id, token, url, status, accountId, requesterName, amountYen, shareCount, message, shares, createdAt, expiresAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        token: { type: string }
+        url: { type: string, description: 'The link and the content of the QR code. Without `PUBLIC_URL` it is a `jikapay://` link.' }
+        status: { type: string, enum: [open, paid, cancelled, expired, accountUnavailable] }
+        accountId: { $ref: '#/components/schemas/Id' }
+        requesterName: { type: string }
+        amountYen: { type: integer, nullable: true }
+        shareCount: { type: integer, nullable: true }
+        split: { $ref: '#/components/schemas/Split' }
+        message: { type: string }
+        shares:
+          description: The latest 20, newest first.
+          type: array
+          items: { $ref: '#/components/schemas/RequestShare' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        expiresAt: { $ref: '#/components/schemas/Timestamp' }
     AliasKind: { type: string, enum: [phone, email] }
     ReceiveAlias:
       type: object
       additionalProperties: false
-      required: [id, kind, value, accountId, verified]
+      required: [id, kind, value, accountId, verified, isRemoving]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         kind: { $ref: '#/components/schemas/AliasKind' }
         value: { type: string }
         accountId: { $ref: '#/components/schemas/Id' }
         verified: { type: boolean, description: False until the transfer network confirms the alias and its account. }
+        isRemoving: { type: boolean, description: 'True from its deletion until the transfer network confirms that. Transfers can still arrive.' }
 
     TaxType: { type: string, enum: [fixedProperty, cityPlanning, automobile, lightVehicle] }
     PrintedTaxSlip:

@@ -3,6 +3,7 @@ import { RefusalError } from '../../src/api/errors';
 import type { ErrorCode, Schemas, Transaction } from '../../src/types/api';
 import { createIdentityHandlers } from './identityHandlers';
 import { createProfileHandlers } from './profileHandlers';
+import { createReceiveHandlers } from './receiveHandlers';
 import {
   matchRoute,
   type Route,
@@ -59,6 +60,7 @@ export class FakeApi {
     'GET /health': () => ({ status: 'ok' }),
     ...createIdentityHandlers(this.state),
     ...createProfileHandlers(this.state),
+    ...createReceiveHandlers(this.state),
     ...createSecurityHandlers(this.state),
     ...createTaxSlipHandlers(this.state),
     ...createTransactionHandlers(this.state),

@@ -73,6 +73,7 @@ export function createProfileHandlers(state: FakeApiState): RouteHandlers {
         value,
         accountId,
         verified: true,
+        isRemoving: false,
       });
       return createPage(state.aliases);
     },

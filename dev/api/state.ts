@@ -25,6 +25,8 @@ export interface FakeApiState {
   banks: Schemas['Bank'][];
   monthlyTotals: Schemas['MonthlyTotal'][];
   payees: Schemas['Payee'][];
+  payeeReminders: Schemas['PayeeReminder'][];
+  paymentRequests: Schemas['PaymentRequest'][];
   presentCodes: Schemas['PresentCode'][];
   savedTaxSlips: Schemas['SavedTaxSlip'][];
   /** Newest first. */
@@ -76,6 +78,8 @@ export function createInitialState(): FakeApiState {
     ],
     monthlyTotals: [],
     payees: [],
+    payeeReminders: [],
+    paymentRequests: [],
     presentCodes: [],
     savedTaxSlips: [],
     transactions: [],
@@ -111,6 +115,7 @@ export function createInitialState(): FakeApiState {
       recipientId: 'recipient',
       resolvedName: 'サトウ ハナコ',
       previousName: null,
+      lastTransfer: null,
       destination: { method: 'alias', aliasValue: 'hanako@example.com' },
     },
     signInProgress: { token: 'fake-session-token', nextStep: 'verifyPin' },

@@ -32,5 +32,9 @@ export function createDevEnvironment(
   overrides: Environment = {}
 ): DevEnvironment {
   const environment = { ...DEFAULTS, ...process.env, ...overrides };
-  return { CONSOLE_HOST: environment.HOST, ...environment };
+  return {
+    CONSOLE_HOST: environment.HOST,
+    PUBLIC_URL: `http://${environment.HOST}:${environment.PORT}`,
+    ...environment,
+  };
 }

@@ -4,6 +4,7 @@ export const LIMITS: Schemas['Limits'] = {
   maxAccountCount: 8,
   maxClaimCommentLength: 500,
   maxTransferYen: 100_000,
+  maxParticipantCount: 20,
   maxMessageLength: 20,
   maxNicknameLength: 20,
   maxNameLength: 100,

@@ -14,6 +14,7 @@ export type RateLimiters = Record<
   | 'declarationsPerUser'
   | 'accountLinksPerUser'
   | 'recipientLookupsPerUser'
+  | 'paymentRequestsPerUser'
   | 'freezesPerPhoneAndAddress'
   | 'freezesPerPhone'
   | 'freezesPerAddress'
@@ -55,6 +56,7 @@ export function createRateLimiters(pool: Pool, config: Config): RateLimiters {
     declarationsPerUser: createLimiter('declaration', 30, DAY_MS),
     accountLinksPerUser: createLimiter('link', 50, DAY_MS),
     recipientLookupsPerUser: createLimiter('lookup', 30, HOUR_MS),
+    paymentRequestsPerUser: createLimiter('request', 200, DAY_MS),
     freezesPerPhoneAndAddress: createLimiter('freeze', 5, HOUR_MS),
     freezesPerPhone: createLimiter('freezePhone', 15, HOUR_MS),
     freezesPerAddress: createLimiter('freezeAddress', 30, HOUR_MS),

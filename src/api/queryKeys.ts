@@ -16,6 +16,9 @@ export const queryKeys = {
   accounts: ['accounts'],
   aliases: ['aliases'],
   payees: ['payees'],
+  payeeReminders: ['payeeReminders'],
+  allPaymentRequests: ['paymentRequests'],
+  openPaymentRequests: ['paymentRequests', 'open'],
   providers: ['providers'],
   savedTaxSlips: ['savedTaxSlips'],
   contacts: ['contacts'],
@@ -33,7 +36,10 @@ export const queryKeys = {
   history: (filter: HistoryFilter) => ['history', filter] as const,
   merchantCode: (qrPayload: string) => ['merchantCode', qrPayload] as const,
   monthlyTotals: (filter: HistoryFilter) => ['monthlyTotals', filter] as const,
+  paymentRequest: (requestId?: string) =>
+    ['paymentRequests', requestId] as const,
   permission: (serviceName: string) => ['permission', serviceName] as const,
+  receiveCode: (accountId?: string) => ['receiveCode', accountId] as const,
   recipient: (destinationKey: string) => ['recipient', destinationKey] as const,
   submission: (idempotencyKey: string) =>
     ['submission', idempotencyKey] as const,

@@ -7,6 +7,7 @@ import {
   accountSchema,
   aliasSchema,
   monthlyTotalSchema,
+  payeeReminderSchema,
   payeeSchema,
   savedTaxSlipListSchema,
   transactionSchema,
@@ -42,6 +43,10 @@ const QUERY_SCHEMAS = new Map([
   defineQuery<Schemas['SavedTaxSlipList']>(
     queryKeys.savedTaxSlips,
     savedTaxSlipListSchema
+  ),
+  defineQuery<Schemas['PayeeReminder'][]>(
+    queryKeys.payeeReminders,
+    array(payeeReminderSchema)
   ),
   defineQuery<HistoryData>(queryKeys.allHistories, historySchema),
   defineQuery<Schemas['MonthlyTotal'][]>(

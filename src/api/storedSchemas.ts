@@ -43,6 +43,7 @@ export const aliasSchema = object({
   value: text,
   accountId: text,
   verified: flag,
+  isRemoving: flag.default(false),
 });
 
 const DESTINATION_SCHEMAS = {
@@ -62,6 +63,10 @@ const DESTINATION_SCHEMAS = {
     providerName: text,
     providerUserId: text,
   }),
+  request: object({
+    method: string<'request'>().defined(),
+    requestToken: text,
+  }),
 };
 
 const destinationSchema = lazy(
@@ -73,6 +78,16 @@ export const payeeSchema = object({
   destination: destinationSchema,
   resolvedName: text,
   lastUsedAt: text,
+});
+
+export const payeeReminderSchema = object({
+  payeeId: text,
+  destination: destinationSchema,
+  resolvedName: text,
+  dayOfMonth: integer,
+  accountId: text,
+  amountYen: integer,
+  message: text,
 });
 
 const taxSlipSchema = object({

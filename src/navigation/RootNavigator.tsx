@@ -26,6 +26,12 @@ import { InboxScreen } from '../components/notifications';
 import { EnterAmountScreen, ShowCodeScreen } from '../components/payments';
 import { ChangePhoneScreen, ProfileScreen } from '../components/profile';
 import {
+  NewSplitScreen,
+  OpenRequestsScreen,
+  ReceiveScreen,
+  SplitScreen,
+} from '../components/receive';
+import {
   SubmissionResultScreen,
   TransactionResultScreen,
 } from '../components/results';
@@ -57,8 +63,11 @@ import {
 } from '../components/tax';
 import {
   AddAliasScreen,
+  PayeeReminderScreen,
   PayeesScreen,
+  PayRequestScreen,
   ReceiveSettingsScreen,
+  ReminderTransferScreen,
   SendAgainScreen,
   SendScreen,
   TransferAmountScreen,
@@ -111,6 +120,13 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     TransferAmount: () => TransferAmountScreen,
     TransferConfirm: () => TransferConfirmScreen,
     Payees: () => PayeesScreen,
+    PayeeReminder: () => PayeeReminderScreen,
+    ReminderTransfer: () => ReminderTransferScreen,
+    PayRequest: () => PayRequestScreen,
+    Receive: () => ReceiveScreen,
+    OpenRequests: () => OpenRequestsScreen,
+    NewSplit: () => NewSplitScreen,
+    Split: () => SplitScreen,
     ReceiveSettings: () => ReceiveSettingsScreen,
     AddAlias: () => AddAliasScreen,
     TaxConfirm: () => TaxConfirmScreen,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useNotifications, usePushUpdates } from '../components/notifications';
 import { useLanguageSync } from '../components/settings';
 import { useSlipReminders } from '../components/tax';
+import { usePayeeReminderSchedule } from '../components/transfers';
 import { useBackgroundFinalization } from '../hooks/useFinalization';
 import { TabNavigator } from './TabNavigator';
 import { useLaunchRoute } from './useLaunchRoute';
@@ -11,6 +12,7 @@ function SessionEffects(): null {
   usePushUpdates();
   useNotifications();
   useSlipReminders();
+  usePayeeReminderSchedule();
   useBackgroundFinalization();
   useLanguageSync();
   useLaunchRoute();

@@ -8,6 +8,7 @@ export type ErrorCode = Schemas['ErrorCode'];
 export type Language = Schemas['Language'];
 export type LinkedAccount = Schemas['LinkedAccount'];
 export type SavedTaxSlip = Schemas['SavedTaxSlip'];
+export type PaymentRequest = Schemas['PaymentRequest'];
 export type Transaction = Schemas['Transaction'];
 export type User = Schemas['User'];
 export type UserEvent = Schemas['UserEvent'];

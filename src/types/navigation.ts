@@ -85,7 +85,7 @@ export type RootParamList = RetryParamList & {
   Send: AccountParams & { method?: 'account' };
   SendAgain: AccountParams & {
     destination: Destination;
-    previousName: string;
+    previousName?: string;
     amountYen?: number;
     message?: string;
   };
@@ -95,6 +95,16 @@ export type RootParamList = RetryParamList & {
     message?: string;
   };
   Payees: AccountParams;
+  PayeeReminder: {
+    payee: Schemas['Payee'];
+    reminder?: Schemas['PayeeReminder'];
+  };
+  ReminderTransfer: { payeeId: string };
+  PayRequest: AccountParams & { requestToken: string };
+  Receive: AccountParams & { requestId?: string };
+  OpenRequests: undefined;
+  NewSplit: AccountParams & { totalYen?: number; storeName?: string };
+  Split: { requestId: string };
   ReceiveSettings: undefined;
   AddAlias: { kind: Schemas['AliasKind'] };
   Receipt: { transactionId: string };

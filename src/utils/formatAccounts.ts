@@ -49,5 +49,7 @@ export function formatDestination(
       return `${destination.bankName} ${destination.branchName} ${t(`bank.accountTypes.${destination.accountType}`)} ${destination.accountNumber}`;
     case 'providerId':
       return `${destination.providerName} ${destination.providerUserId}`;
+    case 'request':
+      return t('transfers.request');
   }
 }

@@ -35,7 +35,11 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
   'history': (navigation) =>
     navigation.navigate('Tabs', { screen: 'History' }, { pop: true }),
   'kyc': (navigation) => navigation.navigate('KycStatus'),
+  'payee-reminders/:id': (navigation, { id }) =>
+    navigation.navigate('ReminderTransfer', { payeeId: id }),
   'pin-reset-request': (navigation) => navigation.navigate('PinResetAlert'),
+  'r/:id': (navigation, { id }) =>
+    navigation.navigate('PayRequest', { requestToken: id }),
   'scan': requireAccount((navigation) =>
     navigation.navigate('Scan', { target: 'anyCode' }, { pop: true })
   ),

@@ -91,6 +91,8 @@ export function getDestinationKey(destination: Destination): string {
       ].join();
     case 'providerId':
       return [destination.providerCode, destination.providerUserId].join();
+    case 'request':
+      return destination.requestToken;
   }
 }
 

@@ -149,6 +149,13 @@ export function createControlRouter(sandbox: Sandbox): Router {
       revokeConsents(sandbox, await getLinkedAccountKey(sandbox, accountId))
   );
 
+  addCall('post', '/account-closures', accountSchema, async ({ accountId }) =>
+    state.closedAccounts.set(
+      await getLinkedAccountKey(sandbox, accountId),
+      true
+    )
+  );
+
   addCall(
     'post',
     '/returns',

@@ -97,6 +97,8 @@ export interface SandboxState {
   /** By reference. */
   authorizations: Collection<Authorization>;
   revokedAuthorizations: Collection<true>;
+  /** By account key. The network accepts a transfer to one, and does not credit it. */
+  closedAccounts: Collection<true>;
   references: Collection<ReferenceRecord>;
   delayedInstructions: Collection<{
     instruction: Instruction;
@@ -141,6 +143,7 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
     faults: store.openCollection('faults'),
     authorizations: store.openCollection('authorizations'),
     revokedAuthorizations: store.openCollection('revokedAuthorizations'),
+    closedAccounts: store.openCollection('closedAccounts'),
     references: store.openCollection('references'),
     delayedInstructions: store.openCollection('delayedInstructions'),
     appliedFaults: store.openCollection('appliedFaults'),

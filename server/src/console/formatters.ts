@@ -26,5 +26,7 @@ export function formatDestination(destination: Schemas['Destination']): string {
       return `${destination.bankName} ${destination.branchName} ${LABELS.accountType[destination.accountType]} ${destination.accountNumber}`;
     case 'providerId':
       return `${destination.providerName} ${destination.providerUserId}`;
+    case 'request':
+      return '受け取りコード・リンク';
   }
 }

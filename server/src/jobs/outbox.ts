@@ -1,6 +1,9 @@
 import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { retryRegistration } from '../modules/aliases/registrationService.js';
+import {
+  completeDeregistration,
+  retryRegistration,
+} from '../modules/aliases/registrationService.js';
 import {
   deleteOutboxRow,
   lockDueOutboxRows,
@@ -43,7 +46,7 @@ function executeTask(
     case 'registerAlias':
       return retryRegistration(dependencies, task.aliasId);
     case 'deregisterAlias':
-      return gateways.transfer.deregisterAlias(task.aliasId);
+      return completeDeregistration(dependencies, task.aliasId);
   }
 }
 

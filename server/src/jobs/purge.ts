@@ -9,6 +9,7 @@ import { purgeIdempotentRequests } from '../modules/idempotency/repository.js';
 import { purgeAnnouncements } from '../modules/inbox/announcementRepository.js';
 import { purgeChallenges } from '../modules/kyc/challengeRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
+import { purgePaymentRequests } from '../modules/paymentRequests/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
 import { purgeBillLocks } from '../modules/tax/repository.js';
 import { purgeSavedSlips } from '../modules/tax/savedSlipRepository.js';
@@ -39,6 +40,7 @@ export async function purgeExpiredRows({
   await purgePortalSessions(pool, now);
   // Expired codes and tokens are kept for a while, so that a refusal can name the reason.
   await purgePresentCodes(pool, subtractDays(1));
+  await purgePaymentRequests(pool, subtractDays(60));
   await purgeSessions(pool, subtractDays(30));
   // A session that has not read its events for this long has expired.
   await purgeEvents(pool, subtractDays(91));

@@ -12,6 +12,7 @@ export { CounterpartyIcon } from './components/CounterpartyIcon';
 export { CrashScreen } from './components/CrashScreen';
 export { CredentialPad } from './components/CredentialPad';
 export { LastUpdated } from './components/LastUpdated';
+export { MessageField } from './components/MessageField';
 export { NewPinPad } from './components/NewPinPad';
 export { loadNextPage, NextPageFooter } from './components/NextPageFooter';
 export { NotificationsOffNotice } from './components/NotificationsOffNotice';
@@ -19,6 +20,7 @@ export { OfflineBanner } from './components/OfflineBanner';
 export { PagedList } from './components/PagedList';
 export { PermissionDenied } from './components/PermissionDenied';
 export { PinCheck } from './components/PinCheck';
+export { PhoneAliasOffer } from './components/PhoneAliasOffer';
 export { PinSheet } from './components/PinSheet';
 export { QueryPlaceholder } from './components/QueryPlaceholder';
 export { RemainingLimitNote } from './components/RemainingLimitNote';
@@ -49,6 +51,7 @@ export {
 export { CATEGORY_STYLES, TAX_STYLES } from './utils/categoryStyles';
 export { describeAccount } from './utils/describeAccount';
 export { readResendDelay } from './utils/readResendDelay';
+export { CLOSED_REQUEST_STYLES } from './utils/requestStyles';
 export { STATUS_STYLES } from './utils/statusStyles';
 export {
   getAccountDetail,
@@ -61,3 +64,9 @@ export {
   explainNotSent,
   explainStatus,
 } from './utils/transactionDetails';
+export {
+  createAmountSchema,
+  createMessageSchema,
+  createTransferAmountSchema,
+  parseYen,
+} from './utils/transferForm';

@@ -13,6 +13,7 @@ export { DetailSkeleton } from './DetailSkeleton';
 export { DoubleTapGuard, guardLatestTap } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';
+export { FieldFrame } from './FieldFrame';
 export { Footnote } from './Footnote';
 export { FormError } from './FormError';
 export { FormTextField } from './FormTextField';

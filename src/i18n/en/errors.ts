@@ -100,6 +100,16 @@ export const errors = {
   RECIPIENT_NOT_FOUND: 'No recipient found. Check the details.',
   RECIPIENT_EXPIRED: 'Some time has passed. Please check the recipient again.',
   TRANSFER_LIMIT_EXCEEDED: 'Maximum 100,000 yen per transfer',
+  PAYMENT_REQUEST_NOT_FOUND:
+    'The link is incomplete or too old. Ask for a new one.',
+  PAYMENT_REQUEST_EXPIRED: 'This request has expired. Ask for a new link.',
+  PAYMENT_REQUEST_CANCELLED:
+    'The requester has closed this request. Ask them for a new link.',
+  PAYMENT_REQUEST_PAID: 'Every share has been paid, or is being paid now.',
+  PAYMENT_REQUEST_OWN:
+    'Send this code or link to the person who is paying you.',
+  PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE:
+    "This request's account is no longer available. Ask for a new link.",
   ALIAS_ALREADY_REGISTERED: "You've already registered this",
   ALIAS_REGISTERED_ELSEWHERE:
     'This is registered with another app or account. Remove it there first.',

@@ -10,6 +10,7 @@ import { home, prerequisites } from './home';
 import { inbox } from './inbox';
 import { kyc } from './kyc';
 import { payments, showCode } from './payments';
+import { receive, splits } from './receive';
 import { scan } from './scan';
 import {
   activity,
@@ -28,7 +29,7 @@ import {
   submission,
   transactions,
 } from './transactions';
-import { aliases, payees, transfers } from './transfers';
+import { aliases, payees, reminders, transfers } from './transfers';
 
 /** The type makes a missing translation a compile error. */
 export const en: typeof ja = {
@@ -59,11 +60,14 @@ export const en: typeof ja = {
   pinResetAlert,
   prerequisites,
   profile,
+  receive,
+  reminders,
   results,
   scan,
   security,
   settings,
   showCode,
+  splits,
   submission,
   support,
   tabs,

@@ -114,6 +114,18 @@ export const errors = {
   RECIPIENT_EXPIRED:
     '確認の有効期限が切れました。\n受取人を再度ご確認ください。',
   TRANSFER_LIMIT_EXCEEDED: '1回に送れるのは100,000円までです',
+  PAYMENT_REQUEST_NOT_FOUND:
+    'リンクが不完全か、古くなっています。\n新しいリンクを送ってもらってください。',
+  PAYMENT_REQUEST_EXPIRED:
+    'このリクエストは期限切れです。\n新しいリンクを送ってもらってください。',
+  PAYMENT_REQUEST_CANCELLED:
+    '相手がリクエストを締め切りました。\n新しいリンクを送ってもらってください。',
+  PAYMENT_REQUEST_PAID:
+    '必要な人数分のお支払いが、\n完了しているか、処理中です。',
+  PAYMENT_REQUEST_OWN:
+    'このコードやリンクは、\n支払ってもらう方にお送りください。',
+  PAYMENT_REQUEST_ACCOUNT_UNAVAILABLE:
+    '入金先の口座が使えなくなっています。\n新しいリンクを送ってもらってください。',
   ALIAS_ALREADY_REGISTERED: 'この宛先は登録済みです',
   ALIAS_REGISTERED_ELSEWHERE:
     'この宛先は、他のアプリや口座に登録されています。先にそちらで解除してください',

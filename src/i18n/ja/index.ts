@@ -9,6 +9,7 @@ import { home, prerequisites } from './home';
 import { inbox } from './inbox';
 import { kyc } from './kyc';
 import { payments, showCode } from './payments';
+import { receive, splits } from './receive';
 import { scan } from './scan';
 import {
   activity,
@@ -27,7 +28,7 @@ import {
   submission,
   transactions,
 } from './transactions';
-import { aliases, payees, transfers } from './transfers';
+import { aliases, payees, reminders, transfers } from './transfers';
 
 export const ja = {
   accounts,
@@ -57,11 +58,14 @@ export const ja = {
   pinResetAlert,
   prerequisites,
   profile,
+  receive,
+  reminders,
   results,
   scan,
   security,
   settings,
   showCode,
+  splits,
   submission,
   support,
   tabs,

@@ -7,6 +7,7 @@ import {
   updateAccount,
   type Account,
 } from '../accounts/repository.js';
+import { attemptDeregistrations } from '../aliases/registrationService.js';
 import { listAliases } from '../aliases/repository.js';
 import { deregisterAliases } from '../aliases/service.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -48,12 +49,12 @@ export function cancelAccountLink(
   });
 }
 
-export function removeAccount(
+export async function removeAccount(
   dependencies: Dependencies,
   session: Session,
   accountId: string
 ): Promise<void> {
-  return runWithSessionUser(dependencies, session, async (connection, user) => {
+  await runWithSessionUser(dependencies, session, async (connection, user) => {
     const account = await getUserAccount(connection, user.id, accountId);
     const accounts = await listAccounts(connection, user.id);
     const hasOtherActiveAccount = accounts.some(
@@ -67,4 +68,5 @@ export function removeAccount(
     }
     await unlinkAccount(connection, account, dependencies.clock.now());
   });
+  await attemptDeregistrations(dependencies, session.userId);
 }

@@ -9,6 +9,7 @@ import type { RevokeReason, Session } from '../auth/sessionRepository.js';
 import { retainDeclarations } from '../kyc/declarationRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
 import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
+import { cancelUserRequests } from '../paymentRequests/repository.js';
 import {
   hasPendingTransactions,
   retainTransactions,
@@ -56,6 +57,7 @@ export async function removeUser(
   for (const account of await listAccounts(connection, lockedUser.id)) {
     await unlinkAccount(connection, account, now);
   }
+  await cancelUserRequests(connection, user.id);
   await deleteUserPayees(connection, lockedUser.id);
   await closeUserRecord(dependencies, connection, lockedUser, 'signedOut');
 }

@@ -17,6 +17,7 @@ import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
 import { cancelScheduledRaises } from '../dailyLimits/repository.js';
 import { findLatestCase } from '../kyc/repository.js';
+import { cancelUserRequests } from '../paymentRequests/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { getUser, updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
@@ -40,6 +41,7 @@ async function freezeUser(
   const user = await updateUser(connection, lockedUser, { frozenAt: now });
   await revokeAccess(dependencies, connection, user, { reason: 'frozen' });
   await cancelScheduledRaises(connection, user.id, now);
+  await cancelUserRequests(connection, user.id);
   await recordActivity(connection, user.id, { type: 'frozen' }, now);
   await enqueueSms(connection, user, 'frozen', now);
 }

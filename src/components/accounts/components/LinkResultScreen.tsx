@@ -4,7 +4,11 @@ import { useAccounts } from '../../../hooks/useAccounts';
 import type { Tone } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
-import { describeAccount, QueryPlaceholder } from '../../common';
+import {
+  describeAccount,
+  PhoneAliasOffer,
+  QueryPlaceholder,
+} from '../../common';
 import {
   Button,
   Card,
@@ -74,7 +78,10 @@ export function LinkResultScreen({
       case 'linked':
       case 'kanaUnconfirmed':
         return (
-          <Button label={t('common.done')} onPress={navigation.popToTop} />
+          <>
+            <PhoneAliasOffer />
+            <Button label={t('common.done')} onPress={navigation.popToTop} />
+          </>
         );
       case 'holderMismatch':
         return (

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
-import { ActionTiles, ShareIcon, type TileAction } from '../../ui';
+import { formatEntryTitle } from '../../../utils/transactions';
+import { ActionTiles, ShareIcon, type TileAction, UsersIcon } from '../../ui';
 import { getReceiptTexts } from '../utils/getReceiptTexts';
 
 interface TransactionTilesProps {
@@ -14,8 +15,20 @@ export function TransactionTiles({
 }: TransactionTilesProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
-  const { id: transactionId, status } = transaction;
+  const { id: transactionId, type, status, accountId, amountYen } = transaction;
   const actions: TileAction[] = [
+    {
+      label: t('splits.start'),
+      icon: UsersIcon,
+      color: 'amber',
+      isHidden: type !== 'payment' || status !== 'completed',
+      onPress: () =>
+        navigate('NewSplit', {
+          accountId,
+          totalYen: amountYen,
+          storeName: formatEntryTitle(t, transaction),
+        }),
+    },
     {
       label: getReceiptTexts(t, transaction).openLabel,
       icon: ShareIcon,

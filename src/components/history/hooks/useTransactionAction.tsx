@@ -36,7 +36,11 @@ export function useTransactionAction(
   if (transaction.isUnderReview) {
     return <CancelHoldButton transactionId={transaction.id} />;
   }
-  if (transaction.type === 'transfer' && transaction.status !== 'pending') {
+  if (
+    transaction.type === 'transfer' &&
+    transaction.status !== 'pending' &&
+    transaction.destination.method !== 'request'
+  ) {
     const { destination, resolvedName, accountId, amountYen, message } =
       transaction;
     return (

@@ -12,6 +12,7 @@ import {
   ActionTiles,
   Button,
   FileTextIcon,
+  HandCoinsIcon,
   QrCodeIcon,
   ScanLineIcon,
   SendIcon,
@@ -47,6 +48,12 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
       icon: SendIcon,
       color: 'mint',
       ...guardMoneyFlow(() => navigate('Send', { accountId })),
+    },
+    {
+      label: t('receive.title'),
+      icon: HandCoinsIcon,
+      color: 'amber',
+      ...guardMoneyFlow(() => navigate('Receive', { accountId })),
     },
     {
       label: t('home.payTax'),

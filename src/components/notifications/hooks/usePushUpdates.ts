@@ -22,6 +22,7 @@ const INBOX_QUERY_KEYS = [
   queryKeys.alerts,
   queryKeys.inboxEvents,
   queryKeys.allClaims,
+  queryKeys.allPaymentRequests,
 ];
 
 function applyEvent(runtime: Runtime, { transaction }: UserEvent): void {

@@ -14,6 +14,7 @@ import {
   FileTextIcon,
   IconTile,
   ListItem,
+  QrCodeIcon,
   StoreIcon,
   type IconComponent,
   type ListItemProps,
@@ -78,11 +79,20 @@ function MerchantItem({
 
 /** Names a code by what the server knows of it, so that codes of one kind can be told apart. */
 export function PhotoCodeItem(props: PhotoCodeItemProps): ReactElement | null {
+  const { t } = useTranslation();
   switch (classifyCode(props.qrPayload)) {
     case 'taxSlip':
       return <TaxSlipItem {...props} />;
     case 'merchant':
       return <MerchantItem {...props} />;
+    case 'request':
+      return (
+        <CodeItem
+          icon={QrCodeIcon}
+          title={t('receive.code')}
+          onPress={props.onPress}
+        />
+      );
     case 'unsupported':
       return null;
   }

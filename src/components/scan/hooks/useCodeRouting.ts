@@ -7,6 +7,7 @@ import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
+import { parseRequestToken } from '../../../utils/requestCodes';
 import { classifyCode, listSupportedCodes } from '../utils/classifyCode';
 import { resolveMerchant } from '../utils/resolveMerchant';
 
@@ -80,6 +81,12 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
               accountId,
             }),
           onError: (error) => rejectPayload(qrPayload, describeError(t, error)),
+        });
+        break;
+      case 'request':
+        navigation.navigate('PayRequest', {
+          requestToken: parseRequestToken(qrPayload),
+          accountId,
         });
         break;
       case 'unsupported':

@@ -1,3 +1,4 @@
+import { parseRequestToken } from '../../../utils/requestCodes';
 import { isTaxSlipCode } from '../../../utils/taxSlips';
 
 const EMVCO_PREFIX = '000201';
@@ -5,7 +6,10 @@ const EMVCO_PREFIX = '000201';
 /** Only routes the payload. The server parses it. */
 export function classifyCode(
   qrPayload: string
-): 'taxSlip' | 'merchant' | 'unsupported' {
+): 'taxSlip' | 'merchant' | 'request' | 'unsupported' {
+  if (parseRequestToken(qrPayload)) {
+    return 'request';
+  }
   // An eL-QR code also has the EMVCo prefix.
   if (isTaxSlipCode(qrPayload)) {
     return 'taxSlip';
