@@ -57,7 +57,7 @@ export async function removeUser(
   for (const account of await listAccounts(connection, lockedUser.id)) {
     await unlinkAccount(connection, account, now);
   }
-  await cancelUserRequests(connection, user.id);
+  await cancelUserRequests(connection, lockedUser.id);
   await deleteUserPayees(connection, lockedUser.id);
   await closeUserRecord(dependencies, connection, lockedUser, 'signedOut');
 }
