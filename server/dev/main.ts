@@ -11,8 +11,8 @@ const { server, sandbox } = await startDevStack(environment);
 await seedOnce(sandbox);
 await seedOperator(sandbox);
 
-console.log(`API      ${server.apiUrl}
+console.log(`API      ${server.apiUrl} (public pages: /freeze, /delete-account)
 Sandbox  ${sandbox.url} (SMS codes, sample QR codes, store terminal)
-Sign in  ${SEEDED_PHONES.approved} (approved) or ${SEEDED_PHONES.pending} (identity pending), PIN ${TEST_PIN}
+Sign in  ${SEEDED_PHONES.approved} (approved) or ${SEEDED_PHONES.pending} (identity pending), PIN ${TEST_PIN}, born 1990-04-05
 Console  ${server.consoleUrl} (username ${TEST_OPERATOR.username}, password ${TEST_OPERATOR.password})
          For the one-time code: npm run operator-code --prefix server`);

@@ -8,7 +8,7 @@ export const claims = {
     notMine: '身に覚えがない',
     wrongAmount: '金額が違う',
     paidTwice: '二重に支払った',
-    wrongRecipient: '送金先が違う',
+    wrongRecipient: '相手が違う',
   },
   comment: '詳しい状況（任意）',
   commentHint: 'パスコードは書かないでください',

@@ -45,7 +45,7 @@ export function findClaim(
 
 export function findClaimByNumber(
   database: Queryable,
-  claimNumber: number
+  claimNumber: string
 ): Promise<Claim | undefined> {
   return selectRow(database, `${SELECT_CLAIM} WHERE claim_number = ?`, [
     claimNumber,
