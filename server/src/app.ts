@@ -44,6 +44,7 @@ import { addFreezeRoutes } from './modules/userLifecycle/freezeRoutes.js';
 import { addPhoneRoutes } from './modules/userLifecycle/phoneRoutes.js';
 import { addPinResetRoutes } from './modules/userLifecycle/pinResetRoutes.js';
 import { addUserLifecycleRoutes } from './modules/userLifecycle/routes.js';
+import { createPublicPages } from './pages/router.js';
 import { createPortalRouter } from './portal/router.js';
 import type { TransactionHandlers } from './types/transactionHandler.js';
 import { createWebhookRouter } from './webhooks/routes.js';
@@ -105,6 +106,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(disableCaching);
   app.use('/webhooks', createWebhookRouter(dependencies));
+  app.use(createPublicPages(dependencies));
   app.use(attachAdmissionSignal);
   app.use(createTokenLimit());
   app.use(createSessionEndReplay(dependencies));

@@ -27,6 +27,7 @@ const configSchema = z.object({
   TRUSTED_PROXY_COUNT: proxyCount,
   CONSOLE_TRUSTED_PROXY_COUNT: proxyCount,
   PUBLIC_URL: httpUrl.transform((url) => url.replace(/\/$/, '')).optional(),
+  SUPPORT_URL: httpUrl.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),

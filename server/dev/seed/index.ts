@@ -1,6 +1,7 @@
 import { findUserBySignInPhone } from '../../src/modules/users/repository.js';
 import { parsePhone } from '../../src/text/phone.js';
 import type { Sandbox } from '../sandbox/context.js';
+import { seedInbox } from './inbox.js';
 import { createTestMerchant, SAMPLE_MERCHANTS } from './merchants.js';
 import { seedSavedSlips } from './savedSlips.js';
 import { createTestUser, type TestUserOptions } from './users.js';
@@ -42,6 +43,7 @@ export async function seedOnce(sandbox: Sandbox): Promise<void> {
       }
     }
   }
+  await seedInbox(sandbox);
   state.updateSettings({ isSeeded: true });
   await state.save();
 }

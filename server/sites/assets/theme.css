@@ -75,6 +75,10 @@ a {
   white-space: nowrap;
 }
 
+.multiline {
+  white-space: pre-line;
+}
+
 .numeric,
 .amount {
   font-variant-numeric: tabular-nums;

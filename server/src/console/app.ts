@@ -5,14 +5,18 @@ import { disableCaching } from '../http/cacheControl.js';
 import { createRequestLogger } from '../http/requestLogger.js';
 import { createSiteRouter } from '../sites/router.js';
 import type { Site } from '../sites/site.js';
+import { addAnnouncementRoutes } from './announcements/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
 import { createAuthentication, getOperatorSession } from './authentication.js';
+import { addClaimRoutes } from './claims/routes.js';
 import * as formatters from './formatters.js';
+import { addObjectionRoutes } from './kyc/objectionRoutes.js';
 import { addKycRoutes } from './kyc/routes.js';
 import { LABELS } from './labels.js';
 import { addMerchantRoutes } from './merchants/routes.js';
 import { addSessionRoutes } from './operators/routes.js';
 import {
+  getClaimQueueState,
   getHoldQueueState,
   getKycQueueState,
   getPendingQueueState,
@@ -34,13 +38,14 @@ function createLayoutLoader({ pool, clock }: Dependencies): RequestHandler {
   return async (request, response, next) => {
     response.locals.operatorName = getOperatorSession(request).username;
     const now = clock.now();
-    const [kyc, held, overdue] = await Promise.all([
+    const [kyc, held, overdue, claims] = await Promise.all([
       getKycQueueState(pool),
       getHoldQueueState(pool),
       getPendingQueueState(pool, getOverdueCutoff(now)),
+      getClaimQueueState(pool),
     ]);
     response.locals.now = now;
-    response.locals.queues = { kyc, held, overdue };
+    response.locals.queues = { kyc, held, overdue, claims };
     next();
   };
 }
@@ -52,10 +57,13 @@ function createPageRouter(dependencies: Dependencies): Router {
   router.use(createAuthentication(dependencies));
   router.use(createLayoutLoader(dependencies));
   router.get('/', (_request, response) => response.redirect('/kyc-cases'));
+  addObjectionRoutes(router, dependencies);
   addKycRoutes(router, dependencies);
   addTransactionRoutes(router, dependencies);
+  addClaimRoutes(router, dependencies);
   addUserRoutes(router, dependencies);
   addMerchantRoutes(router, dependencies);
+  addAnnouncementRoutes(router, dependencies);
   addAuditRoutes(router, dependencies);
   return router;
 }

@@ -9,6 +9,17 @@ const FLASH_MESSAGES = {
   kycImageErased: { tone: 'success', text: '画像を消去しました。' },
   kycApproved: { tone: 'success', text: '本人確認を承認しました。' },
   kycRejected: { tone: 'success', text: '本人確認を却下しました。' },
+  objectionArrived: {
+    tone: 'warning',
+    text: 'ページを開いたあとに利用者から申し出があったため、承認していません。内容を確認して、もう一度判断してください。',
+  },
+  claimAnswered: { tone: 'success', text: '回答を送信しました。' },
+  claimClosed: { tone: 'success', text: '報告を対応完了にしました。' },
+  announcementPublished: { tone: 'success', text: 'お知らせを公開しました。' },
+  announcementWithdrawn: {
+    tone: 'success',
+    text: 'お知らせを取り下げました。',
+  },
   holdApproved: { tone: 'success', text: '取引を承認しました。' },
   holdApprovalFailed: {
     tone: 'warning',

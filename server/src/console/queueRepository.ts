@@ -20,6 +20,13 @@ export function getHoldQueueState(database: Queryable): Promise<QueueState> {
   );
 }
 
+export function getClaimQueueState(database: Queryable): Promise<QueueState> {
+  return selectRequiredRow(
+    database,
+    "SELECT COUNT(*) AS rowCount, MIN(created_at) AS oldestAt FROM claims WHERE status = 'open'"
+  );
+}
+
 /** Covers the transactions created up to `createdUntil` that await a network's result. */
 export function getPendingQueueState(
   database: Queryable,

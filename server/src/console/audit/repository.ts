@@ -21,6 +21,10 @@ export type AuditAction =
   | 'approveHold'
   | 'declineHold'
   | 'inquireTransaction'
+  | 'answerClaim'
+  | 'closeClaim'
+  | 'publishAnnouncement'
+  | 'withdrawAnnouncement'
   | 'suspendUser'
   | 'restoreUser'
   | 'closeUser'
@@ -119,6 +123,7 @@ export function listAuditEntries(
        COALESCE(
          (SELECT full_name FROM kyc_cases WHERE kyc_cases.id = target_id),
          (SELECT transaction_number FROM transactions WHERE transactions.id = target_id),
+         (SELECT claim_number FROM claims WHERE claims.id = target_id),
          (SELECT phone FROM users WHERE users.id = target_id),
          (SELECT store_name FROM merchants WHERE merchant_code = target_id)
        ) AS targetName

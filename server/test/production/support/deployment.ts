@@ -24,6 +24,7 @@ const DEPLOYED_PATHS = [
   'tsconfig.build.json',
   'openapi.yaml',
   'console',
+  'pages',
   'migrations',
   'portal',
   'sites',
