@@ -19,6 +19,66 @@ test('the list and its filters', async ({ app, screens, sandbox, page }) => {
   await screens.captureState('history-no-match', history.noMatchTitle);
 });
 
+test('a month, a search and the export', async ({
+  app,
+  screens,
+  sandbox,
+  page,
+}) => {
+  const { history } = app.texts;
+  await app.launchSignedIn(
+    await sandbox.createUser({ accountCount: 3, hasHistory: true })
+  );
+  await app.openTab('History');
+  await page
+    .getByRole('radiogroup', { name: history.chart })
+    .getByRole('radio')
+    .nth(4)
+    .click();
+  await screens.captureState('history-month', app.getButton(/^喫茶こもれび/));
+
+  await app.pressButton(history.search);
+  await app.fillField(history.searchLabel, 'コモレビ');
+  await app
+    .getButton(/^まるや青果/)
+    .first()
+    .waitFor({ state: 'hidden' });
+  await screens.captureState('history-search', app.getButton(/^喫茶こもれび/));
+
+  await app.pressButton(history.export.title);
+  await screens.captureState('history-export', history.export.share);
+  await screens.captureOfflineState('history-export');
+
+  await page.getByRole('radio', { name: history.periods.range }).click();
+  await app.fillField(history.export.dates.to, '20200131');
+  await screens.captureState(
+    'history-export-range',
+    history.export.reversedRange
+  );
+
+  await app.fillField(history.export.dates.from, '20200101');
+  await app.pressButton(history.export.share);
+  await screens.captureState('history-export-empty', history.export.empty);
+});
+
+test('the chart without its totals', async ({
+  app,
+  screens,
+  sandbox,
+  page,
+}) => {
+  const failRequests = await holdRequests(page, /monthly-totals/);
+  await app.launchSignedIn(await sandbox.createUser({ hasHistory: true }));
+  await app.openTab('History');
+  await screens.captureState('history-chart-loading', app.texts.history.all);
+
+  failRequests();
+  await screens.captureState(
+    'history-chart-error',
+    app.texts.history.totalUnavailable
+  );
+});
+
 test('the next page', async ({ app, screens, sandbox, page }) => {
   const user = await sandbox.createUser({ hasHistory: true });
   const { body: shortPage } = await sandbox.callApi(
@@ -69,6 +129,20 @@ test('the detail of each outgoing type', async ({ app, screens, sandbox }) => {
     await screens.captureState(name, history.reportProblem);
     await app.pressButton(common.back);
   }
+
+  await app.openTab('History');
+  await app.pressButton(/^みどり薬局/);
+  await screens.captureState('detail-partly-refunded', history.receipt.open);
+
+  await app.pressButton(history.memo);
+  await app.fillField(history.memoLabel, '忘年会 5人');
+  await screens.captureKeyboardState('detail-memo', history.memoLabel);
+  await app.pressButton(common.save);
+  await app.getButton(common.save).waitFor({ state: 'hidden' });
+  await screens.captureState('detail-memo-saved', '忘年会 5人');
+
+  await app.pressButton(history.receipt.open);
+  await screens.captureState('receipt', history.receipt.disclaimer);
 });
 
 async function postTransfer(
@@ -103,6 +177,10 @@ test('a received and a held transfer', async ({ app, screens, sandbox }) => {
   await postTransfer(sandbox, user, 'ken@example.com', 100_000);
   await postTransfer(sandbox, sender, user.phone, 3400);
   await app.launchSignedIn(user);
+  await screens.captureState(
+    'home-attention',
+    app.texts.home.attention.underReview.title
+  );
 
   await app.pressButton(/^モリ サクラ/);
   await screens.captureState('detail-received', history.reportProblem);

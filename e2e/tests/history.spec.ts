@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures';
 
 test.beforeEach(async ({ app, sandbox }) => {
@@ -31,4 +32,25 @@ test('copies the transaction number', async ({ app, context, page }) => {
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/^\d{12}$/);
+});
+
+test('finds a transfer by its memo, and exports it', async ({ app, page }) => {
+  const { history } = app.texts;
+  await app.pressButton(/^サトウ ハナコ/);
+  await app.pressButton(history.memo);
+  await app.fillField(history.memoLabel, 'プレゼント');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+
+  await app.pressButton(history.search);
+  await app.fillField(history.searchLabel, 'ぷれぜんと');
+  await expect(app.getButton(/¥/)).toHaveText([/サトウ ハナコ/]);
+
+  await app.pressButton(history.export.title);
+  await page.getByRole('radio', { name: history.periods.range }).click();
+  await app.fillField(history.export.dates.from, '20200101');
+  const downloadEvent = page.waitForEvent('download');
+  await app.pressButton(history.export.share);
+  const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+  expect(csv).toMatch(/^\uFEFFDate,.*,サトウ ハナコ,5000,[^\n]*プレゼント/s);
 });

@@ -30,6 +30,7 @@ describe.each([
   [{ status: 'pending', isUnderReview: true }, { status: 'pending' }],
   [{ status: 'pending' }, { status: 'completed' }],
   [{ status: 'pending' }, { status: 'failed' }],
+  [{ refundedYen: 200 }, { refundedYen: 500 }],
   [{ status: 'completed' }, { status: 'refunded' }],
 ] as const)('%j and %j', (earlierFields, laterFields) => {
   const earlierState = createPayment({ id: 'payment', ...earlierFields });

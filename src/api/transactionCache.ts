@@ -6,17 +6,27 @@ import {
 } from '@tanstack/react-query';
 import type { HistoryFilter, Schemas, Transaction } from '../types/api';
 import { compareByNewest, matchesFilter } from '../utils/historyFilter';
+import { getRefundedYen } from '../utils/transactions';
 import { keepFirstPage } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { applyTaxPayment } from './taxSlipCache';
 
 export type HistoryData = InfiniteData<Schemas['TransactionPage']>;
 
-/** A transaction only ever moves to a higher stage. */
-function getStage({ status, isUnderReview }: Transaction): number {
+const STAGES = {
+  pending: 1,
+  completed: 2,
+  failed: 2,
+  refunded: 3,
+  returned: 3,
+};
+
+/** A transaction only ever moves to a higher stage. Each refund adds its share of the amount. */
+function getStage(transaction: Transaction): number {
+  const { status, isUnderReview, amountYen } = transaction;
   return isUnderReview
     ? 0
-    : { pending: 1, completed: 2, failed: 2, refunded: 3, returned: 3 }[status];
+    : STAGES[status] + getRefundedYen(transaction) / amountYen;
 }
 
 export function listHistoryItems(data: HistoryData | undefined): Transaction[] {
@@ -40,6 +50,10 @@ export function findCachedTransaction(
     .sort((left, right) => getStage(right) - getStage(left))[0];
 }
 
+function hasItem(data: HistoryData, transaction: Transaction): boolean {
+  return listHistoryItems(data).some(({ id }) => id === transaction.id);
+}
+
 function updatePages(
   data: HistoryData,
   updateItems: (items: Transaction[], pageIndex: number) => Transaction[]
@@ -53,7 +67,7 @@ function updatePages(
 
 /** A transaction that belongs on a page that is not loaded is left out. */
 function upsertItem(data: HistoryData, transaction: Transaction): HistoryData {
-  if (listHistoryItems(data).some(({ id }) => id === transaction.id)) {
+  if (hasItem(data, transaction)) {
     return updatePages(data, (items) =>
       items.map((item) => (item.id === transaction.id ? transaction : item))
     );
@@ -75,7 +89,9 @@ function applyToList(
   filter: HistoryFilter,
   transaction: Transaction
 ): HistoryData {
-  return matchesFilter(transaction, filter)
+  // A search keeps the rows that it has until its refetch.
+  const query = hasItem(data, transaction) ? undefined : filter.query;
+  return matchesFilter(transaction, { ...filter, query })
     ? upsertItem(data, transaction)
     : updatePages(data, (items) =>
         items.filter(({ id }) => id !== transaction.id)
@@ -96,15 +112,16 @@ function updateList(
     (data) => data && applyToList(data, filter, transaction),
     { updatedAt: state.dataUpdatedAt }
   );
-  if (needsRefetch) {
+  if (needsRefetch || filter.query) {
     queryClient.invalidateQueries({ queryKey, exact: true });
   }
 }
 
-function invalidateTotals(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({
-    queryKey: queryKeys.allMonthlyTotals,
-  });
+function invalidateTotals(queryClient: QueryClient): Promise<unknown> {
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey: queryKeys.accountTotals }),
+    queryClient.invalidateQueries({ queryKey: queryKeys.allMonthlyTotals }),
+  ]);
 }
 
 /** A result that a list finds before its push message also changes the totals. */

@@ -21,7 +21,7 @@ const FIRST_PAGE_SIZE = 20;
 const PAGE_SIZE = 50;
 const PENDING_POLL_INTERVAL_MS = 5000;
 
-/** A refetch requests every loaded page in turn. A longer list is kept current by push messages. */
+/** A refetch requests every loaded page in turn. A longer list is kept current by push messages, unless it is a search. */
 const MAX_REFETCHED_PAGE_COUNT = 4;
 
 const NO_FILTER: HistoryFilter = {};
@@ -59,7 +59,7 @@ export function useHistory(filter: HistoryFilter = NO_FILTER): History {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: ({ state }) =>
-      canRefetch(state.data) ? STALE_TIME_MS : 'static',
+      filter.query || canRefetch(state.data) ? STALE_TIME_MS : 'static',
     // Home keeps the unfiltered list current, so a money flow that reads it downloads nothing.
     refetchOnMount: ({ state }) =>
       state.isInvalidated || !isFilterEmpty(filter),

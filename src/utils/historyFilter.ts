@@ -14,12 +14,14 @@ function getFilterStatus(entry: HistoryEntry): Transaction['status'] {
   return entry.state === 'notSent' ? 'failed' : 'pending';
 }
 
+/** Only the server evaluates a search, so no entry matches one here. */
 export function matchesFilter(
   entry: HistoryEntry,
-  { type, status, accountId, month }: HistoryFilter
+  { type, status, accountId, month, query }: HistoryFilter
 ): boolean {
   const entryType = entry.type === 'incomingTransfer' ? 'transfer' : entry.type;
   return (
+    !query &&
     (!type || type === entryType) &&
     (!status || status === getFilterStatus(entry)) &&
     (!accountId || accountId === entry.accountId) &&

@@ -13,22 +13,9 @@ export type DisplayStatus =
 export interface Counterparty {
   type: Transaction['type'];
   name: string;
-  category?: MerchantCategory;
-  taxType?: Schemas['TaxSlip']['taxType'];
+  category?: Schemas['MerchantCategory'];
+  taxType?: Schemas['TaxType'];
 }
-
-export type MerchantCategory =
-  | 'restaurant'
-  | 'cafe'
-  | 'grocery'
-  | 'convenience'
-  | 'drugstore'
-  | 'books'
-  | 'fashion'
-  | 'beauty'
-  | 'transport'
-  | 'leisure'
-  | 'other';
 
 export function isTransaction(entry: HistoryEntry): entry is Transaction {
   return 'id' in entry;
@@ -49,6 +36,10 @@ export function getDisplayStatus(entry: HistoryEntry): DisplayStatus {
     return 'cancelled';
   }
   return entry.type === 'incomingTransfer' ? 'received' : entry.status;
+}
+
+export function getRefundedYen(entry: HistoryEntry): number {
+  return 'refundedYen' in entry ? entry.refundedYen : 0;
 }
 
 export function formatEntryTitle(t: TFunction, entry: HistoryEntry): string {
@@ -74,8 +65,25 @@ export function getCounterparty(
   return {
     type: entry.type,
     name: formatEntryTitle(t, entry),
+    category: 'category' in entry ? entry.category : undefined,
     taxType: 'taxType' in entry ? entry.taxType : undefined,
   };
+}
+
+/** Returns what best tells the entry from others with its title. */
+export function getEntryNote(entry: HistoryEntry): string | undefined {
+  if (!isTransaction(entry)) {
+    return undefined;
+  }
+  switch (entry.type) {
+    case 'payment':
+      return entry.memo;
+    case 'taxPayment':
+      return entry.memo ?? entry.municipalityName;
+    case 'transfer':
+    case 'incomingTransfer':
+      return entry.memo ?? entry.message;
+  }
 }
 
 export function getDestinationKey(destination: Destination): string {

@@ -16,12 +16,12 @@ import { SAMPLE_MERCHANTS } from './merchants.js';
 import { createSlipPayload } from './taxSlips.js';
 
 type HistoryEntry = { daysAgo: number; time: string; amountYen: number } & (
-  | { merchant: { merchantCode: string }; isRefunded?: boolean }
+  | { merchant: { merchantCode: string }; refundYen?: number }
   | { destination: DestinationInput; message: string }
   | { taxPeriod: string }
 );
 
-const { cafe, grocery, bookstore } = SAMPLE_MERCHANTS;
+const { cafe, grocery, bookstore, drugstore, restaurant } = SAMPLE_MERCHANTS;
 
 const JAPAN_POST_DESTINATION: DestinationInput = {
   method: 'account',
@@ -64,7 +64,7 @@ const ENTRIES: HistoryEntry[] = [
     time: '13:02',
     amountYen: 1980,
     merchant: bookstore,
-    isRefunded: true,
+    refundYen: 1980,
   },
   {
     daysAgo: 13,
@@ -80,8 +80,19 @@ const ENTRIES: HistoryEntry[] = [
     destination: { method: 'alias', aliasValue: '080-1111-0003' },
     message: '',
   },
+  {
+    daysAgo: 6,
+    time: '17:45',
+    amountYen: 2640,
+    merchant: drugstore,
+    refundYen: 660,
+  },
+  { daysAgo: 14, time: '21:14', amountYen: 15_502, merchant: restaurant },
   { daysAgo: 40, time: '16:24', amountYen: 3520, merchant: bookstore },
   { daysAgo: 80, time: '08:55', amountYen: 32_000, taxPeriod: '02' },
+  { daysAgo: 105, time: '20:30', amountYen: 12_800, merchant: restaurant },
+  { daysAgo: 130, time: '19:10', amountYen: 6240, merchant: grocery },
+  { daysAgo: 152, time: '20:52', amountYen: 18_400, merchant: restaurant },
 ];
 
 async function submitEntry(
@@ -117,12 +128,13 @@ async function submitEntry(
       accountId,
       amountYen,
     });
-    if (entry.isRefunded && transaction.details.type === 'payment') {
+    if (entry.refundYen && transaction.details.type === 'payment') {
       const { merchantId } = transaction.details;
       await refundPayment(
         dependencies,
         { type: 'merchant', merchantId, idempotencyKey: randomUUID() },
-        transaction.id
+        transaction.id,
+        entry.refundYen
       );
     }
   }

@@ -212,10 +212,38 @@ describe('GET /history/monthly-totals', () => {
   it('divides months in Japan time, newest first', async () => {
     await payAroundMonthBoundary();
 
-    expect(await listMonthlyTotals()).toEqual([
+    expect(await listMonthlyTotals()).toMatchObject([
       { month: '2027-01', spentYen: 200, receivedYen: 0 },
       { month: '2026-12', spentYen: 100, receivedYen: 0 },
     ]);
+  });
+
+  it.each([
+    [{ monthCount: 1 }, ['2027-01']],
+    [{ monthCount: 6, month: '2026-12' }, ['2026-12']],
+    [{ monthCount: 6, month: '2027-05' }, ['2027-01', '2026-12']],
+    [{ monthCount: 6, month: '2027-06' }, ['2027-01']],
+  ])('limits the months to the window %j', async (query, expectedMonths) => {
+    await payAroundMonthBoundary();
+
+    const totals = await listMonthlyTotals(query);
+
+    expect(totals.map(({ month }) => month)).toEqual(expectedMonths);
+  });
+
+  it('divides spending by type', async () => {
+    await submitEachType();
+
+    expect(await listMonthlyTotals()).toMatchObject([
+      { spentYenByType: { payment: 1200, transfer: 5000, taxPayment: 10_800 } },
+    ]);
+  });
+
+  it('subtracts a partial refund', async () => {
+    const { body: payment } = await postPayment(user, merchant);
+    await postRefund(merchant, payment).send({ amountYen: 200 });
+
+    expect(await listMonthlyTotals()).toMatchObject([{ spentYen: 1000 }]);
   });
 
   it.each([
@@ -252,5 +280,24 @@ describe('GET /history/monthly-totals', () => {
     await runSandboxJobs();
 
     expect(await listMonthlyTotals()).toMatchObject([{ spentYen: 0 }]);
+  });
+});
+
+describe('GET /history/account-totals', () => {
+  it("sums each account's spending in the current month", async () => {
+    const [firstAccountId, secondAccountId] = user.accountIds;
+    await payAroundMonthBoundary();
+    await sendTransfer(user);
+    await postPayment(user, merchant, { accountId: secondAccountId });
+
+    const { body } = await user.api.get('/history/account-totals');
+
+    expect(body.month).toBe('2027-01');
+    expect(new Set(body.items)).toEqual(
+      new Set([
+        { accountId: firstAccountId, spentYen: 5200 },
+        { accountId: secondAccountId, spentYen: 1200 },
+      ])
+    );
   });
 });

@@ -26,9 +26,9 @@ export function DetailList({
     <Card>
       {details
         .filter(({ value }) => value)
-        .map(({ label, value }) => (
+        .map(({ label, value }, index) => (
           <View
-            key={label}
+            key={`${index}:${label}`}
             style={[styles.row, isCompact && styles.compactRow]}
           >
             <AppText variant="label" color="muted">

@@ -14,6 +14,7 @@ export interface ListItemProps extends Pick<
   titleAccessory?: ReactNode;
   subtitle?: string;
   subtitleColor?: ColorName;
+  maxSubtitleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   isDisabled?: boolean;
@@ -27,6 +28,7 @@ export function ListItem({
   titleAccessory,
   subtitle,
   subtitleColor = 'muted',
+  maxSubtitleLineCount,
   leading,
   trailing,
   isDisabled,
@@ -44,7 +46,11 @@ export function ListItem({
           {titleAccessory}
         </View>
         {subtitle ? (
-          <AppText variant="caption" color={subtitleColor}>
+          <AppText
+            variant="caption"
+            color={subtitleColor}
+            numberOfLines={maxSubtitleLineCount}
+          >
             {subtitle}
           </AppText>
         ) : null}

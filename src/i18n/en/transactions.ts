@@ -21,6 +21,8 @@ export const transactions = {
   status: 'Status',
   time: 'Time',
   completionTime: 'Completed at',
+  refund: '{{amount}} refund',
+  returnTime: 'Returned at',
   modes: {
     scan: 'Scan',
     present: 'Show Code',
@@ -47,6 +49,8 @@ export const transactions = {
       "Don't pay again, or you may pay twice. This screen changes by itself when the result arrives.",
     underReview:
       "No money has moved yet. If the review isn't done in time, it's cancelled automatically. Deadline: {{deadline}}.",
+    partlyRefunded:
+      'The store refunded {{refundedAmount}} to your account, so you paid {{netAmount}} in all.',
     refunded: 'The store refunded the full amount to your account.',
     returned:
       'The receiving bank rejected it. The full amount is back in your account.',

@@ -20,6 +20,8 @@ export const transactions = {
   status: '状況',
   time: '日時',
   completionTime: '完了日時',
+  refund: '{{amount}} 返金',
+  returnTime: '返却日時',
   modes: {
     scan: 'スキャン',
     present: 'コード表示',
@@ -46,6 +48,8 @@ export const transactions = {
       '二重払いを防ぐため、再度のお支払いはせず、そのままお待ちください。結果が分かると、この画面が切り替わります。',
     underReview:
       'まだ引き落としはされていません。{{deadline}} までに確認が終わらない場合は、自動で取り消します。',
+    partlyRefunded:
+      'お店から {{refundedAmount}} が返金されました。差し引きのお支払いは {{netAmount}} です。',
     refunded: 'お店から全額が返金され、口座に戻りました。',
     returned:
       '送金先の金融機関が受け付けなかったため、全額が口座に戻りました。',

@@ -1,5 +1,6 @@
-import type { Router } from 'express';
+import type { Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
+import { sendCsv } from '../../http/csv.js';
 import {
   toSinglePage,
   type ApiRequest,
@@ -7,7 +8,12 @@ import {
 } from '../../http/operation.js';
 import { getSession } from '../auth/requestSession.js';
 import { serializeTransaction } from '../transactions/serializer.js';
-import { getHistoryPage, getMonthlyTotals } from './service.js';
+import { createHistoryExport } from './exportService.js';
+import {
+  getAccountTotals,
+  getHistoryPage,
+  getMonthlyTotals,
+} from './service.js';
 
 export function addHistoryRoutes(
   router: Router,
@@ -40,6 +46,30 @@ export function addHistoryRoutes(
         request.query
       );
       response.json(toSinglePage(totals));
+    }
+  );
+
+  router.get(
+    '/history/account-totals',
+    async (
+      request: ApiRequest<'getAccountTotals'>,
+      response: ApiResponse<'getAccountTotals'>
+    ) => {
+      response.json(
+        await getAccountTotals(dependencies, getSession(request).userId)
+      );
+    }
+  );
+
+  router.get(
+    '/history/export',
+    async (request: ApiRequest<'exportHistory'>, response: Response) => {
+      const file = await createHistoryExport(
+        dependencies,
+        getSession(request).userId,
+        request.query
+      );
+      await sendCsv(response, file);
     }
   );
 }

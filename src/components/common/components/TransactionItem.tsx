@@ -10,15 +10,40 @@ import { formatYen } from '../../../utils/formatNumbers';
 import {
   getCounterparty,
   getDisplayStatus,
+  getEntryNote,
+  getRefundedYen,
   type HistoryEntry,
 } from '../../../utils/transactions';
-import { AppText, ListItem } from '../../ui';
+import { AppText, Badge, ListItem } from '../../ui';
 import { STATUS_STYLES } from '../utils/statusStyles';
 import { CounterpartyIcon } from './CounterpartyIcon';
 import { StatusBadge } from './StatusBadge';
 
 interface TransactionItemProps {
   entry: HistoryEntry;
+}
+
+/** Quiet for a completed transaction, and a badge otherwise. */
+function RowStatus({ entry }: TransactionItemProps): ReactElement {
+  const { t } = useTranslation();
+  const status = getDisplayStatus(entry);
+  const refundedYen = getRefundedYen(entry);
+  if (STATUS_STYLES[status].tone !== 'success') {
+    return <StatusBadge status={status} />;
+  }
+  if (refundedYen > 0) {
+    return (
+      <Badge
+        tone="accent"
+        label={t('transactions.refund', { amount: formatYen(refundedYen) })}
+      />
+    );
+  }
+  return (
+    <AppText variant="caption" color="muted">
+      {t(`transactions.statuses.${status}`)}
+    </AppText>
+  );
 }
 
 export const TransactionItem = memo(function TransactionRow({
@@ -29,8 +54,10 @@ export const TransactionItem = memo(function TransactionRow({
   const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText();
   const counterparty = getCounterparty(t, entry);
+  const time = formatRelativeTime(t, entry.createdAt);
+  const note = getEntryNote(entry);
   const status = getDisplayStatus(entry);
-  const { tone, isVoid } = STATUS_STYLES[status];
+  const { isVoid } = STATUS_STYLES[status];
 
   const summary = (
     <View style={isLargeText ? styles.summaryRow : styles.summary}>
@@ -47,13 +74,7 @@ export const TransactionItem = memo(function TransactionRow({
           {formatYen(entry.amountYen)}
         </AppText>
       )}
-      {tone === 'success' ? (
-        <AppText variant="caption" color="muted">
-          {t(`transactions.statuses.${status}`)}
-        </AppText>
-      ) : (
-        <StatusBadge status={status} />
-      )}
+      <RowStatus entry={entry} />
     </View>
   );
 
@@ -62,7 +83,8 @@ export const TransactionItem = memo(function TransactionRow({
       title={counterparty.name}
       titleVariant={isCompact ? 'label' : 'body'}
       titleAccessory={isLargeText && summary}
-      subtitle={formatRelativeTime(t, entry.createdAt)}
+      subtitle={note ? `${time} · ${note}` : time}
+      maxSubtitleLineCount={isCompact ? 2 : 1}
       leading={
         !isLargeText && (
           <CounterpartyIcon {...counterparty} size={isCompact ? 32 : 40} />

@@ -1,5 +1,4 @@
 import type { Schemas } from '../../../types/api';
-import type { MerchantCategory } from '../../../utils/transactions';
 import {
   BookOpenIcon,
   Building2Icon,
@@ -19,7 +18,10 @@ import {
   type IconTileProps,
 } from '../../ui';
 
-export const CATEGORY_STYLES: Record<MerchantCategory, IconTileProps> = {
+export const CATEGORY_STYLES: Record<
+  Schemas['MerchantCategory'],
+  IconTileProps
+> = {
   restaurant: { icon: UtensilsIcon, color: 'rose' },
   cafe: { icon: CoffeeIcon, color: 'amber' },
   grocery: { icon: ShoppingBasketIcon, color: 'cyan' },
@@ -33,10 +35,9 @@ export const CATEGORY_STYLES: Record<MerchantCategory, IconTileProps> = {
   other: { icon: StoreIcon, color: 'accent' },
 };
 
-export const TAX_STYLES: Record<Schemas['TaxSlip']['taxType'], IconTileProps> =
-  {
-    fixedProperty: { icon: HouseIcon, color: 'violet' },
-    cityPlanning: { icon: Building2Icon, color: 'violet' },
-    automobile: { icon: CarIcon, color: 'violet' },
-    lightVehicle: { icon: CarFrontIcon, color: 'violet' },
-  };
+export const TAX_STYLES: Record<Schemas['TaxType'], IconTileProps> = {
+  fixedProperty: { icon: HouseIcon, color: 'violet' },
+  cityPlanning: { icon: Building2Icon, color: 'violet' },
+  automobile: { icon: CarIcon, color: 'violet' },
+  lightVehicle: { icon: CarFrontIcon, color: 'violet' },
+};

@@ -10,10 +10,11 @@ import {
   formatRelativeTime,
   formatTimestamp,
 } from '../../../utils/formatDates';
-import { groupDigits } from '../../../utils/formatNumbers';
+import { formatYen, groupDigits } from '../../../utils/formatNumbers';
 import { formatFiscalPeriod } from '../../../utils/formatTax';
 import {
   getDisplayStatus,
+  getRefundedYen,
   type HistoryEntry,
 } from '../../../utils/transactions';
 import type { Detail } from '../../ui';
@@ -43,7 +44,7 @@ export function listSettlementDetails(
   t: TFunction,
   transaction: Transaction
 ): Detail[] {
-  const { createdAt, completedAt } = transaction;
+  const { createdAt, completedAt, returnedAt } = transaction;
   const details: Detail[] = [];
   if (
     completedAt &&
@@ -52,6 +53,19 @@ export function listSettlementDetails(
     details.push({
       label: t('transactions.completionTime'),
       value: formatTimestamp(completedAt),
+    });
+  }
+  if (returnedAt) {
+    details.push({
+      label: t('transactions.returnTime'),
+      value: formatTimestamp(returnedAt),
+    });
+  }
+  const refunds = transaction.type === 'payment' ? transaction.refunds : [];
+  for (const refund of refunds) {
+    details.push({
+      label: t('transactions.refund', { amount: formatYen(refund.amountYen) }),
+      value: formatTimestamp(refund.completedAt),
     });
   }
   return details;
@@ -128,7 +142,20 @@ export function describeFailure(
     : t(`failures.${failureCode ?? 'DECLINED'}`);
 }
 
-/** Says whether money moved and what happens next. A completed transaction needs no explanation. */
+function explainPartialRefund(
+  t: TFunction,
+  transaction: Transaction
+): string | undefined {
+  const refundedYen = getRefundedYen(transaction);
+  return refundedYen === 0
+    ? undefined
+    : t('transactions.explanations.partlyRefunded', {
+        refundedAmount: formatYen(refundedYen),
+        netAmount: formatYen(transaction.amountYen - refundedYen),
+      });
+}
+
+/** Says whether money moved and what happens next, unless the transaction simply completed. */
 export function explainStatus(
   t: TFunction,
   transaction: Transaction
@@ -152,6 +179,6 @@ export function explainStatus(
     case 'returned':
       return t(`transactions.explanations.${status}`);
     default:
-      return undefined;
+      return explainPartialRefund(t, transaction);
   }
 }

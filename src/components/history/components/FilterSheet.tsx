@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccounts } from '../../../hooks/useAccounts';
 import type { HistoryFilter, Transaction } from '../../../types/api';
-import { getAccountName } from '../../../utils/formatAccounts';
-import { formatMonth } from '../../../utils/formatDates';
-import {
-  Button,
-  ChipGroup,
-  Section,
-  Sheet,
-  type SelectionProps,
-} from '../../ui';
-import { useMonthlyTotals } from '../hooks/useMonthlyTotals';
+import { Button, Sheet } from '../../ui';
+import { useAccountOptions } from '../hooks/useAccountOptions';
+import { ChipSection } from './ChipSection';
+import { PeriodPicker } from './PeriodPicker';
 
 const STATUSES: Transaction['status'][] = [
   'completed',
@@ -21,28 +14,12 @@ const STATUSES: Transaction['status'][] = [
   'returned',
 ];
 
-function FilterSection<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SelectionProps<Value | undefined>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section isMinor title={label}>
-      <ChipGroup
-        label={label}
-        options={[{ value: undefined, label: t('history.all') }, ...options]}
-        value={value}
-        onChange={onChange}
-      />
-    </Section>
-  );
-}
-
-interface FilterSheetProps {
+export interface FilterProps {
   filter: HistoryFilter;
   onChange: (filter: HistoryFilter) => void;
+}
+
+interface FilterSheetProps extends FilterProps {
   onClose: () => void;
 }
 
@@ -52,38 +29,31 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const accounts = useAccounts().data ?? [];
-  const totals = useMonthlyTotals({}) ?? [];
+  const accountOptions = useAccountOptions();
   return (
     <Sheet
       title={t('history.filter')}
       footer={<Button label={t('history.showResults')} onPress={onClose} />}
       onClose={onClose}
     >
-      <FilterSection
+      <ChipSection
         label={t('transactions.status')}
-        options={STATUSES.map((value) => ({
+        options={[undefined, ...STATUSES].map((value) => ({
           value,
-          label: t(`transactions.statuses.${value}`),
+          label: value ? t(`transactions.statuses.${value}`) : t('history.all'),
         }))}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
       />
-      <FilterSection
+      <ChipSection
         label={t('transactions.account')}
-        options={accounts.map((account) => ({
-          value: account.id,
-          label: getAccountName(account),
-        }))}
+        options={accountOptions}
         value={filter.accountId}
         onChange={(accountId) => onChange({ ...filter, accountId })}
       />
-      <FilterSection
-        label={t('history.month')}
-        options={totals.map(({ month }) => ({
-          value: month,
-          label: formatMonth(t, month),
-        }))}
+      <PeriodPicker
+        isOptional
+        unit="month"
         value={filter.month}
         onChange={(month) => onChange({ ...filter, month })}
       />

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { refreshHistory } from '../../../api/transactionCache';
 import { useHistory } from '../../../hooks/useHistory';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOutdated } from '../../../hooks/useIsOutdated';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import type { HistoryFilter } from '../../../types/api';
@@ -15,78 +15,79 @@ import {
   TransactionItem,
   usePullToRefresh,
 } from '../../common';
-import { CardRow, ListSkeleton, Screen } from '../../ui';
-import { useMonthlyTotals } from '../hooks/useMonthlyTotals';
+import { CardRow, ListSkeleton } from '../../ui';
 import { groupByMonth, type HistoryRow } from '../utils/groupByMonth';
-import { HistoryEmptyState } from './HistoryEmptyState';
 import { MonthHeader } from './MonthHeader';
 
 interface HistoryListProps {
   filter: HistoryFilter;
-  onClearFilter: () => void;
+  /** Scrolls with the rows. */
+  header: ReactElement;
+  emptyState: ReactElement;
 }
 
 export function HistoryList({
   filter,
-  onClearFilter,
+  header,
+  emptyState,
 }: HistoryListProps): ReactElement {
   const { queryClient } = useRuntime();
-  const isOnline = useIsOnline();
   const { query, entries } = useHistory(filter);
-  const totals = useMonthlyTotals(filter);
+  const isOutdated = useIsOutdated(query);
   const rows = useMemo(() => groupByMonth(entries), [entries]);
   const refreshControl = usePullToRefresh(() => refreshHistory(queryClient));
+  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  // With equal keys, the list would keep a row of the previous filter in view.
+  const keyPrefix = JSON.stringify(filter);
+
+  // The type is chosen just above the rows, so its change keeps the offset.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter.status, filter.accountId, filter.month, filter.query]);
 
   function renderRow(row: HistoryRow): ReactElement {
-    if (row.type === 'month') {
-      return (
-        <MonthHeader
-          month={row.month}
-          total={totals?.find(({ month }) => month === row.month)}
-        />
-      );
-    }
-    return (
+    return row.type === 'month' ? (
+      <MonthHeader month={row.month} filter={filter} />
+    ) : (
       <CardRow isFirst={row.isFirst} isLast={row.isLast}>
         <TransactionItem entry={row.entry} />
       </CardRow>
     );
   }
 
-  if (rows.length === 0) {
-    return (
-      <Screen refreshControl={refreshControl}>
-        {query.data ? (
-          <HistoryEmptyState filter={filter} onClearFilter={onClearFilter} />
-        ) : (
-          <QueryPlaceholder
-            query={query}
-            skeleton={<ListSkeleton rowCount={7} />}
-          />
-        )}
-      </Screen>
-    );
-  }
-
-  const isOutdated =
-    query.dataUpdatedAt > 0 && (!isOnline || query.isRefetchError);
   return (
     <FlashList
+      ref={listRef}
       data={rows}
-      keyExtractor={({ key }) => key}
+      keyExtractor={({ key }) => keyPrefix + key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => renderRow(item)}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        isOutdated ? (
-          <LastUpdated updatedAtMs={query.dataUpdatedAt} />
-        ) : undefined
+        <>
+          {header}
+          {isOutdated && <LastUpdated updatedAtMs={query.dataUpdatedAt} />}
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          {query.data ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder
+              query={query}
+              skeleton={<ListSkeleton rowCount={7} />}
+            />
+          )}
+        </View>
       }
       ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
       // A fast fling mounts extra rows, which the list would otherwise keep.
       maxItemsInRecyclePool={20}
     />
@@ -99,4 +100,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
   },
+  placeholder: { paddingTop: spacing.md },
 });

@@ -3,43 +3,63 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '../../../hooks/useHistory';
 import { spacing } from '../../../theme';
-import type { HistoryFilter } from '../../../types/api';
 import {
-  Badge,
-  ChipGroup,
+  DownloadIcon,
+  EmptyState,
   IconButton,
   Screen,
+  SearchField,
+  SearchIcon,
+  SearchIllustration,
   SlidersHorizontalIcon,
   TabTitleBar,
+  XIcon,
 } from '../../ui';
+import { useHistoryFilter } from '../hooks/useHistoryFilter';
+import { ExportSheet } from './ExportSheet';
+import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryList } from './HistoryList';
-
-const TYPES = [undefined, 'payment', 'transfer', 'taxPayment'] as const;
+import { SpendingChart } from './SpendingChart';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<HistoryFilter>({});
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const hasEntries = useHistory().entries.length > 0;
-  const sheetFilterCount = [
-    filter.status,
-    filter.accountId,
-    filter.month,
-  ].filter(Boolean).length;
+  const [searchText, setSearchText] = useState<string>();
+  const [filter, setFilter] = useHistoryFilter(searchText);
+  const [openSheet, setOpenSheet] = useState<'export' | 'filter'>();
+  const isSearching = searchText !== undefined;
 
-  const filterButton = (
-    <View style={styles.filterButton}>
-      {sheetFilterCount > 0 && (
-        <Badge
-          tone="accent"
-          label={t('history.activeFilters', { filterCount: sheetFilterCount })}
-        />
-      )}
+  function clearFilter(): void {
+    setFilter({});
+    setSearchText(undefined);
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(undefined);
+  }
+
+  if (!hasEntries) {
+    return <HistoryEmptyState />;
+  }
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon={isSearching ? XIcon : SearchIcon}
+        label={isSearching ? t('history.closeSearch') : t('history.search')}
+        onPress={() => setSearchText(isSearching ? undefined : '')}
+      />
+      <IconButton
+        icon={DownloadIcon}
+        label={t('history.export.title')}
+        onPress={() => setOpenSheet('export')}
+      />
       <IconButton
         icon={SlidersHorizontalIcon}
         label={t('history.filter')}
-        onPress={() => setIsFilterOpen(true)}
+        onPress={() => setOpenSheet('filter')}
       />
     </View>
   );
@@ -47,36 +67,45 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <TabTitleBar
-          title={t('tabs.History')}
-          trailing={hasEntries && filterButton}
-        />
-      }
+      header={<TabTitleBar title={t('tabs.History')} trailing={buttons} />}
     >
-      {hasEntries && (
-        <View style={styles.types}>
-          <ChipGroup
-            label={t('history.type')}
-            options={TYPES.map((value) => ({
-              value,
-              label: value ? t(`history.types.${value}`) : t('history.all'),
-            }))}
-            value={filter.type}
-            onChange={(type) => setFilter({ ...filter, type })}
+      {isSearching && (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            label={t('history.searchLabel')}
+            value={searchText}
+            onChangeText={setSearchText}
           />
         </View>
       )}
       <HistoryList
-        key={JSON.stringify(filter)}
         filter={filter}
-        onClearFilter={() => setFilter({})}
+        header={
+          <>
+            {!isSearching && (
+              <SpendingChart filter={filter} onChange={setFilter} />
+            )}
+            <FilterChips filter={filter} onChange={setFilter} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            illustration={<SearchIllustration />}
+            title={t('history.noMatchTitle')}
+            description={t('history.noMatchDescription')}
+            action={{ label: t('history.clearFilter'), onPress: clearFilter }}
+          />
+        }
       />
-      {isFilterOpen && (
+      {openSheet === 'export' && (
+        <ExportSheet filter={filter} onClose={closeSheet} />
+      )}
+      {openSheet === 'filter' && (
         <FilterSheet
           filter={filter}
           onChange={setFilter}
-          onClose={() => setIsFilterOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>
@@ -84,10 +113,6 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filterButton: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    marginRight: -spacing.sm,
-  },
-  types: { paddingHorizontal: spacing.screen },
+  buttons: { flexDirection: 'row', marginRight: -spacing.sm },
+  search: { paddingBottom: spacing.xs, paddingHorizontal: spacing.screen },
 });

@@ -54,8 +54,8 @@ export function Receipt({ transaction }: ReceiptProps): ReactElement {
           maxFontSize={48}
         />
       </View>
-      {details.map(({ label, value }) => (
-        <View key={label} style={styles.row}>
+      {details.map(({ label, value }, index) => (
+        <View key={index} style={styles.row}>
           <AppText variant="label" color="paperMuted">
             {label}
           </AppText>

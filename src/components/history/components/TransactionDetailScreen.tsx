@@ -79,6 +79,7 @@ export function TransactionDetailScreen({
           ...listSettlementDetails(t, transaction),
           getAccountDetail(t, transaction),
           ...listTypeDetails(t, transaction),
+          { label: t('history.memo'), value: transaction.memo },
           {
             label: t('transactions.number'),
             value: <TransactionNumber value={transaction.transactionNumber} />,

@@ -1,10 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
-import { formatEntryTitle } from '../../../utils/transactions';
-import { ActionTiles, ShareIcon, type TileAction, UsersIcon } from '../../ui';
+import { formatEntryTitle, getRefundedYen } from '../../../utils/transactions';
+import {
+  ActionTiles,
+  PencilIcon,
+  ShareIcon,
+  type TileAction,
+  UsersIcon,
+} from '../../ui';
 import { getReceiptTexts } from '../utils/getReceiptTexts';
+import { MemoSheet } from './MemoSheet';
 
 interface TransactionTilesProps {
   transaction: Transaction;
@@ -15,6 +22,8 @@ export function TransactionTiles({
 }: TransactionTilesProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
+  const [isMemoOpen, setIsMemoOpen] = useState(false);
+  const [memoDraft, setMemoDraft] = useState<string>();
   const { id: transactionId, type, status, accountId, amountYen } = transaction;
   const actions: TileAction[] = [
     {
@@ -25,7 +34,7 @@ export function TransactionTiles({
       onPress: () =>
         navigate('NewSplit', {
           accountId,
-          totalYen: amountYen,
+          totalYen: amountYen - getRefundedYen(transaction),
           storeName: formatEntryTitle(t, transaction),
         }),
     },
@@ -36,6 +45,29 @@ export function TransactionTiles({
       isHidden: status === 'pending' || status === 'failed',
       onPress: () => navigate('Receipt', { transactionId }),
     },
+    {
+      label: t('history.memo'),
+      icon: PencilIcon,
+      color: 'mint',
+      onPress: () => setIsMemoOpen(true),
+    },
   ];
-  return <ActionTiles actions={actions} />;
+
+  function handleMemoClose(unsavedMemo?: string): void {
+    setIsMemoOpen(false);
+    setMemoDraft(unsavedMemo);
+  }
+
+  return (
+    <>
+      <ActionTiles actions={actions} />
+      {isMemoOpen && (
+        <MemoSheet
+          transactionId={transactionId}
+          initialMemo={memoDraft ?? transaction.memo}
+          onClose={handleMemoClose}
+        />
+      )}
+    </>
+  );
 }

@@ -15,10 +15,13 @@ import Svg, {
 } from 'react-native-svg';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
-import { getAccountGradient } from '../../../utils/formatAccounts';
-import { maskAccountNumber } from '../../../utils/formatNumbers';
+import {
+  formatAccount,
+  getAccountGradient,
+} from '../../../utils/formatAccounts';
 import { AccountBadges } from '../../common';
 import { AppText, LandmarkIcon } from '../../ui';
+import { AccountSpending } from './AccountSpending';
 
 const SINGLE_LINE = {
   numberOfLines: 1,
@@ -27,6 +30,7 @@ const SINGLE_LINE = {
 
 interface AccountCardProps {
   account: LinkedAccount;
+  width: number;
   /** The distance from the card in view, in cards. */
   offset: SharedValue<number>;
 }
@@ -34,6 +38,7 @@ interface AccountCardProps {
 /** A card that is out of view is smaller and blank, so that its edge shows no cut-off text. */
 export function AccountCard({
   account,
+  width,
   offset,
 }: AccountCardProps): ReactElement {
   const { t } = useTranslation();
@@ -66,31 +71,20 @@ export function AccountCard({
           <View style={[styles.row, styles.bank]}>
             <LandmarkIcon size={sizes.icon} color={colors.text} />
             <AppText {...SINGLE_LINE} variant="bodyBold">
-              {account.bankName}
+              {account.nickname || account.bankName}
             </AppText>
           </View>
           <View style={styles.badges}>
             <AccountBadges account={account} />
           </View>
         </View>
-        <View>
-          <AppText
-            {...SINGLE_LINE}
-            variant="title"
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-          >
-            {account.nickname || account.branchName}
-          </AppText>
-          <View style={styles.row}>
-            <AppText {...SINGLE_LINE} variant="label">
-              {t(`bank.accountTypes.${account.accountType}`)}
-            </AppText>
-            <AppText {...SINGLE_LINE} variant="code">
-              {maskAccountNumber(account.accountNumberLast4)}
-            </AppText>
-          </View>
-        </View>
+        <AccountSpending
+          accountId={account.id}
+          maxWidth={width - 2 * spacing.screen}
+        />
+        <AppText {...SINGLE_LINE} variant="caption" ellipsizeMode="middle">
+          {formatAccount(t, account)}
+        </AppText>
       </Animated.View>
     </Animated.View>
   );
@@ -101,10 +95,11 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     justifyContent: 'space-between',
-    padding: spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.lg,
   },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   header: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
   bank: { flex: 1 },
-  badges: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 2 },
+  badges: { flexDirection: 'row', gap: spacing.xs, paddingTop: 2 },
 });

@@ -11,7 +11,7 @@ import type { LinkedAccount } from '../../../types/api';
 import { AccountCard } from './AccountCard';
 import { PageIndicator } from './PageIndicator';
 
-export const ACCOUNT_CARD_HEIGHT = 172;
+export const ACCOUNT_CARD_HEIGHT = 164;
 
 const NEXT_CARD_VISIBLE_WIDTH = 28;
 
@@ -66,7 +66,11 @@ export function AccountCarousel({
             collapsable={false}
             style={[styles.slide, { width: cardWidth }]}
           >
-            <AccountCard account={item} offset={relativeProgress} />
+            <AccountCard
+              account={item}
+              width={cardWidth}
+              offset={relativeProgress}
+            />
           </View>
         )}
         onConfigurePanGesture={configurePanGesture}

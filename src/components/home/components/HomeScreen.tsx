@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { refreshHistory } from '../../../api/transactionCache';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -18,7 +19,10 @@ export function HomeScreen(): ReactElement {
   const isOnline = useIsOnline();
   const accountsQuery = useAccounts();
   const refreshControl = usePullToRefresh(() =>
-    queryClient.refetchQueries({ type: 'active' })
+    Promise.all([
+      refreshHistory(queryClient),
+      queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false }),
+    ])
   );
   const [accountIndex, setAccountIndex] = useState(0);
   const accounts = useMemo(

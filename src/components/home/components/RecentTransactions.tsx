@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../../../hooks/useHistory';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOutdated } from '../../../hooks/useIsOutdated';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getEntryKey } from '../../../utils/transactions';
 import { LastUpdated, QueryPlaceholder, TransactionItem } from '../../common';
@@ -20,8 +20,8 @@ const RECENT_ENTRY_COUNT = 5;
 export function RecentTransactions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isOnline = useIsOnline();
   const { query, entries } = useHistory();
+  const isOutdated = useIsOutdated(query);
 
   if (!query.data) {
     return (
@@ -41,10 +41,10 @@ export function RecentTransactions(): ReactElement {
     <Section
       title={t('home.recent')}
       trailing={
-        isOnline && !query.isError ? (
-          seeAllButton
-        ) : (
+        isOutdated ? (
           <LastUpdated updatedAtMs={query.dataUpdatedAt} />
+        ) : (
+          seeAllButton
         )
       }
     >

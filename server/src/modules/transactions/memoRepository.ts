@@ -1,0 +1,25 @@
+import { executeStatement, type Connection } from '../../db/queries.js';
+import { toSearchText } from '../../text/search.js';
+
+export async function updateMemo(
+  connection: Connection,
+  transactionId: string,
+  memo: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE transactions SET memo = ?, search_memo = ? WHERE id = ?',
+    [memo, toSearchText(memo), transactionId]
+  );
+}
+
+export async function eraseMemos(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    "UPDATE transactions SET memo = '', search_memo = '' WHERE user_id = ? AND memo <> ''",
+    [userId]
+  );
+}
