@@ -1189,6 +1189,24 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Transaction' }
         default: { $ref: '#/components/responses/Error' }
+  /transactions/{id}/memo:
+    put:
+      operationId: setMemo
+      summary: Set the memo that only this user sees. An empty one removes it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [memo]
+              properties:
+                memo: { $ref: '#/components/schemas/TypedText' }
+      responses:
+        '200': { $ref: '#/components/responses/Transaction' }
+        default: { $ref: '#/components/responses/Error' }
   /history:
     get:
       operationId: listHistory
@@ -1197,6 +1215,7 @@ paths:
         - $ref: '#/components/parameters/HistoryStatus'
         - $ref: '#/components/parameters/HistoryAccountId'
         - $ref: '#/components/parameters/HistoryMonth'
+        - $ref: '#/components/parameters/HistoryQuery'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1206,6 +1225,32 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/TransactionPage' }
         default: { $ref: '#/components/responses/Error' }
+  /history/export:
+    get:
+      operationId: exportHistory
+      summary: Download each movement of money between two days in Japan time, both included.
+      parameters:
+        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/CalendarDate' } }
+        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/CalendarDate' } }
+        - $ref: '#/components/parameters/HistoryAccountId'
+        - { name: language, in: query, description: Defaults to the user's., schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark, oldest row first.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /history/account-totals:
+    get:
+      operationId: getAccountTotals
+      responses:
+        '200':
+          description: The current month's spending, for each account that has any.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountTotals' }
+        default: { $ref: '#/components/responses/Error' }
   /history/monthly-totals:
     get:
       operationId: listMonthlyTotals
@@ -1214,6 +1259,11 @@ paths:
         - $ref: '#/components/parameters/HistoryStatus'
         - $ref: '#/components/parameters/HistoryAccountId'
         - $ref: '#/components/parameters/HistoryMonth'
+        - $ref: '#/components/parameters/HistoryQuery'
+        - name: monthCount
+          in: query
+          description: Limits the totals to this many months, which end with `month` or the current one.
+          schema: { type: integer, minimum: 1, maximum: 12 }
       responses:
         '200':
           description: One item for each month with a matching transaction, newest first.
@@ -1357,6 +1407,13 @@ components:
       schema: { type: string, enum: [payment, transfer, taxPayment] }
     HistoryStatus: { name: status, in: query, schema: { $ref: '#/components/schemas/TransactionStatus' } }
     HistoryAccountId: { name: accountId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    HistoryQuery:
+      name: query
+      in: query
+      description: Words of a store, person, message, memo or tax, an amount, or a transaction number.
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { type: string, maxLength: 100 }
     HistoryMonth: { name: month, in: query, schema: { $ref: '#/components/schemas/Month' } }
 
   requestBodies:
@@ -1518,13 +1575,14 @@ components:
     Limits:
       description: The limits that both sides enforce. Each side declares a constant of this type.
       type: object
-      required: [maxAccountCount, maxClaimCommentLength, maxTransferYen, maxParticipantCount, maxMessageLength, maxNicknameLength, maxNameLength, maxAddressLength]
+      required: [maxAccountCount, maxClaimCommentLength, maxTransferYen, maxParticipantCount, maxMessageLength, maxMemoLength, maxNicknameLength, maxNameLength, maxAddressLength]
       properties:
         maxAccountCount: { type: integer, enum: [8] }
         maxClaimCommentLength: { type: integer, enum: [500] }
         maxTransferYen: { type: integer, enum: [100000] }
         maxParticipantCount: { type: integer, enum: [20] }
         maxMessageLength: { type: integer, enum: [20] }
+        maxMemoLength: { type: integer, enum: [100] }
         maxNicknameLength: { type: integer, enum: [20] }
         maxNameLength: { type: integer, enum: [100] }
         maxAddressLength: { type: integer, enum: [200] }
@@ -2374,6 +2432,8 @@ components:
         failureMessage: { type: string, nullable: true, description: 'The network''s own text, if it sent any.' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         completedAt: { type: string, format: date-time, nullable: true }
+        returnedAt: { $ref: '#/components/schemas/Timestamp' }
+        memo: { type: string, description: Absent unless the user wrote one. }
     PaymentDetails:
       type: object
       required: [type, mode, merchantCode, storeName, category, presentCodeId, refundedYen, refunds]
@@ -2437,14 +2497,34 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Transaction' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     MonthlyTotal:
-      description: The sums of a month's completed transactions.
+      description: The sums of a month's completed transactions, less their refunds.
       type: object
       additionalProperties: false
       required: [month, spentYen, receivedYen]
       properties:
         month: { $ref: '#/components/schemas/Month' }
         spentYen: { type: integer }
+        spentYenByType:
+          type: object
+          required: [payment, transfer, taxPayment]
+          properties:
+            payment: { type: integer }
+            transfer: { type: integer }
+            taxPayment: { type: integer }
         receivedYen: { type: integer }
+    AccountTotals:
+      type: object
+      required: [month, items]
+      properties:
+        month: { $ref: '#/components/schemas/Month' }
+        items:
+          type: array
+          items:
+            type: object
+            required: [accountId, spentYen]
+            properties:
+              accountId: { $ref: '#/components/schemas/Id' }
+              spentYen: { type: integer }
 
     MerchantRefund:
       type: object

@@ -139,6 +139,9 @@ export class FakeApi {
     ) => unknown;
     try {
       const body = handler(request);
+      if (body instanceof Response) {
+        return body;
+      }
       return this.createResponse(body === undefined ? 204 : 200, body);
     } catch (error) {
       if (error instanceof RefusalError) {

@@ -86,6 +86,16 @@ export function createPresentCode(
   };
 }
 
+export const createMonthlyTotal: Factory<Schemas['MonthlyTotal']> = (
+  overrides
+) => ({
+  month: '2026-05',
+  spentYen: 0,
+  spentYenByType: { payment: 0, transfer: 0, taxPayment: 0 },
+  receivedYen: 0,
+  ...overrides,
+});
+
 function createTransactionBase(): Schemas['TransactionBase'] {
   const id = createId();
   return {

@@ -24,6 +24,9 @@ export interface FakeApiState {
   aliases: Schemas['ReceiveAlias'][];
   banks: Schemas['Bank'][];
   monthlyTotals: Schemas['MonthlyTotal'][];
+  accountTotals: Schemas['AccountTotals'];
+  /** ASCII only. */
+  exportedCsv: string;
   payees: Schemas['Payee'][];
   payeeReminders: Schemas['PayeeReminder'][];
   paymentRequests: Schemas['PaymentRequest'][];
@@ -77,6 +80,8 @@ export function createInitialState(): FakeApiState {
       { bankCode: '9900', bankName: 'ゆうちょ銀行' },
     ],
     monthlyTotals: [],
+    accountTotals: { month: '2026-05', items: [] },
+    exportedCsv: 'Date\r\n2026/05/15\r\n',
     payees: [],
     payeeReminders: [],
     paymentRequests: [],

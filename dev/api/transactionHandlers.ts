@@ -93,9 +93,17 @@ export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
         failureCode: 'CANCELLED',
         isUnderReview: false,
       }),
-    'GET /history': ({ query: { cursor = '0', limit = '30', ...filter } }) => {
-      const matches = state.transactions.filter((transaction) =>
-        matchesFilter(transaction, filter as HistoryFilter)
+    'PUT /transactions/{id}/memo': ({ path, body }) =>
+      Object.assign(getById(state.transactions, path.id), {
+        memo: body.memo || undefined,
+      }),
+    'GET /history': ({
+      query: { cursor = '0', limit = '30', query = '', ...filter },
+    }) => {
+      const matches = state.transactions.filter(
+        (transaction) =>
+          matchesFilter(transaction, filter as HistoryFilter) &&
+          JSON.stringify(transaction).includes(query)
       );
       const endIndex = Number(cursor) + Number(limit);
       return {
@@ -104,5 +112,12 @@ export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
       };
     },
     'GET /history/monthly-totals': () => createPage(state.monthlyTotals),
+    'GET /history/account-totals': () => state.accountTotals,
+    'GET /history/export': () =>
+      new Response(
+        Uint8Array.from(state.exportedCsv, (character) =>
+          character.charCodeAt(0)
+        )
+      ),
   };
 }

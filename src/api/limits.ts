@@ -7,6 +7,7 @@ export const LIMITS: Schemas['Limits'] = {
   maxTransferYen: 100_000,
   maxParticipantCount: 20,
   maxMessageLength: 20,
+  maxMemoLength: 100,
   maxNicknameLength: 20,
   maxNameLength: 100,
   maxAddressLength: 200,

@@ -14,6 +14,7 @@ export const queryKeys = {
   inboxEvents: ['inboxEvents'],
   announcements: ['announcements'],
   accounts: ['accounts'],
+  accountTotals: ['accountTotals'],
   aliases: ['aliases'],
   payees: ['payees'],
   payeeReminders: ['payeeReminders'],

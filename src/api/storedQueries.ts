@@ -5,6 +5,7 @@ import type { LinkedAccount, Schemas, User } from '../types/api';
 import { queryKeys } from './queryKeys';
 import {
   accountSchema,
+  accountTotalsSchema,
   aliasSchema,
   monthlyTotalSchema,
   payeeReminderSchema,
@@ -49,6 +50,10 @@ const QUERY_SCHEMAS = new Map([
     array(payeeReminderSchema)
   ),
   defineQuery<HistoryData>(queryKeys.allHistories, historySchema),
+  defineQuery<Schemas['AccountTotals']>(
+    queryKeys.accountTotals,
+    accountTotalsSchema
+  ),
   defineQuery<Schemas['MonthlyTotal'][]>(
     queryKeys.allMonthlyTotals,
     array(monthlyTotalSchema)

@@ -166,6 +166,11 @@ export const transactionSchema = lazy(
   ({ type }: Transaction) => TRANSACTION_SCHEMAS[type]
 );
 
+export const accountTotalsSchema = object({
+  month: text,
+  items: array(object({ accountId: text, spentYen: integer })).defined(),
+});
+
 export const monthlyTotalSchema = object({
   month: text,
   spentYen: integer,

@@ -9,6 +9,7 @@ export type Language = Schemas['Language'];
 export type LinkedAccount = Schemas['LinkedAccount'];
 export type SavedTaxSlip = Schemas['SavedTaxSlip'];
 export type PaymentRequest = Schemas['PaymentRequest'];
+export type MonthlyTotal = Schemas['MonthlyTotal'];
 export type Transaction = Schemas['Transaction'];
 export type User = Schemas['User'];
 export type UserEvent = Schemas['UserEvent'];
@@ -23,6 +24,7 @@ export type ElNumber = operations['searchTaxSlips']['parameters']['query'];
 export type RecipientQuery =
   operations['resolveRecipient']['parameters']['query'];
 
-export type HistoryFilter = NonNullable<
-  operations['listMonthlyTotals']['parameters']['query']
+export type HistoryFilter = Omit<
+  NonNullable<operations['listHistory']['parameters']['query']>,
+  'cursor' | 'limit'
 >;

@@ -11,6 +11,11 @@ function toJapanTime(timestamp: string | number): Dayjs {
   return dayjs.utc(timestamp).add(JAPAN_OFFSET_HOURS, 'hour');
 }
 
+/** Returns `YYYY-MM-DD`. */
+export function getJapanDate(timestamp: string | number): string {
+  return toJapanTime(timestamp).format('YYYY-MM-DD');
+}
+
 /** Returns `YYYY-MM`. */
 export function getJapanMonth(timestamp: string): string {
   return toJapanTime(timestamp).format('YYYY-MM');
@@ -55,6 +60,10 @@ export function formatCalendarDate(t: TFunction, isoDate: string): string {
 
 export function formatMonthAndDay(t: TFunction, isoDate: string): string {
   return dayjs.utc(isoDate).format(t('dateFormats.monthAndDay'));
+}
+
+export function formatShortMonth(t: TFunction, month: string): string {
+  return dayjs.utc(month).format(t('dateFormats.shortMonth'));
 }
 
 export function formatMonth(t: TFunction, month: string): string {

@@ -14,6 +14,15 @@ const SEARCH_COLUMNS: SearchColumn[] = [
   { table: 'merchants', column: 'search_name', sourceSql: 'name' },
   { table: 'merchants', column: 'search_store_name', sourceSql: 'store_name' },
   { table: 'merchants', column: 'search_address', sourceSql: 'address' },
+  {
+    table: 'transactions',
+    column: 'search_details',
+    // The fields and the separator of `toSearchDetails`.
+    sourceSql: `COALESCE(
+      (SELECT CONCAT(resolved_name, '\u001F', message) FROM transfers WHERE transaction_id = id),
+      (SELECT CONCAT(sender_name, '\u001F', message) FROM incoming_transfers WHERE transaction_id = id),
+      (SELECT municipality_name FROM tax_payments WHERE transaction_id = id))`,
+  },
 ];
 
 /** Returns the id of the last row that it filled, or undefined if no row after `afterId` is unfilled. */

@@ -46,5 +46,8 @@ export interface Transaction<Details = TransactionDetails> {
   reconcileAt: Date | null;
   createdAt: Date;
   completedAt: Date | null;
+  returnedAt: Date | null;
+  /** Private to the user. Empty if there is none. */
+  memo: string;
   details: Details;
 }

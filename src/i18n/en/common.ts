@@ -54,4 +54,5 @@ export const dateFormats = {
   date: 'MMM D, YYYY',
   monthAndDay: 'MMM D',
   month: 'MMMM YYYY',
+  shortMonth: 'MMM',
 };

@@ -54,4 +54,5 @@ export const dateFormats = {
   date: 'YYYY年M月D日',
   monthAndDay: 'M月D日',
   month: 'YYYY年M月',
+  shortMonth: 'M月',
 };

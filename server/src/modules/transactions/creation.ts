@@ -41,6 +41,8 @@ export async function createTransaction<Details extends TransactionDetails>(
       networkRef: null,
       reconcileAt: null,
       completedAt: null,
+      returnedAt: null,
+      memo: '',
       ...fields,
     };
     if (await insertTransaction(connection, transaction)) {

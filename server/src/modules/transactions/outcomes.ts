@@ -67,6 +67,7 @@ function storeOutcome(
       : {
           networkRef: outcome.networkRef,
           completedAt: transaction.completedAt ?? now,
+          returnedAt: outcome.status === 'returned' ? now : null,
         };
   return changeStatus(connection, transaction, outcome.status, fields);
 }

@@ -17,6 +17,7 @@ import {
   type Queryable,
 } from '../../db/queries.js';
 import type { Transaction } from '../../types/transaction.js';
+import { toSearchDetails } from './searchDetails.js';
 
 const SELECT_TRANSACTION = `
   SELECT transactions.id, transaction_number AS transactionNumber, transactions.user_id AS userId,
@@ -25,6 +26,7 @@ const SELECT_TRANSACTION = `
     is_under_review AS isUnderReview, review_expires_at AS reviewExpiresAt,
     failure_code AS failureCode, failure_message AS failureMessage, network_ref AS networkRef,
     reconcile_at AS reconcileAt, created_at AS createdAt, completed_at AS completedAt,
+    returned_at AS returnedAt, memo,
     CASE type
       WHEN 'payment' THEN (
         SELECT JSON_OBJECT('type', type, 'mode', mode, 'merchantId', merchant_id,
@@ -135,8 +137,8 @@ export function insertTransaction(
     connection,
     `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, idempotency_key,
        amount_yen, status, is_under_review, review_expires_at, failure_code, network_ref,
-       reconcile_at, created_at, completed_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       reconcile_at, created_at, completed_at, search_details)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       transaction.id,
       transaction.transactionNumber,
@@ -153,6 +155,7 @@ export function insertTransaction(
       transaction.reconcileAt,
       transaction.createdAt,
       transaction.completedAt,
+      toSearchDetails(transaction.details),
     ]
   );
 }
@@ -167,7 +170,8 @@ export async function updateStatus(
     connection,
     `UPDATE transactions
      SET status = ?, is_under_review = FALSE, review_expires_at = NULL, failure_code = ?,
-       failure_message = ?, network_ref = ?, reconcile_at = ?, completed_at = COALESCE(completed_at, ?)
+       failure_message = ?, network_ref = ?, reconcile_at = ?, completed_at = COALESCE(completed_at, ?),
+       returned_at = ?
      WHERE id = ? AND IF(is_under_review, 'held', status) IN (?)`,
     [
       transaction.status,
@@ -176,6 +180,7 @@ export async function updateStatus(
       transaction.networkRef,
       transaction.reconcileAt,
       transaction.completedAt,
+      transaction.returnedAt,
       transaction.id,
       previousStates,
     ]

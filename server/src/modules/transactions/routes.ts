@@ -8,6 +8,7 @@ import {
 import type { Schemas } from '../../types/api.js';
 import { getSession } from '../auth/requestSession.js';
 import { finalizeSubmission } from './idempotency.js';
+import { setMemo } from './memoService.js';
 import type { SubmissionResult, UserCaller } from './pipeline.js';
 import { serializeTransaction } from './serializer.js';
 import { cancelUserHold, getUserTransaction } from './service.js';
@@ -72,6 +73,22 @@ export function addTransactionRoutes(
         dependencies,
         getSession(request).userId,
         request.params.id
+      );
+      response.json(serializeTransaction(transaction));
+    }
+  );
+
+  router.put(
+    '/transactions/:id/memo',
+    async (
+      request: ApiRequest<'setMemo'>,
+      response: ApiResponse<'setMemo'>
+    ) => {
+      const transaction = await setMemo(
+        dependencies,
+        getSession(request),
+        request.params.id,
+        request.body.memo
       );
       response.json(serializeTransaction(transaction));
     }

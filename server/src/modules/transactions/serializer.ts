@@ -50,6 +50,8 @@ export function serializeTransaction(
     failureMessage: transaction.failureMessage,
     createdAt: transaction.createdAt.toISOString(),
     completedAt: transaction.completedAt?.toISOString() ?? null,
+    returnedAt: transaction.returnedAt?.toISOString(),
+    memo: transaction.memo || undefined,
     ...serializeDetails(transaction),
   };
 }

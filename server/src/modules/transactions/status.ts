@@ -25,6 +25,7 @@ type ResultFields = Partial<
     | 'networkRef'
     | 'reconcileAt'
     | 'completedAt'
+    | 'returnedAt'
   >
 >;
 

@@ -10,6 +10,7 @@ import { retainDeclarations } from '../kyc/declarationRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
 import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
+import { eraseMemos } from '../transactions/memoRepository.js';
 import {
   hasPendingTransactions,
   retainTransactions,
@@ -37,6 +38,7 @@ export async function closeUserRecord(
   });
   await deleteUserSavedSlips(connection, user.id);
   await retainDeclarations(connection, user.id, getRetentionEnd(now));
+  await eraseMemos(connection, user.id);
   await retainKycCases(connection, user.id, getRetentionEnd(now));
   await retainTransactions(connection, user.id, getRetentionEnd(now));
 }

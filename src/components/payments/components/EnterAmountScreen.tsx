@@ -51,7 +51,11 @@ export function EnterAmountScreen({
         />
       }
       counterparty={
-        <CounterpartyHeader type="payment" name={merchant.storeName} />
+        <CounterpartyHeader
+          type="payment"
+          name={merchant.storeName}
+          category={merchant.category}
+        />
       }
       accountPicker={
         <AccountPicker account={account} onSelect={selectAccount} />
