@@ -1,4 +1,5 @@
 import {
+  answerNo,
   chooseInField,
   completeStep,
   fillDeclaration,
@@ -43,6 +44,8 @@ test('a sign-up by card', async ({ app, screens, sandbox, page }) => {
   await screens.captureState('card-nationalities', /^(Vietnam|ベトナム)$/);
 
   await app.getText(/^(Vietnam|ベトナム)$/).click();
+  await answerNo(app, declaration.isPermanentResident);
+  await answerNo(app, declaration.isForeignPep);
   await app.fillField(declaration.residenceExpiryDate, '20990331');
   await screens.captureState(
     'card-declaration',

@@ -55,11 +55,22 @@ test('the identity form', async ({ app, screens, sandbox, page }) => {
   }
   await screens.captureState('kyc-review', kyc.privacyNote);
 
-  await page.route('**/api/kyc', (route) => route.fulfill({ status: 503 }));
+  await page.route('**/api/kyc?*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'GATEWAY_UNAVAILABLE' } })
+  );
   await app.pressButton(kyc.submit);
   await screens.captureState(
     'kyc-review-error',
     app.texts.errors.GATEWAY_UNAVAILABLE
+  );
+
+  await page.route('**/api/kyc?*', (route) =>
+    route.fulfill({ status: 409, json: { code: 'KYC_ALREADY_SUBMITTED' } })
+  );
+  await app.pressButton(kyc.submit);
+  await screens.captureState(
+    'kyc-review-already-approved',
+    app.texts.errors.KYC_ALREADY_SUBMITTED
   );
 });
 

@@ -16,6 +16,13 @@ export async function chooseInField(
   await selectOption(app, optionName);
 }
 
+export function answerNo(app: AppPage, question: string) {
+  return app.page
+    .getByRole('radiogroup', { name: question })
+    .getByRole('radio', { name: app.texts.declaration.no })
+    .click();
+}
+
 export async function fillDeclaration(app: AppPage) {
   const { declaration } = app.texts;
   await chooseInField(
@@ -28,6 +35,7 @@ export async function fillDeclaration(app: AppPage) {
     declaration.purpose,
     declaration.purposes.livingExpenses
   );
+  await answerNo(app, declaration.isForeignPep);
 }
 
 /** Waits for the step's title first, because every step has the same button. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createKycCase, getTimestamp } from '../../dev/api/factories';
 import { en } from '../../src/i18n/en';
 import {
@@ -17,6 +17,7 @@ import {
   queryAlert,
   queryButton,
   queryHeading,
+  runAndFlush,
   selectOption,
   submitCardPassword,
 } from '../support';
@@ -141,8 +142,9 @@ describe('a user without a declaration', () => {
 
   test('is asked for the residence period as a foreign national', async () => {
     await pressButton(/^Nationality:/);
-    await fillField('Country or region', 'べとなむ');
+    await fillField('Country or region', 'viet');
     await selectOption(/^Viet/);
+    await runAndFlush(() => fireEvent.press(screen.getAllByText('No')[0]));
 
     await pressButton('Save');
 

@@ -32,6 +32,7 @@ export async function fillDeclaration(): Promise<void> {
   await selectOption('Company employee');
   await pressButton(/^Main use:/);
   await selectOption('Living expenses');
+  await selectOption('No');
 }
 
 /** Starts on the choice of method. A sign-up also passes its declaration. */

@@ -6,11 +6,10 @@ import {
   getCard,
   OTHER_HOLDER,
 } from '../support/identityCards.js';
-import { approveKycCase } from '../support/kyc.js';
+import { approveKycCase, listPendingPurposes } from '../support/kyc.js';
 import { switchToNewDevice } from '../support/newDevice.js';
 import { advanceClock } from '../support/sandbox.js';
 import { NEW_PIN, signIn, startSignIn } from '../support/signIn.js';
-import { selectStoredRows } from '../support/storedRows.js';
 import { useTestServer } from '../support/testServer.js';
 
 useTestServer();
@@ -122,12 +121,7 @@ describe('a new device', () => {
 
     await signIn(user);
 
-    expect(
-      await selectStoredRows(
-        "SELECT id FROM kyc_cases WHERE user_id = ? AND status = 'pending'",
-        user.userId
-      )
-    ).toEqual([]);
+    expect(await listPendingPurposes(user.userId)).toEqual([]);
   });
 
   it('cannot use one challenge in concurrent requests', async () => {

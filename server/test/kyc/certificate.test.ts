@@ -1,5 +1,7 @@
 import { sign, X509Certificate } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createDevEnvironment } from '../../dev/environment.js';
+import { parseConfig } from '../../src/config.js';
 import {
   readCardHolder,
   verifySignedMessage,
@@ -46,6 +48,29 @@ describe('a certificate that OpenSSL made', () => {
     expect(() => verifyCard(card, addYears(new Date(), 1))).toThrow(
       CARD_INVALID
     );
+  });
+});
+
+describe('CARD_ROOT_CERTIFICATES', () => {
+  function parseRoots(CARD_ROOT_CERTIFICATES?: string) {
+    const gatewayUrls = ['BANK', 'TRANSFER', 'TAX', 'SMS'].map((name) => [
+      `${name}_GATEWAY_URL`,
+      'https://gateway.example',
+    ]);
+    const environment = createDevEnvironment({
+      ...Object.fromEntries(gatewayUrls),
+      SMTP_URL: 'smtps://mail.example',
+      CARD_ROOT_CERTIFICATES,
+    });
+    return parseConfig(environment).CARD_ROOT_CERTIFICATES;
+  }
+
+  it('has no default root', () => {
+    expect(parseRoots()).toEqual([]);
+  });
+
+  it('is refused at startup unless it holds certificates', () => {
+    expect(() => parseRoots('AAAA')).toThrow('CARD_ROOT_CERTIFICATES');
   });
 });
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getAuthorization } from '../../dev/sandbox/bankNetwork.js';
+import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import {
   finishAccountLink,
   hasBankConsent,
@@ -20,6 +21,7 @@ import {
   approveKycCase,
   postKycForm,
   rejectKycCase,
+  listPendingPurposes,
 } from '../support/kyc.js';
 import { flushOutbox } from '../support/outbox.js';
 import { WRONG_PIN } from '../support/signIn.js';
@@ -38,14 +40,12 @@ async function postCardChange(cardOptions = {}, fields = {}) {
     await getCard(cardOptions),
     'profileChange'
   );
-  return user.api
-    .post('/me/profile/card-verifications')
-    .send({
-      ...proof,
-      fullNameKana: 'ヤマダ タロウ',
-      pin: user.pin,
-      ...fields,
-    });
+  return user.api.post('/me/profile/card-verifications').send({
+    ...proof,
+    fullNameKana: 'ヤマダ タロウ',
+    pin: user.pin,
+    ...fields,
+  });
 }
 
 function postPhotoChange(fields = {}) {
@@ -118,6 +118,14 @@ describe('a profile change', () => {
     expect(getAuthorization(server.sandbox, link.id).holderNameKana).toBe(
       APPLICANT.fullNameKana
     );
+  });
+
+  it('leaves the review queue when the user is suspended', async () => {
+    await postPhotoChange().expect(201);
+
+    await suspendUser(server.dependencies, user.userId);
+
+    expect(await listPendingPurposes(user.userId)).toEqual([]);
   });
 
   it('retains the earlier version', async () => {
@@ -257,11 +265,6 @@ describe('a user without a declaration', () => {
   it('goes to an operator as a foreign PEP', async () => {
     await putDeclaration({ isForeignPep: true }).expect(200);
 
-    expect(
-      await selectStoredRows(
-        "SELECT purpose FROM kyc_cases WHERE user_id = ? AND status = 'pending'",
-        user.userId
-      )
-    ).toEqual([{ purpose: 'pepReview' }]);
+    expect(await listPendingPurposes(user.userId)).toEqual(['pepReview']);
   });
 });

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { releasePhone } from '../../src/modules/userLifecycle/administrationService.js';
 import { DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { createUser } from '../support/clients.js';
-import { postKycForm } from '../support/kyc.js';
+import { postKycForm, listPendingPurposes } from '../support/kyc.js';
 import { flushOutbox, listDeliveredTexts } from '../support/outbox.js';
 import { createPhoneAlias, listAliases } from '../support/receiveAliases.js';
 import { advanceClock } from '../support/sandbox.js';
@@ -15,7 +15,6 @@ import {
   startSignIn,
   WRONG_PIN,
 } from '../support/signIn.js';
-import { selectStoredRows } from '../support/storedRows.js';
 import { server, useTestServer } from '../support/testServer.js';
 
 useTestServer();
@@ -87,12 +86,7 @@ describe('a change of number', () => {
     await changePhone();
 
     await api.get('/auth/pin-reset').expect(401);
-    expect(
-      await selectStoredRows(
-        "SELECT id FROM kyc_cases WHERE user_id = ? AND status = 'pending'",
-        user.userId
-      )
-    ).toEqual([]);
+    expect(await listPendingPurposes(user.userId)).toEqual([]);
   });
 
   it('replaces the empty record that a sign-in with the new number left', async () => {

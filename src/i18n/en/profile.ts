@@ -51,7 +51,7 @@ export const declaration = {
     'Have you or a family member ever held a senior public position outside Japan?',
   yes: 'Yes',
   no: 'No',
-  agreement: 'By continuing, you accept the Terms of Service.',
+  agreement: 'By continuing, you accept the Terms of Service',
   dueTitle: 'Tell us your occupation',
   dueDescription: 'The law requires us to ask once',
 };

@@ -4,7 +4,7 @@ export const card = {
   duration: '約1分',
   recommended: 'おすすめ',
   nfcUnsupportedNote:
-    'この端末はNFCに対応していないため、マイナンバーカードの読み取りはご利用いただけません。',
+    'この端末はNFCに対応していないため、カードの読み取りは使えません。',
   password: '署名用パスワード',
   passwordHint: 'カードの受け取り時に決めた英数字6〜16文字',
   invalidPassword:
@@ -93,7 +93,7 @@ export const newDevice = {
   limits: '高額のお取引は確認に時間がかかり、\n電話番号は変更できません。',
   showLimits: '制限について確認する',
   verify: 'マイナンバーカードで解除',
-  underReview: 'カードの内容がご登録内容と異なるため、担当者が確認しています。',
+  underReview: 'ご登録内容と異なるため、\n担当者がカードを確認しています。',
   verifiedTitle: '制限は解除されました',
   verifiedDescription: 'すべての機能をお使いいただけます',
 };

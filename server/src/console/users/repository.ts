@@ -12,6 +12,7 @@ export interface UserSummary {
   phone: string;
   isPhoneVerified: boolean;
   activeSessionId: string | null;
+  frozenAt: Date | null;
   kycStatus: Schemas['KycStatus'];
   /** Null until the user submits an identity case. */
   fullName: string | null;
@@ -23,7 +24,7 @@ export interface UserSummary {
 const SELECT_USER_SUMMARY = `
   SELECT id, status, phone, is_phone_verified AS isPhoneVerified, kyc_status AS kycStatus,
     device_first_seen_at AS deviceFirstSeenAt, pin_reset_at AS pinResetAt, created_at AS createdAt,
-    active_session_id AS activeSessionId,
+    active_session_id AS activeSessionId, frozen_at AS frozenAt,
     (SELECT full_name FROM kyc_cases WHERE user_id = users.id
        AND (purpose = 'signUp' OR (purpose = 'profileChange' AND kyc_cases.status = 'approved'))
      ORDER BY kyc_cases.id DESC LIMIT 1) AS fullName

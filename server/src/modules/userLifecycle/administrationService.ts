@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { parsePhone } from '../../text/phone.js';
 import type { User } from '../../types/user.js';
+import { cancelPendingCases } from '../kyc/repository.js';
 import { hasPendingTransactions } from '../transactions/repository.js';
 import { updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
@@ -23,6 +24,7 @@ export function suspendUser(
     await revokeAccess(dependencies, connection, suspendedUser, {
       reason: 'suspended',
     });
+    await cancelPendingCases(connection, userId, 'profileChange');
     return true;
   });
 }

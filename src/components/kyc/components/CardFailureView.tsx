@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
-import { Button, IdCardIcon, Screen, StatusHeader, XIcon } from '../../ui';
+import { Button, Screen, StatusHeader } from '../../ui';
 import type { CardAction, CardFailure } from '../utils/cardFailures';
 
 interface CardFailureViewProps {
@@ -10,7 +10,7 @@ interface CardFailureViewProps {
 }
 
 export function CardFailureView({
-  failure: { title, description, actions },
+  failure: { actions, ...headerProps },
   handlers,
 }: CardFailureViewProps): ReactElement {
   const { t } = useTranslation();
@@ -30,12 +30,7 @@ export function CardFailureView({
         />
       ))}
     >
-      <StatusHeader
-        icon={isFinal ? XIcon : IdCardIcon}
-        tone={isFinal ? 'danger' : 'warning'}
-        title={title}
-        description={description}
-      />
+      <StatusHeader {...headerProps} tone={isFinal ? 'danger' : 'warning'} />
     </Screen>
   );
 }

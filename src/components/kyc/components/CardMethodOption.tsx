@@ -41,7 +41,7 @@ export function CardMethodOption({
         {t('card.methodDescription')}
       </AppText>
       <View style={styles.badges}>
-        <Badge tone="accent" label={t('card.duration')} />
+        <Badge tone="secondary" label={t('card.duration')} />
         <Badge tone="success" label={t('card.recommended')} />
       </View>
     </Touchable>

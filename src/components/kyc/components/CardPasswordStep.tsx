@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string, type Schema } from 'yup';
 import { readData } from '../../../api/client';
 import { collectSubmitErrors } from '../../../api/describeError';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useRuntime } from '../../../hooks/useRuntime';
 import {
   createRequiredSchema,
@@ -12,6 +13,7 @@ import {
 } from '../../../utils/validation';
 import {
   Button,
+  CardPasswordIllustration,
   EyeIcon,
   EyeOffIcon,
   Footnote,
@@ -21,7 +23,7 @@ import {
   Notice,
   Screen,
 } from '../../ui';
-import { parseCardPassword } from '../utils/cardProtocol';
+import { parseCardPassword } from '../utils/cardPassword';
 
 interface CardValues {
   fullNameKana: string;
@@ -55,6 +57,7 @@ export function CardPasswordStep({
 }: CardPasswordStepProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
+  const isCompact = useIsCompactScreen();
   const [initialValues] = useState({ fullNameKana: initialKana });
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const isKanaRequired = initialKana !== undefined;
@@ -96,6 +99,7 @@ export function CardPasswordStep({
             </>
           }
         >
+          {!isCompact && <CardPasswordIllustration />}
           {isKanaRequired && (
             <FormTextField
               name="fullNameKana"

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
-import { Form } from 'react-final-form';
+import { useState, type ReactElement } from 'react';
+import { Form, FormSpy } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { object, string, type Schema } from 'yup';
+import { mixed, object, type Schema } from 'yup';
 import { collectSubmitErrors } from '../../../api/describeError';
 import { useServices } from '../../../hooks/useRuntime';
 import {
@@ -12,10 +12,11 @@ import {
 import {
   AppText,
   Button,
+  Footnote,
   FormError,
   FormTextField,
-  Notice,
   Screen,
+  TextButton,
 } from '../../ui';
 import { useSaveDeclaration } from '../hooks/useSaveDeclaration';
 import type { Declaration } from '../utils/kycDraft';
@@ -41,41 +42,45 @@ const PURPOSES: Declaration['purpose'][] = [
   'businessExpenses',
   'other',
 ];
-const DEFAULT_VALUES = { nationality: 'JP', isForeignPep: false };
 
 interface DeclarationFormProps {
   initialDeclaration: Declaration | undefined;
   submitLabel: string;
+  onChange?: (declaration: Declaration) => void;
   onSaved: (declaration: Declaration) => void;
 }
 
 function hasResidencePeriod(values: Declaration): boolean {
-  return values.nationality !== 'JP' && !values.isPermanentResident;
+  return values.nationality !== 'JP' && values.isPermanentResident === false;
 }
 
 function createDeclarationSchema(t: TFunction, values: Declaration): Schema {
-  const selection = createRequiredSchema(t('common.selectionRequired'));
+  const selection = mixed().required(t('common.selectionRequired'));
   return object({
     occupation: selection,
     purpose: selection,
+    isForeignPep: selection,
+    isPermanentResident: values.nationality === 'JP' ? mixed() : selection,
     residenceExpiryDate: hasResidencePeriod(values)
       ? createRequiredSchema(t('errors.FIELD_REQUIRED'))
-      : string(),
+      : mixed(),
   });
 }
 
 export function DeclarationForm({
   initialDeclaration,
   submitLabel,
+  onChange,
   onSaved,
 }: DeclarationFormProps): ReactElement {
   const { t } = useTranslation();
   const { browser, config } = useServices();
   const saveDeclaration = useSaveDeclaration();
+  const [initialValues] = useState(initialDeclaration ?? { nationality: 'JP' });
 
   return (
     <Form<Declaration>
-      initialValues={initialDeclaration ?? DEFAULT_VALUES}
+      initialValues={initialValues}
       validate={(values) =>
         validateValues(createDeclarationSchema(t, values), values)
       }
@@ -97,9 +102,14 @@ export function DeclarationForm({
                 isLoading={submitting}
                 onPress={handleSubmit}
               />
+              <Footnote text={t('declaration.agreement')} />
             </>
           }
         >
+          <FormSpy<Declaration>
+            subscription={{ values: true }}
+            onChange={(state) => state.values && onChange?.(state.values)}
+          />
           <AppText color="secondary">{t('declaration.introduction')}</AppText>
           <ChoiceField
             name="occupation"
@@ -136,13 +146,10 @@ export function DeclarationForm({
             name="isForeignPep"
             label={t('declaration.isForeignPep')}
           />
-          <Notice
-            message={t('declaration.agreement')}
-            action={{
-              role: 'link',
-              label: t('settings.terms'),
-              onPress: () => browser.openPage(config.termsUrl),
-            }}
+          <TextButton
+            role="link"
+            label={t('settings.terms')}
+            onPress={() => browser.openPage(config.termsUrl)}
           />
         </Screen>
       )}

@@ -28,13 +28,13 @@ export function KycFormScreen({
     photos: {},
   });
   const [draft, setDraft] = useState(initialDraft);
-  // -1 closes the form.
   const [stepIndex, setStepIndex] = useState(0);
+  const [isAbandoned, setIsAbandoned] = useState(false);
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
   const submission = useKycSubmission(draft);
   const steps = listSteps(draft);
-  const step = steps.at(stepIndex) ?? 'review';
-  const isClosing = submission.isSuccess || stepIndex < 0;
+  const step = steps[stepIndex] ?? 'review';
+  const isClosing = submission.isSuccess || isAbandoned;
   const hasInput =
     draft.applicant !== applicant || draft.photos !== initialDraft.photos;
 
@@ -55,6 +55,7 @@ export function KycFormScreen({
 
   function returnToStep(index: number): void {
     submission.reset();
+    updateDraft({ cardPassword: '' });
     setStepIndex(index);
   }
 
@@ -93,7 +94,10 @@ export function KycFormScreen({
         onChange={updateDraft}
         onComplete={completeStep}
         onBack={() => returnToStep(stepIndex - 1)}
-        onChangeMethod={() => returnToStep(steps.indexOf('method'))}
+        onChangeMethod={() =>
+          steps[0] === 'method' ? returnToStep(0) : setIsAbandoned(true)
+        }
+        onClose={() => setIsAbandoned(true)}
       />
       {leaveAction && (
         <Sheet

@@ -19,6 +19,7 @@ interface KycStepViewProps {
   onComplete: (changes: Partial<KycDraft>) => void;
   onBack: () => void;
   onChangeMethod: () => void;
+  onClose: () => void;
 }
 
 export function KycStepView({
@@ -29,6 +30,7 @@ export function KycStepView({
   onComplete,
   onBack,
   onChangeMethod,
+  onClose,
 }: KycStepViewProps): ReactElement {
   const { t } = useTranslation();
   const { purpose, applicant, documentType, photos } = draft;
@@ -52,6 +54,7 @@ export function KycStepView({
         <DeclarationForm
           initialDeclaration={draft.declaration}
           submitLabel={t('common.next')}
+          onChange={(declaration) => onChange({ declaration })}
           onSaved={(declaration) => onComplete({ declaration })}
         />
       );
@@ -90,6 +93,7 @@ export function KycStepView({
           isSubmitting={submission.isPending}
           error={submission.error}
           onSubmit={() => submission.mutate(undefined)}
+          onClose={onClose}
         />
       );
     default:

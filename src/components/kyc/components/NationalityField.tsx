@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../../hooks/useRuntime';
 import { SearchSheet } from '../../common';
 import { RadioItem, SelectField } from '../../ui';
-import { searchCountries } from '../utils/countries';
+import { getCountryName, searchCountryCodes } from '../utils/countries';
 
 export function NationalityField(): ReactElement {
   const { t } = useTranslation();
@@ -23,10 +23,7 @@ export function NationalityField(): ReactElement {
     <>
       <SelectField
         label={label}
-        value={
-          searchCountries(language).find(({ code }) => code === input.value)
-            ?.name
-        }
+        value={getCountryName(input.value, language)}
         placeholder={t('common.choose')}
         onPress={() => setSearchText('')}
       />
@@ -35,11 +32,10 @@ export function NationalityField(): ReactElement {
           title={label}
           searchLabel={t('declaration.searchCountries')}
           searchText={searchText}
-          items={searchCountries(language, searchText)}
-          placeholder={<></>}
-          renderItem={({ code, name }) => (
+          items={searchCountryCodes(searchText)}
+          renderItem={(code) => (
             <RadioItem
-              title={name}
+              title={getCountryName(code, language)}
               isSelected={code === input.value}
               onPress={() => handleSelect(code)}
             />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { getRefusalCode } from '../../../api/errors';
 import { radii, spacing } from '../../../theme';
 import { formatCalendarDate } from '../../../utils/formatDates';
 import { Button, DetailList, ErrorNotice, Footnote, Screen } from '../../ui';
@@ -15,6 +16,7 @@ interface ReviewStepProps {
   isSubmitting: boolean;
   error: Error | null;
   onSubmit: () => void;
+  onClose: () => void;
 }
 
 export function ReviewStep({
@@ -22,6 +24,7 @@ export function ReviewStep({
   isSubmitting,
   error,
   onSubmit,
+  onClose,
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const { applicant, documentType, photos } = draft;
@@ -35,11 +38,15 @@ export function ReviewStep({
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button
-            label={t('kyc.submit')}
-            isLoading={isSubmitting}
-            onPress={onSubmit}
-          />
+          {getRefusalCode(error) === 'KYC_ALREADY_SUBMITTED' ? (
+            <Button label={t('common.close')} onPress={onClose} />
+          ) : (
+            <Button
+              label={t('kyc.submit')}
+              isLoading={isSubmitting}
+              onPress={onSubmit}
+            />
+          )}
           <Footnote text={t('kyc.privacyNote')} />
         </>
       }

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../../api/client';
+import { getRefusalCode } from '../../../api/errors';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
@@ -60,16 +61,24 @@ function submitCardProof(
 export function useKycSubmission(draft: KycDraft): KycSubmission {
   const { api, uploadApi, queryClient } = useRuntime();
 
-  async function submitDraft(proof: CardProof | undefined): Promise<void> {
-    await (proof
-      ? submitCardProof(api, draft, proof)
-      : submitPhotos(uploadApi, draft));
-    await Promise.all(
+  function refetchIdentity(): Promise<unknown> {
+    return Promise.all(
       IDENTITY_QUERY_KEYS.map((queryKey) =>
         queryClient.invalidateQueries({ queryKey })
       )
     );
   }
 
-  return useMutation({ mutationFn: submitDraft });
+  async function submitDraft(proof: CardProof | undefined): Promise<void> {
+    await (proof
+      ? submitCardProof(api, draft, proof)
+      : submitPhotos(uploadApi, draft));
+  }
+
+  return useMutation({
+    mutationFn: submitDraft,
+    onSuccess: refetchIdentity,
+    onError: (error) =>
+      getRefusalCode(error) === 'KYC_ALREADY_SUBMITTED' && refetchIdentity(),
+  });
 }

@@ -60,12 +60,6 @@ interface SigningRequest {
   onProgress: (progress: number) => void;
 }
 
-/** Returns the password as the card holds it, or undefined if no card can have it. */
-export function parseCardPassword(typedPassword: string): string | undefined {
-  const password = typedPassword.normalize('NFKC').trim();
-  return /^[A-Z\d]{6,16}$/i.test(password) ? password.toUpperCase() : undefined;
-}
-
 function readUint16([highByte = 0, lowByte = 0]: number[]): number {
   return highByte * 256 + lowByte;
 }

@@ -6,31 +6,41 @@ import type { Language } from '../../../types/api';
 registerLocale(englishLocale);
 registerLocale(japaneseLocale);
 
-/** Japan, and the most common nationalities of its foreign residents. */
+const NAMES = {
+  en: getNames('en', { select: 'all' }),
+  ja: getNames('ja', { select: 'all' }),
+};
+/** The library has only the formal Japanese names of these. */
+const JAPANESE_ALIASES: Record<string, string> = {
+  CN: '中国',
+  KR: '韓国',
+  US: '米国',
+  GB: '英国',
+};
+/** Japan, and common nationalities of its foreign residents. */
 const COMMON_CODES = ['JP', 'CN', 'VN', 'KR', 'PH', 'NP', 'BR', 'ID'];
+const CODES = [...new Set([...COMMON_CODES, ...Object.keys(NAMES.en)])];
+const KATAKANA_OFFSET = 0x60;
 
-export interface Country {
-  code: string;
-  name: string;
+export function getCountryName(code: string, language: Language): string {
+  return NAMES[language][code]?.[0] ?? code;
 }
 
-/** Lists the countries whose name in either language contains `searchText`, the common ones first. */
-export function searchCountries(
-  language: Language,
-  searchText = ''
-): Country[] {
-  const names = { en: getNames('en'), ja: getNames('ja') };
-  // Most Japanese names are in katakana, which an IME first shows as hiragana.
-  const query = searchText
+/** Most Japanese names are in katakana, which an IME first shows as hiragana. */
+function normalizeName(text: string): string {
+  return text
     .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(/[ぁ-ゖ]/g, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) + 0x60)
+      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET)
     );
-  return [...new Set([...COMMON_CODES, ...Object.keys(names.en)])]
-    .filter((code) =>
-      `${names.en[code]} ${names.ja[code]}`.toLowerCase().includes(query)
-    )
-    .map((code) => ({ code, name: names[language][code] ?? code }));
+}
+
+/** Searches the names in both languages. The common countries come first. */
+export function searchCountryCodes(searchText: string): string[] {
+  return CODES.filter((code) => {
+    const names = [NAMES.en[code], NAMES.ja[code], JAPANESE_ALIASES[code]];
+    return normalizeName(names.join()).includes(normalizeName(searchText));
+  });
 }

@@ -104,6 +104,36 @@ export function SelfieIllustration(): ReactElement {
   );
 }
 
+/** A My Number card behind a masked password. */
+export function CardPasswordIllustration(): ReactElement {
+  return (
+    <Illustration width={240} height={150}>
+      <Circle cx={120} cy={75} r={74} fill={colors.accentSurface} />
+      <DocumentShape
+        documentType="myNumberCard"
+        transform="translate(36 22) scale(1.2)"
+      />
+      <Rect
+        x={96}
+        y={94}
+        width={124}
+        height={38}
+        rx={19}
+        fill={illustrationColors.screen}
+        stroke={illustrationColors.outline}
+        strokeWidth={3}
+      />
+      <Path
+        d="M118 113h81"
+        stroke={colors.accent}
+        strokeWidth={9}
+        strokeDasharray="0.1 15.9"
+        strokeLinecap="round"
+      />
+    </Illustration>
+  );
+}
+
 /** A phone that lies on a My Number card. */
 export function CardReadingIllustration(): ReactElement {
   return (
