@@ -2,9 +2,13 @@
 const INVISIBLE_MARKS =
   /[\u00AD\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
 
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
 /** Counts code points, so that 𠮷 is one character. */
 export function countCharacters(text: string): number {
-  return [...text.replace(INVISIBLE_MARKS, '').trim()].length;
+  return [...removeInvisibleMarks(text).trim()].length;
 }
 
 /** Returns the half-width and full-width digits of `text`, all half-width. */

@@ -3,6 +3,7 @@ import { selectRows } from '../../src/db/queries.js';
 import { listPendingKycCases } from '../../src/modules/kyc/repository.js';
 import { listTransactions } from '../../src/modules/transactions/repository.js';
 import { toJapanTime } from '../../src/time.js';
+import { TEST_CARD_PASSWORD } from '../seed/identityCards.js';
 import { listSampleCodes } from '../seed/sampleCodes.js';
 import { MAINTENANCE_ACCOUNT_NUMBER } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
@@ -35,6 +36,7 @@ export async function loadPageData({
         imageUrl: await QRCode.toDataURL(sample.qrPayload),
       }))
     ),
+    cardPassword: TEST_CARD_PASSWORD,
     aliasValues: [...EXTERNAL_ALIAS_NAMES.keys()],
     providerUserIds: [...PROVIDER_USER_NAMES.keys()],
     unknownAccountNumber: UNKNOWN_ACCOUNT_NUMBER,

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { postSandbox } from './sandbox.js';
+import { selectStoredRows } from './storedRows.js';
 
 export const APPLICANT = {
   fullName: '佐々木 翔吾',
@@ -44,4 +45,12 @@ export function approveKycCase(userId: string) {
 
 export function rejectKycCase(userId: string, reason = '写真が不鮮明です。') {
   return postSandbox('/kyc-decisions', { userId, status: 'rejected', reason });
+}
+
+export async function listPendingPurposes(userId: string) {
+  const rows = await selectStoredRows(
+    "SELECT purpose FROM kyc_cases WHERE user_id = ? AND status = 'pending'",
+    userId
+  );
+  return rows.map(({ purpose }) => purpose);
 }

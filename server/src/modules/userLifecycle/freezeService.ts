@@ -16,7 +16,7 @@ import { hashNewPin, verifyPinHash } from '../auth/pinHash.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
 import { cancelScheduledRaises } from '../dailyLimits/repository.js';
-import { findLatestCase } from '../kyc/repository.js';
+import { cancelPendingCases, findLatestCase } from '../kyc/repository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { getUser, updateUser } from '../users/repository.js';
@@ -41,6 +41,7 @@ async function freezeUser(
   const user = await updateUser(connection, lockedUser, { frozenAt: now });
   await revokeAccess(dependencies, connection, user, { reason: 'frozen' });
   await cancelScheduledRaises(connection, user.id, now);
+  await cancelPendingCases(connection, user.id, 'profileChange');
   await cancelUserRequests(connection, user.id);
   await recordActivity(connection, user.id, { type: 'frozen' }, now);
   await enqueueSms(connection, user, 'frozen', now);

@@ -13,7 +13,7 @@ interface SearchSheetProps<Item> {
   note?: string;
   /** `placeholder` is shown while this is undefined. */
   items: Item[] | undefined;
-  placeholder: ReactElement;
+  placeholder?: ReactElement;
   renderItem: (item: Item) => ReactElement;
   onSearchTextChange: (searchText: string) => void;
   onClose: () => void;
