@@ -8,7 +8,7 @@ import type { Sandbox } from '../sandbox/context.js';
 /** Adds an announcement, and a claim about the latest payment for the console's operator to answer. */
 export async function seedInbox({ dependencies }: Sandbox): Promise<void> {
   await publishAnnouncement(dependencies, {
-    titleJa: '1日の利用上限を設定できるようになりました',
+    titleJa: '1日の利用上限を設定できます',
     bodyJa:
       'お店でのお支払いと送金に、1日の上限を設定できます。\n「設定」の「利用上限と緊急停止」からお試しください。',
     titleEn: 'You can now set daily limits',

@@ -10,7 +10,12 @@ import {
 import { countResponses, runConcurrently } from '../support/concurrency.js';
 import { approveKycCase } from '../support/kyc.js';
 import { advanceClock, listLedgerEntries } from '../support/sandbox.js';
-import { generatePhone, startSignIn, WRONG_PIN } from '../support/signIn.js';
+import {
+  generatePhone,
+  getLatestCode,
+  startSignIn,
+  WRONG_PIN,
+} from '../support/signIn.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
   createHeldTransfer,
@@ -160,6 +165,38 @@ describe('the PIN from before a change', () => {
 
   it('is refused after a reset', async () => {
     await resetPin(user);
+
+    await postFreeze().expect(403);
+  });
+});
+
+describe('the number from before a change', () => {
+  beforeEach(async () => {
+    const phone = generatePhone();
+    await user.api.post('/me/phone-verifications').send({ phone }).expect(200);
+    const code = await getLatestCode(phone);
+    await user.api
+      .put('/me/phone')
+      .send({ phone, code, pin: user.pin })
+      .expect(200);
+  });
+
+  it('freezes together with the former PIN', async () => {
+    await changePin(user.pin, '500000');
+
+    await postFreeze().expect(204);
+  });
+
+  it('freezes its former owner although a new user has the same details', async () => {
+    await createUser({ phone: user.phone, kycStatus: 'pending' });
+
+    await postFreeze().expect(204);
+
+    await user.api.get('/me').expect(401);
+  });
+
+  it('is refused after seven days', async () => {
+    advanceClock(7 * DAY_MS);
 
     await postFreeze().expect(403);
   });

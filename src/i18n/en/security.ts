@@ -17,7 +17,7 @@ export const dailyLimits = {
   remove: 'Remove limit',
   lowerTitle: 'Set the limit to {{limit}}?',
   lowerMessage:
-    'It applies right away. Raising or removing it later takes your PIN and a 24-hour wait.',
+    'It applies right away. Raising or removing it later takes your PIN and a 24-hour wait. We announce that change, and a lower limit or a freeze cancels it.',
   lowerAction: 'Set limit',
   raiseTitle: '{{limit}} in 24 hours',
   raiseMessage:
@@ -80,7 +80,9 @@ export const freeze = {
   frozenTitle: 'Your account is frozen',
   frozenDescription:
     'To unfreeze it, sign in with your number and reset your PIN.',
-  carrierAdvice: 'Also ask your carrier to block the line and reissue the SIM.',
+  carrierAdvice:
+    'Also ask your carrier to block the line and reissue the SIM. If someone changed your number, contact support.',
+  resetNotice: 'Your account is frozen. Resetting your PIN unfreezes it.',
 };
 
 export const pinResetAlert = {

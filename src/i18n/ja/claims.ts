@@ -19,7 +19,7 @@ export const claims = {
   discardAction: '破棄する',
   freezeTitle: '先にアカウントを停止しますか？',
   freezeMessage:
-    '他の人に使われているおそれがあります。\n報告の送信と同時に、お支払いと送金を止めます。\n再開には本人確認が必要です。',
+    '不正利用のおそれがあります。\n報告の送信と同時に、\nお支払いと送金を止めます。\n再開には本人確認が必要です。',
   freezeAction: '報告して停止する',
   skipFreeze: '停止せずに続ける',
   detailTitle: '報告の内容',

@@ -8,7 +8,7 @@ export const dailyLimits = {
   types: { payment: 'お店でのお支払い', transfer: '送金' },
   none: '上限なし',
   usedToday: '本日 {{amount}}',
-  remaining: '本日はあと{{amount}}までご利用いただけます',
+  remaining: '本日の上限まで あと{{amount}}',
   exceeded: '1日の上限を超えています',
   scheduledChange: '{{time}} から{{limit}}になります',
   cancelChange: '変更を取り消す',
@@ -17,7 +17,7 @@ export const dailyLimits = {
   remove: '上限をなくす',
   lowerTitle: '上限を{{limit}}にしますか？',
   lowerMessage:
-    'すぐに適用されます。\nあとで引き上げたり、なくしたりするには、\nパスコードと24時間の待機が必要です。',
+    'すぐに適用されます。\n引き上げや解除にはパスコードが必要で、\nお知らせの24時間後に適用されます。\nその間に上限を下げるか、\n緊急停止すると、取り消されます。',
   lowerAction: '上限を設定する',
   raiseTitle: '24時間後に{{limit}}になります',
   raiseMessage:
@@ -61,7 +61,7 @@ export const freeze = {
     },
     recovery: {
       title: '再開には本人確認が必要',
-      description: 'マイナンバーカードなら、すぐに再開できます',
+      description: 'マイナンバーカードなら約1分です',
     },
   },
   action: 'アカウントを停止する',
@@ -74,13 +74,15 @@ export const freeze = {
   birthDateHint: '例: 19900405',
   pin: 'パスコード',
   formerCredentials:
-    '電話番号やパスコードを変更された場合も、7日以内なら変更前のもので停止できます。',
+    '電話番号やパスコードの変更から7日以内なら、変更前のものでも停止できます。',
   withoutPin: 'パスコードが分からない方はサポートへ',
   frozenTitle: 'アカウントを停止しました',
   frozenDescription:
     '再開するには、ご登録の番号でログインし、\nパスコードを再設定してください。',
   carrierAdvice:
-    '携帯電話会社にも連絡し、回線の停止とSIMの再発行を依頼してください。',
+    '携帯電話会社に、回線の停止とSIMの再発行をご依頼ください。電話番号を変更されてしまった方は、サポートへご連絡ください。',
+  resetNotice:
+    '緊急停止中です。パスコードを再設定すると、ご利用を再開できます。',
 };
 
 export const pinResetAlert = {

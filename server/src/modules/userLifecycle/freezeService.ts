@@ -25,6 +25,11 @@ import { revokeAccess } from './deviceAccess.js';
 
 type FreezeInput = Schemas['FreezeInput'];
 
+interface Candidate {
+  userId: string;
+  pinHash: string;
+}
+
 /** Hashed when there is no stored hash to verify, so that the refusal takes as long as for a wrong PIN. */
 const DUMMY_PIN = '280419';
 
@@ -81,7 +86,7 @@ async function listAcceptedPinHashes(
 async function listCandidates(
   { pool, clock }: Dependencies,
   { phone, birthDate }: FreezeInput
-): Promise<{ userId: string; pinHash: string }[]> {
+): Promise<Candidate[]> {
   const now = clock.now();
   const candidates = [];
   for (const userId of await listRecentPhoneOwnerIds(pool, phone, now)) {
@@ -95,34 +100,45 @@ async function listCandidates(
   return candidates;
 }
 
-/** Returns false if `input` matches no user. */
-async function freezeMatchingUser(
+/** Returns false if a reset replaced `pinHash` while it was being verified. */
+function freezeCandidate(
+  dependencies: Dependencies,
+  { userId, pinHash }: Candidate
+): Promise<boolean> {
+  return runWithUserLock(dependencies, userId, async (connection, user) => {
+    const now = dependencies.clock.now();
+    const pinHashes = await listAcceptedPinHashes(connection, user, now);
+    if (!pinHashes.includes(pinHash)) {
+      return false;
+    }
+    await freezeUser(dependencies, connection, user);
+    return true;
+  });
+}
+
+/**
+ * Returns how many users match `input`. It freezes them all, because a thief who has
+ * changed the number could sign up again with the former number and the owner's details.
+ */
+async function freezeMatchingUsers(
   dependencies: Dependencies,
   input: FreezeInput
-): Promise<boolean> {
-  const { config, clock } = dependencies;
+): Promise<number> {
+  const { config } = dependencies;
   const candidates = await listCandidates(dependencies, input);
   if (candidates.length === 0) {
     await hashNewPin(config, DUMMY_PIN);
   }
-  for (const { userId, pinHash } of candidates) {
-    if (await verifyPinHash(config, pinHash, input.pin)) {
-      return runWithUserLock(dependencies, userId, async (connection, user) => {
-        // A reset may have replaced the PIN while it was being verified.
-        const pinHashes = await listAcceptedPinHashes(
-          connection,
-          user,
-          clock.now()
-        );
-        if (!pinHashes.includes(pinHash)) {
-          return false;
-        }
-        await freezeUser(dependencies, connection, user);
-        return true;
-      });
+  let matchCount = 0;
+  for (const candidate of candidates) {
+    if (
+      (await verifyPinHash(config, candidate.pinHash, input.pin)) &&
+      (await freezeCandidate(dependencies, candidate))
+    ) {
+      matchCount++;
     }
   }
-  return false;
+  return matchCount;
 }
 
 /** Freezes a user without a session. A mismatch counts only toward these rate limits, never toward the PIN lock. */
@@ -143,7 +159,7 @@ export async function freezeUserByCredentials(
   for (const [limiter, key] of limits) {
     await limiter.countUse(key);
   }
-  if (!(await freezeMatchingUser(dependencies, input))) {
+  if ((await freezeMatchingUsers(dependencies, input)) === 0) {
     throw new ApiError(
       'FREEZE_DETAILS_MISMATCH',
       'phone, birthDate and pin match no user'

@@ -34,6 +34,8 @@ const EVENT_STYLES: Partial<Record<UserEvent['type'], IconTileProps>> = {
   transferReceived: { icon: ArrowDownLeftIcon, color: 'mint' },
   kycApproved: { icon: IdCardIcon, color: 'rose' },
   kycRejected: { icon: IdCardIcon, color: 'danger' },
+  profileReviewed: { icon: IdCardIcon, color: 'rose' },
+  deviceReviewed: { icon: IdCardIcon, color: 'rose' },
   accountLinked: { icon: LandmarkIcon, color: 'accent' },
   accountLinkFailed: { icon: LandmarkIcon, color: 'danger' },
   accountSuspended: { icon: LandmarkIcon, color: 'danger' },
