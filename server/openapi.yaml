@@ -1792,6 +1792,7 @@ components:
         status: { $ref: '#/components/schemas/KycStatus' }
         rejectReason: { type: string, nullable: true }
         applicant: { $ref: '#/components/schemas/Applicant' }
+        isFrozen: { type: boolean, description: Present if completing the reset lifts a freeze. }
     UserEvent:
       type: object
       additionalProperties: false

@@ -16,7 +16,7 @@ export async function startStack() {
   const outputLines = createInterface(server.stdout);
   const [addressLine] = await once(outputLines, 'line');
   outputLines.on('line', console.error);
-  const { apiUrl, sandboxUrl } = JSON.parse(addressLine);
+  const { apiUrl, consoleUrl, sandboxUrl } = JSON.parse(addressLine);
 
   const { preview } = await import('vite');
   const { createProxyOptions } = await import('../../dev/preview/proxy.mts');
@@ -33,6 +33,7 @@ export async function startStack() {
 
   return {
     apiUrl,
+    consoleUrl,
     sandboxUrl,
     previewUrl: previewServer.resolvedUrls.local[0],
     async stop() {

@@ -13,7 +13,7 @@ export const errors = {
   UNAUTHENTICATED: 'You were signed out. Please sign in again.',
   SESSION_EXPIRED: 'You were signed out after a period without use.',
   SESSION_REPLACED:
-    "You were signed out because another phone signed in. If that wasn't you, contact support.",
+    "You were signed out because another phone signed in. If that wasn't you, freeze your account from “Lost your phone?”",
   SESSION_FROZEN:
     'Your account is frozen. To unfreeze it, sign in and reset your PIN.',
   USER_SUSPENDED: 'Your account is suspended. Please contact support.',

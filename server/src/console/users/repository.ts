@@ -18,11 +18,12 @@ export interface UserSummary {
   fullName: string | null;
   deviceFirstSeenAt: Date | null;
   pinResetAt: Date | null;
+  frozenAt: Date | null;
   createdAt: Date;
 }
 
 const SELECT_USER_SUMMARY = `
-  SELECT id, status, phone, is_phone_verified AS isPhoneVerified, kyc_status AS kycStatus,
+  SELECT id, status, phone, is_phone_verified AS isPhoneVerified, kyc_status AS kycStatus, frozen_at AS frozenAt,
     device_first_seen_at AS deviceFirstSeenAt, pin_reset_at AS pinResetAt, created_at AS createdAt,
     active_session_id AS activeSessionId, frozen_at AS frozenAt,
     (SELECT full_name FROM kyc_cases WHERE user_id = users.id

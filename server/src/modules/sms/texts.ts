@@ -5,8 +5,8 @@ type Language = Schemas['Language'];
 /** A number may have changed hands, so a notice holds no name, amount or account. */
 export const SMS_TEXTS = {
   newSignIn: {
-    ja: '【Jikapay】新しくログインがありました。お心当たりがない場合は、すぐにサポートへご連絡ください。',
-    en: 'Jikapay: there was a new sign-in to your account. If it was not you, contact support now.',
+    ja: '【Jikapay】新しくログインがありました。お心当たりがない場合は、すぐにアプリから緊急停止してください。',
+    en: 'Jikapay: there was a new sign-in to your account. If it was not you, freeze your account in the app now.',
   },
   kycApproved: {
     ja: '【Jikapay】本人確認が完了しました。アプリを開いてお手続きをお進めください。',

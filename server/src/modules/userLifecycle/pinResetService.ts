@@ -65,12 +65,13 @@ export async function getPinReset(
   database: Queryable,
   session: Session
 ): Promise<PinReset> {
-  const method = getResetMethod(await getUser(database, session.userId));
+  const user = await getUser(database, session.userId);
   const kycCase = await findLatestSessionCase(database, session, 'pinReset');
   // A card's case has the registered kana, which this token must not read.
   const isTypedByCaller = kycCase?.method === 'photos';
   return {
-    method,
+    method: getResetMethod(user),
+    isFrozen: user.frozenAt ? true : undefined,
     ...serializeReviewState(kycCase),
     applicant:
       isTypedByCaller && kycCase.status === 'rejected'

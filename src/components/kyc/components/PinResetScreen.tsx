@@ -100,6 +100,9 @@ export function PinResetScreen({
         )
       }
     >
+      {query.data.isFrozen && (
+        <Notice tone="warning" message={t('freeze.resetNotice')} />
+      )}
       <KycStatusHeader status={status} rejectReason={rejectReason} />
       {status !== 'pending' && <KycRequirements />}
       <Notice message={t('pin.resetAfterReview')} />

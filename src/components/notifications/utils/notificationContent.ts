@@ -17,6 +17,8 @@ const EVENT_PATHS = {
   accountLinked: 'accounts',
   accountLinkFailed: 'accounts',
   accountSuspended: 'accounts',
+  limitRaiseScheduled: 'security',
+  pinResetRequested: 'pin-reset-request',
 };
 
 function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
@@ -38,21 +40,13 @@ export function createEventNotification(
     case 'accountLinked':
     case 'accountLinkFailed':
     case 'accountSuspended':
-      return {
-        id,
-        title: t(`notifications.titles.${type}`),
-        body: t(`notifications.bodies.${type}`),
-        url: createAppLink(EVENT_PATHS[type]),
-      };
     case 'limitRaiseScheduled':
     case 'pinResetRequested':
       return {
         id,
         title: t(`notifications.titles.${type}`),
         body: t(`notifications.bodies.${type}`),
-        url: createAppLink(
-          type === 'pinResetRequested' ? 'pin-reset-request' : 'security'
-        ),
+        url: createAppLink(EVENT_PATHS[type]),
       };
     default:
       return transaction
