@@ -30,7 +30,7 @@ CREATE TABLE card_evidence (
   case_id VARCHAR(36) PRIMARY KEY,
   -- JSON of the signed message, the certificate and the signature.
   encrypted_evidence BLOB NOT NULL,
-  FOREIGN KEY (case_id) REFERENCES kyc_cases (id)
+  FOREIGN KEY (case_id) REFERENCES kyc_cases (id) ON DELETE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
 -- The newest row of a user is the current declaration.

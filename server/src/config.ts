@@ -5,6 +5,10 @@ const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const secret = z.string().min(32);
+const encryptionKey = z
+  .hex()
+  .length(64)
+  .transform((key) => Buffer.from(key, 'hex'));
 const port = z.coerce.number().int().min(0).max(65_535);
 const positiveInteger = z.coerce.number().int().positive();
 const proxyCount = z.coerce.number().int().nonnegative();
@@ -35,12 +39,12 @@ const configSchema = z.object({
   DATABASE_POOL_SIZE: positiveInteger.default(32),
   DATABASE_TIMEOUT_MS: positiveInteger.default(5000),
 
-  ENCRYPTION_KEY: z
-    .hex()
-    .length(64)
-    .transform((key) => Buffer.from(key, 'hex')),
+  ENCRYPTION_KEY: encryptionKey,
+  ENCRYPTION_KEY_SECONDARY: encryptionKey.optional(),
   HMAC_KEY: secret,
+  HMAC_KEY_SECONDARY: secret.optional(),
   PIN_HASH_SECRET: secret,
+  PIN_HASH_SECRET_SECONDARY: secret.optional(),
 
   BANK_GATEWAY_URL: httpUrl,
   BANK_GATEWAY_API_KEY: z.string().min(1),

@@ -38,7 +38,7 @@ export async function getLinkedAccountKey(
   }
   const account = await getAccount(pool, accountId);
   const accountNumber = decryptData(
-    config.ENCRYPTION_KEY,
+    config,
     account.encryptedAccountNumber
   ).toString();
   return getAccountKey({ ...account, accountNumber });

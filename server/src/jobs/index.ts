@@ -4,6 +4,7 @@ import { expireHolds } from './holdExpiry.js';
 import { runOutboxTasks } from './outbox.js';
 import { purgeExpiredRows } from './purge.js';
 import { reconcileDueTransactions } from './reconciler.js';
+import { eraseExpiredUsers } from './retention.js';
 import type { Job } from './scheduler.js';
 
 // Each gateway has its own jobs, so that one that hangs delays only its own batches.
@@ -29,4 +30,5 @@ export const JOBS: Job[] = [
   { name: 'accountLinks', intervalMs: SECOND_MS, run: refreshPendingLinks },
   ...OUTBOX_JOBS,
   { name: 'purge', intervalMs: MINUTE_MS, run: purgeExpiredRows },
+  { name: 'retention', intervalMs: MINUTE_MS, run: eraseExpiredUsers },
 ];

@@ -1,6 +1,7 @@
 import { doubleCsrf } from 'csrf-csrf';
 import type { RequestHandler } from 'express';
 import type { Config } from '../config.js';
+import { listHmacKeys } from '../crypto.js';
 import { getCookieName } from './cookies.js';
 import { getText } from './input.js';
 import { getSessionToken } from './session.js';
@@ -13,7 +14,7 @@ export function createCsrfProtection(
 ): RequestHandler {
   return doubleCsrf({
     cookieName: getCookieName(site, 'csrf'),
-    getSecret: () => config.HMAC_KEY,
+    getSecret: () => listHmacKeys(config),
     getSessionIdentifier: getSessionToken,
     getCsrfTokenFromRequest: (request) => getText(request.body, 'csrfToken'),
   }).doubleCsrfProtection;

@@ -2,6 +2,7 @@ import cookieParser from 'cookie-parser';
 import express, { Router } from 'express';
 import helmet from 'helmet';
 import type { Config } from '../config.js';
+import { listHmacKeys } from '../crypto.js';
 import { createNotFoundError } from '../errors.js';
 import { disableCaching } from '../http/cacheControl.js';
 import { MAX_BODY_BYTES } from '../http/requestValidator.js';
@@ -41,7 +42,7 @@ export function createSiteRouter(
     router.use('/assets', express.static(assetDirectory));
   }
   router.use(disableCaching);
-  router.use(cookieParser(config.HMAC_KEY));
+  router.use(cookieParser(listHmacKeys(config)));
   router.use(express.urlencoded({ limit: MAX_BODY_BYTES }));
   router.use(createCsrfProtection(config, site));
   router.use(pageRouter);

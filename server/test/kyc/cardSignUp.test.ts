@@ -57,10 +57,7 @@ describe('a sign-up by card', () => {
       'SELECT encrypted_evidence AS evidence FROM card_evidence WHERE case_id = ?',
       body.id
     );
-    const json = decryptData(
-      server.dependencies.config.ENCRYPTION_KEY,
-      evidence
-    );
+    const json = decryptData(server.dependencies.config, evidence);
     expect(JSON.parse(json.toString())).toMatchObject(proof);
   });
 

@@ -140,8 +140,8 @@ describe('a stored image', () => {
   }
 
   function readMetadata(storedImage: Buffer) {
-    const { ENCRYPTION_KEY } = server.dependencies.config;
-    return sharp(decryptData(ENCRYPTION_KEY, storedImage)).metadata();
+    const { config } = server.dependencies;
+    return sharp(decryptData(config, storedImage)).metadata();
   }
 
   it('is unreadable without the encryption key', async () => {

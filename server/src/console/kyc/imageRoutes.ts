@@ -25,7 +25,7 @@ export function addKycImageRoutes(
       action: 'viewKycImage',
       targetId: id,
       detail: image.kind,
-      execute: async () => decryptData(config.ENCRYPTION_KEY, encryptedJpeg),
+      execute: async () => decryptData(config, encryptedJpeg),
     });
     response.type('jpeg').send(jpeg);
   });

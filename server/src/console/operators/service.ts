@@ -18,7 +18,7 @@ export async function createOperator(
     id: generateId(),
     username,
     passwordHash: await hashPassword(password),
-    encryptedTotpSecret: encryptData(config.ENCRYPTION_KEY, totpSecret),
+    encryptedTotpSecret: encryptData(config, totpSecret),
     createdAt: clock.now(),
   };
   return runInTransaction(pool, async (connection) => {

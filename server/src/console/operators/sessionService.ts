@@ -40,7 +40,7 @@ async function verifyCredentials(
     return undefined;
   }
   const totpSecret = decryptData(
-    config.ENCRYPTION_KEY,
+    config,
     operator.encryptedTotpSecret
   ).toString();
   const totpStep = findTotpStep(totpSecret, code);

@@ -60,6 +60,17 @@ export async function markLinkChecked(
   );
 }
 
+export async function deleteUserLinks(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM account_links WHERE user_id = ?',
+    [userId]
+  );
+}
+
 export async function insertLink(
   connection: Connection,
   link: AccountLink

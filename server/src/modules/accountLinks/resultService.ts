@@ -112,7 +112,7 @@ async function applyConsent(
     isDefault:
       account.isDefault || !accounts.some(({ isDefault }) => isDefault),
     paymentLimitYen: consent.paymentLimitYen,
-    encryptedBankToken: encryptData(config.ENCRYPTION_KEY, consent.bankToken),
+    encryptedBankToken: encryptData(config, consent.bankToken),
     linkedAt: now,
   });
   await updateLinkStatus(connection, link.id, 'linked');

@@ -3,7 +3,9 @@ import {
   computeHmac,
   decryptData,
   encryptData,
+  findByHmac,
   generateId,
+  listHmacs,
 } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -12,6 +14,7 @@ import { LIMITS } from '../../limits.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import { getUserAccount } from '../accounts/access.js';
+import { formatFingerprintText } from '../accounts/fingerprint.js';
 import {
   findRemovedAccount,
   insertAccount,
@@ -65,14 +68,11 @@ async function reserveAccountSlot(
   userId: string,
   { accountNumber, ...bankAccount }: BankAccount
 ): Promise<string> {
-  const { bankCode, branchCode, accountType } = bankAccount;
-  const fingerprint = computeHmac(
-    config.HMAC_KEY,
-    [bankCode, branchCode, accountType, accountNumber].join()
-  );
+  const fingerprintText = formatFingerprintText(bankAccount, accountNumber);
+  const fingerprints = listHmacs(config, fingerprintText);
   const accounts = await listAccounts(connection, userId);
-  const existingAccount = accounts.find(
-    (account) => account.fingerprint === fingerprint
+  const existingAccount = accounts.find((account) =>
+    fingerprints.includes(account.fingerprint)
   );
   if (existingAccount?.status === 'active') {
     throw new ApiError(
@@ -97,10 +97,8 @@ async function reserveAccountSlot(
   }
   const sortOrder = (accounts.at(-1)?.sortOrder ?? -1) + 1;
   // The account keeps its id, and with it its earlier transactions.
-  const removedAccount = await findRemovedAccount(
-    connection,
-    userId,
-    fingerprint
+  const removedAccount = await findByHmac(config, fingerprintText, (hmac) =>
+    findRemovedAccount(connection, userId, hmac)
   );
   if (removedAccount) {
     await updateAccount(connection, removedAccount, {
@@ -115,9 +113,9 @@ async function reserveAccountSlot(
     ...bankAccount,
     id,
     userId,
-    fingerprint,
+    fingerprint: computeHmac(config.HMAC_KEY, fingerprintText),
     accountNumberLast4: accountNumber.slice(-4),
-    encryptedAccountNumber: encryptData(config.ENCRYPTION_KEY, accountNumber),
+    encryptedAccountNumber: encryptData(config, accountNumber),
     sortOrder,
   });
   return id;
@@ -177,7 +175,7 @@ export async function relinkAccount(
     accountId
   );
   const accountNumber = decryptData(
-    dependencies.config.ENCRYPTION_KEY,
+    dependencies.config,
     account.encryptedAccountNumber
   ).toString();
   return startLink(dependencies, session, { ...account, accountNumber });

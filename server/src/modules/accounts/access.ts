@@ -30,8 +30,5 @@ export function decryptBankToken(config: Config, account: Account): string {
   if (!account.encryptedBankToken) {
     throw new Error(`Account ${account.id} has no bank token`);
   }
-  return decryptData(
-    config.ENCRYPTION_KEY,
-    account.encryptedBankToken
-  ).toString();
+  return decryptData(config, account.encryptedBankToken).toString();
 }

@@ -101,6 +101,29 @@ export async function insertAccount(
   );
 }
 
+export async function deleteUserAccounts(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM linked_accounts WHERE user_id = ?',
+    [userId]
+  );
+}
+
+export async function updateFingerprint(
+  database: Queryable,
+  accountId: string,
+  fingerprint: string
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE linked_accounts SET fingerprint = ? WHERE id = ?',
+    [fingerprint, accountId]
+  );
+}
+
 /** Writes every mutable column, so `currentAccount` must have been read under the user lock. */
 export async function updateAccount(
   connection: Connection,

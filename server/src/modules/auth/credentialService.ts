@@ -1,3 +1,4 @@
+import type { Config } from '../../config.js';
 import { computeHash } from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
 import { catchRefusal } from '../../db/transaction.js';
@@ -13,18 +14,23 @@ import {
   findLockoutError,
   type PinCounter,
 } from './lockout.js';
-import { hashNewPin, verifyPinHash } from './pinHash.js';
+import {
+  hashNewPin,
+  listCandidateSecrets,
+  renewPinHash,
+  verifyPinHash,
+} from './pinHash.js';
 import type { Session } from './sessionRepository.js';
 import { runWithSessionUser } from './sessionService.js';
 
 /** Sign-in attempts have their own counter, so that they cannot lock the signed-in device. */
 type PinScope = 'session' | 'signIn';
 
-/** The credential is correct if `hash` equals the user's stored hash of that type. */
-export interface HashedCredential {
-  type: 'pin' | 'biometricSecret';
-  hash: string | undefined;
-}
+export type HashedCredential =
+  | { type: 'biometricSecret'; hash: string }
+  /** `hash` is the stored hash that the PIN matched, and `renewedHash` is the one to store. */
+  | { type: 'pin'; hash: string; renewedHash: string }
+  | { type: 'wrongPin' };
 
 interface CredentialCheck {
   credential: HashedCredential;
@@ -64,6 +70,22 @@ export function hashUserPin(
   return userQueue.runTask(userId, () => hashNewPin(config, newPin));
 }
 
+async function hashPin(
+  config: Config,
+  hash: string | null,
+  pin: string
+): Promise<HashedCredential> {
+  if (hash && listCandidateSecrets(config, hash).length === 0) {
+    throw new ApiError(
+      'PIN_RESET_REQUIRED',
+      "The secret of the PIN's hash has been removed"
+    );
+  }
+  return hash && (await verifyPinHash(config, hash, pin))
+    ? { type: 'pin', hash, renewedHash: await renewPinHash(config, hash, pin) }
+    : { type: 'wrongPin' };
+}
+
 /** A PIN takes about 20 ms, so call this outside any database transaction. */
 export async function hashCredential(
   { config, userQueue }: Dependencies,
@@ -74,12 +96,7 @@ export async function hashCredential(
     return { type: 'biometricSecret', hash: computeHash(biometricSecret) };
   }
   if (pin && !biometricSecret) {
-    const isMatch =
-      pinHash !== null &&
-      (await userQueue.runTask(userId, () =>
-        verifyPinHash(config, pinHash, pin)
-      ));
-    return { type: 'pin', hash: isMatch ? pinHash : undefined };
+    return userQueue.runTask(userId, () => hashPin(config, pinHash, pin));
   }
   throw new ApiError(
     'CREDENTIAL_REQUIRED',
@@ -111,15 +128,25 @@ async function checkCredential(
         );
   }
 
-  if (credential.hash !== lockedUser.pinHash) {
+  const { pinHash } = lockedUser;
+  if (
+    credential.type === 'wrongPin' ||
+    (pinHash !== credential.hash && pinHash !== credential.renewedHash)
+  ) {
     const nextCounter = countFailure(counter, now);
     await updatePinCounter(connection, lockedUser, scope, nextCounter);
     return createWrongPinError(nextCounter, now);
   }
 
+  const user =
+    pinHash === credential.renewedHash
+      ? lockedUser
+      : await updateUser(connection, lockedUser, {
+          pinHash: credential.renewedHash,
+        });
   return counter.failureCount === 0
-    ? lockedUser
-    : updatePinCounter(connection, lockedUser, scope, {
+    ? user
+    : updatePinCounter(connection, user, scope, {
         failureCount: 0,
         lockedUntil: null,
       });

@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Config } from '../../config.js';
+import { computeHash, computeHmac } from '../../crypto.js';
 import { ApiError, createUnavailableError } from '../../errors.js';
 
 /** The OWASP minimum for argon2id, which is the library's default algorithm. */
@@ -33,6 +34,27 @@ function isWeakPin(pin: string): boolean {
   );
 }
 
+/** A stored hash ends with this, which identifies its secret. A hash from schema 8 has no suffix. */
+export function getSecretSuffix(secret: string): string {
+  return `#${computeHmac(secret, 'suffix').slice(0, 8)}`;
+}
+
+async function computePinHash(
+  { PIN_HASH_SECRET }: Config,
+  pin: string,
+  salt?: Buffer
+): Promise<string> {
+  const options = {
+    ...ARGON2_OPTIONS,
+    secret: Buffer.from(PIN_HASH_SECRET),
+    salt,
+  };
+  return (
+    (await enqueueHash(() => hash(pin, options))) +
+    getSecretSuffix(PIN_HASH_SECRET)
+  );
+}
+
 export async function hashNewPin(config: Config, pin: string): Promise<string> {
   if (isWeakPin(pin)) {
     throw new ApiError(
@@ -40,8 +62,20 @@ export async function hashNewPin(config: Config, pin: string): Promise<string> {
       'The PIN must not be one repeated digit or consecutive digits'
     );
   }
-  const secret = Buffer.from(config.PIN_HASH_SECRET);
-  return enqueueHash(() => hash(pin, { ...ARGON2_OPTIONS, secret }));
+  return computePinHash(config, pin);
+}
+
+/** Lists the configured secrets that `pinHash` may have been made with. */
+export function listCandidateSecrets(
+  config: Config,
+  pinHash: string
+): string[] {
+  return [config.PIN_HASH_SECRET, config.PIN_HASH_SECRET_SECONDARY]
+    .filter((secret) => secret !== undefined)
+    .filter(
+      (secret) =>
+        !pinHash.includes('#') || pinHash.endsWith(getSecretSuffix(secret))
+    );
 }
 
 export async function verifyPinHash(
@@ -49,6 +83,28 @@ export async function verifyPinHash(
   pinHash: string,
   pin: string
 ): Promise<boolean> {
-  const secret = Buffer.from(config.PIN_HASH_SECRET);
-  return enqueueHash(() => verify(pinHash, pin, { secret }));
+  const argon2Hash = pinHash.replace(/#.*/, '');
+  for (const secret of listCandidateSecrets(config, pinHash)) {
+    if (
+      await enqueueHash(() =>
+        verify(argon2Hash, pin, { secret: Buffer.from(secret) })
+      )
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns the hash of a verified `pin` under the primary secret, which usually is `pinHash`. */
+export async function renewPinHash(
+  config: Config,
+  pinHash: string,
+  pin: string
+): Promise<string> {
+  if (pinHash.endsWith(getSecretSuffix(config.PIN_HASH_SECRET))) {
+    return pinHash;
+  }
+  // The salt is derived, so that concurrent requests arrive at the same hash.
+  return computePinHash(config, pin, Buffer.from(computeHash(pinHash), 'hex'));
 }

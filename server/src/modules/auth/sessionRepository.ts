@@ -144,6 +144,15 @@ export async function clearDeviceFirstSeenAt(
   );
 }
 
+export async function deleteUserDevices(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(connection, 'DELETE FROM devices WHERE user_id = ?', [
+    userId,
+  ]);
+}
+
 export function getDevice(
   database: Queryable,
   { userId, deviceId }: Session

@@ -45,6 +45,17 @@ export async function saveDailyLimit(
   );
 }
 
+export async function deleteDailyLimits(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM daily_limits WHERE user_id = ?',
+    [userId]
+  );
+}
+
 export async function cancelScheduledRaises(
   connection: Connection,
   userId: string,

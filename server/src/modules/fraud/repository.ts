@@ -1,4 +1,5 @@
 import {
+  executeListStatement,
   executeStatement,
   selectRequiredRow,
   type Connection,
@@ -42,6 +43,17 @@ export function getRecentActivity(
      LEFT JOIN transfers ON transfers.transaction_id = transactions.id
      WHERE user_id = ? AND created_at > ? AND status <> 'failed'`,
     [countsSince, countsSince, userId, sumsSince]
+  );
+}
+
+export async function deleteFraudFlags(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM fraud_flags WHERE transaction_id IN (?)',
+    [transactionIds]
   );
 }
 

@@ -67,7 +67,7 @@ export async function startRequest(
     const encryptedResponse = await findEncryptedResponse(pool, identity);
     if (encryptedResponse) {
       const response = JSON.parse(
-        decryptData(config.ENCRYPTION_KEY, encryptedResponse).toString()
+        decryptData(config, encryptedResponse).toString()
       ) as StoredResponse;
       return (await hasVerifiedToken(dependencies, response))
         ? undefined
@@ -92,7 +92,7 @@ export function finishRequest(
   return updateResponse(
     pool,
     identity,
-    encryptData(config.ENCRYPTION_KEY, JSON.stringify(response)),
+    encryptData(config, JSON.stringify(response)),
     addMilliseconds(clock.now(), getLifetimeMs(response))
   );
 }

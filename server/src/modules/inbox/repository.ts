@@ -3,6 +3,7 @@ import {
   executeStatement,
   selectRow,
   selectRows,
+  type Connection,
   type Queryable,
 } from '../../db/queries.js';
 import { SELECT_USER_EVENT, type UserEvent } from '../events/repository.js';
@@ -57,6 +58,17 @@ export async function getReadMarks(
     [userId]
   );
   return marks ?? { eventId: 0, announcementId: 0 };
+}
+
+export async function deleteReadMarks(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM inbox_read_marks WHERE user_id = ?',
+    [userId]
+  );
 }
 
 /** A mark never moves back. */

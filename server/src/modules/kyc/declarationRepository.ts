@@ -65,6 +65,17 @@ export async function insertDeclaration(
   );
 }
 
+export async function deleteDeclarations(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM declarations WHERE user_id = ?',
+    [userId]
+  );
+}
+
 export async function retainDeclarations(
   connection: Connection,
   userId: string,

@@ -207,6 +207,18 @@ export async function cancelExpiredPinResets(
   );
 }
 
+/** The cases' images, evidence and objections are deleted by cascade. */
+export async function deleteKycCases(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'DELETE FROM kyc_cases WHERE user_id = ?',
+    [userId]
+  );
+}
+
 /** Also takes the user's pending cases out of the review queue. */
 export async function retainKycCases(
   connection: Connection,

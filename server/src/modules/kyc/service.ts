@@ -64,12 +64,7 @@ async function storeEvidence(
   { images, cardEvidence }: KycSubmission
 ): Promise<void> {
   for (const { kind, jpeg } of images) {
-    await insertKycImage(
-      connection,
-      caseId,
-      kind,
-      encryptData(config.ENCRYPTION_KEY, jpeg)
-    );
+    await insertKycImage(connection, caseId, kind, encryptData(config, jpeg));
   }
   if (cardEvidence) {
     if (!(await deleteChallenge(connection, cardEvidence.challengeId))) {
@@ -78,7 +73,7 @@ async function storeEvidence(
     await insertCardEvidence(
       connection,
       caseId,
-      encryptData(config.ENCRYPTION_KEY, JSON.stringify(cardEvidence))
+      encryptData(config, JSON.stringify(cardEvidence))
     );
   }
 }

@@ -1,4 +1,5 @@
 import {
+  executeListStatement,
   executeStatement,
   selectRequiredRow,
   type Connection,
@@ -37,6 +38,28 @@ export async function insertRefund(
     connection,
     'INSERT INTO refunds (transaction_id, payment_id, idempotency_key) VALUES (?, ?, ?)',
     [id, details.paymentId, details.idempotencyKey]
+  );
+}
+
+export async function deleteRefunds(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM refunds WHERE transaction_id IN (?)',
+    [transactionIds]
+  );
+}
+
+export async function deletePayments(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM payments WHERE transaction_id IN (?)',
+    [transactionIds]
   );
 }
 

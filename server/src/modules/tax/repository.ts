@@ -1,5 +1,6 @@
 import { deleteInBatches } from '../../db/purge.js';
 import {
+  executeListStatement,
   executeStatement,
   selectRow,
   selectRows,
@@ -38,6 +39,17 @@ export async function findLastTaxAccountId(
     [userId]
   );
   return row?.accountId;
+}
+
+export async function deleteTaxPayments(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM tax_payments WHERE transaction_id IN (?)',
+    [transactionIds]
+  );
 }
 
 export async function insertTaxPayment(

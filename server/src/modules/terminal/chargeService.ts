@@ -1,4 +1,4 @@
-import { computeHmac } from '../../crypto.js';
+import { findByHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { normalizeDigits } from '../../text/digits.js';
@@ -40,9 +40,8 @@ async function lookUpPresentCode(
   if (merchant.chargesBlockedUntil && merchant.chargesBlockedUntil > now) {
     throw createChargesBlockedError(merchant.chargesBlockedUntil, now);
   }
-  const code = await findPresentCodeByTokenHash(
-    pool,
-    computeHmac(config.HMAC_KEY, token)
+  const code = await findByHmac(config, token, (hmac) =>
+    findPresentCodeByTokenHash(pool, hmac)
   );
   // Concurrent requests all read `merchant` before the block, so a known token checks the count too.
   const limiter = rateLimiters.unknownPresentCodesPerMerchant;

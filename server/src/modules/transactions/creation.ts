@@ -7,7 +7,8 @@ import type {
 import type { User } from '../../types/user.js';
 import type { Account } from '../accounts/repository.js';
 import { getRetentionEnd } from '../users/service.js';
-import { insertTransaction, retainTransactions } from './repository.js';
+import { insertTransaction } from './repository.js';
+import { retainTransactions } from './retentionRepository.js';
 
 const TRANSACTION_NUMBER_LENGTH = 12;
 const MAX_NUMBER_ATTEMPT_COUNT = 5;

@@ -7,7 +7,6 @@ import { getIsoTimestampSql } from '../../db/json.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
   executeListStatement,
-  executeStatement,
   insertUnlessDuplicate,
   selectRequiredRow,
   selectRow,
@@ -186,16 +185,4 @@ export async function updateStatus(
     ]
   );
   return rowCount === 1;
-}
-
-export async function retainTransactions(
-  connection: Connection,
-  userId: string,
-  retainUntil: Date
-): Promise<void> {
-  await executeStatement(
-    connection,
-    'UPDATE transactions SET retain_until = ? WHERE user_id = ? AND retain_until IS NULL',
-    [retainUntil, userId]
-  );
 }

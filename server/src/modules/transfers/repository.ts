@@ -1,4 +1,5 @@
 import {
+  executeListStatement,
   executeStatement,
   selectRequiredRow,
   selectRow,
@@ -60,6 +61,28 @@ export function findLastTransfer(
      WHERE destination_hash = ? AND resolved_name = ? AND status = 'completed'
      ORDER BY transaction_id DESC LIMIT 1`,
     [destinationHash, resolvedName]
+  );
+}
+
+export async function deleteTransfers(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM transfers WHERE transaction_id IN (?)',
+    [transactionIds]
+  );
+}
+
+export async function deleteIncomingTransfers(
+  connection: Connection,
+  transactionIds: string[]
+): Promise<void> {
+  await executeListStatement(
+    connection,
+    'DELETE FROM incoming_transfers WHERE transaction_id IN (?)',
+    [transactionIds]
   );
 }
 

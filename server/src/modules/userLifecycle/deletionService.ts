@@ -8,13 +8,11 @@ import { runWithCredential } from '../auth/credentialService.js';
 import type { RevokeReason, Session } from '../auth/sessionRepository.js';
 import { retainDeclarations } from '../kyc/declarationRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
-import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
+import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
 import { eraseMemos } from '../transactions/memoRepository.js';
-import {
-  hasPendingTransactions,
-  retainTransactions,
-} from '../transactions/repository.js';
+import { hasPendingTransactions } from '../transactions/repository.js';
+import { retainTransactions } from '../transactions/retentionRepository.js';
 import { deleteUserPayees } from '../transfers/payeeRepository.js';
 import { updateUser } from '../users/repository.js';
 import { getRetentionEnd } from '../users/service.js';

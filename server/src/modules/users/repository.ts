@@ -52,6 +52,27 @@ export function lockUserBySignInPhone(
   );
 }
 
+export async function countPinsWithoutSuffix(
+  database: Queryable,
+  hashSuffix: string
+): Promise<number> {
+  const { rowCount } = await selectRequiredRow<{ rowCount: number }>(
+    database,
+    'SELECT COUNT(*) AS rowCount FROM users WHERE pin_hash NOT LIKE ?',
+    [`%${hashSuffix}`]
+  );
+  return rowCount;
+}
+
+export async function deleteUserRow(
+  connection: Connection,
+  userId: string
+): Promise<void> {
+  await executeStatement(connection, 'DELETE FROM users WHERE id = ?', [
+    userId,
+  ]);
+}
+
 export async function insertUser(
   database: Queryable,
   user: Pick<User, 'id' | 'phone' | 'language' | 'createdAt'>

@@ -6,7 +6,7 @@ import { addYears } from '../../time.js';
 import type { User } from '../../types/user.js';
 import { insertUser, lockUser } from './repository.js';
 
-const RETENTION_YEAR_COUNT = 7;
+export const RETENTION_YEAR_COUNT = 7;
 
 export type UserLockCallback<Result> = (
   connection: Connection,

@@ -1,4 +1,9 @@
-import { computeHmac, generateDigits } from '../../crypto.js';
+import {
+  computeHmac,
+  findByHmac,
+  generateDigits,
+  listHmacs,
+} from '../../crypto.js';
 import type { Connection } from '../../db/queries.js';
 import type { RateLimiter } from '../../db/RateLimiter.js';
 import { runInTransaction } from '../../db/transaction.js';
@@ -67,7 +72,9 @@ export async function sendVerificationCode(
 ): Promise<Schemas['VerificationChallenge']> {
   const now = clock.now();
   const subjectHash = computeHmac(config.HMAC_KEY, subject);
-  const previousCode = await findCode(pool, subjectHash);
+  const previousCode = await findByHmac(config, subject, (hmac) =>
+    findCode(pool, hmac)
+  );
   if (previousCode && now < addMilliseconds(previousCode.sentAt, COOLDOWN_MS)) {
     throw createCooldownError(previousCode.sentAt, now);
   }
@@ -122,8 +129,9 @@ export async function consumeVerificationCode(
   connection: Connection,
   { subject, code }: { subject: string; code: string }
 ): Promise<ApiError | undefined> {
-  const subjectHash = computeHmac(config.HMAC_KEY, subject);
-  const storedCode = await lockCode(connection, subjectHash);
+  const storedCode = await findByHmac(config, subject, (hmac) =>
+    lockCode(connection, hmac)
+  );
   if (
     !storedCode ||
     clock.now() >= addMilliseconds(storedCode.sentAt, CODE_LIFETIME_MS)
@@ -137,11 +145,10 @@ export async function consumeVerificationCode(
   if (storedCode.failureCount >= MAX_ATTEMPT_COUNT) {
     return createWrongCodeError(storedCode.failureCount);
   }
-  const codeHash = computeHmac(
-    config.HMAC_KEY,
-    subjectHash + normalizeDigits(code)
-  );
-  if (storedCode.codeHash !== codeHash) {
+  const { subjectHash, codeHash } = storedCode;
+  if (
+    !listHmacs(config, subjectHash + normalizeDigits(code)).includes(codeHash)
+  ) {
     await countCodeFailure(connection, subjectHash);
     return createWrongCodeError(storedCode.failureCount + 1);
   }
