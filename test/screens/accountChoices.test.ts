@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { createAccount } from '../../dev/api/factories';
 import { getById } from '../../dev/api/state';
 import {

@@ -21,7 +21,7 @@ import {
 } from '../support/signIn.js';
 import { selectStoredRows } from '../support/storedRows.js';
 import { useTestServer } from '../support/testServer.js';
-import { WRITE_CASES } from './writeCases.js';
+import { WRITE_CASES } from './writeCases/index.js';
 
 useTestServer();
 
