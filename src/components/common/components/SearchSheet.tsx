@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { AppText, EmptyState, SearchField, SearchIcon, Sheet } from '../../ui';
+import {
+  AppText,
+  EmptyState,
+  SearchField,
+  SearchIllustration,
+  Sheet,
+} from '../../ui';
 
 interface SearchSheetProps<Item> {
   title: string;
@@ -55,7 +61,7 @@ export function SearchSheet<Item>({
         ListEmptyComponent={
           items ? (
             <EmptyState
-              icon={SearchIcon}
+              illustration={<SearchIllustration />}
               title={t('common.noMatches')}
               description={t('common.noMatchesDescription')}
             />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { colors, sizes } from '../../../theme';
 import type { PaymentRequest } from '../../../types/api';
-import { getAccountName } from '../../../utils/formatAccounts';
+import { getAccountLabel } from '../../../utils/formatAccounts';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
@@ -35,7 +35,7 @@ export function RequestItem({
         receivedCount: countReceivedShares(split, shares),
         shareCount: split.participantCount - 1,
       })
-    : account && getAccountName(account);
+    : account && getAccountLabel(account);
   const expiry = t('receive.validUntil', {
     time: formatRelativeTime(t, expiresAt),
   });
