@@ -1,20 +1,19 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconComponent } from './icons';
 
-/** An empty list has an illustration. An error or a request has an icon. */
-type Graphic =
-  | { illustration: ReactElement; icon?: undefined }
-  | { icon: IconComponent; illustration?: undefined };
-
-type EmptyStateProps = Graphic & {
+interface EmptyStateProps {
+  /** For an empty list. */
+  illustration?: ReactNode;
+  /** For an error or a request. */
+  icon?: IconComponent;
   title: string;
   description?: string;
   action?: ComponentProps<typeof Button>;
-};
+}
 
 export function EmptyState({
   illustration,

@@ -47,9 +47,11 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     backgroundColor: colors.surface,
+    borderColor: colors.divider,
     borderRadius: radii.control,
+    borderWidth: 1,
     flexDirection: 'row',
-    padding: spacing.xs,
+    padding: 3,
   },
   segment: {
     borderRadius: radii.badge,

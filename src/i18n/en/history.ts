@@ -24,6 +24,7 @@ export const history = {
   spent: 'Spent',
   spentIn: 'Spent in {{month}}',
   asOf: 'As of {{time}}',
+  reloadTotals: 'Reload totals',
   totalUnavailable: "The total couldn't be loaded",
   received: 'Received',
   emptyTitle: 'No transactions yet',

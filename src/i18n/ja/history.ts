@@ -24,6 +24,7 @@ export const history = {
   spent: '支出',
   spentIn: '{{month}}の支出',
   asOf: '{{time}} 時点',
+  reloadTotals: '合計を再読み込み',
   totalUnavailable: '合計を取得できませんでした',
   received: '受取',
   emptyTitle: 'まだ取引はありません',
@@ -32,7 +33,8 @@ export const history = {
   noMatchDescription: '言葉や条件を変えてお試しください',
   export: {
     title: 'CSVで書き出す',
-    description: '口座の入出金を1件ずつ書き出します。Excelでそのまま開けます。',
+    description:
+      '口座の入出金を1件ずつ書き出します。\nExcelでそのまま開けます。',
     period: '期間',
     dates: { from: '開始日', to: '終了日' },
     invalidDate: '20260401 のように年月日を入力してください',
@@ -53,7 +55,7 @@ export const history = {
       transfer: 'Jikapay 送金の控え',
       incomingTransfer: 'Jikapay 受け取りの控え',
     },
-    disclaimer: 'この控えはお取引の記録であり、領収書ではありません。',
+    disclaimer: 'この控えは、領収書ではありません。',
   },
   copyNumber: '取引番号 {{number}} をコピー',
   copied: 'コピーしました',

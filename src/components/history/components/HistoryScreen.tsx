@@ -30,6 +30,7 @@ export function HistoryScreen(): ReactElement {
   const [filter, setFilter] = useHistoryFilter(searchText);
   const [openSheet, setOpenSheet] = useState<'export' | 'filter'>();
   const isSearching = searchText !== undefined;
+  const hasChart = !isSearching && !filter.status;
 
   function clearFilter(): void {
     setFilter({});
@@ -83,15 +84,13 @@ export function HistoryScreen(): ReactElement {
         filter={filter}
         header={
           <>
-            {!isSearching && (
-              <SpendingChart filter={filter} onChange={setFilter} />
-            )}
+            {hasChart && <SpendingChart filter={filter} onChange={setFilter} />}
             <FilterChips filter={filter} onChange={setFilter} />
           </>
         }
         emptyState={
           <EmptyState
-            illustration={<SearchIllustration />}
+            illustration={!hasChart && <SearchIllustration />}
             title={t('history.noMatchTitle')}
             description={t('history.noMatchDescription')}
             action={{ label: t('history.clearFilter'), onPress: clearFilter }}

@@ -37,6 +37,7 @@ export function ReceiptScreen({
 
   return (
     <Screen
+      isCentered
       header={
         <TitleBar
           title={texts?.title ?? t('history.receipt.title')}

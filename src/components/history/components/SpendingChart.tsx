@@ -5,6 +5,7 @@ import { useToday } from '../../../hooks/useToday';
 import { colors, radii, spacing } from '../../../theme';
 import { formatMonth, getJapanMonth } from '../../../utils/formatDates';
 import { SpentAmount } from '../../common';
+import { TextButton } from '../../ui';
 import { useMonthlyTotals } from '../hooks/useMonthlyTotals';
 import { ChartLegend } from './ChartLegend';
 import type { FilterProps } from './FilterSheet';
@@ -48,6 +49,9 @@ export function SpendingChart({ filter, onChange }: FilterProps): ReactElement {
         ))}
       </View>
       <ChartLegend spentYenByType={selectedTotal?.spentYenByType} />
+      {query.isError && (
+        <TextButton label={t('history.reloadTotals')} onPress={query.refetch} />
+      )}
     </View>
   );
 }
