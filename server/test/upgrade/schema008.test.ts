@@ -116,6 +116,20 @@ describe('stored data, after an upgrade from schema 008', () => {
     expect((await sendRequest()).status).toBe(200);
   });
 
+  it('finds a stored transfer by its message', async () => {
+    expect(await listHistory(user, { query: 'らんち' })).toMatchObject([
+      { message: 'ランチ代' },
+    ]);
+  });
+
+  it('exports the return of a stored transfer', async () => {
+    const response = await user.api
+      .get('/history/export')
+      .query({ from: '2020-01-01', to: '2099-12-31', language: 'en' });
+
+    expect(response.text).toContain(',Returned transfer,');
+  });
+
   it('refuses a finalized key', async () => {
     const response = await postPayment(user, merchant, {
       idempotencyKey: 'finalized-key',
