@@ -30,6 +30,18 @@ async function openMethodStep(): Promise<void> {
 }
 
 describe('the choice of method', () => {
+  test('is open again while photos await a review', async () => {
+    api.state.accounts = [];
+    api.state.user.kycStatus = 'pending';
+    api.state.kycCase.status = 'pending';
+    await launchSignedIn();
+    await pressButton('View status');
+
+    await pressButton(en.card.skipReview);
+
+    expect(screen.getByText(en.card.methodTitle)).toBeOnTheScreen();
+  });
+
   test('explains a phone without NFC', async () => {
     services.nfc.status = 'unsupported';
 

@@ -115,7 +115,7 @@ describe('a change of number', () => {
     await openProfile();
     await pressButton(/^Mobile number/);
     await pressButton('About these limits');
-    await pressButton('End them with my card');
+    await pressButton('End the limits with my card');
     await submitCardPassword();
 
     await presentCard();

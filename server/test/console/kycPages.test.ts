@@ -31,7 +31,7 @@ async function submitRejection(reason: string) {
 }
 
 describe('the identity case page', () => {
-  it('shows the three photos', async () => {
+  it('shows the four photos', async () => {
     await openNewCase();
 
     const loadStates = await page
@@ -39,7 +39,7 @@ describe('the identity case page', () => {
       .getByRole('img')
       .evaluateAll((images) => images.map((image) => image.naturalWidth > 0));
 
-    expect(loadStates).toEqual([true, true, true]);
+    expect(loadStates).toEqual([true, true, true, true]);
   });
 
   it('approves the user after confirmation', async () => {

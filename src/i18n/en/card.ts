@@ -5,6 +5,7 @@ export const card = {
   recommended: 'Recommended',
   nfcUnsupportedNote:
     "This phone has no NFC, so it can't read a My Number card.",
+  skipReview: 'Skip the wait with a My Number card',
   password: 'Signing password',
   passwordHint: 'The 6 to 16 letters and digits you chose for the card',
   invalidPassword:
@@ -79,7 +80,7 @@ export const card = {
     enterPassword: 'Re-enter the password',
     useLastAttempt: 'Use the last attempt',
     openSettings: 'Open NFC settings',
-    changeMethod: 'Stop using the card',
+    changeMethod: 'Try another way',
   },
 };
 
@@ -89,7 +90,7 @@ export const newDevice = {
   limits:
     "Until then, large payments wait for a review, and you can't change your number.",
   showLimits: 'About these limits',
-  verify: 'End them with my card',
+  verify: 'End the limits with my card',
   underReview:
     'Your card differs from your registered details, so our staff are checking it.',
   verifiedTitle: 'The limits have ended',

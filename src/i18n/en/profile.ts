@@ -6,7 +6,6 @@ export const profile = {
   shownAfterApproval: "Your name and address appear here once you're verified.",
   changeNote:
     'Changing your name or address takes a new identity check. You can keep paying meanwhile.',
-  changeDetails: 'Change name or address',
   checkDetails: 'Check my profile',
   underReview: "We're checking your details, and will tell you when it's done.",
   rejected: "We couldn't confirm your details.\n{{reason}}",
@@ -16,6 +15,8 @@ export const profile = {
     "Signing in and receiving by number move to the new number. We'll tell the old one by SMS.",
   phoneChangedTitle: 'Your number is changed',
   phoneChangedDescription: 'Sign in with {{phone}} from now on',
+  signOutWithoutPhone:
+    "You have no registered number, so you can't sign back in. Register your new one first.",
   phoneRequiredTitle: 'Register your new number',
   phoneRequiredDescription: "You can't sign in with the old one",
 };

@@ -5,6 +5,7 @@ export const card = {
   recommended: 'おすすめ',
   nfcUnsupportedNote:
     'この端末はNFCに対応していないため、カードの読み取りは使えません。',
+  skipReview: 'マイナンバーカードなら待たずに完了',
   password: '署名用パスワード',
   passwordHint: 'カードの受け取り時に決めた英数字6〜16文字',
   invalidPassword:
@@ -83,7 +84,7 @@ export const card = {
     enterPassword: 'パスワードを入力し直す',
     useLastAttempt: '最後の1回を試す',
     openSettings: 'NFCの設定を開く',
-    changeMethod: '読み取りをやめる',
+    changeMethod: 'ほかの方法にする',
   },
 };
 

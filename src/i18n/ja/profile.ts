@@ -6,7 +6,6 @@ export const profile = {
   shownAfterApproval: 'お名前とご住所は、\n本人確認の完了後に表示されます。',
   changeNote:
     'お名前・ご住所の変更には、もう一度本人確認が必要です。確認中も、これまでどおりお使いいただけます。',
-  changeDetails: 'お名前・ご住所の変更',
   checkDetails: 'お客さま情報を確認する',
   underReview: 'お届けの内容を確認しています。完了次第、お知らせします。',
   rejected: 'お届けの内容を確認できませんでした。\n{{reason}}',
@@ -16,6 +15,8 @@ export const profile = {
     'ログインと、電話番号での受け取りが新しい番号に切り替わります。これまでの番号にはSMSでお知らせします。',
   phoneChangedTitle: '電話番号を変更しました',
   phoneChangedDescription: '次回から{{phone}}で\nログインしてください',
+  signOutWithoutPhone:
+    '電話番号が未登録のため、\nログインし直せなくなります。\n先に新しい番号をご登録ください。',
   phoneRequiredTitle: '新しい電話番号をご登録ください',
   phoneRequiredDescription: '以前の番号ではログインできません',
 };

@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/queries.js';
 import {
   findDeclaration,
+  hasDeclaredForeignPep,
   type Declaration,
 } from '../../modules/kyc/declarationRepository.js';
 import { findCountryName } from '../../modules/kyc/declarationService.js';
@@ -30,7 +31,7 @@ const PURPOSE_LABELS: Record<Declaration['purpose'], string> = {
 export async function loadDeclarationData(
   database: Queryable,
   userId: string
-): Promise<{ isForeignPep: boolean; rows: string[][] } | undefined> {
+): Promise<{ hasDeclaredForeignPep: boolean; rows: string[][] } | undefined> {
   const declaration = await findDeclaration(database, userId);
   if (!declaration) {
     return undefined;
@@ -41,7 +42,7 @@ export async function loadDeclarationData(
     'YYYY/MM/DD HH:mm'
   );
   return {
-    isForeignPep,
+    hasDeclaredForeignPep: await hasDeclaredForeignPep(database, userId),
     rows: [
       ['職業', OCCUPATION_LABELS[declaration.occupation]],
       ['利用目的', PURPOSE_LABELS[declaration.purpose]],

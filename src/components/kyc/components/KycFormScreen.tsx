@@ -74,7 +74,7 @@ export function KycFormScreen({
       <PinCheck
         header={
           <TitleBar
-            title={t('profile.changeDetails')}
+            title={t('profile.nameAndAddress')}
             onBack={navigation.goBack}
           />
         }

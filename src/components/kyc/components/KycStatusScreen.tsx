@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder } from '../../common';
 import { Button, Notice, Screen, StatusSkeleton, TitleBar } from '../../ui';
 import { useKycCase } from '../hooks/useKycCase';
+import { CardShortcutButton } from './CardShortcutButton';
 import { KycChecklist } from './KycChecklist';
 import { KycRequirements } from './KycRequirements';
 import { KycStatusHeader } from './KycStatusHeader';
@@ -19,18 +20,20 @@ export function KycStatusScreen({
   const status = isSubmitted ? kycCase?.status : 'none';
   const needsSubmission = status === 'none' || status === 'rejected';
 
+  function openForm(): void {
+    navigation.navigate('KycForm', {
+      purpose: 'signUp',
+      applicant: kycCase?.applicant,
+      declaration: kycCase?.declaration,
+    });
+  }
+
   function renderAction(): ReactElement {
     if (needsSubmission) {
       return (
         <Button
           label={status === 'none' ? t('kyc.start') : t('kyc.resubmit')}
-          onPress={() =>
-            navigation.navigate('KycForm', {
-              purpose: 'signUp',
-              applicant: kycCase?.applicant,
-              declaration: kycCase?.declaration,
-            })
-          }
+          onPress={openForm}
         />
       );
     }
@@ -43,11 +46,16 @@ export function KycStatusScreen({
       );
     }
     return (
-      <Button
-        variant="secondary"
-        label={t('common.goHome')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
+      <>
+        {kycCase?.method === 'photos' && (
+          <CardShortcutButton onPress={openForm} />
+        )}
+        <Button
+          variant="secondary"
+          label={t('common.goHome')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      </>
     );
   }
 
