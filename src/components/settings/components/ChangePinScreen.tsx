@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../types/navigation';
-import { CredentialPad, NewPinPad, useCredentialPrompt } from '../../common';
+import { NewPinPad, PinCheck } from '../../common';
 import { Button, KeyRoundIcon, Screen, StatusHeader, TitleBar } from '../../ui';
 
 type Step =
@@ -14,33 +14,33 @@ export function ChangePinScreen({
   const { t } = useTranslation();
   const { api } = useRuntime();
   const [step, setStep] = useState<Step>({ name: 'current' });
-  const prompt = useCredentialPrompt({ onPin: verifyCurrentPin });
-
-  async function verifyCurrentPin(pin: string): Promise<void> {
-    await api.POST('/me/pin/verify', { body: { pin } });
-    setStep({ name: 'new', currentPin: pin });
-  }
+  const header = (
+    <TitleBar title={t('settings.changePin')} onBack={navigation.goBack} />
+  );
 
   async function changePin(pin: string, newPin: string): Promise<void> {
     await api.PUT('/me/pin', { body: { pin, newPin } });
     setStep({ name: 'done' });
   }
 
+  if (step.name === 'current') {
+    return (
+      <PinCheck
+        header={header}
+        onVerified={(currentPin) => setStep({ name: 'new', currentPin })}
+      />
+    );
+  }
   return (
     <Screen
       isCentered
-      header={
-        <TitleBar title={t('settings.changePin')} onBack={navigation.goBack} />
-      }
+      header={header}
       footer={
         step.name === 'done' && (
           <Button label={t('common.done')} onPress={navigation.goBack} />
         )
       }
     >
-      {step.name === 'current' && (
-        <CredentialPad description={t('pin.enterCurrent')} prompt={prompt} />
-      )}
       {step.name === 'new' && (
         <NewPinPad
           currentPin={step.currentPin}

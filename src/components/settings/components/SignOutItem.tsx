@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSubmissionStore } from '../../../hooks/useRuntime';
+import { useUser } from '../../../hooks/useUser';
 import { signOut } from '../../../runtime/session';
 import { Confirmation, LogOutIcon, MenuItem, Sheet } from '../../ui';
 
@@ -10,6 +11,7 @@ export function SignOutItem(): ReactElement {
   const hasUnknownOutcome = useSubmissionStore(({ submissions }) =>
     submissions.some(({ state }) => state === 'unknown')
   );
+  const isPhoneReleased = useUser().data?.phoneVerified === false;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -24,7 +26,11 @@ export function SignOutItem(): ReactElement {
           onClose={() => setIsConfirming(false)}
         >
           <Confirmation
-            message={t('settings.signOutMessage')}
+            message={
+              isPhoneReleased
+                ? t('profile.signOutWithoutPhone')
+                : t('settings.signOutMessage')
+            }
             warning={
               hasUnknownOutcome
                 ? t('settings.signOutPendingWarning')
