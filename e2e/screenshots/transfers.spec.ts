@@ -226,4 +226,9 @@ test('Receive Settings', async ({ app, screens, sandbox, page }) => {
 
   await app.pressButton(aliases.remove);
   await screens.captureState('aliases-remove', aliases.removeMessage);
+
+  await sandbox.post('/settings', { unreachableNetworks: ['transfer'] });
+  await app.pressButton(aliases.remove);
+  await screens.captureState('aliases-removing', aliases.removing);
+  await sandbox.post('/settings', { unreachableNetworks: [] });
 });

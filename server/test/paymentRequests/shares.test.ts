@@ -240,3 +240,13 @@ it('frees the share of a returned transfer', async () => {
     shares: [],
   });
 });
+
+it("lets the sandbox's friend pay a share", async () => {
+  const request = await createPaymentRequest(requester, { amountYen: 3100 });
+
+  await postSandbox('/request-payments', { requestToken: request.token });
+
+  expect(await getPaymentRequest(requester, request)).toMatchObject({
+    status: 'paid',
+  });
+});
