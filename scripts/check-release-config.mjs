@@ -21,3 +21,12 @@ for (const name of URL_SETTING_NAMES) {
     process.exitCode = 1;
   }
 }
+
+// Only Xcode sets this build setting. Gradle reads the host from API_URL.
+const linkHost = process.env.LINK_HOST;
+if (linkHost && linkHost !== URL.parse(settings.API_URL)?.hostname) {
+  console.error(
+    `error: The build setting LINK_HOST must be the host of API_URL, but is "${linkHost}"`
+  );
+  process.exitCode = 1;
+}

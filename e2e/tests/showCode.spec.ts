@@ -1,18 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { decodeScreenshot } from '../support/decodeScreenshot';
 import { expect, test } from '../support/fixtures';
 
 const CODE_LIFETIME_MS = 5 * 60_000;
 const DIGITS_PATTERN = /^\d{4}( \d{4}){4}$/;
-
-// Without the binary, the decoder would download it.
-prepareZXingModule({
-  overrides: {
-    wasmBinary: readFileSync(
-      require.resolve('zxing-wasm/reader/zxing_reader.wasm')
-    ),
-  },
-});
 
 let user;
 let merchant;
@@ -35,13 +25,6 @@ function postCharge(sandbox, token: string) {
     token,
     amountYen: 780,
   });
-}
-
-async function decodeScreenshot(page, format: 'QRCode' | 'Code128') {
-  const [barcode] = await readBarcodes(await page.screenshot(), {
-    formats: [format],
-  });
-  return barcode.text;
 }
 
 test('completes a charge of the QR code in a screenshot', async ({

@@ -21,6 +21,12 @@ import { testSlipSchema } from '../seed/taxSlips.js';
 import { createTestUser, testUserSchema } from '../seed/users.js';
 import { revokeConsents } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
+import {
+  createFriendRequests,
+  listRequestCodes,
+  payRequestAsFriend,
+  requestPaymentSchema,
+} from './friends.js';
 import { listMessages } from './inbox.js';
 import { getLinkedAccountKey } from './ledger.js';
 import { SAMPLE_REJECT_REASON } from './reviewer.js';
@@ -93,8 +99,14 @@ export function createControlRouter(sandbox: Sandbox): Router {
   addCall('post', '/tax-slips', testSlipSchema, (input) =>
     issueSlip(sandbox, input)
   );
-  addCall('get', '/sample-codes', z.object({}), () =>
-    toSinglePage(listSampleCodes())
+  addCall('get', '/sample-codes', z.object({}), async () =>
+    toSinglePage([...listSampleCodes(), ...(await listRequestCodes(sandbox))])
+  );
+  addCall('post', '/friend-requests', z.object({}), () =>
+    createFriendRequests(sandbox)
+  );
+  addCall('post', '/request-payments', requestPaymentSchema, (input) =>
+    payRequestAsFriend(sandbox, input)
   );
   addCall('post', '/settings', settingsSchema, state.updateSettings);
 

@@ -7,6 +7,7 @@ import { TEST_CARD_PASSWORD } from '../seed/identityCards.js';
 import { listSampleCodes } from '../seed/sampleCodes.js';
 import { MAINTENANCE_ACCOUNT_NUMBER } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
+import { listRequestCodes } from './friends.js';
 import { listMessages } from './inbox.js';
 import {
   EXTERNAL_ALIAS_NAMES,
@@ -45,16 +46,15 @@ export async function loadPageData({
 }
 
 /** The data of `views/live.eta`, which the page reloads every second. */
-export async function loadLiveData({
-  state,
-  clock,
-  dependencies: { pool },
-}: Sandbox): Promise<object> {
+export async function loadLiveData(sandbox: Sandbox): Promise<object> {
+  const { state, clock } = sandbox;
+  const { pool } = sandbox.dependencies;
   return {
     japanTime: toJapanTime(clock.now()).format('YYYY-MM-DD HH:mm'),
     isReviewerEnabled: state.getSettings().isReviewerEnabled,
     messages: listMessages(state).slice(0, MESSAGE_COUNT),
     kycCases: await listPendingKycCases(pool),
+    requestCodes: await listRequestCodes(sandbox),
     transactions: await listTransactions(pool, [], {
       after: undefined,
       rowCount: TRANSACTION_COUNT,

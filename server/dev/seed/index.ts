@@ -1,6 +1,7 @@
 import { findUserBySignInPhone } from '../../src/modules/users/repository.js';
 import { parsePhone } from '../../src/text/phone.js';
 import type { Sandbox } from '../sandbox/context.js';
+import { createFriendRequests } from '../sandbox/friends.js';
 import { seedInbox } from './inbox.js';
 import { createTestMerchant, SAMPLE_MERCHANTS } from './merchants.js';
 import { seedSavedSlips } from './savedSlips.js';
@@ -44,6 +45,7 @@ export async function seedOnce(sandbox: Sandbox): Promise<void> {
     }
   }
   await seedInbox(sandbox);
+  await createFriendRequests(sandbox);
   state.updateSettings({ isSeeded: true });
   await state.save();
 }

@@ -35,6 +35,7 @@ export interface Snapshot {
   submissions: Submission[];
   transactions: TransactionRow[];
   events: { type: EventType; transactionId: string }[];
+  shares: { transactionId: string; isPaid: boolean }[];
   ledger: LedgerEntry[];
   queuedWebhookCount: number;
 }
@@ -78,6 +79,10 @@ export async function takeSnapshot({
     events: await selectRows(
       pool,
       'SELECT type, transaction_id AS transactionId FROM events WHERE transaction_id IS NOT NULL ORDER BY id'
+    ),
+    shares: await selectRows(
+      pool,
+      'SELECT transaction_id AS transactionId, is_paid AS isPaid FROM payment_request_shares'
     ),
     ledger: sandbox.state.ledger.list(),
     queuedWebhookCount: sandbox.state.webhooks.list().length,

@@ -8,7 +8,12 @@ import type { ReplicationGroup } from './replication/ReplicationGroup.js';
 export type Status = Schemas['TransactionStatus'];
 
 export type Flow =
-  'scanPayment' | 'charge' | 'refund' | 'transfer' | 'taxPayment';
+  | 'scanPayment'
+  | 'charge'
+  | 'refund'
+  | 'transfer'
+  | 'requestPayment'
+  | 'taxPayment';
 
 export interface User extends TestUser {
   accountId: string;
@@ -25,6 +30,8 @@ export interface Intent {
   merchant?: TestMerchant;
   /** Set for a transfer to a Jikapay user. */
   recipient?: User;
+  /** Set for a transfer that pays one of its shares. */
+  paymentRequest?: Schemas['PaymentRequest'];
   /** The tax bill or present code that is paid. */
   singleUseCode?: string;
   amountYen: number;

@@ -3,6 +3,7 @@ import { injectNetworkOutage, injectServerKill } from './faults.js';
 import type { Options } from './options.js';
 import { Random } from './Random.js';
 import { injectFailover } from './replication/failover.js';
+import { runRequestPayments } from './scenarios/paymentRequests.js';
 import { runCharge, runScanPayment } from './scenarios/payments.js';
 import { runTaxPayment } from './scenarios/tax.js';
 import {
@@ -21,6 +22,7 @@ const SCENARIOS = [
   runCharge,
   runInternalTransfer,
   runExternalTransfer,
+  runRequestPayments,
   runTaxPayment,
 ];
 

@@ -6,6 +6,7 @@ import {
   checkIntents,
   checkRefusals,
   checkReportedResults,
+  checkRequestShares,
   checkSingleUseCodes,
 } from './submissions.js';
 import { checkDrained, checkEvents, checkRefunds } from './transactions.js';
@@ -24,6 +25,7 @@ const INVARIANTS = {
   'Every transaction was requested': checkIntents,
   'Every reported result holds': checkReportedResults,
   'A slip or present code is paid once': checkSingleUseCodes,
+  'A share of a request is paid once': checkRequestShares,
   'An incoming transfer is recorded once': checkIncomingTransfers,
   'Only held transactions stay pending': checkDrained,
   'Each result has one event': checkEvents,

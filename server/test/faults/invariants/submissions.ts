@@ -97,6 +97,33 @@ export function* checkSingleUseCodes(snapshot: Snapshot): Iterable<string> {
   }
 }
 
+export function* checkRequestShares(snapshot: Snapshot): Iterable<string> {
+  const shareStatuses = new Map(
+    snapshot.shares.map(({ transactionId, isPaid }) => [
+      transactionId,
+      isPaid ? 'completed' : 'pending',
+    ])
+  );
+  const submissionsByRequest = groupBy(
+    joinSubmissions(snapshot).filter(({ paymentRequest }) => paymentRequest),
+    ({ paymentRequest }) => paymentRequest
+  );
+  for (const [request, submissions] of submissionsByRequest) {
+    const transfers = submissions.flatMap(({ rows }) => rows);
+    const takenCount = transfers.filter(
+      ({ status }) => status !== 'failed'
+    ).length;
+    if (takenCount > Number(request?.shareCount)) {
+      yield `Request ${request?.id} has ${takenCount} payments for ${request?.shareCount} shares`;
+    }
+    for (const { id, status } of transfers) {
+      if ((shareStatuses.get(id) ?? 'failed') !== status) {
+        yield `The share of transfer ${id} does not match its status "${status}"`;
+      }
+    }
+  }
+}
+
 export function* checkIncomingTransfers(snapshot: Snapshot): Iterable<string> {
   const incomingTransfers = groupBy(
     snapshot.transactions.filter(({ type }) => type === 'incomingTransfer'),
