@@ -32,6 +32,16 @@ export function formatTaxTitle(t: TFunction, slip: TaxSlip): string {
     : `${taxType} ${formatPeriod(t, slip)}`;
 }
 
+/** Fits a row of a list. It names the period unless the tax is a vehicle's, which has only one. */
+export function formatShortTaxTitle(t: TFunction, slip: TaxSlip): string {
+  const taxType = slip.includesCityPlanningTax
+    ? t('tax.shortTypes.fixedPropertyWithCityPlanning')
+    : t(`tax.shortTypes.${slip.taxType}`);
+  return slip.taxType === 'automobile' || slip.taxType === 'lightVehicle'
+    ? taxType
+    : `${taxType} ${formatPeriod(t, slip)}`;
+}
+
 export function formatFiscalPeriod(t: TFunction, slip: FiscalPeriod): string {
   const fiscalYear = t('tax.fiscalYear', {
     year: slip.fiscalYear,

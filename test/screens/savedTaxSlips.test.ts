@@ -140,17 +140,17 @@ describe('the list', () => {
     await toggleSlip(/period 1/);
     await toggleSlip(/period 2/);
 
-    await toggleSlip(/^Fixed property tax$/);
+    await toggleSlip(/full year/);
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toEqual([
-      querySlip(/^Fixed property tax$/),
+      querySlip(/full year/),
     ]);
   });
 
   test('deletes a slip after asking', async () => {
     await openSavedSlips();
     await pressButton('Edit');
-    await pressButton('Delete Fixed property tax (period 1)');
+    await pressButton('Delete Property tax (period 1)');
 
     await pressButton('Delete');
 
@@ -237,7 +237,7 @@ describe('reminders', () => {
     showRemindersAt('2026-07-25');
 
     expect(services.notifications.shownNotifications[0]?.body).toBe(
-      'Tap to pay: Fixed property tax (period 2)'
+      'Tap to pay: Property tax (period 2)'
     );
   });
 

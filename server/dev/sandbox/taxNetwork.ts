@@ -1,7 +1,6 @@
 import {
   getBillKey,
   parseSlipCode,
-  WHOLE_YEAR_PERIOD,
   type SlipCode,
 } from '../../src/modules/tax/elqr.js';
 import { toJapanTime } from '../../src/time.js';
@@ -28,6 +27,8 @@ const TAX_TYPES: Record<string, Schemas['TaxType']> = {
   [TAX_ITEM_NUMBERS.lightVehicle]: 'lightVehicle',
   [TAX_ITEM_NUMBERS.fixedPropertyWithCityPlanning]: 'fixedProperty',
 };
+
+const WHOLE_YEAR_PERIOD = '00';
 
 export const EXPIRED_SLIP_MESSAGE =
   'この納付書は取扱期限を過ぎています。発行元の自治体にお問い合わせください。';

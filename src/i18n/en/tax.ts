@@ -6,6 +6,15 @@ export const tax = {
     automobile: 'Automobile tax',
     lightVehicle: 'Light vehicle tax',
   },
+  shortTypes: {
+    fixedProperty: 'Property tax',
+    cityPlanning: 'City planning tax',
+    fixedPropertyWithCityPlanning: 'Property taxes',
+    automobile: 'Automobile tax',
+    lightVehicle: 'Light vehicle tax',
+  },
+  scannerTitle: 'Taxes you can pay',
+  scannerTypes: 'Property, city planning and vehicle taxes',
   due: {
     date: 'Due {{date}}',
     remainingDays: 'in {{dayCount}} days',
@@ -29,7 +38,7 @@ export const tax = {
     overlap:
       "A full-year slip covers its bill's periods. Select either the full year or the periods.",
     noSelection: 'Select the slips to pay',
-    selectedTotal: 'Total of {{slipCount}}',
+    selectedTotal: 'Total ({{slipCount}} selected)',
     review: 'Review payment',
     remove: 'Delete from saved slips',
     deleteSlip: 'Delete {{name}}',
@@ -62,6 +71,7 @@ export const tax = {
     chooseDescription: 'Several slips have this eL number',
   },
   batch: {
+    total: '{{slipCount}} slips in total',
     pay: 'Pay {{slipCount}} slips',
     pastDue:
       'A slip is past due. You can still pay it, but a late charge may be billed separately.',

@@ -6,6 +6,15 @@ export const tax = {
     automobile: '自動車税（種別割）',
     lightVehicle: '軽自動車税（種別割）',
   },
+  shortTypes: {
+    fixedProperty: '固定資産税',
+    cityPlanning: '都市計画税',
+    fixedPropertyWithCityPlanning: '固定資産税等',
+    automobile: '自動車税',
+    lightVehicle: '軽自動車税',
+  },
+  scannerTitle: '納付できる税金',
+  scannerTypes: '固定資産税、都市計画税、\n自動車税、軽自動車税',
   due: {
     date: '{{date}}まで',
     remainingDays: 'あと{{dayCount}}日',
@@ -24,7 +33,7 @@ export const tax = {
     open: '未納の納付書を見る',
     edit: '編集',
     reminder: '7日前にお知らせ',
-    remindersOff: '通知がオフのため、納期限のお知らせは届きません。',
+    remindersOff: '通知がオフのため、お知らせは届きません。',
     overlap:
       '全期分と期別の納付書は、内容が重なります。どちらか一方をお選びください。',
     noSelection: '納付する納付書を選択してください',
@@ -61,6 +70,7 @@ export const tax = {
     chooseDescription: 'このeL番号の納付書は複数あります',
   },
   batch: {
+    total: '納付書{{slipCount}}件の合計',
     pay: '{{slipCount}}件を納付する',
     pastDue:
       '納期限を過ぎた納付書があります。納付できますが、後日、延滞金を請求される場合があります。',
@@ -70,12 +80,12 @@ export const tax = {
     completedTitle: '{{slipCount}}件の納付が完了しました',
     partialTitle: '納付済みは{{slipCount}}件中{{paidCount}}件です',
     paidTotal: '納付済みの合計 {{amount}}',
-    stopped: '{{name}}で止まりました。\n{{reason}}',
+    stopped: '{{name}}で中断しました。\n{{reason}}',
     interrupted:
       '手続きが中断されたため、残りの納付書は送信していません。未納の納付書から納付してください。',
   },
   supportedTypes:
-    '固定資産税、都市計画税、自動車税、軽自動車税の納付書に対応しています。',
+    '固定資産税、都市計画税、自動車税、\n軽自動車税の納付書に対応しています',
   confirmTitle: '納付内容の確認',
   fixedAmount: '納付書の金額は変更できません',
   municipality: '納付先',
@@ -101,7 +111,7 @@ export const tax = {
   outageDescription:
     '納付書や端末の問題ではありません。\n時間をおいてお試しください',
   otherPlaces:
-    '地方税お支払サイトのほか、納付書に記載の金融機関、コンビニ、自治体の窓口で納付できます。',
+    '地方税お支払サイトや、納付書に記載の金融機関、コンビニ、窓口で納付できます。',
   scanAnother: '納付書を読み取る',
   scanNext: '次の納付書を読み取る',
   openReceipt: '納付の控えを保存・共有',

@@ -6,7 +6,6 @@ import { isCalendarDate } from '../../time.js';
 
 export const ELQR_PREFIX = '00020101021227960005138000183';
 export const ELQR_LENGTH = 255;
-export const WHOLE_YEAR_PERIOD = '00';
 
 export const ELQR_FIELDS = {
   amount: { offset: 42, width: 11 },

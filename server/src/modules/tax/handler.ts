@@ -35,9 +35,11 @@ export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
 
   async recheckPayee({ pool, gateways }, { details: { qrPayload } }) {
     // A hold that schema 8 stored may overlap a payment that has been submitted.
+    const slip = parseSlipCode(qrPayload);
     const payments = await listOverlappingPayments(
       pool,
-      parseSlipCode(qrPayload)
+      getBillKey(slip),
+      slip.period
     );
     if (payments.some(({ isUnderReview }) => !isUnderReview)) {
       return 'TAX_SLIP_ALREADY_PAID';

@@ -11,19 +11,19 @@ import type {
   TaxPaymentDetails,
   Transaction,
 } from '../../types/transaction.js';
-import { getBillKey, WHOLE_YEAR_PERIOD, type SlipCode } from './elqr.js';
 
-/** Lists the pending and completed payments, by any user, of the slips that overlap `slip`. */
+/** Lists the pending and completed payments, by any user, that overlap `period`. Period `00` is the whole year. */
 export function listOverlappingPayments(
   database: Queryable,
-  slip: SlipCode
+  billKey: string,
+  period: string
 ): Promise<Pick<Transaction, 'status' | 'isUnderReview'>[]> {
   return selectRows(
     database,
     `SELECT status, is_under_review AS isUnderReview
      FROM tax_payments JOIN transactions ON transactions.id = transaction_id
-     WHERE reserved_bill_key = ? AND (period = ? OR '${WHOLE_YEAR_PERIOD}' IN (period, ?))`,
-    [getBillKey(slip), slip.period, slip.period]
+     WHERE reserved_bill_key = ? AND (period = ? OR '00' IN (period, ?))`,
+    [billKey, period, period]
   );
 }
 

@@ -7,7 +7,6 @@ import {
   type Queryable,
 } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
-import { WHOLE_YEAR_PERIOD } from './elqr.js';
 
 /** A user has one saved slip for each period of a bill. */
 export interface SavedSlipKey {
@@ -23,7 +22,7 @@ export type SavedSlip = Pick<
 
 export type UnpaidSlip = SavedSlip & { pendingPaymentCount: number };
 
-/** Lists, by due date, the saved slips that overlap no completed payment of any user. */
+/** Lists, by due date, the saved slips that overlap no completed payment of any user. Period `00` is the whole year. */
 export function listUnpaidSlips(
   database: Queryable,
   userId: string
@@ -35,7 +34,7 @@ export function listUnpaidSlips(
        COUNT(transactions.id) AS pendingPaymentCount
      FROM saved_tax_slips AS slips
      LEFT JOIN tax_payments AS payments ON payments.reserved_bill_key = slips.bill_key
-       AND (payments.period = slips.period OR '${WHOLE_YEAR_PERIOD}' IN (payments.period, slips.period))
+       AND (payments.period = slips.period OR '00' IN (payments.period, slips.period))
      LEFT JOIN transactions ON transactions.id = payments.transaction_id
      WHERE slips.user_id = ?
      GROUP BY slips.due_date, slips.id

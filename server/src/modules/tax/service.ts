@@ -24,7 +24,11 @@ export async function assertSlipUnreserved(
   database: Queryable,
   slip: SlipCode
 ): Promise<void> {
-  const payments = await listOverlappingPayments(database, slip);
+  const payments = await listOverlappingPayments(
+    database,
+    getBillKey(slip),
+    slip.period
+  );
   if (payments.some(({ status }) => status === 'completed')) {
     throw createSlipPaidError();
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useSavedTaxSlips } from '../../../hooks/useSavedTaxSlips';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
-import { describeDueDate, formatTaxTitle } from '../../../utils/formatTax';
+import { describeDueDate, formatShortTaxTitle } from '../../../utils/formatTax';
 import { CalendarClockIcon } from '../../ui';
 import type { AttentionItem } from './useAttentionItem';
 
@@ -17,7 +17,7 @@ export function useDueSlipItem(): AttentionItem | undefined {
     slip && {
       icon: CalendarClockIcon,
       color: 'violet',
-      title: formatTaxTitle(t, slip),
+      title: formatShortTaxTitle(t, slip),
       description: describeDueDate(t, slip.dueDate),
       amountYen: slip.amountYen,
       onPress: () =>

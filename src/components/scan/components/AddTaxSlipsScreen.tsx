@@ -4,7 +4,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useReplaceFlow } from '../../../hooks/useReplaceFlow';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatYen } from '../../../utils/formatNumbers';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import { TaxSlipCard } from '../../common';
 import { Button, Notice } from '../../ui';
 import { useSlipCollection } from '../hooks/useSlipCollection';
@@ -24,12 +24,13 @@ export function AddTaxSlipsScreen({
   });
   useAnnouncement(latestSlip && countText);
 
-  const rejectionAction = rejection?.isDamaged
-    ? {
-        label: t('tax.elNumber.enter'),
-        onPress: () => navigation.navigate('ElNumber', route.params),
-      }
-    : { label: t('scan.again'), onPress: resetScanner };
+  const rejectionAction =
+    rejection?.code === 'TAX_SLIP_DAMAGED'
+      ? {
+          label: t('tax.elNumber.enter'),
+          onPress: () => navigation.navigate('ElNumber', route.params),
+        }
+      : { label: t('scan.again'), onPress: resetScanner };
 
   return (
     <Scanner
@@ -48,7 +49,7 @@ export function AddTaxSlipsScreen({
           {latestSlip ? (
             <TaxSlipCard
               title={countText}
-              description={`${formatTaxTitle(t, latestSlip)} ${formatYen(latestSlip.amountYen)}`}
+              description={`${formatShortTaxTitle(t, latestSlip)} ${formatYen(latestSlip.amountYen)}`}
             />
           ) : (
             <TaxSlipCard description={t('scan.slips.explanation')} />

@@ -8,7 +8,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTaxSlip } from '../../../hooks/useTaxSlip';
 import { colors, sizes } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import {
   ChevronRightIcon,
   FileTextIcon,
@@ -16,21 +16,23 @@ import {
   ListItem,
   QrCodeIcon,
   StoreIcon,
-  type IconComponent,
+  type IconTileProps,
   type ListItemProps,
 } from '../../ui';
 import { classifyCode } from '../utils/classifyCode';
 import { resolveMerchant } from '../utils/resolveMerchant';
 
-interface CodeItemProps extends ListItemProps {
-  icon: IconComponent;
-}
+type CodeItemProps = ListItemProps & Pick<IconTileProps, 'icon' | 'color'>;
 
-function CodeItem({ icon, ...listItemProps }: CodeItemProps): ReactElement {
+function CodeItem({
+  icon,
+  color,
+  ...listItemProps
+}: CodeItemProps): ReactElement {
   return (
     <ListItem
       {...listItemProps}
-      leading={<IconTile icon={icon} />}
+      leading={<IconTile icon={icon} color={color} />}
       trailing={<ChevronRightIcon size={sizes.icon} color={colors.muted} />}
     />
   );
@@ -51,10 +53,12 @@ function TaxSlipItem({ qrPayload, onPress }: PhotoCodeItemProps): ReactElement {
           subtitle: slip && describeError(t, slip),
         }
       : {
-          title: formatTaxTitle(t, slip),
+          title: formatShortTaxTitle(t, slip),
           subtitle: `${formatYen(slip.amountYen)} · ${slip.municipalityName}`,
         };
-  return <CodeItem {...texts} icon={FileTextIcon} onPress={onPress} />;
+  return (
+    <CodeItem {...texts} icon={FileTextIcon} color="violet" onPress={onPress} />
+  );
 }
 
 function MerchantItem({

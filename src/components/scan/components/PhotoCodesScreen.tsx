@@ -25,7 +25,7 @@ export function PhotoCodesScreen({
 }: ScreenProps<'PhotoCodes'>): ReactElement {
   const { t } = useTranslation();
   const { accountId, qrPayloads } = route.params;
-  const { isPickingPhoto, errorMessage, openCode, pickPhoto } =
+  const { isPickingPhoto, rejection, openCode, pickPhoto } =
     useCodeRouting(accountId);
   const supportedPayloads = listSupportedCodes(qrPayloads);
   const slipPayloads = usePayableSlipCodes(qrPayloads);
@@ -39,9 +39,7 @@ export function PhotoCodesScreen({
       }
       footer={
         <>
-          {errorMessage !== undefined && (
-            <Notice tone="danger" message={errorMessage} />
-          )}
+          {rejection && <Notice tone="danger" message={rejection.message} />}
           <Button
             variant={hasChoices ? 'secondary' : 'primary'}
             icon={ImageIcon}

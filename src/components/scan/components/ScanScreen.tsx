@@ -16,24 +16,27 @@ export function ScanScreen({
   const { accountId, target } = route.params;
   const isLargeText = useIsLargeText();
   const routing = useCodeRouting(accountId);
-  const { isResolving, isPickingPhoto, errorMessage } = routing;
+  const { isResolving, isPickingPhoto, rejection } = routing;
   // With large text, an error leaves room for the frame only.
-  const isErrorOnly = isLargeText && errorMessage !== undefined;
+  const isErrorOnly = isLargeText && rejection !== undefined;
   const instruction = isResolving
     ? t('scan.resolving')
     : t(`scan.instructions.${target}`);
 
   const footer = (
     <>
-      {errorMessage !== undefined && (
+      {rejection && (
         <Notice
           tone="danger"
-          message={errorMessage}
+          message={rejection.message}
           action={{ label: t('scan.again'), onPress: routing.resetScanner }}
         />
       )}
-      {target === 'taxSlip' && errorMessage === undefined && !isLargeText && (
-        <TaxSlipCard description={t('tax.supportedTypes')} />
+      {target === 'taxSlip' && !rejection && !isLargeText && (
+        <TaxSlipCard
+          title={t('tax.scannerTitle')}
+          description={t('tax.scannerTypes')}
+        />
       )}
       {!isErrorOnly && (
         <ScanActions {...route.params} onPickPhoto={routing.pickPhoto} />
@@ -48,8 +51,8 @@ export function ScanScreen({
       isBusy={isResolving || isPickingPhoto}
       isPaused={isPickingPhoto}
       footer={
-        routing.isMerchantClosed ? (
-          <ClosedMerchantFooter message={t('errors.MERCHANT_CLOSED')} />
+        rejection?.code === 'MERCHANT_CLOSED' ? (
+          <ClosedMerchantFooter message={rejection.message} />
         ) : (
           footer
         )

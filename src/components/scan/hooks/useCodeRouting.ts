@@ -2,21 +2,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../../api/describeError';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import { parseRequestToken } from '../../../utils/requestCodes';
 import { classifyCode, listSupportedCodes } from '../utils/classifyCode';
+import { createRejection, type Rejection } from '../utils/rejection';
 import { resolveMerchant } from '../utils/resolveMerchant';
 
 interface CodeRouting {
   isResolving: boolean;
   isPickingPhoto: boolean;
-  errorMessage: string | undefined;
-  /** True while `errorMessage` is about a closed merchant. */
-  isMerchantClosed: boolean;
+  rejection: Rejection | undefined;
   /** Opens the screen for the payload's kind of code. */
   openCode: (qrPayload: string) => void;
   /** Like `openCode`, but ignores a rejected code that stays in the camera's view. */
@@ -31,7 +29,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
   const { api, services } = useRuntime();
   const navigation = useRootNavigation();
   const taxAccountId = useTaxAccountId(accountId);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [rejection, setRejection] = useState<Rejection>();
   // The scanner reports a code on every frame, which is faster than state changes render.
   const isBusyRef = useRef(false);
   const rejectedPayloadsRef = useRef(new Set<string>());
@@ -40,21 +38,21 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
   });
   const { isPickingPhoto, pickPhoto } = usePhotoPicker({
     onDecode: openPhotoCodes,
-    onError: setErrorMessage,
+    onError: (message) => setRejection({ message }),
   });
 
   const resetScanner = useCallback(() => {
     isBusyRef.current = false;
     rejectedPayloadsRef.current.clear();
-    setErrorMessage(undefined);
+    setRejection(undefined);
   }, []);
   useFocusEffect(resetScanner);
 
   /** Other codes are still read, because a counter often displays several. */
-  function rejectPayload(qrPayload: string, message: string): void {
+  function rejectPayload(qrPayload: string, reason: Rejection): void {
     rejectedPayloadsRef.current.add(qrPayload);
     isBusyRef.current = false;
-    setErrorMessage(message);
+    setRejection(reason);
   }
 
   function openCode(qrPayload: string): void {
@@ -62,7 +60,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
       return;
     }
     isBusyRef.current = true;
-    setErrorMessage(undefined);
+    setRejection(undefined);
     services.haptics.playFeedback('selection');
 
     switch (classifyCode(qrPayload)) {
@@ -80,7 +78,8 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
               merchant,
               accountId,
             }),
-          onError: (error) => rejectPayload(qrPayload, describeError(t, error)),
+          onError: (error) =>
+            rejectPayload(qrPayload, createRejection(t, error)),
         });
         break;
       case 'request':
@@ -90,13 +89,13 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
         });
         break;
       case 'unsupported':
-        rejectPayload(qrPayload, t('errors.UNSUPPORTED_CODE'));
+        rejectPayload(qrPayload, { message: t('errors.UNSUPPORTED_CODE') });
     }
   }
 
   function openPhotoCodes(qrPayloads: string[]): void {
     const [qrPayload, ...otherPayloads] = listSupportedCodes(qrPayloads);
-    setErrorMessage(undefined);
+    setRejection(undefined);
     if (qrPayload && otherPayloads.length === 0) {
       openCode(qrPayload);
     } else {
@@ -113,8 +112,7 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
   return {
     isResolving: merchantLookup.isPending,
     isPickingPhoto,
-    errorMessage,
-    isMerchantClosed: errorMessage === t('errors.MERCHANT_CLOSED'),
+    rejection,
     openCode,
     handleScan,
     pickPhoto,

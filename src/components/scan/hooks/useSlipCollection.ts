@@ -1,25 +1,18 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../../api/describeError';
-import { getRefusalCode } from '../../../api/errors';
 import { useServices } from '../../../hooks/useRuntime';
 import {
   useSavedTaxSlips,
   useSaveTaxSlip,
 } from '../../../hooks/useSavedTaxSlips';
 import type { SavedTaxSlip } from '../../../types/api';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import { isTaxSlipCode } from '../../../utils/taxSlips';
-
-interface Rejection {
-  message: string;
-  isDamaged?: boolean;
-}
+import { createRejection, type Rejection } from '../utils/rejection';
 
 interface SlipCollection {
   addedSlips: SavedTaxSlip[];
   isSaving: boolean;
-  /** Why the latest code was not added. */
   rejection: Rejection | undefined;
   handleScan: (qrPayload: string) => void;
   /** Clears the rejection, so that the codes that were not added are read again. */
@@ -57,10 +50,7 @@ export function useSlipCollection(): SlipCollection {
         slip,
       ]);
     } catch (error) {
-      rejectPayload(qrPayload, {
-        message: describeError(t, error),
-        isDamaged: getRefusalCode(error) === 'TAX_SLIP_DAMAGED',
-      });
+      rejectPayload(qrPayload, createRejection(t, error));
     }
     setRequestCount((count) => count - 1);
   }
@@ -72,7 +62,7 @@ export function useSlipCollection(): SlipCollection {
     readPayloadsRef.current.add(qrPayload);
     const savedSlip = savedSlips?.find((slip) => slip.qrPayload === qrPayload);
     if (savedSlip) {
-      const name = formatTaxTitle(t, savedSlip);
+      const name = formatShortTaxTitle(t, savedSlip);
       rejectPayload(qrPayload, {
         message: t('scan.slips.alreadySaved', { name }),
       });

@@ -1,17 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { sizes, spacing } from '../../../theme';
 import { isTaxSlipCode } from '../../../utils/taxSlips';
 import { TaxSlipCard } from '../../common';
 import {
+  ActionTiles,
   Button,
   ImageIcon,
   KeyboardIcon,
   Notice,
   ScanLineIcon,
+  Section,
 } from '../../ui';
 
 interface AddSlipCardProps {
@@ -21,6 +24,7 @@ interface AddSlipCardProps {
 export function AddSlipCard({ accountId }: AddSlipCardProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
+  const isCompact = useIsCompactScreen();
   const [errorMessage, setErrorMessage] = useState<string>();
   const { isPickingPhoto, pickPhoto } = usePhotoPicker({
     onDecode: openPhotoCodes,
@@ -46,7 +50,7 @@ export function AddSlipCard({ accountId }: AddSlipCardProps): ReactElement {
     {
       label: t('scan.photo.pick'),
       icon: ImageIcon,
-      isLoading: isPickingPhoto,
+      isDisabled: isPickingPhoto,
       onPress: pickPhoto,
     },
     {
@@ -57,24 +61,35 @@ export function AddSlipCard({ accountId }: AddSlipCardProps): ReactElement {
   ];
 
   return (
-    <TaxSlipCard
-      title={t('tax.add.title')}
-      description={t('tax.add.description')}
-    >
-      <View style={styles.sources}>
-        {sources.map((source) => (
-          <Button
-            key={source.label}
-            {...source}
-            variant="onSheet"
-            style={styles.source}
+    <>
+      {/* On a short screen, the card would leave room for one slip. */}
+      {isCompact ? (
+        <Section isMinor title={t('tax.add.title')}>
+          <ActionTiles
+            actions={sources.map((source) => ({ ...source, color: 'accent' }))}
           />
-        ))}
-      </View>
+        </Section>
+      ) : (
+        <TaxSlipCard
+          title={t('tax.add.title')}
+          description={t('tax.add.description')}
+        >
+          <View style={styles.sources}>
+            {sources.map((source) => (
+              <Button
+                key={source.label}
+                {...source}
+                variant="onSheet"
+                style={styles.source}
+              />
+            ))}
+          </View>
+        </TaxSlipCard>
+      )}
       {errorMessage !== undefined && (
         <Notice tone="danger" message={errorMessage} />
       )}
-    </TaxSlipCard>
+    </>
   );
 }
 

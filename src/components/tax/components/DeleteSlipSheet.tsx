@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { evictSavedSlip } from '../../../api/taxSlipCache';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { SavedTaxSlip } from '../../../types/api';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import { Confirmation, Sheet } from '../../ui';
 
 interface DeleteSlipSheetProps {
@@ -33,7 +33,7 @@ export function DeleteSlipSheet({
     <Sheet title={t('tax.saved.deleteTitle')} onClose={onClose}>
       <Confirmation
         message={t('tax.saved.deleteMessage', {
-          name: formatTaxTitle(t, slip),
+          name: formatShortTaxTitle(t, slip),
         })}
         confirmLabel={t('common.delete')}
         isLoading={deletion.isPending}

@@ -6,11 +6,11 @@ import type { SavedTaxSlip } from '../../../types/api';
 import {
   describeDueDate,
   formatDueDate,
-  formatTaxTitle,
+  formatShortTaxTitle,
 } from '../../../utils/formatTax';
 import { isDueSoon } from '../../../utils/taxSlips';
 import { StatusBadge } from '../../common';
-import { CheckIcon, ClockIcon, Trash2Icon } from '../../ui';
+import { CheckIcon, ClockIcon, IconButton, Trash2Icon } from '../../ui';
 import { SlipItem } from './SlipItem';
 
 interface SavedSlipItemProps {
@@ -34,7 +34,7 @@ export function SavedSlipItem({
   const { amountYen, dueDate } = slip;
   const isUrgent = isDueSoon(dueDate);
   const rowProps = {
-    title: formatTaxTitle(t, slip),
+    title: formatShortTaxTitle(t, slip),
     subtitle: formatDueDate(t, dueDate),
     amountYen,
   };
@@ -43,9 +43,16 @@ export function SavedSlipItem({
     return (
       <SlipItem
         {...rowProps}
-        aria-label={t('tax.saved.deleteSlip', { name: rowProps.title })}
-        leading={<Trash2Icon size={sizes.largeIcon} color={colors.danger} />}
-        onPress={onDelete}
+        leading={
+          <View style={styles.deleteButton}>
+            <IconButton
+              icon={Trash2Icon}
+              color="danger"
+              label={t('tax.saved.deleteSlip', { name: rowProps.title })}
+              onPress={onDelete}
+            />
+          </View>
+        }
       />
     );
   }
@@ -92,4 +99,6 @@ const styles = StyleSheet.create({
     width: sizes.largeIcon,
   },
   checkedBox: { backgroundColor: colors.accent, borderColor: colors.accent },
+  // Its icon takes the position of the checkbox.
+  deleteButton: { margin: (sizes.largeIcon - sizes.touchTarget) / 2 },
 });

@@ -48,7 +48,7 @@ export function TaxBatchConfirmScreen({
       }
     >
       <SlipAmount
-        title={t('tax.saved.selectedTotal', { slipCount: slips.length })}
+        title={t('tax.batch.total', { slipCount: slips.length })}
         amountYen={sumSlipAmounts(slips)}
       />
       {/* A short screen would hide the account below the slips. */}

@@ -4,23 +4,13 @@ import { View } from 'react-native';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { RootParamList } from '../../../types/navigation';
-import { formatYen } from '../../../utils/formatNumbers';
 import { sumSlipAmounts } from '../../../utils/taxSlips';
 import { getDisplayStatus } from '../../../utils/transactions';
 import { STATUS_STYLES } from '../../common';
-import {
-  AmountText,
-  Button,
-  Card,
-  Notice,
-  Screen,
-  StatusHeader,
-  TriangleAlertIcon,
-} from '../../ui';
-import { countPaidEntries, explainBatchStop } from '../utils/explainBatchStop';
+import { AmountText, Button, Card, Screen, StatusHeader } from '../../ui';
+import { countPaidEntries } from '../utils/explainBatchStop';
 import { TaxBatchResultItem } from './TaxBatchResultItem';
-
-const PARTIAL_STYLE = { icon: TriangleAlertIcon, tone: 'warning' } as const;
+import { TaxBatchStop } from './TaxBatchStop';
 
 export function TaxBatchResult(
   batch: RootParamList['TaxBatchResult']
@@ -29,14 +19,11 @@ export function TaxBatchResult(
   const navigation = useRootNavigation();
   const { slips, entries } = batch;
   const paidCount = countPaidEntries(entries);
-  const paidYen = sumSlipAmounts(slips.slice(0, paidCount));
   const unpaidSlipIds = slips.slice(paidCount).map(({ id }) => id);
-  const explanation = explainBatchStop(t, batch);
-  const isComplete = explanation === undefined;
+  const isComplete = unpaidSlipIds.length === 0;
   const isPending = entries.some(
     (entry) => getDisplayStatus(entry) === 'pending'
   );
-  const { icon, tone } = isPending ? STATUS_STYLES.pending : PARTIAL_STYLE;
   useHapticFeedback(isComplete ? 'success' : 'warning');
 
   return (
@@ -69,27 +56,10 @@ export function TaxBatchResult(
             tone="success"
             title={t('tax.batch.completedTitle', { slipCount: slips.length })}
           />
-          <AmountText amountYen={paidYen} />
+          <AmountText amountYen={sumSlipAmounts(slips)} />
         </View>
       ) : (
-        <>
-          <StatusHeader
-            icon={icon}
-            tone={tone}
-            isPulsing={isPending}
-            title={t('tax.batch.partialTitle', {
-              slipCount: slips.length,
-              paidCount,
-            })}
-            description={t('tax.batch.paidTotal', {
-              amount: formatYen(paidYen),
-            })}
-          />
-          <Notice
-            tone={isPending ? 'accent' : 'warning'}
-            message={explanation}
-          />
-        </>
+        <TaxBatchStop {...batch} />
       )}
       <Card>
         {slips.map((slip, index) => (

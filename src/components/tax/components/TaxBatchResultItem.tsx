@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenEntry } from '../../../hooks/useOpenEntry';
 import { colors, sizes } from '../../../theme';
 import type { SavedTaxSlip } from '../../../types/api';
-import { formatDueDate, formatTaxTitle } from '../../../utils/formatTax';
+import { formatDueDate, formatShortTaxTitle } from '../../../utils/formatTax';
 import {
   getDisplayStatus,
   isTransaction,
@@ -32,7 +32,7 @@ export function TaxBatchResultItem({
       : undefined;
   return (
     <SlipItem
-      title={formatTaxTitle(t, slip)}
+      title={formatShortTaxTitle(t, slip)}
       subtitle={
         payment?.receiptNo
           ? `${t('tax.receiptNumber')} ${payment.receiptNo}`

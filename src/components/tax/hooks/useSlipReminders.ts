@@ -4,13 +4,13 @@ import { useSavedTaxSlips } from '../../../hooks/useSavedTaxSlips';
 import type { SavedTaxSlip } from '../../../types/api';
 import { createAppLink } from '../../../utils/appLinks';
 import { subtractDays } from '../../../utils/formatDates';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import { REMINDER_LEAD_DAY_COUNT } from '../../../utils/taxSlips';
 
 /** The texts hold no amount, because the lock screen shows them. */
 function listSlipReminders(t: TFunction, slip: SavedTaxSlip): Reminder[] {
   const content = {
-    body: t('tax.reminders.body', { name: formatTaxTitle(t, slip) }),
+    body: t('tax.reminders.body', { name: formatShortTaxTitle(t, slip) }),
     url: createAppLink(`tax-slips/${slip.id}`),
   };
   return [

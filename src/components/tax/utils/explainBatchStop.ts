@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { RootParamList } from '../../../types/navigation';
-import { formatTaxTitle } from '../../../utils/formatTax';
+import { formatShortTaxTitle } from '../../../utils/formatTax';
 import {
   getDisplayStatus,
   isTransaction,
@@ -22,22 +22,19 @@ function explainEntry(t: TFunction, entry: HistoryEntry): string | undefined {
     : t('transactions.explanations.pending');
 }
 
-/** Says what happened to the first slip that is not paid. Returns undefined if all are paid. */
+/** Says what happened to the first slip that is not paid. */
 export function explainBatchStop(
   t: TFunction,
   { slips, entries, refusalMessage }: RootParamList['TaxBatchResult']
-): string | undefined {
+): string {
   const stopIndex = countPaidEntries(entries);
   const slip = slips[stopIndex];
   const entry = entries[stopIndex];
-  if (!slip) {
-    return undefined;
-  }
-  if (!entry && !refusalMessage) {
+  if (!slip || !(entry || refusalMessage)) {
     return t('tax.batch.interrupted');
   }
   return t('tax.batch.stopped', {
-    name: formatTaxTitle(t, slip),
+    name: formatShortTaxTitle(t, slip),
     reason: entry
       ? explainEntry(t, entry)
       : t('submission.refused', { reason: refusalMessage }),
