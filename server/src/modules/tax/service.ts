@@ -8,7 +8,7 @@ import {
   type SubmissionResult,
   type UserCaller,
 } from '../transactions/pipeline.js';
-import { parseSlipCode, type SlipCode } from './elqr.js';
+import { getBillKey, parseSlipCode, type SlipCode } from './elqr.js';
 import { getMunicipality } from './municipality.js';
 import { listOverlappingPayments } from './repository.js';
 
