@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { en } from '../../src/i18n/en';
 import {
   advanceTime,
   api,
-  fillField,
+  completeApplicantStep,
   getButton,
   launchSignedIn,
   lookUpAlias,
+  openApplicantStep,
   openAppLink,
   openSetting,
   PIN,
@@ -92,18 +92,16 @@ describe('the PIN pad', () => {
   });
 });
 
-test('a second tap on Next skips no identity step', async () => {
+test('a second tap skips no identity step', async () => {
   api.state.user.kycStatus = 'none';
   await launchSignedIn();
   await openAppLink('jikapay://kyc');
   await pressButton('Start verification');
-  await fillField('Full name', '山田 太郎');
-  await fillField('Name in kana', 'ヤマダ タロウ');
-  await fillField('Date of birth', '1990-04-05');
-  await fillField('Postal code', '1000001');
-  await tapButton('Next');
+  await openApplicantStep();
+  await completeApplicantStep();
+  await tapButton('Take photo');
 
-  await tapButton('Next');
+  await tapButton('Use this photo');
 
-  expect(screen.getByText(en.kyc.documentInstruction)).toBeOnTheScreen();
+  expect(getButton('Use this photo')).toBeOnTheScreen();
 });
