@@ -176,6 +176,23 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Outcome' }
 
+  /{network}/statements/{date}:
+    get:
+      operationId: getStatementPage
+      description: |
+        Lists the references that the network executed or returned on one day in Japan time.
+        A statement is complete 10 minutes after its day ends. One that is late answers 503 until it is.
+      parameters:
+        - { name: network, in: path, required: true, schema: { $ref: '#/components/schemas/Network' } }
+        - { name: date, in: path, required: true, schema: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$' } }
+        - { name: cursor, in: query, schema: { type: string } }
+      responses:
+        '200':
+          description: Up to 1,000 entries, in any stable order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementPage' }
+
   /card/certificate-inquiries:
     post:
       operationId: inquireCertificate
@@ -239,6 +256,20 @@ components:
   schemas:
     Network: { type: string, enum: [bank, transfer, tax] }
     AccountType: { type: string, enum: [ordinary, current, savings] }
+    StatementEntry:
+      type: object
+      required: [reference, type, amountYen, outcome]
+      properties:
+        reference: { type: string }
+        type: { type: string, enum: [payment, refund, transfer, taxPayment] }
+        amountYen: { type: integer, minimum: 1 }
+        outcome: { $ref: '#/components/schemas/Outcome' }
+    StatementPage:
+      type: object
+      required: [entries, nextCursor]
+      properties:
+        entries: { type: array, items: { $ref: '#/components/schemas/StatementEntry' } }
+        nextCursor: { type: string, nullable: true }
     RefusalCode:
       description: The server treats a refusal with any other code as `DECLINED`.
       type: string

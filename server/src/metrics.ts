@@ -2,6 +2,8 @@ import type { IncomingMessage, RequestListener } from 'node:http';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import {
   countOutboxTasks,
+  getClaimQueueState,
+  getDiscrepancyQueueState,
   getHoldQueueState,
   getKycQueueState,
   getPendingQueueState,
@@ -68,6 +70,17 @@ export function createMetricsRegistry({ pool, clock }: Dependencies): Registry {
     'pending_kyc_case',
     'identity cases that await a decision',
     () => getKycQueueState(pool)
+  );
+  addQueueGauges('open_claim', 'claims that await an answer', () =>
+    getClaimQueueState(pool)
+  );
+  addGauge(
+    'jikapay_open_discrepancies',
+    'Number of unresolved differences from the networks.',
+    async () => {
+      const { rowCount } = await getDiscrepancyQueueState(pool);
+      return rowCount;
+    }
   );
   addGauge(
     'jikapay_outbox_tasks',

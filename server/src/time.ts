@@ -49,6 +49,12 @@ export function getJapanDayStart(date: Date): Date {
   return new Date(`${day}T00:00${JAPAN_UTC_OFFSET}`);
 }
 
+/** `isoDate` is `YYYY-MM-DD`. */
+export function getJapanDayRange(isoDate: string): TimeRange {
+  const start = getJapanDayStart(new Date(isoDate));
+  return { start, end: addMilliseconds(start, DAY_MS) };
+}
+
 /** Returns the half-open range of `month` (`YYYY-MM`) in Japan time. */
 export function getJapanMonthRange(month: string): { start: Date; end: Date } {
   const nextMonth = dayjs.utc(month).add(1, 'month').format('YYYY-MM');

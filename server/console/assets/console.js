@@ -23,3 +23,41 @@ const reloadUrl =
 if (reloadUrl) {
   history.replaceState(null, '', reloadUrl);
 }
+
+const REFRESH_INTERVAL_MS = 3000;
+
+/** Replaces the page's content with its current version, or shows that it is stale. */
+async function refreshPage() {
+  try {
+    const response = await fetch(location.href, {
+      headers: { 'Automatic-Refresh': 'true' },
+      signal: AbortSignal.timeout(REFRESH_INTERVAL_MS),
+    });
+    if (response.redirected) {
+      location.reload();
+      return;
+    }
+    if (!response.ok) {
+      throw new Error(`Unexpected status ${response.status}`);
+    }
+    const page = new DOMParser().parseFromString(
+      await response.text(),
+      'text/html'
+    );
+    document.title = page.title;
+    for (const selector of ['main', '.sidebar nav']) {
+      const element = document.querySelector(selector);
+      // An unchanged element keeps its focus and selection.
+      if (!element.isEqualNode(page.querySelector(selector))) {
+        element.replaceWith(page.querySelector(selector));
+      }
+    }
+  } catch {
+    document.querySelector('[data-refresh-warning]').hidden = false;
+  }
+  setTimeout(refreshPage, REFRESH_INTERVAL_MS);
+}
+
+if (document.querySelector('[data-refresh-warning]')) {
+  setTimeout(refreshPage, REFRESH_INTERVAL_MS);
+}

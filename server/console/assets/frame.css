@@ -91,3 +91,28 @@
     overflow-x: auto;
   }
 }
+
+/* Beside the sidebar, a window of 1024 px leaves a table about 700 px. */
+@media (max-width: 80rem) {
+  .signed-in main {
+    padding-inline: 20px;
+  }
+
+  th,
+  td {
+    padding-inline: 12px;
+  }
+
+  td.numeric {
+    white-space: normal;
+    overflow-wrap: normal;
+  }
+
+  .row-title {
+    min-width: 11rem;
+  }
+}
+
+.banner[hidden] {
+  display: none;
+}

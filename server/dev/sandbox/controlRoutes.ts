@@ -30,6 +30,7 @@ import {
 import { listMessages } from './inbox.js';
 import { getLinkedAccountKey } from './ledger.js';
 import { SAMPLE_REJECT_REASON } from './reviewer.js';
+import { plantStatementError, statementErrorSchema } from './statements.js';
 import { payAtCounter } from './taxNetwork.js';
 import { issueSlip } from './taxSlipSearch.js';
 import { callMerchantApi } from './terminal.js';
@@ -107,6 +108,9 @@ export function createControlRouter(sandbox: Sandbox): Router {
   );
   addCall('post', '/request-payments', requestPaymentSchema, (input) =>
     payRequestAsFriend(sandbox, input)
+  );
+  addCall('post', '/statement-errors', statementErrorSchema, (input) =>
+    plantStatementError(sandbox, input)
   );
   addCall('post', '/settings', settingsSchema, state.updateSettings);
 

@@ -11,6 +11,7 @@ import { inquireCertificate } from './cardAuthority.js';
 import type { Sandbox } from './context.js';
 import { storeMessage } from './inbox.js';
 import type { Instruction } from './state.js';
+import { getStatementPage } from './statements.js';
 import { finalizeReference, receiveInstruction } from './submissions.js';
 import { inquireSlip } from './taxNetwork.js';
 import { searchSlips } from './taxSlipSearch.js';
@@ -131,6 +132,12 @@ export function createGatewayRouter(sandbox: Sandbox): Router {
   );
   router.post('/tax/payments', createInstructionHandler('taxPayment'));
 
+  router.get(
+    '/:network/statements/:date',
+    createHandler(({ params, query }) =>
+      getStatementPage(sandbox, params, query.cursor)
+    )
+  );
   router.post(
     '/:network/references/:reference/finalize',
     createHandler(({ params }) => finalizeReference(sandbox, params.reference))

@@ -37,6 +37,13 @@ export interface LedgerEntry {
   amountYen: number;
 }
 
+export interface StatementRecord {
+  network: Network;
+  /** `YYYY-MM-DD` in Japan time. */
+  date: string;
+  entry: GatewaySchemas['StatementEntry'];
+}
+
 export interface Fault {
   mode: 'delay' | 'dropRequest' | 'dropResponse' | 'unavailable';
   delayMs: number;
@@ -122,6 +129,7 @@ export interface SandboxState {
   /** By digits. The phone and account numbers that were generated for test users. */
   generatedNumbers: Collection<true>;
   ledger: Collection<LedgerEntry>;
+  statementRecords: Collection<StatementRecord>;
   messages: Collection<Message>;
   webhooks: Collection<QueuedWebhook>;
   merchants: Collection<TestMerchant>;
@@ -157,6 +165,7 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
     manuallyReviewedUsers: store.openCollection('manuallyReviewedUsers'),
     generatedNumbers: store.openCollection('generatedNumbers'),
     ledger: store.openCollection('ledger'),
+    statementRecords: store.openCollection('statementRecords'),
     messages: store.openCollection('messages'),
     webhooks: store.openCollection('webhooks'),
     merchants: store.openCollection('merchants'),

@@ -1,4 +1,4 @@
-import type { Network, Outcome } from '../../src/types/gateway.js';
+import type { Outcome } from '../../src/types/gateway.js';
 import {
   executeDebit,
   executeRefund,
@@ -8,16 +8,10 @@ import {
 import type { Sandbox } from './context.js';
 import { createRefusal } from './ledger.js';
 import type { Fault, Instruction } from './state.js';
+import { NETWORKS, storeOutcome } from './statements.js';
 import { executeTaxPayment } from './taxNetwork.js';
 import { executeTransfer } from './transferNetwork.js';
 import { enqueueWebhook } from './webhooks.js';
-
-const NETWORKS: Record<Instruction['type'], Network> = {
-  debit: 'bank',
-  refund: 'bank',
-  transfer: 'transfer',
-  taxPayment: 'tax',
-};
 
 function executeInstruction(
   sandbox: Sandbox,
@@ -82,10 +76,11 @@ export function receiveInstruction(
       });
       break;
     default:
-      state.references.set(reference, {
+      storeOutcome(
+        sandbox,
         instruction,
-        outcome: executeInstruction(sandbox, instruction),
-      });
+        executeInstruction(sandbox, instruction)
+      );
   }
   return fault?.mode;
 }
@@ -110,7 +105,7 @@ export async function executeDueInstructions(sandbox: Sandbox): Promise<void> {
       const { reference } = instruction;
       const outcome = executeInstruction(sandbox, instruction);
       state.delayedInstructions.delete(reference);
-      state.references.set(reference, { instruction, outcome });
+      storeOutcome(sandbox, instruction, outcome);
       enqueueWebhook(sandbox, NETWORKS[instruction.type], {
         type: 'outcomeChanged',
         reference,

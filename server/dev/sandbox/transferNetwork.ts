@@ -4,6 +4,7 @@ import { debitAccount, getTokenAuthorization } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
 import { getAccountKey, postLedgerEntry } from './ledger.js';
 import type { AliasRecord, Authorization } from './state.js';
+import { storeOutcome } from './statements.js';
 import { enqueueWebhook } from './webhooks.js';
 
 type RecipientLookup = GatewaySchemas['RecipientLookup'];
@@ -195,10 +196,7 @@ export function returnTransfer(sandbox: Sandbox, reference: string): void {
     direction: 'credit',
     amountYen: instruction.amountYen,
   });
-  sandbox.state.references.set(reference, {
-    instruction,
-    outcome: returnedOutcome,
-  });
+  storeOutcome(sandbox, instruction, returnedOutcome);
   enqueueWebhook(sandbox, 'transfer', {
     type: 'outcomeChanged',
     reference,

@@ -11,6 +11,7 @@ import { resolveRecipient } from '../../src/modules/transfers/recipientService.j
 import { submitTransfer } from '../../src/modules/transfers/service.js';
 import { toJapanTime } from '../../src/time.js';
 import type { Sandbox } from '../sandbox/context.js';
+import { backdateStatementEntries } from '../sandbox/statements.js';
 import { TAX_ITEM_NUMBERS } from '../sandbox/taxNetwork.js';
 import { SAMPLE_MERCHANTS } from './merchants.js';
 import { createSlipPayload } from './taxSlips.js';
@@ -142,13 +143,14 @@ async function submitEntry(
 
 /** Submits past transactions through the pipeline, so that the ledger agrees. The sample merchants must exist. */
 export async function seedHistory(
-  { dependencies, clock }: Sandbox,
+  sandbox: Sandbox,
   {
     session,
     accountId,
     biometricSecret,
   }: { session: Session; accountId: string; biometricSecret: string }
 ): Promise<void> {
+  const { dependencies, clock } = sandbox;
   for (const entry of ENTRIES.toSorted(
     (left, right) => right.daysAgo - left.daysAgo
   )) {
@@ -169,4 +171,5 @@ export async function seedHistory(
       entry
     );
   }
+  await backdateStatementEntries(sandbox, session.userId);
 }

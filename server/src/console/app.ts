@@ -9,21 +9,24 @@ import { addAnnouncementRoutes } from './announcements/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
 import { createAuthentication, getOperatorSession } from './authentication.js';
 import { addClaimRoutes } from './claims/routes.js';
-import * as formatters from './formatters.js';
 import { addObjectionRoutes } from './kyc/objectionRoutes.js';
 import { addKycRoutes } from './kyc/routes.js';
 import { LABELS } from './labels.js';
 import { addMerchantRoutes } from './merchants/routes.js';
 import { addSessionRoutes } from './operators/routes.js';
+import { checkPermission } from './permissions.js';
 import {
   getClaimQueueState,
+  getDiscrepancyQueueState,
   getHoldQueueState,
   getKycQueueState,
   getPendingQueueState,
 } from './queueRepository.js';
+import { addReconciliationRoutes } from './reconciliation/routes.js';
 import { addTransactionRoutes } from './transactions/routes.js';
 import { getOverdueCutoff } from './transactions/service.js';
 import { addUserRoutes } from './users/routes.js';
+import * as formatters from './formatters.js';
 
 const CONSOLE_SITE: Site = {
   directoryName: 'console',
@@ -36,16 +39,19 @@ const CONSOLE_SITE: Site = {
 /** Gives the views the time, and the operator and queue lengths that the navigation shows. */
 function createLayoutLoader({ pool, clock }: Dependencies): RequestHandler {
   return async (request, response, next) => {
-    response.locals.operatorName = getOperatorSession(request).username;
+    const { username, role } = getOperatorSession(request);
+    response.locals.operatorName = username;
+    response.locals.operatorRole = role;
     const now = clock.now();
-    const [kyc, held, overdue, claims] = await Promise.all([
+    const [kyc, held, overdue, claims, discrepancies] = await Promise.all([
       getKycQueueState(pool),
       getHoldQueueState(pool),
       getPendingQueueState(pool, getOverdueCutoff(now)),
       getClaimQueueState(pool),
+      getDiscrepancyQueueState(pool),
     ]);
     response.locals.now = now;
-    response.locals.queues = { kyc, held, overdue, claims };
+    response.locals.queues = { kyc, held, overdue, claims, discrepancies };
     next();
   };
 }
@@ -56,11 +62,16 @@ function createPageRouter(dependencies: Dependencies): Router {
 
   router.use(createAuthentication(dependencies));
   router.use(createLayoutLoader(dependencies));
-  router.get('/', (_request, response) => response.redirect('/kyc-cases'));
+  router.use(checkPermission);
+  router.get('/', (request, response) => {
+    const { role } = getOperatorSession(request);
+    response.redirect(role === 'support' ? '/claims' : '/kyc-cases');
+  });
   addObjectionRoutes(router, dependencies);
   addKycRoutes(router, dependencies);
   addTransactionRoutes(router, dependencies);
   addClaimRoutes(router, dependencies);
+  addReconciliationRoutes(router, dependencies);
   addUserRoutes(router, dependencies);
   addMerchantRoutes(router, dependencies);
   addAnnouncementRoutes(router, dependencies);

@@ -15,7 +15,11 @@ export function createAuthentication(
   dependencies: Dependencies
 ): RequestHandler {
   return createSessionGuard(async (request, token) => {
-    request.operatorSession = await resumeSession(dependencies, token);
+    // A page that refreshes itself must not keep an unattended session alive.
+    const isOperatorActive = !request.get('Automatic-Refresh');
+    request.operatorSession = await resumeSession(dependencies, token, {
+      isOperatorActive,
+    });
     return request.operatorSession !== undefined;
   });
 }

@@ -13,6 +13,19 @@ const FLASH_MESSAGES = {
     tone: 'warning',
     text: 'ページを開いたあとに利用者から申し出があったため、承認していません。内容を確認して、もう一度判断してください。',
   },
+  discrepancyResolved: { tone: 'success', text: '解決済みにしました。' },
+  outcomeAdopted: {
+    tone: 'success',
+    text: '取引の結果を訂正し、利用者に通知しました。',
+  },
+  adoptionRefused: {
+    tone: 'danger',
+    text: '訂正していません。すでに処理済みか、同じ納付書・割り勘・返金に別の取引があります。手動で精算してください。',
+  },
+  payeeUnreachable: {
+    tone: 'warning',
+    text: 'ネットワークに相手先を確認できなかったため、承認していません。もう一度お試しください。',
+  },
   claimAnswered: { tone: 'success', text: '回答を送信しました。' },
   claimClosed: { tone: 'success', text: '報告を対応完了にしました。' },
   announcementPublished: { tone: 'success', text: 'お知らせを公開しました。' },

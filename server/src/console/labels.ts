@@ -4,8 +4,10 @@ import type { Merchant } from '../modules/merchants/repository.js';
 import type { TonedText } from '../sites/flash.js';
 import { MERCHANT_LABELS } from '../sites/merchantLabels.js';
 import type { Schemas } from '../types/api.js';
+import type { Role } from '../types/role.js';
 import type { TransactionDetails } from '../types/transaction.js';
 import type { User } from '../types/user.js';
+import { RECONCILIATION_LABELS } from './reconciliation/labels.js';
 
 export const LABELS = {
   userStatus: {
@@ -60,6 +62,12 @@ export const LABELS = {
   } satisfies Record<Schemas['LinkedAccount']['status'], TonedText>,
 
   ...MERCHANT_LABELS,
+  ...RECONCILIATION_LABELS,
+  role: {
+    support: 'サポート',
+    reviewer: '審査担当',
+    administrator: '管理者',
+  } satisfies Record<Role, string>,
 
   merchantStatus: {
     active: { text: '取り扱い中', tone: 'success' },

@@ -20,6 +20,15 @@ export function getHoldQueueState(database: Queryable): Promise<QueueState> {
   );
 }
 
+export function getDiscrepancyQueueState(
+  database: Queryable
+): Promise<QueueState> {
+  return selectRequiredRow(
+    database,
+    "SELECT COUNT(*) AS rowCount, MIN(created_at) AS oldestAt FROM discrepancies WHERE status = 'open'"
+  );
+}
+
 export function getClaimQueueState(database: Queryable): Promise<QueueState> {
   return selectRequiredRow(
     database,

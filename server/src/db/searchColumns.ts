@@ -11,6 +11,8 @@ interface SearchColumn {
 }
 
 const SEARCH_COLUMNS: SearchColumn[] = [
+  { table: 'kyc_cases', column: 'search_name', sourceSql: 'full_name' },
+  { table: 'kyc_cases', column: 'search_kana', sourceSql: 'full_name_kana' },
   { table: 'merchants', column: 'search_name', sourceSql: 'name' },
   { table: 'merchants', column: 'search_store_name', sourceSql: 'store_name' },
   { table: 'merchants', column: 'search_address', sourceSql: 'address' },

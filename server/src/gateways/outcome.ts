@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Network, Outcome } from '../types/gateway.js';
+import type { GatewaySchemas, Network, Outcome } from '../types/gateway.js';
 import type { SendRequest } from './httpClient.js';
 
 const outcomeSchema: z.ZodType<Outcome> = z.discriminatedUnion('status', [
@@ -39,6 +39,18 @@ export const OUTCOME_SCHEMAS: Record<Network, z.ZodType<Outcome>> = {
   tax: nonReturnableOutcomeSchema,
 };
 
+const statementPageSchema = z.object({
+  entries: z.array(
+    z.object({
+      reference: z.string().max(64),
+      type: z.enum(['payment', 'refund', 'transfer', 'taxPayment']),
+      amountYen: z.int().positive(),
+      outcome: outcomeSchema,
+    })
+  ),
+  nextCursor: z.string().nullable(),
+});
+
 /** The calls that every network that moves money offers. */
 export class NetworkGateway {
   constructor(
@@ -51,6 +63,18 @@ export class NetworkGateway {
       `/${this.network}/references/${reference}/finalize`,
       {}
     );
+  }
+
+  getStatementPage(
+    date: string,
+    cursor: string | null
+  ): Promise<GatewaySchemas['StatementPage']> {
+    const query = cursor ? `?${new URLSearchParams({ cursor })}` : '';
+    return this.sendRequest({
+      method: 'GET',
+      path: `/${this.network}/statements/${date}${query}`,
+      responseSchema: statementPageSchema,
+    });
   }
 
   protected requestOutcome(path: string, body: object): Promise<Outcome> {

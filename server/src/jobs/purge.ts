@@ -11,12 +11,18 @@ import { purgeChallenges } from '../modules/kyc/challengeRepository.js';
 import { cancelExpiredPinResets } from '../modules/kyc/repository.js';
 import { purgePaymentRequests } from '../modules/paymentRequests/repository.js';
 import { purgePresentCodes } from '../modules/presentCodes/repository.js';
+import { purgeDiscrepancies } from '../modules/reconciliation/discrepancyRepository.js';
+import {
+  purgeListedReferences,
+  purgeStatementDays,
+} from '../modules/reconciliation/statementRepository.js';
 import { purgeBillLocks } from '../modules/tax/repository.js';
 import { purgeSavedSlips } from '../modules/tax/savedSlipRepository.js';
 import { purgeRecipients } from '../modules/transfers/recipientRepository.js';
+import { RETENTION_YEAR_COUNT } from '../modules/users/service.js';
 import { purgeVerificationCodes } from '../modules/verification/repository.js';
 import { purgePortalSessions } from '../portal/sessions/repository.js';
-import { addMilliseconds, DAY_MS } from '../time.js';
+import { addMilliseconds, addYears, DAY_MS } from '../time.js';
 
 export async function purgeExpiredRows({
   pool,
@@ -46,5 +52,8 @@ export async function purgeExpiredRows({
   await purgeEvents(pool, subtractDays(91));
   await purgeActivities(pool, subtractDays(365));
   await purgeAnnouncements(pool, subtractDays(365));
+  await purgeListedReferences(pool, subtractDays(400));
+  await purgeStatementDays(pool, addYears(now, -RETENTION_YEAR_COUNT));
+  await purgeDiscrepancies(pool, addYears(now, -RETENTION_YEAR_COUNT));
   await purgeRateLimits(pool);
 }

@@ -1,6 +1,7 @@
 import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { reconcileTransaction } from '../modules/transactions/dispatch.js';
+import { listNetworkTypes } from '../modules/transactions/handler.js';
 import {
   lockDueTransactions,
   scheduleReconciliation,
@@ -14,9 +15,7 @@ export async function reconcileDueTransactions(
   dependencies: Dependencies,
   network: Network
 ): Promise<void> {
-  const types = Object.entries(dependencies.transactionHandlers)
-    .filter(([, handler]) => handler.network === network)
-    .map(([type]) => type);
+  const types = listNetworkTypes(dependencies.transactionHandlers, network);
   const now = dependencies.clock.now();
   // Scheduling the next attempt first claims the row and survives a crash.
   const claimedRows = await runInTransaction(

@@ -35,6 +35,14 @@ export interface TransactionHandler<Details = TransactionDetails> {
     transaction: Transaction<Details>,
     getBankToken: () => string
   ): Promise<Outcome>;
+  /**
+   * Runs under the user lock, before `handleResult`, when a final result has been reversed.
+   * It retakes what a failure had freed, and throws an `ApiError` on a conflict.
+   */
+  applyCorrection?(
+    connection: Connection,
+    transaction: Transaction<Details>
+  ): Promise<void>;
   /** Runs under the user lock, once for each change of status, and commits with it. */
   handleResult?(
     connection: Connection,

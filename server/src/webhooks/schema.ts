@@ -8,7 +8,7 @@ export type Webhook = GatewaySchemas['Webhook'];
 function createOutcomeChangedSchema(network: Network): z.ZodType<Webhook> {
   return z.object({
     type: z.literal('outcomeChanged'),
-    reference: z.string(),
+    reference: z.string().max(64),
     outcome: OUTCOME_SCHEMAS[network],
   });
 }

@@ -2,8 +2,12 @@ import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
 import { findLink } from '../modules/accountLinks/repository.js';
 import { applyConsentRevocation } from '../modules/accountLinks/resultService.js';
+import { recordDiscrepancy } from '../modules/reconciliation/discrepancyService.js';
 import { getHandler } from '../modules/transactions/handler.js';
-import { applyOutcome } from '../modules/transactions/outcomes.js';
+import {
+  applyOutcome,
+  isContradicted,
+} from '../modules/transactions/outcomes.js';
 import { findTransaction } from '../modules/transactions/repository.js';
 import { recordIncomingTransfer } from '../modules/transfers/incomingService.js';
 import type { GatewaySchemas, Network, Outcome } from '../types/gateway.js';
@@ -14,15 +18,32 @@ async function applyLateOutcome(
   network: Network,
   { reference, outcome }: { reference: string; outcome: Outcome }
 ): Promise<void> {
+  const finding = {
+    network,
+    reference,
+    networkOutcome: outcome,
+    networkAmountYen: null,
+    statementDate: null,
+  };
   const transaction = await findTransaction(dependencies.pool, reference);
   if (
     !transaction ||
     getHandler(dependencies.transactionHandlers, transaction).network !==
       network
   ) {
+    await recordDiscrepancy(dependencies, {
+      ...finding,
+      kind: 'unknownWebhook',
+    });
     throw createNotFoundError('Reference', reference);
   }
-  await applyOutcome(dependencies, transaction, outcome);
+  const stored = await applyOutcome(dependencies, transaction, outcome);
+  if (isContradicted(stored, outcome)) {
+    await recordDiscrepancy(dependencies, {
+      ...finding,
+      kind: 'outcomeMismatch',
+    });
+  }
 }
 
 async function applyIncomingTransfer(

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { disableOperator } from '../../src/console/operators/service.js';
+import { toJapanTime } from '../../src/time.js';
 import { createMerchant, createUser } from '../support/clients.js';
 import { runWithFailingInserts } from '../support/interruptions.js';
 import { approveKycCase } from '../support/kyc.js';
@@ -7,9 +8,11 @@ import { server } from '../support/testServer.js';
 import { createHeldTransfer } from '../support/transactions.js';
 import {
   createApplicant,
+  createConsoleClient,
   createSignedInOperator,
   getLatestAuditEntry,
   postForm,
+  postSignIn,
 } from './support/clients.js';
 import { useConsoleServer } from './support/consoleServer.js';
 import { getMerchantPath } from './support/merchants.js';
@@ -63,7 +66,9 @@ describe('the audit log', () => {
   ])('records %s', async (action, pathSuffix) => {
     const { userId } = await createUser();
 
-    await postForm(operator.client, `/users/${userId}/${pathSuffix}`);
+    await postForm(operator.client, `/users/${userId}/${pathSuffix}`, {
+      reason: '紛失の連絡',
+    });
 
     expect(await getLatestAuditEntry(operator)).toMatchObject({
       action,
@@ -191,4 +196,45 @@ describe('the audit log of an identity case', () => {
 
     expect(response.status).toBe(500);
   });
+});
+
+describe('a refusal', () => {
+  it('of an approval is recorded as refused', async () => {
+    const user = await createUser();
+    const transfer = await createHeldTransfer(user);
+    await user.api.delete(`/accounts/${user.accountId}`);
+
+    await postForm(operator.client, `/transactions/${transfer.id}/approve`);
+
+    expect((await getLatestAuditEntry(operator)).outcome).toBe('refused');
+  });
+
+  it('of a sign-in is recorded', async () => {
+    await postSignIn(createConsoleClient(), operator, { password: 'wrong' });
+
+    expect(await getLatestAuditEntry(operator)).toMatchObject({
+      action: 'signIn',
+      outcome: 'refused',
+    });
+  });
+});
+
+describe('the date filter', () => {
+  it.each([
+    ['includes', 0, true],
+    ['excludes', -1, false],
+  ])(
+    "%s today's entries when it ends %i days from today",
+    async (_effect, dayOffset, isListed) => {
+      const to = toJapanTime(server.sandbox.clock.now())
+        .add(dayOffset, 'day')
+        .format('YYYY-MM-DD');
+
+      const { text } = await operator.client
+        .get('/audit-log')
+        .query({ to, username: operator.username });
+
+      expect(text.includes('<table>')).toBe(isListed);
+    }
+  );
 });

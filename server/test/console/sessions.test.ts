@@ -4,6 +4,7 @@ import {
   IDLE_TIMEOUT_MS,
   SESSION_LIFETIME_MS,
 } from '../../src/console/operators/sessionService.js';
+import { MINUTE_MS } from '../../src/time.js';
 import { advanceClock } from '../support/sandbox.js';
 import { server } from '../support/testServer.js';
 import {
@@ -131,5 +132,19 @@ describe('CSRF protection', () => {
     expect(response.headers['set-cookie']).toEqual([
       expect.stringContaining('HttpOnly; Secure; SameSite=Lax'),
     ]);
+  });
+});
+
+describe('an automatic refresh', () => {
+  it('does not keep the session alive', async () => {
+    const { client } = await createSignedInOperator();
+    advanceClock(20 * MINUTE_MS);
+    await client
+      .get('/transactions/held')
+      .set('Automatic-Refresh', 'true')
+      .expect(200);
+    advanceClock(20 * MINUTE_MS);
+
+    expect((await client.get('/users')).status).toBe(303);
   });
 });

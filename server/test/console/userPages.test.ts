@@ -1,13 +1,21 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { ACTION_LABELS } from '../../src/console/audit/labels.js';
 import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { createPhoneAlias, listAliases } from '../support/receiveAliases.js';
-import { generatePhone, signIn, startSignIn } from '../support/signIn.js';
+import {
+  generatePhone,
+  postWrongPins,
+  signIn,
+  startSignIn,
+} from '../support/signIn.js';
 import { server } from '../support/testServer.js';
+import { createHeldTransfer } from '../support/transactions.js';
 import {
   confirmAction,
   followLink,
   getMainText,
+  submitDialog,
   submitForm,
 } from './support/browser.js';
 import { page, useConsolePage } from './support/consolePage.js';
@@ -36,6 +44,29 @@ describe('the user search', () => {
     await submitSearch(payment.transactionNumber);
 
     expect(await getMainText(page)).toContain('田中 結衣');
+  });
+
+  it.each(['長谷川　澪', '長谷川', 'はせがわ', 'ﾊｾｶﾞﾜ ﾐｵ'])(
+    'finds a user by the name %s',
+    async (query) => {
+      await createUser({
+        fullName: '長谷川 澪',
+        fullNameKana: 'ハセガワ ミオ',
+      });
+
+      await submitSearch(query);
+
+      expect(await getMainText(page)).toContain('長谷川 澪');
+    }
+  );
+
+  it('finds a user by the id of a transaction', async () => {
+    const user = await createUser({ fullName: '森 陽菜' });
+    const { body: payment } = await postPayment(user, await createMerchant());
+
+    await submitSearch(payment.id.toUpperCase());
+
+    expect(await getMainText(page)).toContain('森 陽菜');
   });
 
   it('opens a user who has submitted no identity case', async () => {
@@ -70,8 +101,56 @@ describe('the user page', () => {
     await page.goto(`/users/${user.userId}`);
   });
 
+  async function suspendWithReason(reason: string) {
+    await page.getByRole('button', { name: '利用を停止する' }).click();
+    await page.getByLabel('停止の理由').fill(reason);
+    await submitDialog(page, '利用を停止する');
+  }
+
+  it('shows the reason for a suspension', async () => {
+    await suspendWithReason('紛失の連絡');
+
+    expect(await getMainText(page)).toContain('紛失の連絡');
+  });
+
+  it('refuses a suspension without a reason', async () => {
+    await suspendWithReason(' ');
+
+    expect((await user.api.get('/me')).status).toBe(200);
+  });
+
+  it('shows a PIN lock', async () => {
+    await postWrongPins(user.api, '/me/pin/verify', 5);
+
+    await page.reload();
+
+    expect(await getMainText(page)).toContain('お支払いをロック中');
+  });
+
+  it('shows the decision on a hold', async () => {
+    const transfer = await createHeldTransfer(user);
+    await page.goto(`/transactions/${transfer.id}`);
+    await confirmAction(page, '否認する');
+
+    await page.goto(`/users/${user.userId}`);
+
+    expect(await getMainText(page)).toContain(ACTION_LABELS.declineHold.text);
+  });
+
+  it('fits its tables into a window of 1024 px', async () => {
+    await createHeldTransfer(user);
+    await page.setViewportSize({ width: 1024, height: 768 });
+
+    await page.reload();
+
+    const overflows = await page.$$eval('.table-card', (cards) =>
+      cards.map((card) => card.scrollWidth - card.clientWidth)
+    );
+    expect(Math.max(...overflows)).toBe(0);
+  });
+
   it('signs a suspended user out', async () => {
-    await confirmAction(page, '利用を停止する');
+    await suspendWithReason('紛失の連絡');
 
     const response = await user.api.get('/me');
     expect(response.body.code).toBe('USER_SUSPENDED');

@@ -13,6 +13,8 @@ export const ACTION_LABELS: Record<
   approveHold: { text: '取引の承認', targetPath: '/transactions' },
   declineHold: { text: '取引の否認', targetPath: '/transactions' },
   inquireTransaction: { text: '取引の照会', targetPath: '/transactions' },
+  resolveDiscrepancy: { text: '不一致の解決', targetPath: '/discrepancies' },
+  adoptOutcome: { text: '取引結果の訂正', targetPath: '/discrepancies' },
   answerClaim: { text: '報告への回答', targetPath: '/claims' },
   closeClaim: { text: '報告の対応完了', targetPath: '/claims' },
   publishAnnouncement: { text: 'お知らせの公開' },
@@ -31,11 +33,13 @@ export const ACTION_LABELS: Record<
   issueApiKey: { text: 'APIキーの発行', targetPath: '/merchants' },
   signIn: { text: 'ログイン' },
   createOperator: { text: 'オペレーターの作成' },
+  changeRole: { text: '権限の変更' },
   disableOperator: { text: 'オペレーターの無効化' },
 };
 
 export const OUTCOME_LABELS: Record<AuditEntry['outcome'], TonedText> = {
   applied: { text: '実行済み', tone: 'success' },
   unchanged: { text: '変更なし', tone: 'neutral' },
+  refused: { text: '拒否', tone: 'danger' },
   unknown: { text: '結果未確認', tone: 'warning' },
 };

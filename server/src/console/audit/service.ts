@@ -1,5 +1,5 @@
 import { generateId } from '../../crypto.js';
-import type { Connection } from '../../db/queries.js';
+import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import {
@@ -8,6 +8,7 @@ import {
   type AccessAction,
   type Actor,
   type AuditAction,
+  type AuditEntry,
 } from './repository.js';
 
 const MAX_TARGET_ID_LENGTH = 36;
@@ -18,6 +19,8 @@ interface AuditedAction<Result> {
   detail?: string;
   /** Returns false or undefined, or throws an `ApiError`, if it changed nothing. */
   execute(): Promise<Result>;
+  /** Tests for a result in which the server decided against the operator. */
+  isRefused?(result: Result): boolean;
 }
 
 /**
@@ -27,7 +30,7 @@ interface AuditedAction<Result> {
 export async function runAuditedAction<Result>(
   { pool, clock }: Dependencies,
   actor: Actor,
-  { action, targetId, detail, execute }: AuditedAction<Result>
+  { action, targetId, detail, execute, isRefused }: AuditedAction<Result>
 ): Promise<Result> {
   const id = generateId();
   await insertAuditEntry(pool, {
@@ -42,7 +45,12 @@ export async function runAuditedAction<Result>(
   });
   try {
     const result = await execute();
-    await updateAuditOutcome(pool, id, result ? 'applied' : 'unchanged');
+    const outcome = result ? 'applied' : 'unchanged';
+    await updateAuditOutcome(
+      pool,
+      id,
+      isRefused?.(result) ? 'refused' : outcome
+    );
     return result;
   } catch (error) {
     if (error instanceof ApiError) {
@@ -52,20 +60,24 @@ export async function runAuditedAction<Result>(
   }
 }
 
-/** Inserts an entry about the operator's own access, which commits with the surrounding database transaction. */
+/** Inserts an entry about the operator's own access. */
 export function recordAccessChange(
-  connection: Connection,
+  database: Queryable,
   actor: Actor,
   action: AccessAction,
-  now: Date
+  now: Date,
+  {
+    outcome = 'applied',
+    detail = null,
+  }: Partial<Pick<AuditEntry, 'outcome' | 'detail'>> = {}
 ): Promise<void> {
-  return insertAuditEntry(connection, {
+  return insertAuditEntry(database, {
     ...actor,
     id: generateId(),
     action,
-    targetId: actor.operatorId,
-    detail: null,
-    outcome: 'applied',
+    targetId: actor.operatorId ?? '',
+    detail,
+    outcome,
     createdAt: now,
   });
 }

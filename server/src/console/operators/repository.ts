@@ -5,10 +5,12 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
+import type { Role } from '../../types/role.js';
 
 export interface Operator {
   id: string;
   username: string;
+  role: Role;
   passwordHash: string;
   encryptedTotpSecret: Buffer;
   createdAt: Date;
@@ -21,7 +23,7 @@ export function findOperatorByUsername(
 ): Promise<Operator | undefined> {
   return selectRow(
     database,
-    `SELECT id, username, password_hash AS passwordHash,
+    `SELECT id, username, role, password_hash AS passwordHash,
        encrypted_totp_secret AS encryptedTotpSecret, created_at AS createdAt
      FROM operators WHERE sign_in_username = ?`,
     [username]
@@ -35,11 +37,12 @@ export function insertOperator(
 ): Promise<boolean> {
   return insertUnlessDuplicate(
     connection,
-    `INSERT INTO operators (id, username, password_hash, encrypted_totp_secret, created_at)
-     VALUES (?, ?, ?, ?, ?)`,
+    `INSERT INTO operators (id, username, role, password_hash, encrypted_totp_secret, created_at)
+     VALUES (?, ?, ?, ?, ?, ?)`,
     [
       operator.id,
       operator.username,
+      operator.role,
       operator.passwordHash,
       operator.encryptedTotpSecret,
       operator.createdAt,
@@ -59,6 +62,18 @@ export async function consumeTotpStep(
     [totpStep, operatorId, totpStep]
   );
   return rowCount === 1;
+}
+
+export async function updateOperatorRole(
+  connection: Connection,
+  operatorId: string,
+  role: Role
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE operators SET role = ? WHERE id = ?',
+    [role, operatorId]
+  );
 }
 
 export async function markOperatorDisabled(

@@ -5,11 +5,13 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
+import type { Role } from '../../types/role.js';
 
 export interface OperatorSession {
   tokenHash: string;
   operatorId: string;
   username: string;
+  role: Role;
   lastUsedAt: Date;
   expiresAt: Date;
 }
@@ -21,7 +23,7 @@ export function findOperatorSession(
 ): Promise<OperatorSession | undefined> {
   return selectRow(
     database,
-    `SELECT token_hash AS tokenHash, operator_id AS operatorId, username,
+    `SELECT token_hash AS tokenHash, operator_id AS operatorId, username, role,
        last_used_at AS lastUsedAt, expires_at AS expiresAt
      FROM operator_sessions JOIN operators ON operators.id = operator_id
      WHERE token_hash = ? AND disabled_at IS NULL`,
@@ -31,7 +33,7 @@ export function findOperatorSession(
 
 export async function insertOperatorSession(
   connection: Connection,
-  session: Omit<OperatorSession, 'username'>
+  session: Omit<OperatorSession, 'username' | 'role'>
 ): Promise<void> {
   await executeStatement(
     connection,

@@ -75,6 +75,19 @@ function createSession(
   });
 }
 
+/** An unknown username is not stored, because it may be a password that was typed in the wrong field. */
+async function recordFailedSignIn(
+  { pool, clock }: Dependencies,
+  username: string,
+  ipAddress: string
+): Promise<void> {
+  const operator = await findOperatorByUsername(pool, username);
+  const actor = { operatorId: operator?.id ?? null, ipAddress };
+  await recordAccessChange(pool, actor, 'signIn', clock.now(), {
+    outcome: 'refused',
+  });
+}
+
 /** Returns a session token, or undefined if any credential is wrong. Only failures count towards the rate limits. */
 export async function signInOperator(
   dependencies: Dependencies,
@@ -94,6 +107,8 @@ export async function signInOperator(
   if (token) {
     await operatorSignInsPerAddress.undoUse(clientNetwork);
     await operatorSignInsPerUsername.resetCount(usernameHash);
+  } else {
+    await recordFailedSignIn(dependencies, input.username, ipAddress);
   }
   return token;
 }
@@ -101,7 +116,8 @@ export async function signInOperator(
 /** Returns the session of `token` and restarts its idle timeout, unless it has ended. */
 export async function resumeSession(
   { pool, clock }: Dependencies,
-  token: string
+  token: string,
+  { isOperatorActive }: { isOperatorActive: boolean }
 ): Promise<OperatorSession | undefined> {
   const now = clock.now();
   const session = await findOperatorSession(pool, computeHash(token));
@@ -112,6 +128,8 @@ export async function resumeSession(
   ) {
     return undefined;
   }
-  await updateLastUse(pool, session.tokenHash, now);
+  if (isOperatorActive) {
+    await updateLastUse(pool, session.tokenHash, now);
+  }
   return session;
 }

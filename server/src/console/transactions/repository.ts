@@ -50,6 +50,6 @@ export function getUserCondition(userId: string): SqlCondition {
   return { sql: 'transactions.user_id = ?', values: [userId] };
 }
 
-export function getNumberCondition(transactionNumber: string): SqlCondition {
-  return { sql: 'transaction_number = ?', values: [transactionNumber] };
+export function getIdCondition(transactionId: string): SqlCondition {
+  return { sql: 'transactions.id = ?', values: [transactionId] };
 }

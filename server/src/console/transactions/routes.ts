@@ -1,11 +1,11 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
+import { GatewayError } from '../../gateways/httpClient.js';
 import {
   approveHold,
   failHold,
 } from '../../modules/transactions/holdService.js';
 import { renderPage } from '../../sites/rendering.js';
-import type { Transaction } from '../../types/transaction.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash, type FlashType } from '../flash.js';
@@ -19,13 +19,23 @@ import {
 
 const RECENT_TRANSACTION_COUNT = 10;
 
-function getApprovalFlashType(transaction: Transaction | undefined): FlashType {
-  if (!transaction) {
-    return 'unchanged';
+/** Returns undefined if the transaction was not under review. */
+async function attemptApproval(
+  dependencies: Dependencies,
+  transactionId: string
+): Promise<FlashType | undefined> {
+  try {
+    const transaction = await approveHold(dependencies, transactionId);
+    return (
+      transaction &&
+      (transaction.status === 'failed' ? 'holdApprovalFailed' : 'holdApproved')
+    );
+  } catch (error) {
+    if (!(error instanceof GatewayError)) {
+      throw error;
+    }
+    return 'payeeUnreachable';
   }
-  return transaction.status === 'failed'
-    ? 'holdApprovalFailed'
-    : 'holdApproved';
 }
 
 export function addTransactionRoutes(
@@ -64,19 +74,16 @@ export function addTransactionRoutes(
 
   router.post('/transactions/:id/approve', async (request, response) => {
     const { id } = request.params;
-    const transaction = await runAuditedAction(
-      dependencies,
-      getActor(request),
-      {
-        action: 'approveHold',
-        targetId: id,
-        execute: () => approveHold(dependencies, id),
-      }
-    );
+    const flashType = await runAuditedAction(dependencies, getActor(request), {
+      action: 'approveHold',
+      targetId: id,
+      execute: () => attemptApproval(dependencies, id),
+      isRefused: (result) => result !== undefined && result !== 'holdApproved',
+    });
     redirectWithFlash(
       response,
       `/transactions/${id}`,
-      getApprovalFlashType(transaction)
+      flashType ?? 'unchanged'
     );
   });
 

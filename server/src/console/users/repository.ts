@@ -12,7 +12,6 @@ export interface UserSummary {
   phone: string;
   isPhoneVerified: boolean;
   activeSessionId: string | null;
-  frozenAt: Date | null;
   kycStatus: Schemas['KycStatus'];
   /** Null until the user submits an identity case. */
   fullName: string | null;
@@ -23,7 +22,7 @@ export interface UserSummary {
 }
 
 const SELECT_USER_SUMMARY = `
-  SELECT id, status, phone, is_phone_verified AS isPhoneVerified, kyc_status AS kycStatus, frozen_at AS frozenAt,
+  SELECT id, status, phone, is_phone_verified AS isPhoneVerified, kyc_status AS kycStatus,
     device_first_seen_at AS deviceFirstSeenAt, pin_reset_at AS pinResetAt, created_at AS createdAt,
     active_session_id AS activeSessionId, frozen_at AS frozenAt,
     (SELECT full_name FROM kyc_cases WHERE user_id = users.id
@@ -58,5 +57,20 @@ export function listUserSummariesByPhone(
     database,
     `${SELECT_USER_SUMMARY} WHERE phone = ? ORDER BY created_at DESC LIMIT 100`,
     [phone]
+  );
+}
+
+/** Lists up to 100 users with a current or former name or kana that starts with `searchText`, newest first. */
+export function listUserSummariesByName(
+  database: Queryable,
+  searchText: string
+): Promise<UserSummary[]> {
+  const pattern = `${searchText.replace(/[\\%_]/g, '\\$&')}%`;
+  return selectRows(
+    database,
+    `${SELECT_USER_SUMMARY}
+     WHERE id IN (SELECT user_id FROM kyc_cases WHERE search_name LIKE ? OR search_kana LIKE ?)
+     ORDER BY created_at DESC LIMIT 100`,
+    [Buffer.from(pattern), Buffer.from(pattern)]
   );
 }

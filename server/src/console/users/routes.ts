@@ -1,7 +1,9 @@
-import type { Request, Router } from 'express';
+import type { Request, Response, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { listAccounts } from '../../modules/accounts/repository.js';
 import { listAliases } from '../../modules/aliases/repository.js';
+import { getPinCounter } from '../../modules/auth/credentialService.js';
+import { findLockoutError } from '../../modules/auth/lockout.js';
 import {
   findApprovedIdentity,
   listUserKycCases,
@@ -14,10 +16,14 @@ import {
   restoreUser,
   suspendUser,
 } from '../../modules/userLifecycle/administrationService.js';
+import { getUser } from '../../modules/users/repository.js';
 import { getText, toFieldErrors } from '../../sites/input.js';
 import { loadRequestedPage } from '../../sites/paging.js';
 import { renderPage } from '../../sites/rendering.js';
 import { parseRequiredText } from '../../text/freeText.js';
+import type { User } from '../../types/user.js';
+import { ACTION_LABELS, OUTCOME_LABELS } from '../audit/labels.js';
+import { listUserDecisions } from '../audit/listRepository.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
@@ -28,15 +34,10 @@ import {
   searchUsers,
 } from './service.js';
 
+const MAX_REASON_LENGTH = 200;
 const MAX_IDENTITY_CHECK_LENGTH = 200;
 
 const USER_ACTIONS = [
-  {
-    path: '/users/:id/suspend',
-    action: 'suspendUser',
-    changeUser: suspendUser,
-    flashType: 'userSuspended',
-  },
   {
     path: '/users/:id/restore',
     action: 'restoreUser',
@@ -57,6 +58,20 @@ const USER_ACTIONS = [
   },
 ] as const;
 
+/** `lockedUntil` is null if only a PIN reset ends the lock. */
+function listPinLocks(user: User, now: Date): object[] {
+  return (['session', 'signIn'] as const).flatMap((scope) => {
+    const counter = getPinCounter(user, scope);
+    const code = findLockoutError(counter, now)?.code;
+    return code
+      ? {
+          scope,
+          lockedUntil: code === 'PIN_LOCKED' ? counter.lockedUntil : null,
+        }
+      : [];
+  });
+}
+
 /** The data of `user.eta`. */
 async function loadUserData(
   dependencies: Dependencies,
@@ -70,6 +85,13 @@ async function loadUserData(
     isUnreachable: isUnreachable(user),
     kycCase: (await findApprovedIdentity(pool, user.id)) ?? kycCases[0],
     kycCases,
+    pinLocks: listPinLocks(
+      await getUser(pool, user.id),
+      dependencies.clock.now()
+    ),
+    decisions: await listUserDecisions(pool, user.id),
+    actionLabels: ACTION_LABELS,
+    outcomeLabels: OUTCOME_LABELS,
     declaration: await loadDeclarationData(pool, user.id),
     accounts: await listAccounts(pool, user.id),
     aliases: await listAliases(pool, user.id),
@@ -85,6 +107,21 @@ export function addUserRoutes(
   router: Router,
   dependencies: Dependencies
 ): void {
+  async function renderRefusedForm(
+    request: Request<{ id: string }>,
+    response: Response,
+    input: object,
+    error: unknown
+  ): Promise<void> {
+    const fieldErrors = toFieldErrors(error);
+    const userData = await loadUserData(dependencies, request);
+    renderPage(response.status(400), 'user', {
+      ...userData,
+      input,
+      fieldErrors,
+    });
+  }
+
   router.get('/users', async (request, response) => {
     const query = getText(request.query, 'query').trim();
     try {
@@ -98,6 +135,30 @@ export function addUserRoutes(
 
   router.get('/users/:id', async (request, response) => {
     renderPage(response, 'user', await loadUserData(dependencies, request));
+  });
+
+  router.post('/users/:id/suspend', async (request, response) => {
+    const { id } = await getUserSummary(dependencies, request.params.id);
+    const reason = getText(request.body, 'reason');
+    try {
+      const isSuspended = await runAuditedAction(
+        dependencies,
+        getActor(request),
+        {
+          action: 'suspendUser',
+          targetId: id,
+          detail: parseRequiredText(reason, 'reason', MAX_REASON_LENGTH),
+          execute: () => suspendUser(dependencies, id),
+        }
+      );
+      redirectWithFlash(
+        response,
+        `/users/${id}`,
+        isSuspended ? 'userSuspended' : 'unchanged'
+      );
+    } catch (error) {
+      await renderRefusedForm(request, response, { reason }, error);
+    }
   });
 
   router.post('/users/:id/move-phone', async (request, response) => {
@@ -121,12 +182,12 @@ export function addUserRoutes(
         isMoved ? 'phoneMoved' : 'unchanged'
       );
     } catch (error) {
-      const fieldErrors = toFieldErrors(error);
-      renderPage(response.status(400), 'user', {
-        ...(await loadUserData(dependencies, request)),
-        input: { phone, identityCheck },
-        fieldErrors,
-      });
+      await renderRefusedForm(
+        request,
+        response,
+        { phone, identityCheck },
+        error
+      );
     }
   });
 

@@ -5,6 +5,7 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
+import { toSearchText } from '../../text/search.js';
 import type { Schemas } from '../../types/api.js';
 
 export type ImageKind =
@@ -132,8 +133,9 @@ export async function insertKycCase(
   await executeStatement(
     connection,
     `INSERT INTO kyc_cases (id, user_id, session_id, purpose, full_name, full_name_kana, birth_date,
-       postal_code, address, method, document_type, status, is_automatic, submitted_at, decided_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       postal_code, address, method, document_type, status, is_automatic, submitted_at, decided_at,
+       search_name, search_kana)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       kycCase.id,
       kycCase.userId,
@@ -150,6 +152,8 @@ export async function insertKycCase(
       kycCase.isAutomatic,
       kycCase.submittedAt,
       kycCase.decidedAt,
+      toSearchText(kycCase.fullName),
+      toSearchText(kycCase.fullNameKana),
     ]
   );
 }

@@ -1,4 +1,5 @@
 import type { Connection } from '../../db/queries.js';
+import { ApiError } from '../../errors.js';
 import type {
   PaymentDetails,
   RefundDetails,
@@ -61,6 +62,13 @@ export const paymentHandler: TransactionHandler<PaymentDetails> = {
     });
   },
 
+  async applyCorrection(connection, { id }) {
+    const { refundCount } = await getRefundTotals(connection, id);
+    if (refundCount > 0) {
+      throw new ApiError('INVALID_REQUEST', `Payment ${id} has refunds`);
+    }
+  },
+
   handleResult(connection, payment) {
     return updateSales(connection, payment, payment.id);
   },
@@ -83,14 +91,28 @@ export const refundHandler: TransactionHandler<RefundDetails> = {
     });
   },
 
+  async applyCorrection(connection, refund) {
+    const { id, status } = await getTransaction(
+      connection,
+      refund.details.paymentId
+    );
+    if (status === 'failed') {
+      throw new ApiError('PAYMENT_NOT_REFUNDABLE', `Payment ${id} has failed`);
+    }
+    await assertRefundFits(connection, refund);
+  },
+
   async handleResult(connection, refund) {
     const { paymentId } = refund.details;
     const totals = await getRefundTotals(connection, paymentId);
     await updateRefundedYen(connection, paymentId, totals.refundedYen);
     await updateSales(connection, refund, paymentId);
-    if (totals.refundedYen === totals.paidYen) {
-      const payment = await getTransaction(connection, paymentId);
-      await changeStatus(connection, payment, 'refunded');
-    }
+    const payment = await getTransaction(connection, paymentId);
+    const isFullyRefunded = totals.refundedYen === totals.paidYen;
+    await changeStatus(
+      connection,
+      payment,
+      isFullyRefunded ? 'refunded' : 'refundReversed'
+    );
   },
 };

@@ -44,6 +44,10 @@ export const SMS_TEXTS = {
     ja: '【Jikapay】確認中のお取引は成立しませんでした。口座からの引き落としはありません。',
     en: 'Jikapay: your transaction under review was not sent. No money moved.',
   },
+  resultCorrected: {
+    ja: '【Jikapay】金融機関の記録に合わせて、お取引の結果を訂正しました。アプリの履歴をご確認ください。',
+    en: "Jikapay: we corrected the result of a transaction to match the bank's record. Please check your History.",
+  },
   transferReturned: {
     ja: '【Jikapay】送金先の金融機関が受け付けなかったため、送金額を口座へお戻ししました。',
     en: 'Jikapay: the receiving bank rejected your transfer. The money is back in your account.',

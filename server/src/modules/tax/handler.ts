@@ -59,6 +59,12 @@ export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
     });
   },
 
+  async applyCorrection(connection, transaction) {
+    if (transaction.status === 'completed') {
+      await reserveSlip(connection, transaction);
+    }
+  },
+
   async handleResult(connection, { id, status }) {
     if (status === 'failed') {
       await updateSlipReservation(connection, id, null);

@@ -1,3 +1,4 @@
+import type { Network } from '../../types/gateway.js';
 import type { Transaction } from '../../types/transaction.js';
 import type {
   TransactionHandler,
@@ -14,4 +15,13 @@ export function getHandler(
     );
   }
   return handlers[details.type];
+}
+
+export function listNetworkTypes(
+  handlers: TransactionHandlers,
+  network: Network
+): string[] {
+  return Object.entries(handlers)
+    .filter(([, handler]) => handler.network === network)
+    .map(([type]) => type);
 }

@@ -7,7 +7,7 @@ import { insertEvent, type NewEvent } from '../events/repository.js';
 import { runWithUserLock } from '../users/service.js';
 import { getHandler } from './handler.js';
 import { getTransaction } from './repository.js';
-import { changeStatus } from './status.js';
+import { changeStatus, type ResultFields } from './status.js';
 
 type FinalOutcome = Exclude<Outcome, { status: 'processing' }>;
 
@@ -55,21 +55,41 @@ export async function publishResult(
   }
 }
 
-function storeOutcome(
-  connection: Connection,
+export function getResultFields(
   transaction: Transaction,
   outcome: FinalOutcome,
   now: Date
-): Promise<Transaction | undefined> {
-  const fields =
-    outcome.status === 'refused'
-      ? { failureCode: outcome.code, failureMessage: outcome.message ?? null }
-      : {
-          networkRef: outcome.networkRef,
-          completedAt: transaction.completedAt ?? now,
-          returnedAt: outcome.status === 'returned' ? now : null,
-        };
-  return changeStatus(connection, transaction, outcome.status, fields);
+): ResultFields {
+  if (outcome.status === 'refused') {
+    return {
+      failureCode: outcome.code,
+      failureMessage: outcome.message ?? null,
+      networkRef: null,
+      completedAt: null,
+    };
+  }
+  return {
+    failureCode: null,
+    failureMessage: null,
+    networkRef: outcome.networkRef,
+    completedAt: transaction.completedAt ?? now,
+    returnedAt: outcome.status === 'returned' ? now : null,
+  };
+}
+
+/** Tests whether one side says that money moved, and the other that it did not. */
+export function isContradicted(
+  { status, isUnderReview }: Pick<Transaction, 'status' | 'isUnderReview'>,
+  outcome: Outcome
+): boolean {
+  switch (outcome.status) {
+    case 'processing':
+      return false;
+    case 'refused':
+      return status !== 'pending' && status !== 'failed';
+    default:
+      return status === 'failed' || isUnderReview;
+  }
 }
 
 /**
@@ -89,11 +109,11 @@ export async function applyOutcome(
     dependencies,
     transaction.userId,
     async (connection, user) => {
-      const changed = await storeOutcome(
+      const changed = await changeStatus(
         connection,
         transaction,
-        outcome,
-        clock.now()
+        outcome.status,
+        getResultFields(transaction, outcome, clock.now())
       );
       if (changed) {
         await publishResult(dependencies, connection, changed, user);
@@ -101,7 +121,7 @@ export async function applyOutcome(
       }
 
       const stored = await getTransaction(connection, transaction.id);
-      if ((stored.status === 'failed') !== (outcome.status === 'refused')) {
+      if (isContradicted(stored, outcome)) {
         logger.error(
           {
             transactionId: stored.id,

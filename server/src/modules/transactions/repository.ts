@@ -169,7 +169,8 @@ export async function updateStatus(
     connection,
     `UPDATE transactions
      SET status = ?, is_under_review = FALSE, review_expires_at = NULL, failure_code = ?,
-       failure_message = ?, network_ref = ?, reconcile_at = ?, completed_at = COALESCE(completed_at, ?),
+       failure_message = ?, network_ref = ?, reconcile_at = ?,
+       completed_at = IF(status = 'failed', NULL, COALESCE(completed_at, ?)),
        returned_at = ?
      WHERE id = ? AND IF(is_under_review, 'held', status) IN (?)`,
     [

@@ -15,9 +15,14 @@ const TRANSITIONS = {
   refused: { from: ['pending'], to: 'failed' },
   returned: { from: ['pending', 'completed'], to: 'returned' },
   refunded: { from: ['completed'], to: 'refunded' },
+  // An administrator has adopted a network's outcome that contradicts the stored one.
+  acceptanceAdopted: { from: ['failed'], to: 'completed' },
+  returnAdopted: { from: ['failed'], to: 'returned' },
+  refusalAdopted: { from: ['completed'], to: 'failed' },
+  refundReversed: { from: ['refunded'], to: 'completed' },
 } satisfies Record<string, { from: State[]; to: Status }>;
 
-type ResultFields = Partial<
+export type ResultFields = Partial<
   Pick<
     Transaction,
     | 'failureCode'

@@ -1,18 +1,11 @@
 import { createNotFoundError } from '../../errors.js';
 import {
   addMilliseconds,
-  DAY_MS,
-  getJapanDayStart,
+  getJapanDayRange,
   getJapanMonthRange,
   toJapanTime,
   type TimeRange,
 } from '../../time.js';
-
-/** `isoDate` is `YYYY-MM-DD`. */
-export function getJapanDayRange(isoDate: string): TimeRange {
-  const start = getJapanDayStart(new Date(isoDate));
-  return { start, end: addMilliseconds(start, DAY_MS) };
-}
 
 const PERIOD_UNITS = {
   day: { format: 'YYYY-MM-DD', path: '/days', getRange: getJapanDayRange },

@@ -7,7 +7,8 @@ import {
   type SalesFilter,
   type SalesTotals,
 } from '../../modules/payments/salesRepository.js';
-import { getJapanDayRange, getPeriodName } from './periods.js';
+import { getJapanDayRange } from '../../time.js';
+import { getPeriodName } from './periods.js';
 
 interface TodaySummary {
   date: string;

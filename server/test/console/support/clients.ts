@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { generateTotpCode } from '../../../dev/seed/operator.js';
-import { listAuditEntries } from '../../../src/console/audit/repository.js';
+import { listAuditEntries } from '../../../src/console/audit/listRepository.js';
 import { generateCredentials } from '../../../src/console/operators/credentials.js';
 import { createOperator } from '../../../src/console/operators/service.js';
 import { generateDigits } from '../../../src/crypto.js';
@@ -9,9 +9,9 @@ import { createUser } from '../../support/clients.js';
 import { server } from '../../support/testServer.js';
 import { consoleServer } from './consoleServer.js';
 
-export async function createTestOperator() {
+export async function createTestOperator(role = 'administrator') {
   const credentials = generateCredentials(`operator-${generateDigits(8)}`);
-  await createOperator(server.dependencies, credentials);
+  await createOperator(server.dependencies, credentials, role);
   return credentials;
 }
 
@@ -46,8 +46,8 @@ export function postSignIn(
   });
 }
 
-export async function createSignedInOperator() {
-  const credentials = await createTestOperator();
+export async function createSignedInOperator(role = 'administrator') {
+  const credentials = await createTestOperator(role);
   const client = createConsoleClient();
   await postSignIn(client, credentials);
   return { ...credentials, client };

@@ -1,0 +1,45 @@
+import type { Connection } from '../../db/queries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../errors.js';
+import type { Outcome } from '../../types/gateway.js';
+import type { User } from '../../types/user.js';
+import { enqueueSms } from '../sms/service.js';
+import { getHandler } from './handler.js';
+import { getResultFields, publishResult } from './outcomes.js';
+import { getTransaction } from './repository.js';
+import { changeStatus } from './status.js';
+
+const CAUSES = {
+  accepted: 'acceptanceAdopted',
+  returned: 'returnAdopted',
+  refused: 'refusalAdopted',
+} as const;
+
+/** Replaces a final result with the opposite one, and notifies the user. A conflict throws an `ApiError`. */
+export async function correctResult(
+  dependencies: Dependencies,
+  connection: Connection,
+  lockedUser: User,
+  { transactionId, outcome }: { transactionId: string; outcome: Outcome }
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const stored = await getTransaction(connection, transactionId);
+  const corrected =
+    outcome.status !== 'processing' &&
+    (await changeStatus(
+      connection,
+      stored,
+      CAUSES[outcome.status],
+      getResultFields(stored, outcome, now)
+    ));
+  if (!corrected) {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `The outcome "${outcome.status}" cannot replace the status "${stored.status}"`
+    );
+  }
+  const handler = getHandler(dependencies.transactionHandlers, corrected);
+  await handler.applyCorrection?.(connection, corrected);
+  await publishResult(dependencies, connection, corrected, lockedUser);
+  await enqueueSms(connection, lockedUser, 'resultCorrected', now);
+}
