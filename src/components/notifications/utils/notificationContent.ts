@@ -21,14 +21,34 @@ const EVENT_PATHS = {
   pinResetRequested: 'pin-reset-request',
 };
 
-function summarizeEntry(t: TFunction, entry: HistoryEntry): string {
-  return `${formatEntryTitle(t, entry)} ${formatYen(entry.amountYen)}`;
+function summarizeEntry(
+  t: TFunction,
+  entry: HistoryEntry,
+  amountYen = entry.amountYen
+): string {
+  return `${formatEntryTitle(t, entry)} ${formatYen(amountYen)}`;
+}
+
+/** The event's payment is in its current state, so it may list later refunds too. */
+function findRefundYen({
+  type,
+  transaction,
+  createdAt,
+}: UserEvent): number | undefined {
+  return type === 'paymentRefunded' && transaction?.type === 'payment'
+    ? transaction.refunds
+        .filter(({ completedAt }) => completedAt <= createdAt)
+        .at(-1)?.amountYen
+    : undefined;
 }
 
 export function createEventNotification(
   t: TFunction,
-  { id, type, transaction, claimId }: UserEvent
+  event: UserEvent
 ): LocalNotification | undefined {
+  const { id, type, transaction, claimId } = event;
+  const isCancellation =
+    type === 'transactionFailed' && transaction?.failureCode === 'CANCELLED';
   switch (type) {
     // The charge's result follows as an event of its own.
     case 'presentCodeCharged':
@@ -52,8 +72,10 @@ export function createEventNotification(
       return transaction
         ? {
             id,
-            title: t(`notifications.titles.${type}`),
-            body: summarizeEntry(t, transaction),
+            title: isCancellation
+              ? t('results.cancelledTitle')
+              : t(`notifications.titles.${type}`),
+            body: summarizeEntry(t, transaction, findRefundYen(event)),
             url: createAppLink(
               claimId ? `claims/${claimId}` : `transactions/${transaction.id}`
             ),
