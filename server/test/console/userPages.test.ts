@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { ACTION_LABELS } from '../../src/console/audit/labels.js';
 import { suspendUser } from '../../src/modules/userLifecycle/administrationService.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
+import { flushOutbox } from '../support/outbox.js';
 import { createPhoneAlias, listAliases } from '../support/receiveAliases.js';
 import {
   generatePhone,
@@ -178,12 +179,13 @@ describe('the user page', () => {
     await createPhoneAlias(user);
 
     await confirmAction(page, '電話番号を解放する');
+    await flushOutbox();
 
     expect(await listAliases(user)).toEqual([]);
   });
 
   it('links to the audit entries about the user', async () => {
-    await confirmAction(page, '利用を停止する');
+    await suspendWithReason('紛失の連絡');
 
     await followLink(page, '操作の記録');
 
