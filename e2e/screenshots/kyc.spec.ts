@@ -113,7 +113,6 @@ test('a rejected case and a camera failure', async ({
   app,
   screens,
   sandbox,
-  page,
 }) => {
   const { common, kyc, prerequisites } = app.texts;
   const user = await sandbox.createUser({ kycStatus: 'rejected' });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { createKycCase } from '../../dev/api/factories';
-import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
 import type { Schemas } from '../../src/types/api';
 import {
@@ -17,7 +16,6 @@ import {
   pressButton,
   queryAlert,
   queryHeading,
-  selectOption,
   setConnected,
 } from '../support';
 

@@ -1,5 +1,5 @@
 import { selectRow, selectRows, type Queryable } from '../../db/queries.js';
-import type { ImageKind } from '../../modules/kyc/repository.js';
+import type { ImageKind } from '../../types/kycImage.js';
 
 /** `encryptedJpeg` is null for an erased image. */
 export function findKycImage(

@@ -3,7 +3,7 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import type { ImageKind } from './repository.js';
+import type { ImageKind } from '../../types/kycImage.js';
 
 export async function insertKycImage(
   connection: Connection,

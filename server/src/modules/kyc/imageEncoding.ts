@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
-import type { ImageKind } from './repository.js';
+import type { ImageKind } from '../../types/kycImage.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 /** A progressive JPEG or an interlaced PNG cannot be streamed, and takes up to 8 bytes of memory a pixel. */

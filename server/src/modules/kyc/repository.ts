@@ -8,9 +8,6 @@ import {
 import { toSearchText } from '../../text/search.js';
 import type { Schemas } from '../../types/api.js';
 
-export type ImageKind =
-  'idFrontImage' | 'idAngledImage' | 'idBackImage' | 'selfieImage';
-
 /** `postalCode` is empty if the details come from a card. */
 export type Applicant = Schemas['Applicant'];
 

@@ -7,11 +7,12 @@ import { parseKanaName } from '../../text/kana.js';
 import { toJapanTime } from '../../time.js';
 import { parsePostalCode } from '../../text/postalCode.js';
 import type { Schemas } from '../../types/api.js';
+import type { ImageKind } from '../../types/kycImage.js';
 import type { Session } from '../auth/sessionRepository.js';
 import type { SignedMessage } from './certificate.js';
 import { encodeJpeg } from './imageEncoding.js';
 import { assertMethodOffered } from './methods.js';
-import type { Applicant, ImageKind } from './repository.js';
+import type { Applicant } from './repository.js';
 
 const MINIMUM_AGE = 15;
 

@@ -1,0 +1,2 @@
+export type ImageKind =
+  'idFrontImage' | 'idAngledImage' | 'idBackImage' | 'selfieImage';
