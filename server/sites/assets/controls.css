@@ -114,11 +114,12 @@ textarea {
   flex-wrap: wrap;
   align-items: end;
   gap: 8px;
-  max-width: 40rem;
+  max-width: 52rem;
 }
 
 .search-row > :is(input, .field) {
-  flex: 1 12rem;
+  flex: 1 8rem;
+  min-width: 0;
 }
 
 .search-row :is(input, select) {
