@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { z } from 'zod';
-import { generateDigits } from '../../src/crypto.js';
+import { generateDigits, generateId } from '../../src/crypto.js';
 import { formatMerchantQrCode } from '../../src/modules/merchants/jpqr.js';
+import { upsertMember } from '../../src/modules/merchants/memberRepository.js';
 import { inviteMember } from '../../src/modules/merchants/memberService.js';
 import {
   closeMerchant,
@@ -111,6 +112,8 @@ export const SAMPLE_MERCHANTS = {
   },
 };
 
+export const SEEDED_OWNER_EMAIL = 'owner@komorebi.example';
+
 async function findOrCreateMerchant(
   { dependencies, clock }: Sandbox,
   {
@@ -167,4 +170,16 @@ export async function createTestMerchant(
   };
   state.merchants.set(merchant.id, testMerchant);
   return testMerchant;
+}
+
+/** Lets `SEEDED_OWNER_EMAIL` sign in to the café's portal. It sends no invitation. */
+export async function seedPortalOwner(sandbox: Sandbox): Promise<void> {
+  const merchant = await findOrCreateMerchant(sandbox, SAMPLE_MERCHANTS.cafe);
+  await upsertMember(sandbox.dependencies.pool, {
+    id: generateId(),
+    merchantId: merchant.id,
+    email: SEEDED_OWNER_EMAIL,
+    role: 'owner',
+    createdAt: sandbox.clock.now(),
+  });
 }

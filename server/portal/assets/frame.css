@@ -22,6 +22,11 @@ main.wide,
   max-width: 68rem;
 }
 
+.banner,
+small {
+  word-break: auto-phrase;
+}
+
 .group {
   display: flex;
   flex-direction: column;
@@ -48,6 +53,7 @@ main.wide,
 .title-bar h1 {
   flex: 1;
   font-size: 1.125rem;
+  line-break: strict;
 }
 
 .title-bar a {

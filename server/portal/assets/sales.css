@@ -1,11 +1,20 @@
 /* The latest payment, totals, and lists of payments. */
 
+/* The digits, comma, colon, minus and yen sign of Inter Bold. */
+@font-face {
+  font-family: 'Inter Digits';
+  font-weight: 700;
+  font-display: swap;
+  src: url('inter-digits.woff2');
+}
+
 .hero-amount,
 .amount,
 .amount-input,
 .totals dd,
+.latest-payment strong,
 strong.numeric {
-  font-family: Inter, system-ui, sans-serif;
+  font-family: 'Inter Digits', sans-serif;
 }
 
 .hero-amount {
@@ -15,8 +24,9 @@ strong.numeric {
   line-height: 1.25;
 }
 
-.refund {
-  --tone: var(--amber);
+.badge.refund {
+  background: color-mix(in srgb, var(--amber) 15%, var(--surface));
+  color: var(--amber);
 }
 
 .refund-amount {
@@ -32,7 +42,14 @@ strong.numeric {
 }
 
 .latest-payment {
+  align-content: center;
   border: 1px solid transparent;
+}
+
+.latest-payment.empty {
+  min-height: 50vh;
+  padding-inline: 0;
+  background: none;
 }
 
 .latest-payment h2 {
@@ -199,4 +216,14 @@ dl.card.details {
 .empty-state {
   margin-block: auto;
   padding-block: 32px;
+}
+
+@media (min-width: 46rem) {
+  .wide .latest-payment {
+    min-height: 20rem;
+  }
+
+  .wide .latest-payment .hero-amount {
+    font-size: min(7vw, 4.5rem);
+  }
 }

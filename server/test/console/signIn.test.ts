@@ -51,6 +51,19 @@ describe('POST /sign-in', () => {
     expect(response.status).toBe(401);
   });
 
+  it.each([
+    'https://example.com/',
+    '//example.com/',
+    '/\\example.com/',
+    '/\t/example.com/',
+  ])('ignores the return path %j', async (returnPath) => {
+    const client = createConsoleClient().query({ returnPath });
+
+    const response = await postSignIn(client, operator);
+
+    expect(response.headers.location).toBe('/');
+  });
+
   it('refuses a code from two minutes ago', async () => {
     const code = generateTotpCode(
       operator.totpSecret,

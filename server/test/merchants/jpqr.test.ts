@@ -197,3 +197,26 @@ describe('parseMerchantQrCode', () => {
     );
   });
 });
+
+describe('formatMerchantQrCode', () => {
+  it('puts the postal code in tag 61 and the Japanese name in tag 64', () => {
+    const qrPayload = formatMerchantQrCode({
+      merchantCode: MERCHANT_CODE,
+      storeName: '見本商店',
+      postalCode: '1000001',
+    });
+
+    expect(qrPayload).toContain('6107100000164140002JA0104見本商店6304');
+  });
+
+  it('stays readable with the longest name and amount', () => {
+    const qrCode = { merchantCode: MERCHANT_CODE, amountYen: 99_999_999_999 };
+
+    const qrPayload = formatMerchantQrCode({
+      ...qrCode,
+      storeName: '𠮷'.repeat(100),
+    });
+
+    expect(parseMerchantQrCode(qrPayload)).toEqual(qrCode);
+  });
+});

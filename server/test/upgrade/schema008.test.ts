@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createEmptyDatabase } from '../../dev/database.js';
 import { getConnectionOptions } from '../../src/db/connectionOptions.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
+import { getSalesTotals } from '../../src/modules/payments/salesRepository.js';
 import { approveHold } from '../../src/modules/transactions/holdService.js';
 import {
   createApiClient,
@@ -128,6 +129,38 @@ describe('stored data, after an upgrade from schema 008', () => {
       .query({ from: '2020-01-01', to: '2099-12-31', language: 'en' });
 
     expect(response.text).toContain(',Returned transfer,');
+  });
+
+  it('lists a stored refund with its key', async () => {
+    const response = await merchant.api.get(
+      `/merchant/payments/${stored.chargeId}`
+    );
+
+    expect(response.body).toMatchObject({
+      refundedYen: 800,
+      refunds: [{ idempotencyKey: 'refund-key', status: 'completed' }],
+    });
+  });
+
+  it("counts the stored payments and refund in the merchant's sales", async () => {
+    const totals = await getSalesTotals(server.dependencies.pool, {
+      merchantId: merchant.merchantId,
+      range: { start: new Date(0), end: new Date(stored.dumpedAt) },
+    });
+
+    expect(totals).toMatchObject({ paidYen: 2000, refundedYen: 800 });
+  });
+
+  it('finds a stored merchant in the directory', async () => {
+    const { storeName } = merchant;
+
+    const response = await user.api
+      .get('/merchants')
+      .query({ query: storeName });
+
+    expect(response.body.items).toContainEqual(
+      expect.objectContaining({ storeName, category: 'other', address: null })
+    );
   });
 
   it('refuses a finalized key', async () => {

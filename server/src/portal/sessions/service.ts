@@ -75,7 +75,7 @@ export async function sendSignInCode(
   );
 }
 
-/** Returns the token of a session at the first merchant that `email` joined. */
+/** Returns the token of a session at the first merchant that `listMemberships` returns. */
 export async function signInWithCode(
   dependencies: Dependencies,
   email: string,

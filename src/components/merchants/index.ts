@@ -1,0 +1,1 @@
+export { MerchantDirectoryScreen } from './components/MerchantDirectoryScreen';

@@ -1,0 +1,30 @@
+export const merchants = {
+  shortTitle: 'お店',
+  title: '使えるお店',
+  searchLabel: '店名・地域で探す',
+  searchExample: '例：神田 喫茶',
+  categoryLabel: 'カテゴリ',
+  allCategories: 'すべて',
+  categories: {
+    restaurant: '飲食店',
+    cafe: 'カフェ',
+    grocery: 'スーパー・食品',
+    convenience: 'コンビニ',
+    drugstore: 'ドラッグストア',
+    books: '本・文具',
+    fashion: 'ファッション',
+    beauty: '美容',
+    transport: '交通',
+    leisure: 'レジャー',
+    other: 'その他',
+  },
+  new: '新着',
+  map: '地図',
+  mapUnavailable:
+    '地図アプリを開けませんでした。インストールされているかご確認ください。',
+  emptyTitle: 'お店は準備中です',
+  emptyDescription: '使えるお店が加わると、\nここに表示されます',
+  noMatchesDescription:
+    '店名の一部や市区町村名、\n別のカテゴリでお試しください',
+  showAll: 'すべてのお店を見る',
+};
