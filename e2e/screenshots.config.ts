@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import baseConfig from './playwright.config';
 
@@ -14,6 +15,9 @@ const DEVICES = {
     safeAreaInsets: { top: 20, bottom: 0 },
   },
 };
+
+// On Linux, Chromium then finds `assets/fonts/`. The websites rely on a phone's own Japanese font.
+process.env.XDG_DATA_HOME = path.join(__dirname, '../assets');
 
 export default defineConfig(baseConfig, {
   testDir: 'screenshots',

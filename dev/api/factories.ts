@@ -116,6 +116,17 @@ function createTransactionBase(): Schemas['TransactionBase'] {
   };
 }
 
+export const createListedMerchant: Factory<Schemas['ListedMerchant']> = (
+  overrides
+) => ({
+  id: createId(),
+  storeName: 'Komugi Bakery',
+  category: 'grocery',
+  address: '東京都千代田区内神田1-2-3',
+  isNew: false,
+  ...overrides,
+});
+
 export const createPayment: Factory<TransactionOfType<'payment'>> = (
   overrides
 ) => ({

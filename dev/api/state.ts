@@ -27,6 +27,7 @@ export interface FakeApiState {
   accountTotals: Schemas['AccountTotals'];
   /** ASCII only. */
   exportedCsv: string;
+  listedMerchants: Schemas['ListedMerchant'][];
   payees: Schemas['Payee'][];
   payeeReminders: Schemas['PayeeReminder'][];
   paymentRequests: Schemas['PaymentRequest'][];
@@ -82,6 +83,7 @@ export function createInitialState(): FakeApiState {
     monthlyTotals: [],
     accountTotals: { month: '2026-05', items: [] },
     exportedCsv: 'Date\r\n2026/05/15\r\n',
+    listedMerchants: [],
     payees: [],
     payeeReminders: [],
     paymentRequests: [],

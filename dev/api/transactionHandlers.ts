@@ -28,6 +28,14 @@ export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
   }
 
   return {
+    'GET /merchants': ({ query: { query = '', category } }) =>
+      createPage(
+        state.listedMerchants.filter(
+          (merchant) =>
+            merchant.storeName.includes(query) &&
+            (!category || merchant.category === category)
+        )
+      ),
     'GET /merchants/resolve': () => state.merchant,
     'POST /payments': ({ body: { accountId, amountYen }, idempotencyKey }) =>
       recordSubmission(

@@ -39,6 +39,8 @@ export const queryKeys = {
   monthlyTotals: (filter: HistoryFilter) => ['monthlyTotals', filter] as const,
   paymentRequest: (requestId?: string) =>
     ['paymentRequests', requestId] as const,
+  merchants: (query: string, category: string | undefined) =>
+    ['merchants', query, category] as const,
   permission: (serviceName: string) => ['permission', serviceName] as const,
   receiveCode: (accountId?: string) => ['receiveCode', accountId] as const,
   recipient: (destinationKey: string) => ['recipient', destinationKey] as const,

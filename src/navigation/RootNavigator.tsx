@@ -22,6 +22,7 @@ import {
   KycStatusScreen,
   PinResetScreen,
 } from '../components/kyc';
+import { MerchantDirectoryScreen } from '../components/merchants';
 import { InboxScreen } from '../components/notifications';
 import { EnterAmountScreen, ShowCodeScreen } from '../components/payments';
 import { ChangePhoneScreen, ProfileScreen } from '../components/profile';
@@ -115,6 +116,7 @@ const STAGE_SCREENS: Record<Stage, ScreenLoaders> = {
     PhotoCodes: () => PhotoCodesScreen,
     EnterAmount: () => EnterAmountScreen,
     ShowCode: () => ShowCodeScreen,
+    MerchantDirectory: () => MerchantDirectoryScreen,
     Send: () => SendScreen,
     SendAgain: () => SendAgainScreen,
     TransferAmount: () => TransferAmountScreen,

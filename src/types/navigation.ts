@@ -82,6 +82,7 @@ export type RootParamList = RetryParamList & {
     /** Set if the request for the next slip was refused. */
     refusalMessage?: string;
   };
+  MerchantDirectory: undefined;
   Send: AccountParams & { method?: 'account' };
   SendAgain: AccountParams & {
     destination: Destination;

@@ -34,13 +34,18 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Text and controls that a screen reader can reach must lie between the edges of the screen. */
+/** Text and controls that a screen reader can reach must lie between the edges of the screen, unless they scroll sideways. */
 export function findHorizontalOverflows(page: Page): Promise<string[]> {
   return page
     .locator('[dir="auto"], [role], input, textarea')
     .evaluateAll((elements) =>
       elements
-        .filter((element) => !element.closest('[aria-hidden="true"]'))
+        .filter(
+          (element) =>
+            !element.closest(
+              '[aria-hidden="true"], [data-testid="horizontal-list"]'
+            )
+        )
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
           return Math.round(left) < 0 || Math.round(right) > window.innerWidth;

@@ -244,11 +244,16 @@ export function createControlRouter(sandbox: Sandbox): Router {
   addCall(
     'post',
     '/terminal/refunds',
-    z.object({ merchantId: z.string(), paymentId: z.uuid() }),
-    ({ merchantId, paymentId }) =>
+    z.object({
+      merchantId: z.string(),
+      paymentId: z.uuid(),
+      amountYen: wholeNumber.optional(),
+    }),
+    ({ merchantId, paymentId, ...body }) =>
       callMerchantApi(sandbox, merchantId, {
         method: 'POST',
         path: `/payments/${paymentId}/refund`,
+        body,
       })
   );
 

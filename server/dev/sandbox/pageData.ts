@@ -4,6 +4,7 @@ import { listPendingKycCases } from '../../src/modules/kyc/repository.js';
 import { listTransactions } from '../../src/modules/transactions/repository.js';
 import { toJapanTime } from '../../src/time.js';
 import { TEST_CARD_PASSWORD } from '../seed/identityCards.js';
+import { SEEDED_OWNER_EMAIL } from '../seed/merchants.js';
 import { listSampleCodes } from '../seed/sampleCodes.js';
 import { MAINTENANCE_ACCOUNT_NUMBER } from './bankNetwork.js';
 import type { Sandbox } from './context.js';
@@ -22,9 +23,12 @@ const TRANSACTION_COUNT = 12;
 export async function loadPageData({
   state,
   dependencies,
+  apiUrls,
 }: Sandbox): Promise<object> {
   return {
     merchants: state.merchants.list(),
+    portalUrl: `${apiUrls[0]}/portal`,
+    ownerEmail: SEEDED_OWNER_EMAIL,
     accounts: await selectRows(
       dependencies.pool,
       `SELECT linked_accounts.id, phone, bank_name AS bankName, account_number_last4 AS accountNumberLast4

@@ -12,7 +12,7 @@ const REQUIRED_COUNTS: [keyof Statistics, string[]][] = [
   ['deliveries', ['concurrentDuplicate', 'replay', 'earlyFinalize']],
   ['responses', ['lost']],
   ['refusals', ['SUBMISSION_NOT_RECEIVED']],
-  ['payment', ['failed', 'refunded']],
+  ['payment', ['failed', 'partlyRefunded', 'refunded']],
   ['transfer', ['failed', 'returned']],
   ['incomingTransfer', ['completed']],
   ['taxPayment', ['completed']],

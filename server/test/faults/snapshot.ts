@@ -27,6 +27,10 @@ export interface TransactionRow extends Pick<
   idempotencyKey: string | null;
   /** Set for a refund. */
   paymentId: string | null;
+  /** Set for a payment. */
+  refundedYen: number | null;
+  /** The amount of the transaction's sales entry, if it has one. */
+  salesYen: number | null;
 }
 
 /** The three views of a run that must agree: the clients', the database's and the networks'. */
@@ -71,6 +75,8 @@ export async function takeSnapshot({
       `SELECT id, type, account_id AS accountId, amount_yen AS amountYen, status,
          is_under_review AS isUnderReview, failure_code AS failureCode,
          network_ref AS networkRef, payment_id AS paymentId,
+         (SELECT refunded_yen FROM payments WHERE transaction_id = id) AS refundedYen,
+         (SELECT amount_yen FROM sales_entries WHERE transaction_id = id) AS salesYen,
          COALESCE(transactions.idempotency_key, submissions.idempotency_key) AS idempotencyKey
        FROM transactions
        LEFT JOIN submissions ON submissions.transaction_id = id

@@ -43,7 +43,11 @@ export function collectStatistics(
 
   function countStatuses(type: TransactionRow['type']): Counts {
     const rows = transactions.filter((row) => row.type === type);
-    return countValues(rows.map(({ status }) => status));
+    return countValues(
+      rows.map(({ status, refundedYen }) =>
+        status === 'completed' && refundedYen ? 'partlyRefunded' : status
+      )
+    );
   }
 
   return {

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Schemas } from '../../src/types/api.js';
@@ -20,24 +19,32 @@ const SINGLE_DELIVERY_PROBABILITY = 0.6;
 const MAX_REQUEST_DELAY_MS = 100;
 const MAX_FINALIZE_DELAY_MS = 400;
 
-function parseResult({ flow }: Submission, body: unknown): ReportedResult {
-  if (flow !== 'refund') {
-    const { id, status } = body as ReportedResult;
-    return { id, status };
+type Answer = ReportedResult | Schemas['ErrorCode'];
+
+/** Returns the result under the submission's key, or the code of a refusal. */
+function parseAnswer(
+  { flow, idempotencyKey }: Submission,
+  { statusCode, body }: ApiResponse
+): Answer {
+  if (statusCode >= 400) {
+    return (body as Schemas['Error']).code;
   }
-  const { id, refundStatus } = body as Schemas['MerchantPayment'];
-  assert(refundStatus !== 'none', `Refund of ${id} has refundStatus "none"`);
-  return { id, status: refundStatus };
+  if (flow !== 'refund') {
+    return body as ReportedResult;
+  }
+  // A payment without a refund under this key had nothing left to refund.
+  const { refunds } = body as Schemas['MerchantPayment'];
+  return (
+    refunds.find((refund) => refund.idempotencyKey === idempotencyKey) ??
+    'REFUND_AMOUNT_EXCEEDED'
+  );
 }
 
-function recordResponse(
-  submission: Submission,
-  { statusCode, body }: ApiResponse
-): void {
-  if (statusCode < 400) {
-    submission.results.push(parseResult(submission, body));
+function recordAnswer(submission: Submission, answer: Answer): void {
+  if (typeof answer === 'string') {
+    submission.refusalCode ??= answer;
   } else {
-    submission.refusalCode ??= (body as Schemas['Error']).code;
+    submission.results.push({ id: answer.id, status: answer.status });
   }
 }
 
@@ -64,8 +71,11 @@ async function sendSubmission(
   const response = await sendOnce(apiUrl, request);
   if (!response) {
     submission.hasLostResponse = true;
-  } else if (response.statusCode < 400 || isRefusalFinal) {
-    recordResponse(submission, response);
+    return;
+  }
+  const answer = parseAnswer(submission, response);
+  if (typeof answer !== 'string' || isRefusalFinal) {
+    recordAnswer(submission, answer);
   }
 }
 
@@ -79,7 +89,7 @@ export async function finalizeSubmission(
     path: `${pathPrefix}/submissions/${submission.idempotencyKey}/finalize`,
     token: getCallerToken(submission),
   });
-  recordResponse(submission, response);
+  recordAnswer(submission, parseAnswer(submission, response));
 }
 
 async function deliverSubmission(

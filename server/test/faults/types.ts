@@ -34,12 +34,12 @@ export interface Intent {
   paymentRequest?: Schemas['PaymentRequest'];
   /** The tax bill or present code that is paid. */
   singleUseCode?: string;
-  amountYen: number;
+  /** Undefined for a refund of the remainder. */
+  amountYen: number | undefined;
   path: string;
   body?: object;
 }
 
-/** For a refund, `id` is the payment's, and `status` is that of its latest refund. */
 export interface ReportedResult {
   id: string;
   status: Status;

@@ -55,6 +55,7 @@ export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MailIcon } from 'lucide-react-native/icons/mail';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
+export { default as MapPinIcon } from 'lucide-react-native/icons/map-pin';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PhoneIcon } from 'lucide-react-native/icons/phone';
 export { default as PillIcon } from 'lucide-react-native/icons/pill';

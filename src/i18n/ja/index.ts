@@ -8,6 +8,7 @@ import { history } from './history';
 import { home, prerequisites } from './home';
 import { inbox } from './inbox';
 import { kyc } from './kyc';
+import { merchants } from './merchants';
 import { payments, showCode } from './payments';
 import { receive, splits } from './receive';
 import { scan } from './scan';
@@ -51,6 +52,7 @@ export const ja = {
   inbox,
   kyc,
   newDevice,
+  merchants,
   notifications,
   payees,
   payments,

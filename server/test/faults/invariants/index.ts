@@ -1,5 +1,6 @@
 import type { Snapshot } from '../snapshot.js';
 import { checkLedger } from './ledger.js';
+import { checkRefunds, checkSales } from './refunds.js';
 import {
   checkIdempotency,
   checkIncomingTransfers,
@@ -9,7 +10,7 @@ import {
   checkRequestShares,
   checkSingleUseCodes,
 } from './submissions.js';
-import { checkDrained, checkEvents, checkRefunds } from './transactions.js';
+import { checkDrained, checkEvents } from './transactions.js';
 
 export interface CheckResult {
   title: string;
@@ -19,7 +20,8 @@ export interface CheckResult {
 /** Each function yields one message for each violation. */
 const INVARIANTS = {
   'The ledger matches the transactions': checkLedger,
-  'A refunded payment has one refund': checkRefunds,
+  'Refunds add up within their payment': checkRefunds,
+  "The portal's sales match the transactions": checkSales,
   'A key has at most one transaction': checkIdempotency,
   'A refused key has no transaction': checkRefusals,
   'Every transaction was requested': checkIntents,

@@ -3,35 +3,55 @@ import type { Schemas } from '../../../src/types/api.js';
 import { fetchBody } from '../apiClient.js';
 import { decideHold } from '../holds.js';
 import { submitIntent } from '../submission.js';
-import type { Intent, TaskContext } from '../types.js';
+import type { Intent, Submission, TaskContext } from '../types.js';
 
 const MAX_AMOUNT_YEN = 20_000;
 const PIN_PROBABILITY = 0.1;
-const REFUND_PROBABILITY = 0.25;
+const REFUND_PROBABILITY = 0.4;
+const PARTIAL_REFUND_PROBABILITY = 0.6;
 const CONTENTION_PROBABILITY = 0.25;
 
-/** Submits a payment, and refunds some of the completed ones, at times under two keys at once. */
+type PaymentIntent = Intent & { amountYen: number };
+
+/** Refunds a random amount or the remainder. The amounts of one payment often exceed it. */
+function submitRefund(
+  context: TaskContext,
+  merchant: TestMerchant,
+  { user, amountYen: paidYen }: PaymentIntent,
+  paymentId: string
+): Promise<Submission> {
+  const { random } = context;
+  const amountYen = random.nextBoolean(PARTIAL_REFUND_PROBABILITY)
+    ? random.nextInteger(1, Math.ceil(0.7 * paidYen))
+    : undefined;
+  return submitIntent(context, {
+    flow: 'refund',
+    user,
+    merchant,
+    amountYen,
+    path: `/merchant/payments/${paymentId}/refund`,
+    body: amountYen ? { amountYen } : undefined,
+  });
+}
+
+/** Submits a payment, and refunds some of the completed ones, under up to three keys at once. */
 async function payAndRefund(
   context: TaskContext,
   merchant: TestMerchant,
-  intent: Intent
+  intent: PaymentIntent
 ): Promise<void> {
-  const shouldRefund = context.random.nextBoolean(REFUND_PROBABILITY);
-  const keyCount = context.random.nextBoolean(CONTENTION_PROBABILITY) ? 2 : 1;
+  const { random } = context;
+  const refundCount = random.nextBoolean(REFUND_PROBABILITY)
+    ? random.nextInteger(1, 3)
+    : 0;
   const submission = await submitIntent(context, intent);
   await decideHold(context, submission);
 
   const payment = submission.results.at(-1);
-  if (shouldRefund && payment?.status === 'completed') {
+  if (payment?.status === 'completed') {
     await Promise.all(
-      Array.from({ length: keyCount }, () =>
-        submitIntent(context, {
-          flow: 'refund',
-          user: intent.user,
-          merchant,
-          amountYen: intent.amountYen,
-          path: `/merchant/payments/${payment.id}/refund`,
-        })
+      Array.from({ length: refundCount }, () =>
+        submitRefund(context, merchant, intent, payment.id)
       )
     );
   }

@@ -56,6 +56,8 @@ export function PagedList<Item>({
         </CardRow>
       )}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={

@@ -16,6 +16,7 @@ import {
   QrCodeIcon,
   ScanLineIcon,
   SendIcon,
+  StoreIcon,
   type TileAction,
 } from '../../ui';
 
@@ -64,6 +65,12 @@ export function MoneyActions({ accountId }: MoneyActionsProps): ReactElement {
           ? navigate('TaxSlips', { accountId })
           : navigate('Scan', { accountId, target: 'taxSlip' })
       ),
+    },
+    {
+      label: t('merchants.shortTitle'),
+      icon: StoreIcon,
+      color: 'cyan',
+      onPress: () => navigate('MerchantDirectory'),
     },
   ];
 
