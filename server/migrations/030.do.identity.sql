@@ -46,7 +46,5 @@ CREATE TABLE declarations (
   terms_version VARCHAR(32) NOT NULL,
   -- Also the time at which the terms were accepted.
   declared_at DATETIME(3) NOT NULL,
-  -- Set when the user is deleted.
-  retain_until DATETIME(3),
   FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;

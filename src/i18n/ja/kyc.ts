@@ -39,11 +39,11 @@ export const kyc = {
   requirements: {
     card: {
       title: 'カードの読み取りなら約1分',
-      description: 'マイナンバーカードと署名用パスワードを使います',
+      description: 'マイナンバーカードと、\n署名用パスワードを使います',
     },
     photos: {
       title: '撮影なら約3分',
-      description: '運転免許証などを撮影し、担当者が審査します',
+      description: '運転免許証などを撮影し、\n担当者が審査します',
     },
   },
   checklist: {

@@ -75,15 +75,3 @@ export async function deleteDeclarations(
     [userId]
   );
 }
-
-export async function retainDeclarations(
-  connection: Connection,
-  userId: string,
-  retainUntil: Date
-): Promise<void> {
-  await executeStatement(
-    connection,
-    'UPDATE declarations SET retain_until = ? WHERE user_id = ?',
-    [retainUntil, userId]
-  );
-}

@@ -6,7 +6,6 @@ import { unlinkAccount } from '../accountLinks/removalService.js';
 import { listAccounts } from '../accounts/repository.js';
 import { runWithCredential } from '../auth/credentialService.js';
 import type { RevokeReason, Session } from '../auth/sessionRepository.js';
-import { retainDeclarations } from '../kyc/declarationRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
 import { deleteUserSavedSlips } from '../tax/savedSlipRepository.js';
@@ -35,7 +34,6 @@ export async function closeUserRecord(
     pinHash: null,
   });
   await deleteUserSavedSlips(connection, user.id);
-  await retainDeclarations(connection, user.id, getRetentionEnd(now));
   await eraseMemos(connection, user.id);
   await retainKycCases(connection, user.id, getRetentionEnd(now));
   await retainTransactions(connection, user.id, getRetentionEnd(now));
