@@ -31,7 +31,7 @@ test('claims and the inbox', async ({
   }
 
   await app.launchSignedIn(user, { notifications: 'denied' });
-  await openClaims();
+  await screens.captureQueryStates('claims', '**/claims', openClaims);
   await screens.captureState('claims-empty', claims.emptyTitle);
 
   await app.launch({

@@ -113,7 +113,7 @@ test('a PIN reset on another phone', async ({
   sandbox,
   page,
 }) => {
-  const { pinResetAlert } = app.texts;
+  const { activity, pinResetAlert } = app.texts;
   const user = await sandbox.createUser();
 
   function respondWithRequest(url: string, status: string) {
@@ -127,6 +127,15 @@ test('a PIN reset on another phone', async ({
 
   await app.launchSignedIn(user, { link: 'jikapay://pin-reset-request' });
   await screens.captureState('pin-reset-alert-ended', pinResetAlert.endedTitle);
+
+  await page.route('**/me/activities', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } })
+  );
+  await app.pressButton(activity.title);
+  await screens.captureState('security-activity-empty', activity.emptyTitle);
+
+  await app.launch({ link: 'jikapay://security' });
+  await screens.captureState('security-no-activity', activity.emptyTitle);
 
   await respondWithRequest('**/me/alerts', 'approved');
   await app.launch({ link: 'jikapay://pin-reset-request' });

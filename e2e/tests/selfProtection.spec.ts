@@ -42,12 +42,11 @@ test('stops an open code and a held transfer from the web page, and recovers wit
     token,
     amountYen: 780,
   });
-  await expect(
-    sandbox.post('/hold-decisions', {
-      transactionId: history.body.items[0].id,
-      decision: 'approve',
-    })
-  ).rejects.toThrow();
+  const approval = await sandbox.post('/hold-decisions', {
+    transactionId: history.body.items[0].id,
+    decision: 'approve',
+  });
+  expect(approval).toEqual({ isDecided: false });
   expect(await sandbox.listLedgerEntries(user.accountIds[0])).toEqual([]);
 
   await verifyPhone(app, sandbox, user.phone);

@@ -14,7 +14,7 @@ CREATE TABLE former_credentials (
   expires_at DATETIME(3) NOT NULL,
   KEY phone (phone),
   KEY expires_at (expires_at),
-  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+  FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
 CREATE TABLE daily_limits (
@@ -25,7 +25,7 @@ CREATE TABLE daily_limits (
   raised_limit_yen BIGINT,
   raise_effective_at DATETIME(3),
   PRIMARY KEY (user_id, limit_type),
-  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+  FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
 CREATE TABLE activities (
@@ -35,7 +35,7 @@ CREATE TABLE activities (
   created_at DATETIME(3) NOT NULL,
   KEY user_activities (user_id, id),
   KEY created_at (created_at),
-  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+  FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
 -- A claim and its answers are retained as long as their transaction.
@@ -51,7 +51,7 @@ CREATE TABLE claims (
   UNIQUE KEY claim_number (claim_number),
   KEY user_claims (user_id, created_at),
   KEY review_queue (status, created_at),
-  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users (id),
   FOREIGN KEY (transaction_id) REFERENCES transactions (id) ON DELETE CASCADE
 ) AUTO_INCREMENT = 10000001 CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
@@ -87,7 +87,7 @@ CREATE TABLE inbox_read_marks (
   user_id VARCHAR(36) PRIMARY KEY,
   event_id BIGINT NOT NULL,
   announcement_id BIGINT NOT NULL,
-  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+  FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin;
 
 -- The events that an app received before the inbox existed are not unread.

@@ -11,6 +11,10 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
+export type PageRequester<Item> = (
+  cursor: string | undefined
+) => Promise<{ data?: Page<Item>; response: Response }>;
+
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
@@ -21,9 +25,7 @@ function listItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 /** Shows the cached pages at once, and refetches them on every mount. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
-  requestPage: (
-    cursor: string | undefined
-  ) => Promise<{ data?: Page<Item>; response: Response }>
+  requestPage: PageRequester<Item>
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,

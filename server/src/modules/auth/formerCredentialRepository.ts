@@ -5,10 +5,7 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import { addMilliseconds, DAY_MS } from '../../time.js';
 import type { User } from '../../types/user.js';
-
-const LIFETIME_MS = 7 * DAY_MS;
 
 /** Call it with the user as they were before a change of their number or PIN. */
 export async function insertFormerCredentials(
@@ -18,13 +15,9 @@ export async function insertFormerCredentials(
 ): Promise<void> {
   await executeStatement(
     connection,
-    'INSERT INTO former_credentials (user_id, phone, pin_hash, expires_at) VALUES (?, ?, ?, ?)',
-    [
-      id,
-      isPhoneVerified ? phone : null,
-      pinHash,
-      addMilliseconds(now, LIFETIME_MS),
-    ]
+    `INSERT INTO former_credentials (user_id, phone, pin_hash, expires_at)
+     VALUES (?, ?, ?, CAST(? AS DATETIME(3)) + INTERVAL 7 DAY)`,
+    [id, isPhoneVerified ? phone : null, pinHash, now]
   );
 }
 

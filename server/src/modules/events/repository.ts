@@ -1,3 +1,4 @@
+import { getSequenceBound, type PageRequest } from '../../db/paging.js';
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
@@ -27,10 +28,14 @@ export interface NewEvent {
   createdAt: Date;
 }
 
-export const SELECT_USER_EVENT = `
+const SELECT_USER_EVENT = `
   SELECT CAST(id AS CHAR) AS id, type, transaction_id AS transactionId, claim_id AS claimId,
     created_at AS createdAt
   FROM events FORCE INDEX (user_events)`;
+
+// A charge's result follows as an event of its own.
+const IS_IN_INBOX =
+  "events.type NOT IN ('sessionRevoked', 'presentCodeCharged')";
 
 /** `connection` must hold the user lock, so that one user's event ids commit in order. */
 export async function insertEvent(
@@ -55,6 +60,37 @@ export function listEventsAfter(
      ORDER BY events.id LIMIT 100`,
     [userId, eventId]
   );
+}
+
+export function listInboxEvents(
+  database: Queryable,
+  userId: string,
+  { after, rowCount }: PageRequest
+): Promise<UserEvent[]> {
+  return selectRows(
+    database,
+    `${SELECT_USER_EVENT} WHERE user_id = ? AND id < ? AND ${IS_IN_INBOX} ORDER BY events.id DESC LIMIT ?`,
+    [userId, getSequenceBound(after), String(rowCount)]
+  );
+}
+
+/** Lists the 99 newest. A result within 10 s of its transaction was shown by the result screen, so it is never unread. */
+export async function listUnreadEventIds(
+  database: Queryable,
+  userId: string,
+  lastReadId: number
+): Promise<string[]> {
+  const rows = await selectRows<{ id: number }>(
+    database,
+    `SELECT events.id
+     FROM events FORCE INDEX (user_events) LEFT JOIN transactions ON transactions.id = transaction_id
+     WHERE events.user_id = ? AND events.id > ? AND ${IS_IN_INBOX}
+       AND NOT (events.type IN ('transactionCompleted', 'transactionFailed')
+         AND events.created_at < transactions.created_at + INTERVAL 10 SECOND)
+     ORDER BY events.id DESC LIMIT 99`,
+    [userId, lastReadId]
+  );
+  return rows.map(({ id }) => String(id));
 }
 
 export function listLatestEventIds(

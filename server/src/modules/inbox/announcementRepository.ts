@@ -6,7 +6,6 @@ import {
   selectRows,
   type Queryable,
 } from '../../db/queries.js';
-import type { ReadMarks } from './repository.js';
 
 export interface AnnouncementTexts {
   titleJa: string;
@@ -37,14 +36,14 @@ export function listAnnouncements(
 export async function listUnreadAnnouncementIds(
   database: Queryable,
   userId: string,
-  { announcementId }: ReadMarks
+  lastReadId: number
 ): Promise<string[]> {
   const rows = await selectRows<{ id: number }>(
     database,
     `SELECT id FROM announcements
      WHERE id > ? AND created_at >= (SELECT created_at FROM users WHERE id = ?)
      ORDER BY id DESC LIMIT 99`,
-    [announcementId, userId]
+    [lastReadId, userId]
   );
   return rows.map(({ id }) => String(id));
 }

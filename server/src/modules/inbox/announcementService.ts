@@ -38,7 +38,11 @@ export async function getAnnouncementPage(
     listAnnouncements(pool, page)
   );
   const marks = await getReadMarks(pool, userId);
-  const unreadIds = await listUnreadAnnouncementIds(pool, userId, marks);
+  const unreadIds = await listUnreadAnnouncementIds(
+    pool,
+    userId,
+    marks.announcementId
+  );
   return {
     items: items.map((announcement) => ({
       id: announcement.id,

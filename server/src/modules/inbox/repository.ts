@@ -1,51 +1,14 @@
-import { getSequenceBound, type PageRequest } from '../../db/paging.js';
 import {
   executeStatement,
   selectRow,
-  selectRows,
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import { SELECT_USER_EVENT, type UserEvent } from '../events/repository.js';
 
 /** The ids up to which a user has read. */
 export interface ReadMarks {
   eventId: number;
   announcementId: number;
-}
-
-// A charge's result follows as an event of its own.
-const IS_LISTED = "events.type NOT IN ('sessionRevoked', 'presentCodeCharged')";
-
-export function listInboxEvents(
-  database: Queryable,
-  userId: string,
-  { after, rowCount }: PageRequest
-): Promise<UserEvent[]> {
-  return selectRows(
-    database,
-    `${SELECT_USER_EVENT} WHERE user_id = ? AND id < ? AND ${IS_LISTED} ORDER BY events.id DESC LIMIT ?`,
-    [userId, getSequenceBound(after), String(rowCount)]
-  );
-}
-
-/** Lists the 99 newest. A result within 10 s of its transaction was shown by the result screen, so it is never unread. */
-export async function listUnreadEventIds(
-  database: Queryable,
-  userId: string,
-  { eventId }: ReadMarks
-): Promise<string[]> {
-  const rows = await selectRows<{ id: number }>(
-    database,
-    `SELECT events.id
-     FROM events FORCE INDEX (user_events) LEFT JOIN transactions ON transactions.id = transaction_id
-     WHERE events.user_id = ? AND events.id > ? AND ${IS_LISTED}
-       AND NOT (events.type IN ('transactionCompleted', 'transactionFailed')
-         AND events.created_at < transactions.created_at + INTERVAL 10 SECOND)
-     ORDER BY events.id DESC LIMIT 99`,
-    [userId, eventId]
-  );
-  return rows.map(({ id }) => String(id));
 }
 
 export async function getReadMarks(

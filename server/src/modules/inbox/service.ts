@@ -4,18 +4,17 @@ import type { ResponseBody, Schemas } from '../../types/api.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
 import { listOpenPinResets } from '../disputes/objectionRepository.js';
-import { getLatestEventId } from '../events/repository.js';
+import {
+  getLatestEventId,
+  listInboxEvents,
+  listUnreadEventIds,
+} from '../events/repository.js';
 import { serializeEvents } from '../push/service.js';
 import {
   getLatestAnnouncementId,
   listUnreadAnnouncementIds,
 } from './announcementRepository.js';
-import {
-  advanceReadMarks,
-  getReadMarks,
-  listInboxEvents,
-  listUnreadEventIds,
-} from './repository.js';
+import { advanceReadMarks, getReadMarks } from './repository.js';
 
 export async function getAlerts(
   { pool, clock }: Dependencies,
@@ -23,8 +22,12 @@ export async function getAlerts(
 ): Promise<Schemas['Alerts']> {
   const { userId } = session;
   const marks = await getReadMarks(pool, userId);
-  const eventIds = await listUnreadEventIds(pool, userId, marks);
-  const announcementIds = await listUnreadAnnouncementIds(pool, userId, marks);
+  const eventIds = await listUnreadEventIds(pool, userId, marks.eventId);
+  const announcementIds = await listUnreadAnnouncementIds(
+    pool,
+    userId,
+    marks.announcementId
+  );
   const [reset] = await listOpenPinResets(pool, session, clock.now());
   return {
     unreadEventCount: eventIds.length,
@@ -46,7 +49,7 @@ export async function getEventPage(
     listInboxEvents(pool, userId, page)
   );
   const marks = await getReadMarks(pool, userId);
-  const unreadIds = await listUnreadEventIds(pool, userId, marks);
+  const unreadIds = await listUnreadEventIds(pool, userId, marks.eventId);
   const events = await serializeEvents(dependencies, items);
   return {
     items: events.map((event) => ({

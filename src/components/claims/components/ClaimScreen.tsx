@@ -84,7 +84,7 @@ export function ClaimScreen({
         <Section isMinor title={t('claims.answers')}>
           <Card>
             {answers.map(({ text, createdAt }) => (
-              <View key={createdAt} style={styles.answer}>
+              <View key={createdAt} style={styles.message}>
                 <AppText selectable>{text}</AppText>
                 <AppText variant="caption" color="muted">
                   {formatRelativeTime(t, createdAt)}
@@ -103,6 +103,15 @@ export function ClaimScreen({
           ...listClaimDetails(t, claim),
         ]}
       />
+      {claim.comment !== '' && (
+        <Section isMinor title={t('claims.yourComment')}>
+          <Card>
+            <AppText variant="label" style={styles.message}>
+              {claim.comment}
+            </AppText>
+          </Card>
+        </Section>
+      )}
       <Section isMinor title={t('claims.transaction')}>
         <Card>
           <TransactionItem entry={transaction} />
@@ -121,5 +130,5 @@ export function ClaimScreen({
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: spacing.xs, paddingVertical: spacing.md },
+  message: { gap: spacing.xs, paddingVertical: spacing.md },
 });

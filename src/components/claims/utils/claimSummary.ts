@@ -22,7 +22,6 @@ export function listClaimDetails(
     { label: t('claims.number'), value: groupDigits(claim.claimNumber) },
     { label: t('claims.reportedAt'), value: formatTimestamp(claim.createdAt) },
     { label: t('claims.reason'), value: t(`claims.reasons.${claim.reason}`) },
-    { label: t('claims.yourComment'), value: claim.comment },
   ];
 }
 
@@ -32,6 +31,10 @@ export function formatClaimSummary(
   claim: Schemas['Claim']
 ): string {
   const { transaction } = claim;
+  const claimDetails = [
+    ...listClaimDetails(t, claim),
+    { label: t('claims.yourComment'), value: claim.comment },
+  ];
   const transactionDetails = [
     getNumberDetail(t, transaction),
     getTimeDetail(t, transaction),
@@ -54,15 +57,12 @@ export function formatClaimSummary(
     label: `${t('claims.answers')} (${formatTimestamp(createdAt)})`,
     value: text,
   }));
-  const paragraphs = [
-    listClaimDetails(t, claim),
-    transactionDetails,
-    answerDetails,
-  ].map((details) =>
-    details
-      .filter(({ value }) => value)
-      .map(({ label, value }) => `${label}: ${value}`)
-      .join('\n')
+  const paragraphs = [claimDetails, transactionDetails, answerDetails].map(
+    (details) =>
+      details
+        .filter(({ value }) => value)
+        .map(({ label, value }) => `${label}: ${value}`)
+        .join('\n')
   );
   return [t('claims.summaryTitle'), ...paragraphs].join('\n\n').trimEnd();
 }

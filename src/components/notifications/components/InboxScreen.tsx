@@ -2,30 +2,31 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAlerts } from '../../../hooks/useAlerts';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { Screen, SegmentedControl, TitleBar } from '../../ui';
-import { AnnouncementList } from './AnnouncementList';
-import { EventList } from './EventList';
+import { AnnouncementItem } from './AnnouncementItem';
+import { EventItem } from './EventItem';
+import { InboxList, type InboxTab } from './InboxList';
 
-const TABS = ['events', 'announcements'] as const;
-
-type Tab = (typeof TABS)[number];
+const TABS: InboxTab[] = ['events', 'announcements'];
 
 export function InboxScreen({
   navigation,
 }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
+  const { api } = useRuntime();
   const alerts = useAlerts().data;
   const unreadCounts = {
     events: alerts?.unreadEventCount,
     announcements: alerts?.unreadAnnouncementCount,
   };
-  const [currentTab, setCurrentTab] = useState<Tab>(
+  const [currentTab, setCurrentTab] = useState(
     TABS.find((tab) => unreadCounts[tab]) ?? 'events'
   );
 
-  function formatTabLabel(tab: Tab): string {
+  function formatTabLabel(tab: InboxTab): string {
     const name = t(`inbox.tabs.${tab}`);
     const unreadCount = unreadCounts[tab];
     return unreadCount
@@ -49,7 +50,24 @@ export function InboxScreen({
           onChange={setCurrentTab}
         />
       </View>
-      {currentTab === 'events' ? <EventList /> : <AnnouncementList />}
+      {currentTab === 'events' && (
+        <InboxList
+          tab="events"
+          requestPage={(cursor) =>
+            api.GET('/inbox/events', { params: { query: { cursor } } })
+          }
+          renderItem={(item) => <EventItem item={item} />}
+        />
+      )}
+      {currentTab === 'announcements' && (
+        <InboxList
+          tab="announcements"
+          requestPage={(cursor) =>
+            api.GET('/inbox/announcements', { params: { query: { cursor } } })
+          }
+          renderItem={(item) => <AnnouncementItem announcement={item} />}
+        />
+      )}
     </Screen>
   );
 }
