@@ -5,7 +5,6 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import { toSearchText } from '../../text/search.js';
 import type { Schemas } from '../../types/api.js';
 
 /** `postalCode` is empty if the details come from a card. */
@@ -125,7 +124,7 @@ export function listPendingKycCases(database: Queryable): Promise<KycCase[]> {
 
 export async function insertKycCase(
   connection: Connection,
-  kycCase: KycCase
+  kycCase: KycCase & { searchName: string; searchKana: string }
 ): Promise<void> {
   await executeStatement(
     connection,
@@ -149,8 +148,8 @@ export async function insertKycCase(
       kycCase.isAutomatic,
       kycCase.submittedAt,
       kycCase.decidedAt,
-      toSearchText(kycCase.fullName),
-      toSearchText(kycCase.fullNameKana),
+      kycCase.searchName,
+      kycCase.searchKana,
     ]
   );
 }

@@ -2,6 +2,7 @@ import { encryptData, generateId } from '../../crypto.js';
 import type { Connection, Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
+import { toSearchText } from '../../text/search.js';
 import type { Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -57,6 +58,17 @@ export function assertSubmissionAllowed(
   }
 }
 
+function insertSearchableCase(
+  connection: Connection,
+  kycCase: KycCase
+): Promise<void> {
+  return insertKycCase(connection, {
+    ...kycCase,
+    searchName: toSearchText(kycCase.fullName),
+    searchKana: toSearchText(kycCase.fullNameKana),
+  });
+}
+
 async function storeEvidence(
   { config }: Dependencies,
   connection: Connection,
@@ -100,7 +112,7 @@ export async function storeKycCase(
     submittedAt: now,
     decidedAt: isAutomatic ? now : null,
   };
-  await insertKycCase(connection, kycCase);
+  await insertSearchableCase(connection, kycCase);
   await storeEvidence(dependencies, connection, kycCase.id, submission);
   return kycCase;
 }
@@ -114,7 +126,7 @@ export async function requestReview(
 ): Promise<void> {
   const latestCase = await findLatestCase(connection, identity.userId, purpose);
   if (latestCase?.status !== 'pending') {
-    await insertKycCase(connection, {
+    await insertSearchableCase(connection, {
       ...identity,
       id: generateId(),
       purpose,
