@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { CircleAlertIcon, EmptyState, WifiOffIcon } from '../../ui';
+import { CircleAlertIcon, EmptyState, OfflineIllustration } from '../../ui';
 
 interface QueryPlaceholderProps {
   query: Pick<UseQueryResult, 'error'> & { refetch: () => unknown };
@@ -21,7 +21,7 @@ export function QueryPlaceholder({
   if (!isOnline) {
     return (
       <EmptyState
-        icon={WifiOffIcon}
+        illustration={<OfflineIllustration />}
         title={t('common.offlineTitle')}
         description={t('common.offlineDescription')}
       />
