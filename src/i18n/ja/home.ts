@@ -12,11 +12,11 @@ export const home = {
     },
     underReview: {
       title: '確認中のお取引があります',
-      description: 'まだ引き落としはされていません',
+      description: '引き落としはまだです',
     },
     pending: {
       title: '結果待ちのお取引があります',
-      description: '再度のお支払いはせず、お待ちください',
+      description: '支払い直さずお待ちください',
     },
   },
 };

@@ -49,7 +49,7 @@ export const transactions = {
     underReview:
       'まだ引き落としはされていません。{{deadline}} までに確認が終わらない場合は、自動で取り消します。',
     partlyRefunded:
-      'お店から {{refundedAmount}} が返金されました。差し引きのお支払いは {{netAmount}} です。',
+      'お店から {{refundedAmount}} が返金されました。\n差し引きは {{netAmount}} です。',
     refunded: 'お店から全額が返金され、口座に戻りました。',
     returned:
       '送金先の金融機関が受け付けなかったため、全額が口座に戻りました。',

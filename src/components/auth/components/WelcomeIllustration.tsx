@@ -12,7 +12,7 @@ import {
 /** A coin on its way from a bank to a store, above a phone. */
 export function WelcomeIllustration(): ReactElement {
   return (
-    <Illustration width={350} height={250} compactScale={0.44}>
+    <Illustration width={350} height={250} compactScale={0.52}>
       <Circle cx={175} cy={132} r={116} fill={colors.accentSurface} />
       <Circle cx={175} cy={132} r={82} fill={illustrationColors.halo} />
       <BankShape transform="translate(4 96)" />

@@ -20,9 +20,11 @@ export function WelcomeIntroduction(): ReactElement {
       >
         {t('auth.tagline')}
       </AppText>
-      <AppText variant="label" color="secondary" align="center">
-        {t('auth.introduction')}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="label" color="secondary" align="center">
+          {t('auth.introduction')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,28 +1,19 @@
 import type { ReactElement } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { collectSubmitErrors } from '../../../api/describeError';
-import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import {
   createRequiredSchema,
   validateValues,
 } from '../../../utils/validation';
-import {
-  Button,
-  Footnote,
-  FormError,
-  FormTextField,
-  Screen,
-  TextButton,
-} from '../../ui';
+import { Button, FormError, FormTextField, Screen } from '../../ui';
 import { useSmsSignIn } from '../hooks/useSmsSignIn';
-import { LegalLinks } from './LegalLinks';
 import { SignOutNotice } from './SignOutNotice';
 import { WelcomeHeader } from './WelcomeHeader';
 import { WelcomeIntroduction } from './WelcomeIntroduction';
+import { WelcomeLinks } from './WelcomeLinks';
 
 interface PhoneValues {
   phone: string;
@@ -60,6 +51,7 @@ export function WelcomeScreen({
                 name="phone"
                 label={t('auth.phone')}
                 placeholder="090-0000-0000"
+                hint={t('auth.returningUser')}
                 inputMode="tel"
                 autoComplete="tel"
                 textContentType="telephoneNumber"
@@ -69,26 +61,16 @@ export function WelcomeScreen({
               <Button
                 label={t('auth.requestCode')}
                 isLoading={submitting}
-                style={styles.button}
                 onPress={handleSubmit}
               />
-              <Footnote text={t('auth.returningUser')} />
-              <TextButton
-                label={t('freeze.lostPhone')}
-                onPress={() => navigation.navigate('RemoteFreeze')}
-              />
+              <WelcomeLinks />
             </>
           }
         >
           <SignOutNotice />
           <WelcomeIntroduction />
-          <LegalLinks />
         </Screen>
       )}
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginTop: spacing.sm },
-});

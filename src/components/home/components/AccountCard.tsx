@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   header: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
   bank: { flex: 1 },
-  badges: { flexDirection: 'row', gap: spacing.xs, paddingTop: 2 },
+  badges: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 2 },
 });

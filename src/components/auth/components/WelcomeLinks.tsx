@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import { Footnote, TextButton } from '../../ui';
 
-export function LegalLinks(): ReactElement {
+export function WelcomeLinks(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { browser, config } = useServices();
   return (
     <View>
       <Footnote text={t('auth.agreement')} />
-      <View style={styles.links}>
+      <View style={[styles.links, styles.legalLinks]}>
         <TextButton
           role="link"
           label={t('settings.terms')}
@@ -21,6 +23,12 @@ export function LegalLinks(): ReactElement {
           role="link"
           label={t('settings.privacy')}
           onPress={() => browser.openPage(config.privacyUrl)}
+        />
+      </View>
+      <View style={styles.links}>
+        <TextButton
+          label={t('freeze.lostPhone')}
+          onPress={() => navigation.navigate('RemoteFreeze')}
         />
         <TextButton
           role="link"
@@ -34,9 +42,10 @@ export function LegalLinks(): ReactElement {
 
 const styles = StyleSheet.create({
   links: {
-    columnGap: spacing.lg,
+    columnGap: spacing.xl,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
   },
+  legalLinks: { marginTop: -spacing.sm },
 });
