@@ -1,8 +1,7 @@
 export const auth = {
   tagline: 'Pay straight\nfrom your bank.',
   introduction: 'Stores, transfers and local tax. No top-up.',
-  agreement:
-    'By continuing, you accept the Terms of Service and the Privacy Policy.',
+  agreement: 'By continuing, you accept both of these:',
   phone: 'Mobile number',
   requestCode: 'Send me a code',
   returningUser: 'New phone? Sign in the same way.',

@@ -1,8 +1,7 @@
 export const auth = {
   tagline: '銀行口座から、\nじかに払える。',
-  introduction: 'お店も、送金も、地方税も。\nチャージは不要です。',
-  agreement:
-    '続けると、利用規約とプライバシーポリシーに\n同意したものとみなします。',
+  introduction: 'お店も、送金も、地方税も。チャージは不要です。',
+  agreement: '続けると、以下に同意したものとみなします',
   phone: '携帯電話番号',
   requestCode: '認証コードを受け取る',
   returningUser: '機種変更の方も、こちらから続けられます',

@@ -24,7 +24,7 @@ export const common = {
   loadFailed: '読み込めませんでした',
   noMatches: '見つかりませんでした',
   noMatchesDescription: '短い言葉や、別の表記でお試しください',
-  offlineBanner: 'オフラインのため、お支払いと送金はできません',
+  offlineBanner: 'オフラインのため、お取引はできません',
   offlineTitle: '接続できません',
   offlineDescription: '接続が戻ると、自動で表示されます',
   lastUpdated: '最終更新 {{time}}',
