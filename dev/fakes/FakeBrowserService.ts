@@ -13,6 +13,10 @@ export class FakeBrowserService implements BrowserService {
     this.openedUrls.push(url);
   }
 
+  openExternalApp(url: string): Promise<void> {
+    return this.openPage(url);
+  }
+
   openAuthorization(url: string): Promise<void> {
     return this.openPage(url);
   }

@@ -13,6 +13,10 @@ export class PreviewBrowserService implements BrowserService {
     window.open(url);
   }
 
+  openExternalApp(url: string): Promise<void> {
+    return this.openPage(url);
+  }
+
   openAuthorization(url: string): Promise<void> {
     const overlay = Object.assign(document.createElement('div'), {
       className: 'browser',

@@ -8,6 +8,8 @@ interface Biometrics {
   readSecret: () => Promise<BiometricResult>;
   /** Resolves to false if the user cancels the system's prompt. */
   enableBiometrics: (pin: string) => Promise<boolean>;
+  /** Replaces the secret that a PIN change revoked. If that fails, it turns biometrics off. */
+  renewSecret: (newPin: string) => Promise<void>;
   disableBiometrics: () => Promise<void>;
 }
 
@@ -44,10 +46,17 @@ export function useBiometrics(): Biometrics {
     await api.DELETE('/me/biometrics').catch(() => undefined);
   }
 
+  async function renewSecret(newPin: string): Promise<void> {
+    if (isEnabled) {
+      await enableBiometrics(newPin).catch(disableBiometrics);
+    }
+  }
+
   return {
     isEnabled,
     readSecret: () => services.biometrics.readSecret(prompt),
     enableBiometrics,
+    renewSecret,
     disableBiometrics,
   };
 }

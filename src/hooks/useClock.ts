@@ -6,7 +6,7 @@ declare const performance: { now(): number };
 const TICK_INTERVAL_MS = 200;
 const CLOCK_DRIFT_TOLERANCE_MS = 1000;
 
-function subscribeToClock(onTick: () => void): () => void {
+export function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, TICK_INTERVAL_MS);
   return () => clearInterval(timer);
 }

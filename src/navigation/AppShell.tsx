@@ -6,9 +6,11 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { LockScreen, useAutoLock } from '../components/auth';
 import { OfflineBanner, OfflineMessageContext } from '../components/common';
-import { useSessionStore } from '../hooks/useRuntime';
+import { UpdateScreen } from '../components/update';
+import { useRuntime, useSessionStore } from '../hooks/useRuntime';
 import { colors } from '../theme';
 import type { RootParamList } from '../types/navigation';
 import { RootNavigator } from './RootNavigator';
@@ -26,7 +28,7 @@ const NAVIGATION_THEME: Theme = {
 };
 
 /** The lock screen covers the navigator without unmounting it, so a flow continues after unlocking. */
-export function AppShell(): ReactElement {
+function LockableNavigator(): ReactElement {
   const isLocked = useSessionStore((state) => state.isLocked);
   const navigation = useNavigationContainerRef<RootParamList>();
   const { openPendingLink } = useAppLinks(navigation);
@@ -53,6 +55,15 @@ export function AppShell(): ReactElement {
         {isLocked && <LockScreen onUnlock={openPendingLink} />}
       </View>
     </OfflineMessageContext>
+  );
+}
+
+export function AppShell(): ReactElement {
+  const { updateUrl } = useStore(useRuntime().updateStore);
+  return updateUrl ? (
+    <UpdateScreen updateUrl={updateUrl} />
+  ) : (
+    <LockableNavigator />
   );
 }
 

@@ -20,4 +20,6 @@ export interface Runtime {
   sessionStore: StoreApi<SessionState>;
   submissionStore: StoreApi<SubmissionState>;
   preferenceStore: StoreApi<PreferenceState>;
+  /** `updateUrl` is set once the server has refused this version of the app. */
+  updateStore: StoreApi<{ updateUrl?: string }>;
 }

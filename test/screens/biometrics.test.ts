@@ -9,6 +9,7 @@ import {
   getButton,
   launchSignedIn,
   MINUTE_MS,
+  openSetting,
   PIN,
   pressButton,
   pressKeys,
@@ -194,5 +195,32 @@ describe('a payment', () => {
     await startPayment();
 
     expect(api.listRequests('POST /payments')).toHaveLength(0);
+  });
+});
+
+describe('a PIN change', () => {
+  async function changePin(): Promise<void> {
+    await openSetting('Change PIN');
+    await enterPin();
+    await pressKeys('508316');
+    await pressKeys('508316');
+  }
+
+  test('stores a new secret', async () => {
+    api.state.biometricSecret = 'renewed-secret';
+
+    await changePin();
+
+    expect(await services.biometrics.readSecret()).toMatchObject({
+      secret: 'renewed-secret',
+    });
+  });
+
+  test('says that biometrics are off if no new secret arrives', async () => {
+    api.setFault('POST /me/biometrics', createRefusal('RATE_LIMITED'));
+
+    await changePin();
+
+    expect(queryAlert(en.pin.biometricsTurnedOff)).toBeOnTheScreen();
   });
 });

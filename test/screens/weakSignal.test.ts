@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { createPresentCode } from '../../dev/api/factories';
 import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
 import {
   advanceTime,
   api,
+  chargeFirstCode,
   emitPushEvent,
   enterPin,
   getDisplayedCodeIndex,
@@ -89,6 +91,31 @@ test('repeats the cancellation of a code until the server answers', async () => 
   await advanceTime(10_000);
 
   expect(api.listRequests(CANCEL_ROUTE)).toHaveLength(2);
+});
+
+describe('polling a displayed code', () => {
+  beforeEach(openShowCode);
+
+  test('finds its charge while push and History fail', async () => {
+    api.setFault('GET /history', { mode: 'dropRequest' });
+    chargeFirstCode();
+
+    await advanceTime(2000);
+
+    expect(queryHeading('Payment Complete')).toBeOnTheScreen();
+  });
+
+  test('hides it once the server has cancelled it', async () => {
+    api.state.presentCodes.push(createPresentCode('main', 0));
+    api.setFault(
+      'POST /present-codes/{id}/replace',
+      createRefusal('CREDENTIAL_REQUIRED')
+    );
+
+    await advanceTime(2000);
+
+    expect(getDisplayedCodeIndex()).toBe(-1);
+  });
 });
 
 describe('a PIN entered while offline', () => {

@@ -9,6 +9,7 @@ import {
   getBalanceYen,
   postLedgerEntry,
 } from './ledger.js';
+import { isUnderMaintenance } from './maintenance.js';
 import type { Authorization } from './state.js';
 import { enqueueWebhook } from './webhooks.js';
 
@@ -38,11 +39,15 @@ export function getTokenAuthorization(
 }
 
 export function createAuthorization(
-  { state, url }: Sandbox,
+  sandbox: Sandbox,
   reference: string,
   { applicantNameKana, ...request }: GatewaySchemas['AuthorizationRequest']
 ): GatewaySchemas['AuthorizationPage'] {
-  if (request.accountNumber === MAINTENANCE_ACCOUNT_NUMBER) {
+  const { state, url } = sandbox;
+  if (
+    request.accountNumber === MAINTENANCE_ACCOUNT_NUMBER ||
+    isUnderMaintenance(sandbox, request.bankCode)
+  ) {
     return { status: 'unavailable' };
   }
   state.authorizations.set(reference, {
@@ -142,7 +147,13 @@ export function debitAccount(
     'reference' | 'bankToken' | 'amountYen'
   >
 ): Outcome {
-  const { status, accountKey } = getTokenAuthorization(sandbox, bankToken);
+  const { status, accountKey, bankCode } = getTokenAuthorization(
+    sandbox,
+    bankToken
+  );
+  if (isUnderMaintenance(sandbox, bankCode)) {
+    return createRefusal('BANK_UNAVAILABLE');
+  }
   if (status !== 'approved') {
     return createRefusal('CONSENT_REVOKED');
   }

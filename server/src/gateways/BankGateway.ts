@@ -22,6 +22,12 @@ const authorizationSchema = z.discriminatedUnion('status', [
   }),
 ]);
 
+const maintenanceWindowSchema = z.object({
+  bankCode: z.string().length(4),
+  startsAt: z.iso.datetime({ offset: true }),
+  endsAt: z.iso.datetime({ offset: true }),
+});
+
 export class BankGateway extends NetworkGateway {
   createAuthorization(
     reference: string,
@@ -50,6 +56,14 @@ export class BankGateway extends NetworkGateway {
       method: 'DELETE',
       path: `/bank/authorizations/${reference}`,
       responseSchema: z.void(),
+    });
+  }
+
+  listMaintenanceWindows(): Promise<GatewaySchemas['MaintenanceWindow'][]> {
+    return this.sendRequest({
+      method: 'GET',
+      path: '/bank/maintenance-windows',
+      responseSchema: z.array(maintenanceWindowSchema),
     });
   }
 

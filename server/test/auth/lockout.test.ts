@@ -10,7 +10,7 @@ import {
   startSignIn,
   WRONG_PIN,
 } from '../support/signIn.js';
-import { useTestServer } from '../support/testServer.js';
+import { server, useTestServer } from '../support/testServer.js';
 
 useTestServer();
 
@@ -44,6 +44,24 @@ describe('the PIN counter of the signed-in device', () => {
       code: 'PIN_LOCKED',
       retryAfterSeconds: 1800,
     });
+  });
+
+  it("reports the end of the lock in the user's record", async () => {
+    await postWrongPins(user.api, SESSION_PATH, 5);
+
+    const { pinLock } = (await user.api.get('/me')).body;
+
+    const remainingMs =
+      Date.parse(pinLock.endsAt) - server.sandbox.clock.now().getTime();
+    expect(Math.round(remainingMs / MINUTE_MS)).toBe(30);
+  });
+
+  it('reports a lock without an end when a reset is required', async () => {
+    await postWrongPins(user.api, SESSION_PATH, 15);
+
+    const { pinLock } = (await user.api.get('/me')).body;
+
+    expect(pinLock).toEqual({ endsAt: null });
   });
 
   it('refuses the correct PIN during the lock', async () => {

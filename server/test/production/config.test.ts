@@ -13,7 +13,7 @@ const exampleSettings = parseEnv(
   readFileSync(new URL('../../.env.example', import.meta.url), 'utf8')
 );
 
-const OPTIONAL_SETTING_PATTERN = /^(PUBLIC|SUPPORT)_URL$|^CARD_/;
+const OPTIONAL_SETTING_PATTERN = /^(APP_STORE|PUBLIC|SUPPORT)_URL$|^CARD_/;
 const REQUIRED_SETTING_NAMES = SETTING_NAMES.filter(
   (name) => !OPTIONAL_SETTING_PATTERN.test(name)
 );

@@ -67,6 +67,17 @@ describe('/me/biometrics', () => {
     expect(response.body.code).toBe('BIOMETRIC_SECRET_INVALID');
   });
 
+  it('revokes the secret at a PIN change', async () => {
+    await user.api
+      .put('/me/pin')
+      .send({ pin: user.pin, newPin: '402719' })
+      .expect(204);
+
+    const response = await postPayment(user, await createMerchant());
+
+    expect(response.body.code).toBe('BIOMETRIC_SECRET_INVALID');
+  });
+
   it('revokes the secret when biometrics are disabled', async () => {
     await user.api.delete('/me/biometrics');
 

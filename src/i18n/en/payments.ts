@@ -37,3 +37,10 @@ export const showCode = {
   offline:
     "A new code needs a connection. It will appear when you're back online.",
 };
+
+export const maintenance = {
+  badge: 'Maintenance',
+  until: 'Maintenance ends {{time}}',
+  notice:
+    "This bank's maintenance ends {{time}}.\nUntil then, choose another account.",
+};

@@ -37,3 +37,10 @@ export const showCode = {
     'オフラインですが、このコードは使えます。\n結果は接続が戻ると表示します。',
   offline: '発行には接続が必要です。\n接続が戻ると表示します。',
 };
+
+export const maintenance = {
+  badge: 'メンテナンス中',
+  until: 'メンテナンス中（{{time}}まで）',
+  notice:
+    'この銀行は {{time}} まで\nメンテナンス中です。\n別の口座をお選びください。',
+};

@@ -25,6 +25,8 @@ export function createNativeBrowserService(): BrowserService {
       }
     },
 
+    openExternalApp: (url) => Linking.openURL(url),
+
     async openAuthorization(url) {
       if (!(await InAppBrowser.isAvailable())) {
         await Linking.openURL(url);

@@ -1,5 +1,5 @@
 import { computeHmac, generateDigits, generateId } from '../../crypto.js';
-import type { Connection } from '../../db/queries.js';
+import type { Connection, Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
@@ -69,12 +69,12 @@ async function issueCode(
   );
 }
 
-async function getUserCode(
-  connection: Connection,
+export async function getUserCode(
+  database: Queryable,
   userId: string,
   codeId: string
 ): Promise<PresentCode> {
-  const code = await findPresentCode(connection, codeId);
+  const code = await findPresentCode(database, codeId);
   if (code?.userId !== userId) {
     throw createNotFoundError('Present code', codeId);
   }

@@ -23,6 +23,7 @@ export function LockScreen({ onUnlock }: LockScreenProps): ReactElement {
     onPin: unlockWithPin,
     onBiometricSecret: async (biometricSecret) =>
       unlockApp({ biometricSecret }),
+    isBiometricCheckLocal: true,
   });
 
   useExitOnBack();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import type { LinkedAccount } from '../../../types/api';
 import { Badge } from '../../ui';
 
@@ -9,6 +10,7 @@ interface AccountBadgesProps {
 
 export function AccountBadges({ account }: AccountBadgesProps): ReactElement {
   const { t } = useTranslation();
+  const isUnderMaintenance = useMaintenanceEnd(account) !== undefined;
   return (
     <>
       {account.isDefault && (
@@ -19,6 +21,9 @@ export function AccountBadges({ account }: AccountBadgesProps): ReactElement {
           tone={account.status === 'linking' ? 'warning' : 'danger'}
           label={t(`accounts.statuses.${account.status}`)}
         />
+      )}
+      {account.status === 'active' && isUnderMaintenance && (
+        <Badge tone="warning" label={t('maintenance.badge')} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import { colors, maxFontScales, radii, spacing } from '../../../theme';
 import type { LinkedAccount } from '../../../types/api';
 import {
@@ -27,6 +28,7 @@ export const AccountPicker = memo(function AccountPickerCard({
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
   const lineCount = useIsLargeText() ? undefined : 1;
+  const maintenanceEnd = useMaintenanceEnd(account);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(accountId: string): void {
@@ -45,7 +47,12 @@ export const AccountPicker = memo(function AccountPickerCard({
           <AppText variant="bodyBold" numberOfLines={lineCount}>
             {account ? getAccountName(account) : t('accounts.choose')}
           </AppText>
-          {account && (
+          {maintenanceEnd !== undefined && (
+            <AppText variant="captionBold" color="warning">
+              {t('maintenance.until', { time: maintenanceEnd })}
+            </AppText>
+          )}
+          {account && maintenanceEnd === undefined && (
             <AppText
               variant="caption"
               color="muted"

@@ -3,14 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useIsReceivingInput } from '../../../hooks/useIsAppActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { signOut } from '../../../runtime/session';
-import {
-  Confirmation,
-  KeyRoundIcon,
-  LockIcon,
-  StatusHeader,
-  TextButton,
-} from '../../ui';
+import { Confirmation, KeyRoundIcon, StatusHeader, TextButton } from '../../ui';
 import type { CredentialPrompt } from '../hooks/useCredentialPrompt';
+import { PinLockNotice } from './PinLockNotice';
 import { PinPad } from './PinPad';
 
 interface CredentialPadProps {
@@ -57,12 +52,11 @@ export function CredentialPad({
   }
   return (
     <>
-      {prompt.isLockedOut ? (
-        <StatusHeader
-          icon={LockIcon}
-          tone="danger"
-          title={t('pin.lockedTitle')}
-          description={prompt.errorMessage}
+      {prompt.lockDeadlineMs ? (
+        <PinLockNotice
+          deadlineMs={prompt.lockDeadlineMs}
+          refusalMessage={prompt.errorMessage}
+          onBiometricsPress={prompt.requestBiometrics}
         />
       ) : (
         <PinPad

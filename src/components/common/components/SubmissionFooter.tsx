@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import type { LinkedAccount } from '../../../types/api';
 import { Button, Footnote, Notice } from '../../ui';
 import type { SubmissionDraft } from '../hooks/useSubmission';
@@ -34,6 +35,8 @@ export function SubmissionFooter({
   const [draft, setDraft] = useState<SubmissionDraft>();
   const [refusal, setRefusal] = useState<Error>();
   const isAccountActive = account?.status === 'active';
+  const maintenanceEnd = useMaintenanceEnd(account);
+  const isUnderMaintenance = maintenanceEnd !== undefined;
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -65,9 +68,17 @@ export function SubmissionFooter({
       {!refusal && !isAccountActive && (
         <Notice tone="warning" message={t('errors.ACCOUNT_NOT_ACTIVE')} />
       )}
+      {isAccountActive && isUnderMaintenance && (
+        <Notice
+          tone="warning"
+          message={t('maintenance.notice', { time: maintenanceEnd })}
+        />
+      )}
       <Button
         label={label}
-        isDisabled={isDisabled || !isOnline || !isAccountActive}
+        isDisabled={
+          isDisabled || !isOnline || !isAccountActive || isUnderMaintenance
+        }
         onPress={handlePress}
       />
       <Footnote text={t('submission.compensation')} />

@@ -1,34 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
-import { getRefusalCode, RefusalError } from '../../../api/errors';
-import { useHasDeadlinePassed } from '../../../hooks/useClock';
-import type { ErrorCode } from '../../../types/api';
+import { getRefusalCode, type RefusalError } from '../../../api/errors';
 import { useBiometricCheck } from './useBiometricCheck';
-
-const LOCKOUT_CODES: (ErrorCode | undefined)[] = [
-  'PIN_LOCKED',
-  'PIN_RESET_REQUIRED',
-  'USER_FROZEN',
-];
-const CREDENTIAL_CODES: (ErrorCode | undefined)[] = [
-  ...LOCKOUT_CODES,
-  'PIN_INCORRECT',
-  'BIOMETRIC_SECRET_INVALID',
-];
+import { usePinLock } from './usePinLock';
 
 export interface CredentialHandlers {
   onPin: (pin: string) => Promise<unknown>;
   /** Omit it for an action that takes only the PIN. */
   onBiometricSecret?: (biometricSecret: string) => Promise<unknown>;
+  /** Set it if `onBiometricSecret` makes no request. The server refuses the secret during a PIN lock. */
+  isBiometricCheckLocal?: boolean;
   /** Receives the errors that are not about the credential. Without it, the prompt shows them. */
   onOtherError?: (error: Error) => void;
 }
 
 export interface CredentialPrompt {
   isBusy: boolean;
-  isLockedOut: boolean;
+  /** Undefined unless the PIN is locked. Infinity if only a reset ends the lock. */
+  lockDeadlineMs: number | undefined;
   errorMessage: string | undefined;
   submitPin: (pin: string) => void;
   /** Undefined if biometrics are off or not accepted. */
@@ -37,27 +28,38 @@ export interface CredentialPrompt {
   requestInitialBiometrics: () => void;
 }
 
-/** Returns Infinity unless `error` is a lockout that ends by itself. */
-function getLockoutDurationMs(error: Error | null): number {
-  return error instanceof RefusalError && error.body.code === 'PIN_LOCKED'
-    ? (error.body.retryAfterSeconds ?? Infinity) * 1000
-    : Infinity;
+function isLockRefusal(error: Error): error is RefusalError {
+  const code = getRefusalCode(error);
+  return (
+    code === 'PIN_LOCKED' ||
+    code === 'PIN_RESET_REQUIRED' ||
+    code === 'USER_FROZEN'
+  );
+}
+
+function isWrongCredential(error: Error): boolean {
+  const code = getRefusalCode(error);
+  return code === 'PIN_INCORRECT' || code === 'BIOMETRIC_SECRET_INVALID';
 }
 
 export function useCredentialPrompt({
   onPin,
   onBiometricSecret,
+  isBiometricCheckLocal,
   onOtherError,
 }: CredentialHandlers): CredentialPrompt {
   const { t } = useTranslation();
   const biometricCheck = useBiometricCheck();
+  const { lockDeadlineMs, recordLock } = usePinLock();
   // `isPending` changes only with the next render, which a double tap can precede.
   const isRunningRef = useRef(false);
   const hasStartedRef = useRef(false);
   const attempt = useMutation({
     mutationFn: (action: () => Promise<unknown>) => action(),
     onError: (error) => {
-      if (!CREDENTIAL_CODES.includes(getRefusalCode(error))) {
+      if (isLockRefusal(error)) {
+        recordLock(error);
+      } else if (!isWrongCredential(error)) {
         onOtherError?.(error);
       }
     },
@@ -65,17 +67,6 @@ export function useCredentialPrompt({
       isRunningRef.current = false;
     },
   });
-
-  // The lock screen cannot be closed and reopened, so the pad has to return by itself.
-  const { reset: resetAttempt } = attempt;
-  const hasLockoutEnded = useHasDeadlinePassed(
-    attempt.submittedAt + getLockoutDurationMs(attempt.error)
-  );
-  useEffect(() => {
-    if (hasLockoutEnded) {
-      resetAttempt();
-    }
-  }, [hasLockoutEnded, resetAttempt]);
 
   function startAttempt(action: () => Promise<unknown>): void {
     if (!isRunningRef.current) {
@@ -85,8 +76,10 @@ export function useCredentialPrompt({
     }
   }
 
+  const canUseBiometrics =
+    biometricCheck.isEnabled && (isBiometricCheckLocal || !lockDeadlineMs);
   const requestBiometrics =
-    onBiometricSecret && biometricCheck.isEnabled
+    onBiometricSecret && canUseBiometrics
       ? () =>
           biometricCheck.startCheck((secret) =>
             startAttempt(() => onBiometricSecret(secret))
@@ -105,10 +98,11 @@ export function useCredentialPrompt({
     : undefined;
   return {
     isBusy: attempt.isPending,
-    isLockedOut: LOCKOUT_CODES.includes(getRefusalCode(attempt.error)),
-    errorMessage: attempt.error
-      ? describeError(t, attempt.error)
-      : biometricMessage,
+    lockDeadlineMs,
+    errorMessage:
+      attempt.error && getRefusalCode(attempt.error) !== 'PIN_LOCKED'
+        ? describeError(t, attempt.error)
+        : biometricMessage,
     submitPin: (pin) => startAttempt(() => onPin(pin)),
     requestBiometrics,
     requestInitialBiometrics,

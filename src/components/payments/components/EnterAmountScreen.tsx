@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
@@ -21,6 +22,7 @@ export function EnterAmountScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
+  const isUnderMaintenance = useMaintenanceEnd(account) !== undefined;
   const isFixed = merchant.amountYen !== undefined;
   const limitYen = account?.paymentLimitYen;
   const limitHint = limitYen
@@ -61,7 +63,9 @@ export function EnterAmountScreen({
         <AccountPicker account={account} onSelect={selectAccount} />
       }
       initialAmountYen={merchant.amountYen ?? route.params.amountYen}
-      isKeypadHidden={isFixed || account?.status === 'suspended'}
+      isKeypadHidden={
+        isFixed || isUnderMaintenance || account?.status === 'suspended'
+      }
       dailyLimitType="payment"
       maxAmountYen={limitYen ?? Infinity}
       hint={isFixed ? t('payments.fixedAmount') : limitHint}

@@ -6,6 +6,7 @@ import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useCanPresentSheet } from '../../../hooks/useCanPresentSheet';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import type { Credential } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
 import {
@@ -47,30 +48,39 @@ export function ShowCodeScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
-  const isAccountActive = account?.status === 'active';
-  const isVisible = isFocused && isAppActive && isAccountActive;
+  const maintenanceEnd = useMaintenanceEnd(account);
+  const isAccountUsable = account?.status === 'active' && !maintenanceEnd;
+  const isVisible = isFocused && isAppActive && isAccountUsable;
   const {
     code,
     issuedCodeIds,
+    polledCharge,
     needsCredential,
     replacementError,
     issueCode,
     retryReplacement,
   } = usePresentCode(account?.id ?? '', isVisible && !unlockCredential);
   useUnlockCredential(unlockCredential, issueShortcutCode);
-  useChargeResult(issuedCodeIds);
+  useChargeResult(issuedCodeIds, polledCharge);
   useMaxBrightness(isVisible && code !== undefined);
   useOfflineMessage(isVisible && code ? t('showCode.validOffline') : undefined);
 
   /** If this issues no code, the sheet takes the credential again. */
   async function issueShortcutCode(credential: Credential): Promise<void> {
-    if (isAccountActive && !duplicateQuestion) {
+    if (isAccountUsable && !duplicateQuestion) {
       await issueCode(credential);
     }
   }
 
   function renderCode(): ReactElement {
-    if (!isAccountActive) {
+    if (maintenanceEnd) {
+      return (
+        <CodePlaceholder
+          message={t('maintenance.notice', { time: maintenanceEnd })}
+        />
+      );
+    }
+    if (!isAccountUsable) {
       return <CodePlaceholder message={t('errors.ACCOUNT_NOT_ACTIVE')} />;
     }
     if (code) {
@@ -127,7 +137,7 @@ export function ShowCodeScreen({
       )}
       {needsCredential &&
         !unlockCredential &&
-        isAccountActive &&
+        isAccountUsable &&
         canPresentSheet && (
           <PinSheet
             isCancellable

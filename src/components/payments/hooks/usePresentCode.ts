@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { readData } from '../../../api/client';
 import { getRefusalCode } from '../../../api/errors';
-import { queryKeys } from '../../../api/queryKeys';
 import {
   getWallClockOffsetMs,
   useHasClockMovedBack,
@@ -11,8 +10,9 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { assertOnline } from '../../../runtime/ConnectivityMonitor';
-import type { Credential, Schemas } from '../../../types/api';
+import type { Credential, Schemas, Transaction } from '../../../types/api';
 import { useCodeCancellation } from './useCodeCancellation';
+import { useCodeStatus } from './useCodeStatus';
 
 export interface TimedCode extends Pick<
   Schemas['PresentCode'],
@@ -29,6 +29,7 @@ interface PresentCode {
   code: TimedCode | undefined;
   /** Every code that this screen has shown. A merchant can charge one just before its replacement. */
   issuedCodeIds: string[];
+  polledCharge: Transaction | undefined;
   needsCredential: boolean;
   replacementError: Error | null;
   issueCode: (credential: Credential) => Promise<void>;
@@ -65,7 +66,7 @@ export function usePresentCode(
   accountId: string,
   isVisible: boolean
 ): PresentCode {
-  const { api, queryClient } = useRuntime();
+  const { api } = useRuntime();
   const isOnline = useIsOnline();
   const [codes, setCodes] = useState<TimedCode[]>([]);
   const [authorizedCodeId, setAuthorizedCodeId] = useState<string>();
@@ -73,6 +74,9 @@ export function usePresentCode(
   const issuedCodeIds = useMemo(() => codes.map(({ id }) => id), [codes]);
   const latestCode = codes.at(-1);
   const isExpired = useIsExpired(latestCode);
+  const { data: codeStatus, refetch: refetchStatus } = useCodeStatus(
+    latestCode?.id
+  );
 
   const {
     mutate: replaceCode,
@@ -93,13 +97,14 @@ export function usePresentCode(
     // The cause may be a charge whose push message has not arrived.
     // Returning the promise would keep the mutation pending while offline.
     onError: () => {
-      queryClient.invalidateQueries({ queryKey: queryKeys.allHistories });
+      refetchStatus();
     },
   });
 
   // After a failed request the server may have cancelled the latest code all the same.
   const isOutdated =
     isExpired ||
+    codeStatus?.status === 'cancelled' ||
     latestCode?.accountId !== accountId ||
     isReplacing ||
     error !== null;
@@ -157,6 +162,7 @@ export function usePresentCode(
   return {
     code: isOutdated ? undefined : latestCode,
     issuedCodeIds,
+    polledCharge: codeStatus?.payment,
     needsCredential,
     replacementError,
     issueCode,

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../api/limits';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { LinkedAccount } from '../../../types/api';
+import { getMaintenanceEnd } from '../../../utils/maintenance';
 import { AccountRadioList } from '../../common';
 import { Button, Sheet } from '../../ui';
 import type { Recovery } from '../utils/recovery';
@@ -23,17 +25,21 @@ export function RecoveryButton({
   onRetry,
 }: RecoveryButtonProps): ReactElement | null {
   const { t } = useTranslation();
+  const { connectivity } = useRuntime();
   const navigation = useRootNavigation();
   const { data: accounts = [] } = useAccounts();
   const [isChoosingAccount, setIsChoosingAccount] = useState(false);
   const failedAccount = accounts.find(({ id }) => id === failedAccountId);
 
-  function isAlternative({ id, bankCode, status }: LinkedAccount): boolean {
+  function isAlternative(account: LinkedAccount): boolean {
+    const isAffected =
+      action === 'otherBank'
+        ? account.bankCode === failedAccount?.bankCode
+        : account === failedAccount;
     return (
-      status === 'active' &&
-      (action === 'otherBank'
-        ? bankCode !== failedAccount?.bankCode
-        : id !== failedAccountId)
+      !isAffected &&
+      account.status === 'active' &&
+      !getMaintenanceEnd(account, connectivity.getServerTimeMs())
     );
   }
 

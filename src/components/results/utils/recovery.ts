@@ -18,6 +18,7 @@ const RECOVERIES: Record<Schemas['FailureCode'], Recovery> = {
   FRAUD_BLOCKED: { action: 'support' },
   REVIEW_DECLINED: { action: 'support' },
   USER_SUSPENDED: { action: 'support' },
+  MERCHANT_CLOSED: {},
   RECIPIENT_UNAVAILABLE: {},
   TAX_SLIP_ALREADY_PAID: {},
   TAX_SLIP_REFUSED: {},

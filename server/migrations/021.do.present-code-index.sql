@@ -1,0 +1,1 @@
+ALTER TABLE payments ADD KEY present_code (present_code_id);
