@@ -43,6 +43,15 @@ paths:
       summary: Revoke the consent for ever, whether or not it has been given yet. Idempotent.
       responses:
         '204': { description: Revoked. }
+  /bank/maintenance-windows:
+    get:
+      operationId: listMaintenanceWindows
+      responses:
+        '200':
+          description: The current windows, and those that start within a day. One bank's windows neither overlap nor touch.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/MaintenanceWindow' } }
   /bank/debits:
     post:
       operationId: submitDebit
@@ -336,6 +345,13 @@ components:
         holderBirthDate: { type: string, format: date }
         isApplicantMatched: { type: boolean, description: True if the holder has `applicantName` and `applicantAddress`. }
         paymentLimitYen: { type: integer }
+    MaintenanceWindow:
+      type: object
+      required: [bankCode, startsAt, endsAt]
+      properties:
+        bankCode: { type: string }
+        startsAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
     DebitRequest:
       type: object
       required: [reference, bankToken, merchantCode, amountYen]

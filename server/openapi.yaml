@@ -18,6 +18,9 @@ info:
     attempt. That holds for 24 hours, or for 5 minutes if the response is a
     `VerificationChallenge` or a `SignInProgress`. A request that failed, or whose body
     differs, runs again.
+
+    The app sends its version in an `App-Version` header. Below the server's minimum, every
+    call is refused with 426 `APP_UPDATE_REQUIRED`. A call without the header is served.
 security:
   - sessionToken: []
 
@@ -217,7 +220,7 @@ paths:
                 pin: { $ref: '#/components/schemas/Pin' }
                 newPin: { $ref: '#/components/schemas/Pin' }
       responses:
-        '204': { description: The PIN is changed. }
+        '204': { description: The PIN is changed and the biometric secret is revoked. }
         default: { $ref: '#/components/responses/Error' }
   /me/pin/verify:
     post:
@@ -233,7 +236,7 @@ paths:
       requestBody: { $ref: '#/components/requestBodies/Pin' }
       responses:
         '201':
-          description: The secret that the keychain releases after a biometric check.
+          description: The secret that the app can read only after a biometric check.
           content:
             application/json:
               schema:
@@ -822,6 +825,17 @@ paths:
         '201': { $ref: '#/components/responses/PresentCode' }
         default: { $ref: '#/components/responses/Error' }
   /present-codes/{id}:
+    get:
+      operationId: getPresentCodeStatus
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The code's status, with its payment once it is `used`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PresentCodeStatus' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: cancelPresentCode
       summary: Cancel the code and end its authorization to be replaced.
@@ -1598,6 +1612,13 @@ components:
         eraYear: { type: string, description: 'The year of a refused date that its era does not have, such as 昭和70年.' }
         remainingAttemptCount: { type: integer }
         retryAfterSeconds: { type: integer }
+        updateUrls:
+          description: The app's store pages, with `APP_UPDATE_REQUIRED`.
+          type: object
+          required: [ios, android]
+          properties:
+            ios: { type: string }
+            android: { type: string }
         networkMessage: { type: string, description: 'The tax network''s own text, to show as returned.' }
     ErrorCode:
       type: string
@@ -1606,6 +1627,7 @@ components:
         - INVALID_REQUEST
         - NOT_FOUND
         - PAYLOAD_TOO_LARGE
+        - APP_UPDATE_REQUIRED
         - RATE_LIMITED
         - GATEWAY_UNAVAILABLE
         - SERVICE_UNAVAILABLE
@@ -1772,6 +1794,12 @@ components:
         isDeclarationDue: { type: boolean, description: True for an approved user who has made no declaration. }
         newDeviceUntil: { type: string, format: date-time, description: The end of the new-device limits. Absent on a trusted device. }
         biometricEnabled: { type: boolean }
+        pinLock:
+          description: The latest lock after wrong PINs, which may have ended.
+          type: object
+          required: [endsAt]
+          properties:
+            endsAt: { type: string, format: date-time, nullable: true, description: Null if only a PIN reset ends it. }
         language: { $ref: '#/components/schemas/Language' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     DeviceToken:
@@ -2131,6 +2159,13 @@ components:
         status: { type: string, enum: [linking, active, suspended, removed] }
         paymentLimitYen: { type: integer, nullable: true, description: The bank's limit for one store payment. }
         linkedAt: { type: string, format: date-time, nullable: true }
+        maintenance:
+          description: The bank's current or next maintenance window.
+          type: object
+          required: [startsAt, endsAt]
+          properties:
+            startsAt: { $ref: '#/components/schemas/Timestamp' }
+            endsAt: { $ref: '#/components/schemas/Timestamp' }
     AccountLink:
       type: object
       additionalProperties: false
@@ -2172,6 +2207,13 @@ components:
         qrPayload: { $ref: '#/components/schemas/QrPayload' }
         accountId: { $ref: '#/components/schemas/Id' }
         amountYen: { $ref: '#/components/schemas/AmountYen' }
+    PresentCodeStatus:
+      type: object
+      additionalProperties: false
+      required: [status]
+      properties:
+        status: { type: string, enum: [active, used, expired, cancelled] }
+        payment: { $ref: '#/components/schemas/Transaction' }
     PresentCode:
       type: object
       additionalProperties: false

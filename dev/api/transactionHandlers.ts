@@ -50,6 +50,20 @@ export function createTransactionHandlers(state: FakeApiState): RouteHandlers {
     'POST /present-codes': ({ body }) => issuePresentCode(body.accountId),
     'POST /present-codes/{id}/replace': ({ body }) =>
       issuePresentCode(body.accountId),
+    'GET /present-codes/{id}': ({ path }) => {
+      const payment = state.transactions.find(
+        (transaction) =>
+          transaction.type === 'payment' &&
+          transaction.presentCodeId === path.id
+      );
+      if (payment) {
+        return { status: 'used', payment };
+      }
+      return {
+        status:
+          state.presentCodes.at(-1)?.id === path.id ? 'active' : 'cancelled',
+      };
+    },
     'DELETE /present-codes/{id}': () => undefined,
 
     'GET /providers': () =>

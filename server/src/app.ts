@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { Router, type Express } from 'express';
 import helmet from 'helmet';
 import { createAuthentication } from './authentication.js';
@@ -5,6 +6,7 @@ import { createTokenLimit, createUploadLimits } from './concurrencyLimits.js';
 import { assertWritable } from './db/health.js';
 import type { Dependencies } from './dependencies.js';
 import { attachAdmissionSignal } from './http/abortSignal.js';
+import { createVersionCheck } from './http/appVersion.js';
 import { disableCaching } from './http/cacheControl.js';
 import { handleError } from './http/errorHandler.js';
 import type { ApiResponse } from './http/operation.js';
@@ -107,6 +109,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(disableCaching);
   app.use('/webhooks', createWebhookRouter(dependencies));
   app.use(createPublicPages(dependencies));
+  // The default threshold of 1 KB would leave a single transaction uncompressed.
+  app.use(compression({ threshold: 256 }));
+  app.use(createVersionCheck(dependencies.config));
   app.use(attachAdmissionSignal);
   app.use(createTokenLimit());
   app.use(createSessionEndReplay(dependencies));

@@ -32,6 +32,11 @@ const configSchema = z.object({
   CONSOLE_TRUSTED_PROXY_COUNT: proxyCount,
   PUBLIC_URL: httpUrl.transform((url) => url.replace(/\/$/, '')).optional(),
   SUPPORT_URL: httpUrl.optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/)
+    .optional(),
+  APP_STORE_URL: httpUrl.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
@@ -110,7 +115,11 @@ function parseEnvironment<Parsed>(
 
 /** Throws a `ConfigError` that names every missing or invalid variable. */
 export function parseConfig(environment: Environment): Config {
-  return parseEnvironment(configSchema, environment);
+  const schema = configSchema.refine(
+    (config) => !config.MIN_APP_VERSION || config.APP_STORE_URL,
+    { path: ['APP_STORE_URL'] }
+  );
+  return parseEnvironment(schema, environment);
 }
 
 export function parseDatabaseSettings(

@@ -17,6 +17,7 @@ export interface ApiClientOptions {
   apiUrl: string;
   transport: HttpTransport;
   timeoutMs?: number;
+  headers?: Record<string, string>;
   /** Without it, no request is ever repeated. */
   writeRecovery?: WriteRecovery;
   getToken?: () => string | undefined;
@@ -50,6 +51,7 @@ export function createApiClient({
   apiUrl,
   transport,
   timeoutMs = DEFAULT_TIMEOUT_MS,
+  headers,
   writeRecovery,
   getToken,
   onError,
@@ -103,7 +105,7 @@ export function createApiClient({
       : sendOnce(request, token);
   }
 
-  return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
+  return createClient<paths>({ baseUrl: apiUrl, headers, fetch: sendRequest });
 }
 
 /** Returns the body of a call whose success response has one. */

@@ -43,6 +43,7 @@ export const queryKeys = {
     ['merchants', query, category] as const,
   permission: (serviceName: string) => ['permission', serviceName] as const,
   receiveCode: (accountId?: string) => ['receiveCode', accountId] as const,
+  presentCode: (codeId: string | undefined) => ['presentCode', codeId] as const,
   recipient: (destinationKey: string) => ['recipient', destinationKey] as const,
   submission: (idempotencyKey: string) =>
     ['submission', idempotencyKey] as const,

@@ -17,6 +17,7 @@ export const userSchema = object({
   kycStatus: string<Schemas['KycStatus']>().defined(),
   kycRejectReason: nullableText,
   biometricEnabled: flag,
+  pinLock: object({ endsAt: nullableText }).default(undefined),
   language: string<Language>().defined(),
   createdAt: text,
 });
@@ -35,6 +36,7 @@ export const accountSchema = object({
   status: string<Schemas['LinkedAccount']['status']>().defined(),
   paymentLimitYen: integer.nullable(),
   linkedAt: nullableText,
+  maintenance: object({ startsAt: text, endsAt: text }).default(undefined),
 });
 
 export const aliasSchema = object({

@@ -4,6 +4,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
+import { createStore } from 'zustand';
 import { createApiClient, type ApiClientOptions } from '../api/client';
 import { RefusalError, type UnknownOutcomeError } from '../api/errors';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
@@ -28,6 +29,9 @@ function handleApiError(
     runtime.connectivity.probeServer();
   } else if (error.status === 401) {
     endRevokedSession(runtime, error.body.code);
+  } else if (error.body.updateUrls) {
+    const updateUrl = error.body.updateUrls[runtime.services.device.platform];
+    runtime.updateStore.setState({ updateUrl });
   }
 }
 
@@ -42,6 +46,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const apiOptions: ApiClientOptions = {
     apiUrl: services.config.apiUrl,
     transport: services.transport,
+    headers: { 'App-Version': services.device.appVersion },
     writeRecovery: new WriteRecovery(queryClient),
     getToken: () => sessionStore.getState().session?.token,
     onError: (error) => handleApiError(runtime, error),
@@ -53,6 +58,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     sessionStore,
     submissionStore,
     preferenceStore,
+    updateStore: createStore(() => ({})),
     connectivity: new ConnectivityMonitor(services),
     api: createApiClient(apiOptions),
     uploadApi: createApiClient({ ...apiOptions, timeoutMs: UPLOAD_TIMEOUT_MS }),

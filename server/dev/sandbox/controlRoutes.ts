@@ -29,6 +29,7 @@ import {
 } from './friends.js';
 import { listMessages } from './inbox.js';
 import { getLinkedAccountKey } from './ledger.js';
+import { maintenanceSchema, scheduleMaintenance } from './maintenance.js';
 import { SAMPLE_REJECT_REASON } from './reviewer.js';
 import { plantStatementError, statementErrorSchema } from './statements.js';
 import { payAtCounter } from './taxNetwork.js';
@@ -144,6 +145,10 @@ export function createControlRouter(sandbox: Sandbox): Router {
 
   addCall('post', '/faults', faultSchema, async ({ accountId, ...fault }) =>
     state.faults.set(await getLinkedAccountKey(sandbox, accountId), fault)
+  );
+
+  addCall('post', '/maintenance-windows', maintenanceSchema, (input) =>
+    scheduleMaintenance(sandbox, input)
   );
 
   addCall(

@@ -10,6 +10,7 @@ import {
 import { inquireCertificate } from './cardAuthority.js';
 import type { Sandbox } from './context.js';
 import { storeMessage } from './inbox.js';
+import { listPublishedWindows } from './maintenance.js';
 import type { Instruction } from './state.js';
 import { getStatementPage } from './statements.js';
 import { finalizeReference, receiveInstruction } from './submissions.js';
@@ -99,6 +100,10 @@ export function createGatewayRouter(sandbox: Sandbox): Router {
         revokeAuthorization(sandbox, params.reference)
       )
     );
+  router.get(
+    '/bank/maintenance-windows',
+    createHandler(() => listPublishedWindows(sandbox))
+  );
   router.post('/bank/debits', createInstructionHandler('debit'));
   router.post('/bank/refunds', createInstructionHandler('refund'));
 

@@ -101,6 +101,8 @@ export interface SandboxState {
   /** By account key. */
   balancesYen: Collection<number>;
   faults: Collection<Fault>;
+  /** By bank code. */
+  maintenanceWindows: Collection<GatewaySchemas['MaintenanceWindow']>;
   /** By reference. */
   authorizations: Collection<Authorization>;
   revokedAuthorizations: Collection<true>;
@@ -149,6 +151,7 @@ export async function loadState(pool: Pool): Promise<SandboxState> {
   return {
     balancesYen: store.openCollection('balancesYen'),
     faults: store.openCollection('faults'),
+    maintenanceWindows: store.openCollection('maintenanceWindows'),
     authorizations: store.openCollection('authorizations'),
     revokedAuthorizations: store.openCollection('revokedAuthorizations'),
     closedAccounts: store.openCollection('closedAccounts'),

@@ -2,6 +2,7 @@ import { reconcileStatements } from '../modules/reconciliation/statementService.
 import { MINUTE_MS, SECOND_MS } from '../time.js';
 import { refreshPendingLinks } from './accountLinks.js';
 import { expireHolds } from './holdExpiry.js';
+import { refreshMaintenanceWindows } from './maintenanceWindows.js';
 import { runOutboxTasks } from './outbox.js';
 import { purgeExpiredRows } from './purge.js';
 import { reconcileDueTransactions } from './reconciler.js';
@@ -36,6 +37,11 @@ export const JOBS: Job[] = [
   ...STATEMENT_JOBS,
   { name: 'holdExpiry', intervalMs: SECOND_MS, run: expireHolds },
   { name: 'accountLinks', intervalMs: SECOND_MS, run: refreshPendingLinks },
+  {
+    name: 'maintenanceWindows',
+    intervalMs: MINUTE_MS,
+    run: refreshMaintenanceWindows,
+  },
   ...OUTBOX_JOBS,
   { name: 'purge', intervalMs: MINUTE_MS, run: purgeExpiredRows },
   { name: 'retention', intervalMs: MINUTE_MS, run: eraseExpiredUsers },

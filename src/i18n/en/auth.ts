@@ -54,6 +54,8 @@ export const pin = {
   checkResult: 'Check the result',
   changedTitle: 'Your PIN is changed',
   changedDescription: 'Use the new PIN from now on',
+  biometricsTurnedOff:
+    'Biometrics are now off. You can turn them on again in Settings.',
   resetTitle: 'Reset your PIN',
   resetMessage:
     "A reset takes an SMS code and a new identity check. You'll be signed out first.",

@@ -6,6 +6,7 @@ export const errors = {
   INVALID_REQUEST: "That input wasn't accepted. Check its length and format.",
   NOT_FOUND: "We couldn't find that. It may have been removed.",
   PAYLOAD_TOO_LARGE: "That's too large. Shorten the text or retake the photo.",
+  APP_UPDATE_REQUIRED: 'Update the app to continue',
   RATE_LIMITED: 'Too many attempts. Try again in about {{minutes}} min.',
   GATEWAY_UNAVAILABLE: "The service isn't responding. Try again shortly.",
   SERVICE_UNAVAILABLE: 'Jikapay is busy. Try again shortly.',

@@ -10,7 +10,7 @@ import { home, prerequisites } from './home';
 import { inbox } from './inbox';
 import { kyc } from './kyc';
 import { merchants } from './merchants';
-import { payments, showCode } from './payments';
+import { maintenance, payments, showCode } from './payments';
 import { receive, splits } from './receive';
 import { scan } from './scan';
 import {
@@ -54,6 +54,7 @@ export const en: typeof ja = {
   inbox,
   kyc,
   newDevice,
+  maintenance,
   merchants,
   notifications,
   payees,
@@ -76,5 +77,6 @@ export const en: typeof ja = {
   tax,
   transactions,
   transfers,
+  update,
   verification,
 };

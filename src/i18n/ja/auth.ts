@@ -54,6 +54,8 @@ export const pin = {
   checkResult: '結果を確認する',
   changedTitle: 'パスコードを変更しました',
   changedDescription: '次回から、新しいパスコードを\nお使いください',
+  biometricsTurnedOff:
+    '生体認証がオフになりました。設定からもう一度オンにできます。',
   resetTitle: 'パスコードの再設定',
   resetMessage: 'SMS認証と本人確認が必要です。\nいったんログアウトします。',
   resetAction: 'ログアウトして再設定',

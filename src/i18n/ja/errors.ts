@@ -8,6 +8,7 @@ export const errors = {
   NOT_FOUND: 'お探しの情報が見つかりません。\n削除された可能性があります。',
   PAYLOAD_TOO_LARGE:
     'データが大きすぎます。文字を減らすか、写真を撮り直してください',
+  APP_UPDATE_REQUIRED: 'アプリをアップデートしてください',
   RATE_LIMITED: '回数の上限に達しました。約{{minutes}}分後にお試しください',
   GATEWAY_UNAVAILABLE:
     'つながりにくくなっています。\n時間をおいてお試しください。',

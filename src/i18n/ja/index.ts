@@ -9,7 +9,7 @@ import { home, prerequisites } from './home';
 import { inbox } from './inbox';
 import { kyc } from './kyc';
 import { merchants } from './merchants';
-import { payments, showCode } from './payments';
+import { maintenance, payments, showCode } from './payments';
 import { receive, splits } from './receive';
 import { scan } from './scan';
 import {
@@ -52,6 +52,7 @@ export const ja = {
   inbox,
   kyc,
   newDevice,
+  maintenance,
   merchants,
   notifications,
   payees,
@@ -74,5 +75,6 @@ export const ja = {
   tax,
   transactions,
   transfers,
+  update,
   verification,
 };

@@ -8,16 +8,24 @@ import {
 import type { ResponseBody } from '../../types/api.js';
 import { getSession } from '../auth/requestSession.js';
 import type { Session } from '../auth/sessionRepository.js';
+import { listMaintenanceWindows } from '../banks/maintenanceRepository.js';
 import { listAccounts } from './repository.js';
 import { serializeAccount } from './serializer.js';
 import { changeAccount, reorderAccounts } from './service.js';
 
 export async function getAccountList(
-  { pool }: Dependencies,
+  { pool, clock }: Dependencies,
   session: Session
 ): Promise<ResponseBody<'listAccounts'>> {
   const accounts = await listAccounts(pool, session.userId);
-  return toSinglePage(accounts.map(serializeAccount));
+  const windows = await listMaintenanceWindows(
+    pool,
+    accounts.map(({ bankCode }) => bankCode),
+    clock.now()
+  );
+  return toSinglePage(
+    accounts.map((account) => serializeAccount(account, windows))
+  );
 }
 
 export function addAccountRoutes(

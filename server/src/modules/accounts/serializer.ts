@@ -1,7 +1,14 @@
 import type { Schemas } from '../../types/api.js';
+import type { MaintenanceWindow } from '../banks/maintenanceRepository.js';
 import type { Account } from './repository.js';
 
-export function serializeAccount(account: Account): Schemas['LinkedAccount'] {
+export function serializeAccount(
+  account: Account,
+  maintenanceWindows: MaintenanceWindow[]
+): Schemas['LinkedAccount'] {
+  const nextWindow = maintenanceWindows.find(
+    ({ bankCode }) => bankCode === account.bankCode
+  );
   return {
     id: account.id,
     bankCode: account.bankCode,
@@ -16,5 +23,9 @@ export function serializeAccount(account: Account): Schemas['LinkedAccount'] {
     status: account.status,
     paymentLimitYen: account.paymentLimitYen,
     linkedAt: account.linkedAt?.toISOString() ?? null,
+    maintenance: nextWindow && {
+      startsAt: nextWindow.startsAt.toISOString(),
+      endsAt: nextWindow.endsAt.toISOString(),
+    },
   };
 }

@@ -2,7 +2,7 @@ import { ApiError } from '../../errors.js';
 import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
 
 const FAILURES_PER_LOCK = 5;
-const FAILURES_UNTIL_RESET = 15;
+export const FAILURES_UNTIL_RESET = 15;
 const LOCK_DURATION_MS = 30 * MINUTE_MS;
 
 /** Counts consecutive wrong PINs. */

@@ -29,6 +29,7 @@ export function verifyPin(
   );
 }
 
+/** Also revokes the biometric secret, which anyone who knew the old PIN could have enrolled. */
 export async function changePin(
   dependencies: Dependencies,
   session: Session,
@@ -46,7 +47,10 @@ export async function changePin(
       const now = dependencies.clock.now();
       await insertFormerCredentials(connection, user, now);
       await recordActivity(connection, user.id, { type: 'pinChanged' }, now);
-      await updateUser(connection, user, { pinHash });
+      await updateUser(connection, user, {
+        pinHash,
+        biometricSecretHash: null,
+      });
     }
   );
 }

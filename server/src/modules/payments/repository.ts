@@ -18,6 +18,19 @@ interface RefundTotals {
   refundCount: number;
 }
 
+/** Returns the id of the payment that used the present code. */
+export async function getChargeId(
+  database: Queryable,
+  presentCodeId: string
+): Promise<string> {
+  const { id } = await selectRequiredRow<{ id: string }>(
+    database,
+    'SELECT transaction_id AS id FROM payments WHERE present_code_id = ?',
+    [presentCodeId]
+  );
+  return id;
+}
+
 export async function insertPayment(
   connection: Connection,
   { id, details, createdAt }: Transaction<PaymentDetails>

@@ -1,9 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBiometrics } from '../../../hooks/useBiometrics';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../types/navigation';
 import { NewPinPad, PinCheck } from '../../common';
-import { Button, KeyRoundIcon, Screen, StatusHeader, TitleBar } from '../../ui';
+import {
+  Button,
+  KeyRoundIcon,
+  Notice,
+  Screen,
+  StatusHeader,
+  TitleBar,
+} from '../../ui';
 
 type Step =
   { name: 'current' } | { name: 'new'; currentPin: string } | { name: 'done' };
@@ -13,6 +21,8 @@ export function ChangePinScreen({
 }: ScreenProps<'ChangePin'>): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
+  const biometrics = useBiometrics();
+  const [hadBiometrics] = useState(biometrics.isEnabled);
   const [step, setStep] = useState<Step>({ name: 'current' });
   const header = (
     <TitleBar title={t('settings.changePin')} onBack={navigation.goBack} />
@@ -20,6 +30,7 @@ export function ChangePinScreen({
 
   async function changePin(pin: string, newPin: string): Promise<void> {
     await api.PUT('/me/pin', { body: { pin, newPin } });
+    await biometrics.renewSecret(newPin);
     setStep({ name: 'done' });
   }
 
@@ -54,6 +65,9 @@ export function ChangePinScreen({
           title={t('pin.changedTitle')}
           description={t('pin.changedDescription')}
         />
+      )}
+      {hadBiometrics && !biometrics.isEnabled && (
+        <Notice tone="warning" message={t('pin.biometricsTurnedOff')} />
       )}
     </Screen>
   );
