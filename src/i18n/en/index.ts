@@ -31,6 +31,7 @@ import {
   transactions,
 } from './transactions';
 import { aliases, payees, reminders, transfers } from './transfers';
+import { update } from './update';
 
 /** The type makes a missing translation a compile error. */
 export const en: typeof ja = {

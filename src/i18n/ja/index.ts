@@ -30,6 +30,7 @@ import {
   transactions,
 } from './transactions';
 import { aliases, payees, reminders, transfers } from './transfers';
+import { update } from './update';
 
 export const ja = {
   accounts,

@@ -3,6 +3,7 @@ import {
   executeStatement,
   selectRequiredRow,
   type Connection,
+  type Queryable,
 } from '../../db/queries.js';
 import type {
   PaymentDetails,
