@@ -77,7 +77,9 @@ test('cancels the code when the screen closes', async ({
   sandbox,
   page,
 }) => {
-  const cancellation = page.waitForResponse('**/api/present-codes/*');
+  const cancellation = page.waitForResponse(
+    (response) => response.request().method() === 'DELETE'
+  );
 
   await app.pressButton('Close');
   await cancellation;

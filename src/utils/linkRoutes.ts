@@ -1,9 +1,18 @@
-import type { NavigationProp } from '@react-navigation/native';
+import {
+  StackActions,
+  type NavigationAction,
+  type NavigationProp,
+} from '@react-navigation/native';
 import type { Credential } from '../types/api';
 import type { RootParamList } from '../types/navigation';
 import type { AppLink } from './appLinks';
 
-export type LinkNavigation = Pick<NavigationProp<RootParamList>, 'navigate'>;
+export interface LinkNavigation extends Pick<
+  NavigationProp<RootParamList>,
+  'navigate'
+> {
+  dispatch: (action: NavigationAction) => void;
+}
 
 interface LinkRequest extends AppLink {
   /** The credential that unlocked the app, if the link waited behind the lock. */
@@ -12,6 +21,15 @@ interface LinkRequest extends AppLink {
 }
 
 type LinkHandler = (navigation: LinkNavigation, link: LinkRequest) => void;
+
+/** `navigate` would put the record under the open sheet and typed input of the same screen's previous one. */
+function pushScreen<Name extends keyof RootParamList>(
+  navigation: LinkNavigation,
+  name: Name,
+  params: RootParamList[Name]
+): void {
+  navigation.dispatch(StackActions.push(name, params));
+}
 
 /** Without an account the link opens Home, which names the next step. */
 function requireAccount(openScreen: LinkHandler): LinkHandler {
@@ -31,15 +49,15 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
   'accounts': (navigation) =>
     navigation.navigate('Tabs', { screen: 'Accounts' }, { pop: true }),
   'claims/:id': (navigation, { id }) =>
-    navigation.navigate('Claim', { claimId: id }),
+    pushScreen(navigation, 'Claim', { claimId: id }),
   'history': (navigation) =>
     navigation.navigate('Tabs', { screen: 'History' }, { pop: true }),
   'kyc': (navigation) => navigation.navigate('KycStatus'),
   'payee-reminders/:id': (navigation, { id }) =>
-    navigation.navigate('ReminderTransfer', { payeeId: id }),
+    pushScreen(navigation, 'ReminderTransfer', { payeeId: id }),
   'pin-reset-request': (navigation) => navigation.navigate('PinResetAlert'),
   'r/:id': (navigation, { id }) =>
-    navigation.navigate('PayRequest', { requestToken: id }),
+    pushScreen(navigation, 'PayRequest', { requestToken: id }),
   'scan': requireAccount((navigation) =>
     navigation.navigate('Scan', { target: 'anyCode' }, { pop: true })
   ),
@@ -51,9 +69,9 @@ const LINK_ROUTES: Record<string, LinkHandler> = {
     navigation.navigate('DeviceVerification'),
   'profile': (navigation) => navigation.navigate('Profile'),
   'tax-slips/:id': (navigation, { id }) =>
-    navigation.navigate('SavedTaxSlip', { slipId: id }),
+    pushScreen(navigation, 'SavedTaxSlip', { slipId: id }),
   'transactions/:id': (navigation, { id }) =>
-    navigation.navigate('TransactionDetail', { transactionId: id }),
+    pushScreen(navigation, 'TransactionDetail', { transactionId: id }),
 };
 
 /** Ignores a link that has no route. */

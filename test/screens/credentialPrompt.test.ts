@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { createPayment } from '../../dev/api/factories';
 import type { BiometricResult } from '../../src/services/BiometricService';
 import {
   api,
@@ -8,6 +9,7 @@ import {
   openAppLink,
   pressButton,
   queryHeading,
+  restartApp,
   runAndFlush,
   services,
   setAppState,
@@ -84,6 +86,18 @@ describe('a link that opens another screen', () => {
     await startPayment();
 
     await openAppLink('jikapay://kyc');
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  test("closes the sheet of another transaction's detail", async () => {
+    const held = createPayment({ status: 'pending', isUnderReview: true });
+    api.state.transactions = [held, { ...held, id: 'other' }];
+    await restartApp();
+    await openAppLink(`jikapay://transactions/${held.id}`);
+    await pressButton('Cancel this transaction');
+
+    await openAppLink('jikapay://transactions/other');
 
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   });
