@@ -42,5 +42,5 @@ export const maintenance = {
   badge: 'Maintenance',
   until: 'Maintenance ends {{time}}',
   notice:
-    "This bank's maintenance ends {{time}}.\nUntil then, choose another account.",
+    "This bank's maintenance ends {{time}}. Pay after that, or use another account.",
 };
