@@ -21,7 +21,7 @@ async function payLatestRequest(sandbox, { token }, fullNameKana: string) {
   });
 }
 
-test('a receive code', async ({ app, screens, sandbox }) => {
+test('a receive code', async ({ app, screens, sandbox, page }) => {
   const { errors, receive, transfers } = app.texts;
   const user = await sandbox.createUser({ accountCount: 2 });
   await app.launchSignedIn(user);
@@ -56,6 +56,26 @@ test('a receive code', async ({ app, screens, sandbox }) => {
 
   await app.pressButton(receive.cancellation.code.action);
   await screens.captureState('receive-cancelled', receive.statuses.cancelled);
+
+  await page.route('**/api/payment-requests/*', async (route) => {
+    const request = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...request, status: 'expired' } });
+  });
+  await app.pressButton(receive.newCode);
+  await screens.captureState('receive-expired', receive.statuses.expired);
+
+  await page.unrouteAll();
+  await app.pressButton(receive.newCode);
+  await app.pressButton(receive.addTerms);
+  await app.fillField(receive.optionalAmount, '50000');
+  await app.pressButton(receive.showCode);
+  await app.getText(receive.changeTerms).waitFor();
+  await payLatestRequest(sandbox, user, 'スズキ イチロウ');
+  await sandbox.post('/consent-revocations', { accountId: user.accountIds[0] });
+  await screens.captureState(
+    'receive-account-unavailable',
+    receive.statuses.accountUnavailable
+  );
 });
 
 test('a split, and the open requests', async ({ app, screens, sandbox }) => {

@@ -15,6 +15,8 @@ const stack = await startDevStack(
     SANDBOX_PORT: '0',
     CONSOLE_PORT: '0',
     PUBLIC_URL: 'https://jikapay.example',
+    APP_STORE_URL: 'https://apps.example/jikapay',
+    ANDROID_APP_ID: 'jp.jikapay.app',
     LOG_LEVEL: 'error',
   })
 );

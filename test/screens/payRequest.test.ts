@@ -134,6 +134,18 @@ describe('paying a request', () => {
     expect(queryHeading(en.transfers.confirmTitle)).toBeOnTheScreen();
   });
 
+  test('leads home if another payer has just taken the last share', async () => {
+    api.setFault('POST /transfers', createRefusal('PAYMENT_REQUEST_PAID'));
+    await openAppLink(REQUEST_URL);
+    await pressButton(en.transfers.confirmRequester);
+
+    await pressButton('Send money');
+    await enterPin();
+
+    expect(queryAlert(/Every share has been paid/)).toBeOnTheScreen();
+    expect(queryButton(en.common.goHome)).toBeOnTheScreen();
+  });
+
   test.each([
     'PAYMENT_REQUEST_EXPIRED',
     'PAYMENT_REQUEST_CANCELLED',

@@ -58,6 +58,18 @@ describe('opening Receive', () => {
     expect(api.listRequests('POST /payment-requests')).toHaveLength(1);
   });
 
+  test('does not show the next payer who paid earlier', async () => {
+    const share = createRequestShare({
+      createdAt: getTimestamp(-11 * MINUTE_MS),
+    });
+    api.state.paymentRequests = [createPaymentRequest({ shares: [share] })];
+
+    await pressButton('Receive');
+
+    expect(getShownUrl()).toBeDefined();
+    expect(screen.queryByText(share.payerName)).not.toBeOnTheScreen();
+  });
+
   test('offers no link if the server has no public address', async () => {
     api.state.paymentRequests = [
       createPaymentRequest({ url: 'jikapay://r/token' }),

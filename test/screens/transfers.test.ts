@@ -146,7 +146,9 @@ describe('an unregistered alias', () => {
 
     await pressButton(en.transfers.invite);
 
-    expect(shareText).toHaveBeenCalledWith(en.transfers.invitation);
+    expect(shareText).toHaveBeenCalledWith(
+      `${en.transfers.invitation}\nhttps://api.jikapay.example/invitation`
+    );
   });
 });
 

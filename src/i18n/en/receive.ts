@@ -3,6 +3,7 @@ export const receive = {
   code: 'Receive code',
   qrCode: 'QR code to receive money',
   validUntil: 'Valid until {{time}}',
+  intoAccount: 'Paid into {{name}}',
   addTerms: 'Add an amount and message',
   changeTerms: 'Change amount and message',
   termsTitle: 'Amount and Message',

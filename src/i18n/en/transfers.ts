@@ -78,10 +78,11 @@ export const payees = {
 
 export const reminders = {
   title: 'Monthly Reminder',
+  hint: 'Tap a bell to be reminded every month, as for rent',
   editLabel: 'Monthly reminder for {{name}}',
-  dayOfMonth: 'Remind me',
-  day: 'Monthly on day {{dayOfMonth}}',
-  lastDay: 'Monthly on the last day',
+  dayOfMonth: 'Remind me every month on',
+  day: 'Day {{dayOfMonth}}',
+  lastDay: 'Last day',
   endOfMonth: 'Last day',
   amount: 'Amount in yen',
   sendsNothing: 'At 9:00 Japan time. Nothing is sent by itself',

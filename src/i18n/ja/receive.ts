@@ -3,6 +3,7 @@ export const receive = {
   code: '受け取りコード',
   qrCode: '受け取り用のQRコード',
   validUntil: '{{time}} まで有効',
+  intoAccount: '{{name}}に入金',
   addTerms: '金額とメッセージを指定',
   changeTerms: '金額とメッセージを変更',
   termsTitle: '金額とメッセージ',

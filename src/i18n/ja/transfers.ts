@@ -78,6 +78,7 @@ export const payees = {
 
 export const reminders = {
   title: '毎月のリマインダー',
+  hint: '家賃など毎月の送金は、\nベルからリマインダーを設定できます',
   editLabel: '{{name}}の毎月のリマインダー',
   dayOfMonth: 'お知らせする日',
   day: '毎月{{dayOfMonth}}日',

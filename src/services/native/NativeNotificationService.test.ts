@@ -1,5 +1,9 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import notifee, { AlarmType, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNativeNotificationService } from './NativeNotificationService';
 
@@ -14,7 +18,7 @@ jest.mock('@notifee/react-native', () => ({
     createTriggerNotification: jest.fn(),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(),
-    getTriggerNotificationIds: jest.fn(),
+    getTriggerNotifications: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
   },
@@ -70,11 +74,18 @@ describe('scheduleNotifications', () => {
   const triggerAtMs = Date.now() + 3_600_000;
   const scheduledNotification = { ...NOTIFICATION, triggerAtMs };
 
+  function createTrigger(id: string, timestamp: number) {
+    return {
+      notification: { id },
+      trigger: { type: TriggerType.TIMESTAMP, timestamp },
+    } as const;
+  }
+
   beforeEach(() => {
     jest.clearAllMocks();
-    mockNotifee.getTriggerNotificationIds.mockResolvedValue([
-      'payees:1',
-      'taxSlips:1',
+    mockNotifee.getTriggerNotifications.mockResolvedValue([
+      createTrigger('payees:1', triggerAtMs),
+      createTrigger('taxSlips:1', triggerAtMs),
     ]);
   });
 
@@ -98,6 +109,16 @@ describe('scheduleNotifications', () => {
     expect(mockNotifee.cancelTriggerNotifications).toHaveBeenCalledWith([
       'payees:1',
     ]);
+  });
+
+  it('leaves an overdue alarm to fire', async () => {
+    mockNotifee.getTriggerNotifications.mockResolvedValue([
+      createTrigger('payees:1', Date.now()),
+    ]);
+
+    await createNativeNotificationService().scheduleNotifications('payees', []);
+
+    expect(mockNotifee.cancelTriggerNotifications).toHaveBeenCalledWith([]);
   });
 
   it('skips a time that has passed', async () => {

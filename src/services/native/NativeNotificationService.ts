@@ -58,12 +58,22 @@ function convertNotification({
   };
 }
 
+/** An inexact alarm can be overdue. It is left to fire, because it could not be set again. */
+async function listFutureTriggerIds(): Promise<string[]> {
+  const triggerNotifications = await notifee.getTriggerNotifications();
+  return triggerNotifications
+    .filter(
+      ({ trigger }) => 'timestamp' in trigger && trigger.timestamp > Date.now()
+    )
+    .flatMap(({ notification }) => notification.id ?? []);
+}
+
 async function replaceTriggers(
   group: string,
   notifications: ScheduledNotification[]
 ): Promise<void> {
   const idPrefix = `${group}:`;
-  const triggerIds = await notifee.getTriggerNotificationIds();
+  const triggerIds = await listFutureTriggerIds();
   await notifee.cancelTriggerNotifications(
     triggerIds.filter((id) => id.startsWith(idPrefix))
   );

@@ -104,7 +104,11 @@ export function NewSplitScreen({
           />
           <ParticipantStepper />
           <MessageField />
-          <AccountPicker account={account} onSelect={selectAccount} />
+          <AccountPicker
+            isReceiving
+            account={account}
+            onSelect={selectAccount}
+          />
         </Screen>
       )}
     </Form>

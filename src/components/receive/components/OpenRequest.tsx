@@ -3,13 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../../hooks/useAccounts';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import type { PaymentRequest, Schemas } from '../../../types/api';
 import { AccountPicker } from '../../common';
-import { ErrorNotice, TextButton } from '../../ui';
+import { ErrorNotice, ListIcon, TextButton, UsersIcon } from '../../ui';
+import { ButtonRow } from './ButtonRow';
+import { CancelRequestSheet } from './CancelRequestSheet';
 import { ReceivedShares } from './ReceivedShares';
 import { RequestCard } from './RequestCard';
 import { RequestTermsSheet } from './RequestTermsSheet';
+
+/** The screen is shown to the next payer, who has no need to see who paid long ago. */
+const RECENT_SHARE_AGE_MS = 10 * 60_000;
 
 interface OpenRequestProps {
   request: PaymentRequest;
@@ -22,9 +29,17 @@ export function OpenRequest({
   onReplace,
 }: OpenRequestProps): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useRootNavigation();
   const { accountId, amountYen, message } = request;
   const account = useAccounts().data?.find(({ id }) => id === accountId);
   const [isEditing, setIsEditing] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const nowMs = useRuntime().connectivity.getServerTimeMs();
+  const recentShares = request.shares.filter(
+    ({ status, createdAt }) =>
+      status === 'pending' ||
+      nowMs - Date.parse(createdAt) < RECENT_SHARE_AGE_MS
+  );
   const accountChange = useMutation({
     mutationFn: (newAccountId: string) =>
       onReplace({
@@ -43,7 +58,7 @@ export function OpenRequest({
   return (
     <>
       <RequestCard request={request} />
-      <ReceivedShares request={request} />
+      <ReceivedShares shares={recentShares} />
       <View style={styles.controls}>
         <TextButton
           label={
@@ -53,9 +68,37 @@ export function OpenRequest({
           }
           onPress={() => setIsEditing(true)}
         />
-        <AccountPicker account={account} onSelect={handleAccountSelect} />
+        <AccountPicker
+          isReceiving
+          account={account}
+          onSelect={handleAccountSelect}
+        />
       </View>
       <ErrorNotice error={accountChange.error} />
+      <ButtonRow
+        buttons={[
+          {
+            icon: UsersIcon,
+            label: t('splits.start'),
+            onPress: () => navigate('NewSplit', { accountId }),
+          },
+          {
+            icon: ListIcon,
+            label: t('receive.openList'),
+            onPress: () => navigate('OpenRequests'),
+          },
+        ]}
+      />
+      <TextButton
+        label={t('receive.cancellation.code.action')}
+        onPress={() => setIsCancelling(true)}
+      />
+      {isCancelling && (
+        <CancelRequestSheet
+          request={request}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
       {isEditing && (
         <RequestTermsSheet
           request={request}

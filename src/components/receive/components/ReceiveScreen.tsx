@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../api/queryKeys';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
@@ -11,22 +11,18 @@ import {
   usePrerequisites,
 } from '../../common';
 import {
+  AmountText,
   Button,
   ErrorNotice,
   Footnote,
   IconButton,
-  ListIcon,
   Screen,
   SettingsIcon,
   StatusHeader,
-  TextButton,
   TitleBar,
-  UsersIcon,
 } from '../../ui';
 import { usePaymentRequest } from '../hooks/usePaymentRequest';
 import { useRequestActions } from '../hooks/useRequestActions';
-import { ButtonRow } from './ButtonRow';
-import { CancelRequestSheet } from './CancelRequestSheet';
 import { OpenRequest } from './OpenRequest';
 import { ReceivedShares } from './ReceivedShares';
 import { RequestSkeleton } from './RequestSkeleton';
@@ -43,7 +39,6 @@ export function ReceiveScreen({
   const defaultAccountId = useAccountSelection().account?.id;
   const { obtainRequest } = useRequestActions();
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
-  const [isCancelling, setIsCancelling] = useState(false);
   const initialQuery = useQuery({
     queryKey: queryKeys.receiveCode(accountId),
     queryFn: () => obtainRequest({ accountId: accountId ?? '' }),
@@ -110,32 +105,7 @@ export function ReceiveScreen({
           skeleton={<RequestSkeleton cardHeight={320} />}
         />
       )}
-      {isOpen && (
-        <>
-          <OpenRequest request={request} onReplace={replaceRequest} />
-          <ButtonRow
-            buttons={[
-              {
-                icon: UsersIcon,
-                label: t('splits.start'),
-                onPress: () =>
-                  navigation.navigate('NewSplit', {
-                    accountId: request.accountId,
-                  }),
-              },
-              {
-                icon: ListIcon,
-                label: t('receive.openList'),
-                onPress: () => navigation.navigate('OpenRequests'),
-              },
-            ]}
-          />
-          <TextButton
-            label={t('receive.cancellation.code.action')}
-            onPress={() => setIsCancelling(true)}
-          />
-        </>
-      )}
+      {isOpen && <OpenRequest request={request} onReplace={replaceRequest} />}
       {request && request.status !== 'open' && (
         <>
           <StatusHeader
@@ -143,14 +113,13 @@ export function ReceiveScreen({
             title={t(`receive.statuses.${request.status}`)}
             description={t('receive.closed')}
           />
-          <ReceivedShares request={request} />
+          {request.status === 'paid' && (
+            <AmountText
+              amountYen={(request.amountYen ?? 0) * request.shares.length}
+            />
+          )}
+          <ReceivedShares shares={request.shares} />
         </>
-      )}
-      {request && isCancelling && (
-        <CancelRequestSheet
-          request={request}
-          onClose={() => setIsCancelling(false)}
-        />
       )}
       {prerequisiteSheet}
     </Screen>

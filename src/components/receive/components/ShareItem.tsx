@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { Schemas } from '../../../types/api';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { Avatar, ListItem } from '../../ui';
@@ -11,10 +12,12 @@ interface ShareItemProps {
 
 export function ShareItem({ share }: ShareItemProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const { payerName, amountYen, status, createdAt } = share;
   return (
     <ListItem
       title={payerName}
+      titleVariant={isCompact ? 'label' : 'body'}
       subtitle={
         status === 'paid'
           ? formatRelativeTime(t, createdAt)

@@ -5,6 +5,7 @@ import { QueryPlaceholder } from '../../common';
 import {
   Button,
   Footnote,
+  LockIcon,
   QrCodeIcon,
   Screen,
   Sheet,
@@ -62,6 +63,7 @@ export function SplitScreen({
                   onPress: () => setOpenSheet('code'),
                 },
                 {
+                  icon: LockIcon,
                   label: t('receive.cancellation.split.action'),
                   onPress: () => setOpenSheet('cancellation'),
                 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   skipToken,
   useQuery,
@@ -8,13 +9,14 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { PaymentRequest } from '../../../types/api';
 
-const PENDING_POLL_INTERVAL_MS = 5000;
+const POLL_INTERVAL_MS = 5000;
 
-/** An arrival is pushed, and refetches the request. The failure of a pending share is not, so that is polled. */
+/** An arrival is pushed, and refetches the request at once. A share that is reserved or freed is not, so an open request is polled. */
 export function usePaymentRequest(
   id: string | undefined
 ): UseQueryResult<PaymentRequest> {
   const { api } = useRuntime();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: queryKeys.paymentRequest(id),
     queryFn: id
@@ -25,7 +27,6 @@ export function usePaymentRequest(
       : skipToken,
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      state.data?.shares.some(({ status }) => status === 'pending') &&
-      PENDING_POLL_INTERVAL_MS,
+      isFocused && state.data?.status === 'open' && POLL_INTERVAL_MS,
   });
 }

@@ -7,6 +7,7 @@ import { QueryPlaceholder, usePrerequisites } from '../../common';
 import {
   Card,
   EmptyState,
+  Footnote,
   ListSkeleton,
   PeopleIllustration,
   Screen,
@@ -53,16 +54,19 @@ export function PayeesScreen({
         />
       )}
       {payees && payees.length > 0 && (
-        <Card>
-          {payees.map((payee) => (
-            <PayeeRow
-              key={payee.id}
-              payee={payee}
-              accountId={accountId}
-              onDelete={() => setPayeeToDelete(payee)}
-            />
-          ))}
-        </Card>
+        <>
+          <Card>
+            {payees.map((payee) => (
+              <PayeeRow
+                key={payee.id}
+                payee={payee}
+                accountId={accountId}
+                onDelete={() => setPayeeToDelete(payee)}
+              />
+            ))}
+          </Card>
+          <Footnote text={t('reminders.hint')} />
+        </>
       )}
       {payeeToDelete && (
         <DeletePayeeSheet

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAliases } from '../../../hooks/useAliases';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUser } from '../../../hooks/useUser';
 import type { Schemas } from '../../../types/api';
@@ -24,6 +25,7 @@ export function ReceiveSettingsScreen({
   navigation,
 }: ScreenProps<'ReceiveSettings'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const isOnline = useIsOnline();
   const user = useUser().data;
   const aliasesQuery = useAliases();
@@ -68,11 +70,13 @@ export function ReceiveSettingsScreen({
       )}
       {aliases && (
         <View>
-          <EmptyState
-            illustration={<MailIllustration />}
-            title={t('aliases.heading')}
-            description={t('aliases.description')}
-          />
+          {(aliases.length === 0 || !isCompact) && (
+            <EmptyState
+              illustration={<MailIllustration />}
+              title={t('aliases.heading')}
+              description={t('aliases.description')}
+            />
+          )}
           {aliases.length > 0 && (
             <Card>
               {aliases.map((alias) => (

@@ -86,6 +86,22 @@ export function TransferConfirmScreen({
     });
   }
 
+  function getRefusalAction(
+    error: Error,
+    values: MessageValues
+  ): { label: string; onPress: () => void } | undefined {
+    const code = getRefusalCode(error);
+    if (code === 'RECIPIENT_EXPIRED') {
+      return {
+        label: t('transfers.lookUp'),
+        onPress: () => resolveAgain(values),
+      };
+    }
+    return code?.startsWith('PAYMENT_REQUEST_')
+      ? { label: t('common.goHome'), onPress: navigation.popToTop }
+      : undefined;
+  }
+
   return (
     // The footer submits, after the credential check. The form only validates.
     <Form<MessageValues>
@@ -107,14 +123,7 @@ export function TransferConfirmScreen({
               account={account}
               isDisabled={invalid}
               createDraft={(accountId) => createDraft(accountId, values)}
-              getRefusalAction={(error) =>
-                getRefusalCode(error) === 'RECIPIENT_EXPIRED'
-                  ? {
-                      label: t('transfers.lookUp'),
-                      onPress: () => resolveAgain(values),
-                    }
-                  : undefined
-              }
+              getRefusalAction={(error) => getRefusalAction(error, values)}
             />
           }
         >

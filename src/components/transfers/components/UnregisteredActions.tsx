@@ -19,9 +19,12 @@ export function UnregisteredActions({
   onUseBankAccount,
 }: UnregisteredActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { share } = useServices();
+  const { config, share } = useServices();
   const invitation = useMutation({
-    mutationFn: () => share.shareText(t('transfers.invitation')),
+    mutationFn: () =>
+      share.shareText(
+        `${t('transfers.invitation')}\n${config.apiUrl}/invitation`
+      ),
   });
   return (
     <>
