@@ -22,3 +22,15 @@ test('the public pages', async ({ app, screens, sandbox, stack, page }) => {
   await app.pressButton(freeze.action);
   await screens.captureState('web-freeze-done', freeze.frozenTitle);
 });
+
+test('links that are opened without the app', async ({
+  screens,
+  stack,
+  page,
+}) => {
+  await page.goto(`${stack.apiUrl}/r/${'0'.repeat(32)}`);
+  await screens.captureState('web-request', page.getByRole('list'));
+
+  await page.goto(`${stack.apiUrl}/invitation`);
+  await screens.captureState('web-invitation', page.getByRole('list'));
+});

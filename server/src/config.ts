@@ -22,6 +22,10 @@ const certificateList = z.string().transform((text, context) => {
     return z.NEVER;
   }
 });
+const fingerprintList = z
+  .string()
+  .transform((text) => text.toUpperCase().split(/\s*,\s*/))
+  .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)));
 
 const configSchema = z.object({
   HOST: z.string().min(1),
@@ -37,6 +41,15 @@ const configSchema = z.object({
     .regex(/^\d+\.\d+\.\d+$/)
     .optional(),
   APP_STORE_URL: httpUrl.optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^\w{10}\.[\w.-]+$/)
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[\w.]+$/)
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintList.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
@@ -136,10 +149,10 @@ export function isLoopbackUrl(url: string): boolean {
   return LOOPBACK_HOST_PATTERN.test(new URL(url).hostname);
 }
 
-/** Gateway calls carry bank tokens and sign-in codes, so they leave the host only over TLS. */
-export function assertGatewaysUseHttps(config: Config): void {
+/** Gateway calls and links carry tokens and sign-in codes, so they leave the host only over TLS. */
+export function assertUrlsUseHttps(config: Config): void {
   const insecureNames = Object.entries(config)
-    .filter(([name]) => name.endsWith('_GATEWAY_URL'))
+    .filter(([name]) => name.endsWith('_GATEWAY_URL') || name === 'PUBLIC_URL')
     .filter(
       ([, url]) =>
         new URL(String(url)).protocol !== 'https:' &&

@@ -1,5 +1,5 @@
 import { runCommand } from './command.js';
-import { assertGatewaysUseHttps, parseConfig } from './config.js';
+import { assertUrlsUseHttps, parseConfig } from './config.js';
 import { assertMigrated } from './db/migrations.js';
 import type { Dependencies } from './dependencies.js';
 import {
@@ -27,7 +27,7 @@ function startShutdownTimeout({ config, logger }: Dependencies): void {
 
 await runCommand(async () => {
   const config = parseConfig(process.env);
-  assertGatewaysUseHttps(config);
+  assertUrlsUseHttps(config);
   await assertMigrated(config);
   const dependencies = createDependencies(config, systemClock);
   const { logger } = dependencies;

@@ -3,7 +3,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
-/** Logs the id, method, path and status. Headers, query strings and bodies hold secrets. */
+/** Logs the id, method, path and status. Headers, query strings, bodies and request links hold secrets. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
@@ -17,7 +17,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       req: (request: Request) => ({
         id: request.id,
         method: request.method,
-        path: request.path,
+        path: request.path.replace(/^\/r\/.*/, '/r/:token'),
       }),
       res: (response: Response) => ({ statusCode: response.statusCode }),
     },

@@ -6,6 +6,7 @@ import { createSiteRouter } from '../sites/router.js';
 import type { Site } from '../sites/site.js';
 import type { Schemas } from '../types/api.js';
 import { addFreezePageRoutes } from './freezeRoutes.js';
+import { addLinkPageRoutes } from './linkRoutes.js';
 import { TEXTS } from './texts.js';
 
 const PUBLIC_SITE: Site = {
@@ -17,7 +18,14 @@ const PUBLIC_SITE: Site = {
 };
 
 /** The first path segments that belong to the pages. Every other path is the API's. */
-const PAGE_SEGMENTS = ['assets', 'freeze', 'delete-account'];
+const PAGE_SEGMENTS = [
+  'assets',
+  'freeze',
+  'delete-account',
+  'r',
+  'invitation',
+  '.well-known',
+];
 
 /** The `lang` query parameter overrides the browser's preference. */
 function getLanguage(request: Request): Schemas['Language'] {
@@ -29,6 +37,7 @@ function getLanguage(request: Request): Schemas['Language'] {
 function createPageRouter(dependencies: Dependencies): Router {
   const router = Router();
   addFreezePageRoutes(router, dependencies);
+  addLinkPageRoutes(router, dependencies.config);
   router.get('/delete-account', (_request, response) =>
     renderPage(response, 'deleteAccount', {})
   );

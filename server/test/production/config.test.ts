@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import {
-  assertGatewaysUseHttps,
+  assertUrlsUseHttps,
   parseConfig,
   parseDatabaseSettings,
   SETTING_NAMES,
@@ -60,10 +60,10 @@ describe('parseDatabaseSettings', () => {
   });
 });
 
-describe('assertGatewaysUseHttps', () => {
+describe('assertUrlsUseHttps', () => {
   it('refuses HTTP to another host', () => {
     expect(() =>
-      assertGatewaysUseHttps({ BANK_GATEWAY_URL: 'http://bank.example' })
+      assertUrlsUseHttps({ BANK_GATEWAY_URL: 'http://bank.example' })
     ).toThrow('BANK_GATEWAY_URL must use https');
   });
 
@@ -72,9 +72,7 @@ describe('assertGatewaysUseHttps', () => {
     'http://127.0.0.1:3100',
     'http://localhost',
   ])('accepts %s', (url) => {
-    expect(() =>
-      assertGatewaysUseHttps({ BANK_GATEWAY_URL: url })
-    ).not.toThrow();
+    expect(() => assertUrlsUseHttps({ BANK_GATEWAY_URL: url })).not.toThrow();
   });
 });
 

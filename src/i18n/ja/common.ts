@@ -28,7 +28,7 @@ export const common = {
   offlineTitle: '接続できません',
   offlineDescription: '接続が戻ると、自動で表示されます',
   lastUpdated: '最終更新 {{time}}',
-  notificationsOff: '通知がオフのため、リマインダーは届きません。',
+  notificationsOff: '通知がオフのため、お知らせできません。',
   turnOnNotifications: '通知をオンにする',
   cameraDenied: 'カメラへのアクセスが必要です',
   cameraFailed: 'カメラを起動できません',

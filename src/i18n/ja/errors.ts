@@ -110,7 +110,7 @@ export const errors = {
   REFUND_AMOUNT_EXCEEDED: '返金できる金額を超えています',
   PAYMENT_NOT_REFUNDABLE: 'このお支払いは返金できません',
   ALIAS_NOT_REGISTERED:
-    'この電話番号・メールアドレスには、口座が登録されていません',
+    'この電話番号・メールアドレスには、\n口座が登録されていません',
   RECIPIENT_NOT_FOUND: '受取人が見つかりません。入力内容をご確認ください',
   RECIPIENT_EXPIRED:
     '確認の有効期限が切れました。\n受取人を再度ご確認ください。',

@@ -17,12 +17,15 @@ import { BankAvatar } from './BankAvatar';
 
 interface AccountPickerProps {
   account: LinkedAccount | undefined;
+  /** Set it if money arrives in the account. */
+  isReceiving?: boolean;
   onSelect: (accountId: string) => void;
 }
 
 /** Memoized, because it shares its screens with the keypad. */
 export const AccountPicker = memo(function AccountPickerCard({
   account,
+  isReceiving,
   onSelect,
 }: AccountPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +33,10 @@ export const AccountPicker = memo(function AccountPickerCard({
   const lineCount = useIsLargeText() ? undefined : 1;
   const maintenanceEnd = useMaintenanceEnd(account);
   const [isOpen, setIsOpen] = useState(false);
+
+  function formatTitle(name: string): string {
+    return isReceiving ? t('receive.intoAccount', { name }) : name;
+  }
 
   function handleSelect(accountId: string): void {
     setIsOpen(false);
@@ -45,7 +52,9 @@ export const AccountPicker = memo(function AccountPickerCard({
         {account && <BankAvatar bank={account} />}
         <View style={styles.texts}>
           <AppText variant="bodyBold" numberOfLines={lineCount}>
-            {account ? getAccountName(account) : t('accounts.choose')}
+            {account
+              ? formatTitle(getAccountName(account))
+              : t('accounts.choose')}
           </AppText>
           {maintenanceEnd !== undefined && (
             <AppText variant="captionBold" color="warning">
