@@ -38,7 +38,7 @@ describe('the reminder form', () => {
   test("uses a shorter month's last day", async () => {
     await pressButton(/^Monthly reminder for/);
     await fillField(en.reminders.amount, '85000');
-    await pressButton(/^Remind me:/);
+    await pressButton(/^Remind me every month/);
     await selectOption(en.reminders.endOfMonth);
 
     await pressButton('Save');

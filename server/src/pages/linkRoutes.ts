@@ -39,6 +39,7 @@ function addAssociationRoutes(router: Router, config: Config): void {
 export function addLinkPageRoutes(router: Router, config: Config): void {
   const viewData = {
     linkTexts: LINK_TEXTS,
+    appStoreUrl: config.APP_STORE_URL,
     androidAppId: config.ANDROID_APP_ID,
   };
 

@@ -68,6 +68,7 @@ export const transfers = {
 
 export const payees = {
   title: 'Saved Payees',
+  open: 'View saved payees',
   recent: 'Recent payees',
   emptyTitle: 'No saved payees yet',
   emptyDescription: 'People you send money to are saved here',

@@ -68,6 +68,7 @@ export const transfers = {
 
 export const payees = {
   title: '送金先',
+  open: '送金先を見る',
   recent: '最近の送金先',
   emptyTitle: 'まだ送金先はありません',
   emptyDescription: '送金した相手が、ここに保存されます',

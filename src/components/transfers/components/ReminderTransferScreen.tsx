@@ -48,7 +48,7 @@ export function ReminderTransferScreen({
           icon={BellIcon}
           title={t('reminders.removed')}
           action={{
-            label: t('payees.title'),
+            label: t('payees.open'),
             onPress: () => navigation.replace('Payees', {}),
           }}
         />
