@@ -47,6 +47,7 @@ test('adding and deleting saved slips', async ({ app, screens }) => {
 
   await app.pressButton(common.done);
   await screens.captureState('tax-slips', tax.saved.title);
+  await screens.captureOfflineState('tax-slips');
 
   await app.pressButton(tax.saved.edit);
   await screens.captureState('tax-slips-editing', common.done);
@@ -59,7 +60,7 @@ test('adding and deleting saved slips', async ({ app, screens }) => {
   await screens.captureState('tax-due-on-home', home.payTax);
 });
 
-test('overlapping slips without reminders', async ({
+test('overlapping and pending slips, without reminders', async ({
   app,
   screens,
   sandbox,
@@ -71,10 +72,17 @@ test('overlapping slips without reminders', async ({
     amountYen: 128_000,
     dueDate: '2025-06-02',
   });
-  await saveSlips(sandbox, [wholeYearSlip.qrPayload, qrPayloads[2]]);
+  const [vehicleSlip, , periodSlip] = qrPayloads;
+  await saveSlips(sandbox, [wholeYearSlip.qrPayload, periodSlip, vehicleSlip]);
+  await app.page.route('**/api/tax-slips', async (route) => {
+    const list = await (await route.fetch()).json();
+    list.items[1].isPaymentPending = true;
+    await route.fulfill({ json: list });
+  });
   await app.launchSignedIn(user, { notifications: 'denied' });
   await app.getText('¥128,000').waitFor();
   await app.pressButton(home.payTax);
+  await app.getText(app.texts.transactions.statuses.pending).waitFor();
   await screens.captureState('tax-slips-overlapping', tax.saved.remindersOff);
 });
 

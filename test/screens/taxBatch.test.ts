@@ -215,7 +215,7 @@ describe('with the second of three payments lost', () => {
 
     await advanceTime(2 * RESPONSE_DELAY_MS + REQUEST_TIMEOUT_MS);
 
-    expect(queryHeading('1 of 3 slips paid')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3 slips paid')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 });

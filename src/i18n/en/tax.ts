@@ -81,6 +81,7 @@ export const tax = {
     partialTitle: '{{paidCount}} of {{slipCount}} slips paid',
     paidTotal: 'Paid so far: {{amount}}',
     stopped: 'Stopped at {{name}}.\n{{reason}}',
+    refused: '{{reason}}\nNo money moved for this slip.',
     interrupted:
       'The payments were interrupted, so the remaining slips were not sent. Pay them from your unpaid slips.',
   },

@@ -43,7 +43,7 @@ export const tax = {
     deleteSlip: '{{name}}を削除',
     deleteTitle: '納付書を削除しますか？',
     deleteMessage:
-      '{{name}}を\n一覧から削除し、お知らせを止めます。\n納付は別途必要です。',
+      '{{name}}を\n削除し、お知らせを止めます。\n納付は別途必要です。',
     emptyTitle: '未納の納付書はありません',
     emptyDescription:
       '納付書を保存すると、\n納期限の7日前と当日にお知らせします',
@@ -80,7 +80,8 @@ export const tax = {
     completedTitle: '{{slipCount}}件の納付が完了しました',
     partialTitle: '納付済みは{{slipCount}}件中{{paidCount}}件です',
     paidTotal: '納付済みの合計 {{amount}}',
-    stopped: '{{name}}で中断しました。\n{{reason}}',
+    stopped: '{{name}}で中断\n{{reason}}',
+    refused: '{{reason}}\nこの分の引き落としはありません',
     interrupted:
       '手続きが中断されたため、残りの納付書は送信していません。未納の納付書から納付してください。',
   },

@@ -61,7 +61,10 @@ export function TaxBatchConfirmScreen({
           <SlipItem
             key={slip.id}
             title={formatTaxTitle(t, slip)}
-            subtitle={`${slip.municipalityName} · ${formatDueDate(t, slip.dueDate)}`}
+            subtitle={[
+              slip.municipalityName,
+              formatDueDate(t, slip.dueDate),
+            ].join(isCompact ? '\n' : ' · ')}
             amountYen={slip.amountYen}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useOpenEntry } from '../../../hooks/useOpenEntry';
 import { colors, sizes } from '../../../theme';
 import type { SavedTaxSlip } from '../../../types/api';
@@ -47,9 +48,17 @@ export function TaxBatchResultItem({
         )
       }
       trailing={
-        payment && <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+        <View style={styles.chevron}>
+          {payment && (
+            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+          )}
+        </View>
       }
       onPress={payment && (() => openEntry(payment))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  chevron: { width: sizes.icon },
+});

@@ -6,7 +6,7 @@ import {
   isTransaction,
   type HistoryEntry,
 } from '../../../utils/transactions';
-import { explainNotSent, explainStatus } from '../../common';
+import { describeFailure, explainNotSent, explainStatus } from '../../common';
 
 export function countPaidEntries(entries: HistoryEntry[]): number {
   return entries.filter((entry) => getDisplayStatus(entry) === 'completed')
@@ -15,7 +15,9 @@ export function countPaidEntries(entries: HistoryEntry[]): number {
 
 function explainEntry(t: TFunction, entry: HistoryEntry): string | undefined {
   if (isTransaction(entry)) {
-    return explainStatus(t, entry);
+    return entry.status === 'failed'
+      ? t('tax.batch.refused', { reason: describeFailure(t, entry) })
+      : explainStatus(t, entry);
   }
   return entry.state === 'notSent'
     ? explainNotSent(t, entry)
@@ -37,6 +39,6 @@ export function explainBatchStop(
     name: formatShortTaxTitle(t, slip),
     reason: entry
       ? explainEntry(t, entry)
-      : t('submission.refused', { reason: refusalMessage }),
+      : t('tax.batch.refused', { reason: refusalMessage }),
   });
 }
