@@ -17,7 +17,7 @@ export const claims = {
   discardTitle: '報告をやめますか？',
   discardMessage: '入力した内容は保存されません。',
   discardAction: '破棄する',
-  freezeTitle: '先にアカウントを停止しますか？',
+  freezeTitle: '先に緊急停止しますか？',
   freezeMessage:
     '不正利用のおそれがあります。\n報告の送信と同時に、\nお支払いと送金を止めます。\n再開には本人確認が必要です。',
   freezeAction: '報告して停止する',

@@ -15,11 +15,11 @@ export const dailyLimits = {
   hint: '毎日0時（日本時間）にリセットされます',
   save: 'この金額にする',
   remove: '上限をなくす',
-  lowerTitle: '上限を{{limit}}にしますか？',
+  lowerTitle: '上限を{{limit}}に設定',
   lowerMessage:
     'すぐに適用されます。\n引き上げや解除にはパスコードが必要で、\nお知らせの24時間後に適用されます。\nその間に上限を下げるか、\n緊急停止すると、取り消されます。',
   lowerAction: '上限を設定する',
-  raiseTitle: '24時間後に{{limit}}になります',
+  raiseTitle: '24時間後から{{limit}}',
   raiseMessage:
     'SMSとお知らせでご連絡します。\nそれまでに上限を下げるか、\n緊急停止すると、取り消されます。',
   raiseAction: '変更を予約する',
@@ -28,7 +28,7 @@ export const dailyLimits = {
 
 export const activity = {
   title: '最近の操作',
-  emptyTitle: '操作の記録はまだありません',
+  emptyTitle: '記録はまだありません',
   emptyDescription: 'ログインや設定の変更を\n1年分表示します',
   types: {
     signedIn: '別の端末でログイン',
@@ -48,20 +48,20 @@ export const activity = {
 export const freeze = {
   title: '緊急停止',
   menuTitle: 'アカウントを緊急停止',
-  menuDescription: '再開には本人確認が必要です',
+  menuDescription: '再開には本人確認が必要',
   heading: 'お支払いと送金を\nすぐに止めます',
   effects: {
     devices: {
       title: 'すべての端末からログアウト',
-      description: '今のパスコードは使えなくなります',
+      description: 'パスコードも無効になります',
     },
     payments: {
-      title: 'コードと確認中のお取引を取り消し',
+      title: 'コードと確認中の取引を取消',
       description: '銀行口座と残高はそのままです',
     },
     recovery: {
       title: '再開には本人確認が必要',
-      description: 'マイナンバーカードなら約1分です',
+      description: 'マイナンバーカードなら約1分',
     },
   },
   action: 'アカウントを停止する',
@@ -88,7 +88,7 @@ export const freeze = {
 export const pinResetAlert = {
   title: 'パスコードの再設定',
   attentionTitle: 'パスコード再設定の申請',
-  attentionDescription: 'お心当たりがあるかご確認ください',
+  attentionDescription: 'お心当たりはありますか？',
   pending: {
     title: '別の端末から\n再設定の申請があります',
     description:

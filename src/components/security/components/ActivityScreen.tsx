@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
 import { PagedList } from '../../common';
-import { ClockIcon, EmptyState, Screen, TitleBar } from '../../ui';
+import { EmptyState, Screen, SearchIllustration, TitleBar } from '../../ui';
 import { useActivities } from '../hooks/useActivities';
 import { ActivityItem } from './ActivityItem';
 
@@ -22,7 +22,7 @@ export function ActivityScreen({
         query={query}
         emptyState={
           <EmptyState
-            icon={ClockIcon}
+            illustration={<SearchIllustration />}
             title={t('activity.emptyTitle')}
             description={t('activity.emptyDescription')}
           />
