@@ -9,7 +9,7 @@ import type { User } from '../../../types/api';
 interface PinLock {
   /** On the phone's clock. Undefined without a lock, and Infinity if only a PIN reset ends it. */
   lockDeadlineMs: number | undefined;
-  /** Takes a `PIN_LOCKED` or `PIN_RESET_REQUIRED` refusal. */
+  /** Without `retryAfterSeconds` in the refusal, the lock has no end. */
   recordLock: (refusal: RefusalError) => void;
 }
 

@@ -60,6 +60,7 @@ export function ShowCodeScreen({
     issueCode,
     retryReplacement,
   } = usePresentCode(account?.id ?? '', isVisible && !unlockCredential);
+  const needsPrompt = needsCredential && !unlockCredential;
   useUnlockCredential(unlockCredential, issueShortcutCode);
   useChargeResult(issuedCodeIds, polledCharge);
   useMaxBrightness(isVisible && code !== undefined);
@@ -97,7 +98,7 @@ export function ShowCodeScreen({
         />
       );
     }
-    return needsCredential && !unlockCredential ? (
+    return needsPrompt ? (
       <CodePlaceholder message={t('showCode.locked')} />
     ) : (
       <CodePlaceholder isLoading message={t('showCode.replacing')} />
@@ -135,21 +136,18 @@ export function ShowCodeScreen({
           {t('showCode.instruction')}
         </AppText>
       )}
-      {needsCredential &&
-        !unlockCredential &&
-        isAccountUsable &&
-        canPresentSheet && (
-          <PinSheet
-            isCancellable
-            description={t('showCode.pinDescription')}
-            question={duplicateQuestion}
-            onPin={(pin) => issueCode({ pin })}
-            onBiometricSecret={(biometricSecret) =>
-              issueCode({ biometricSecret })
-            }
-            onClose={navigation.goBack}
-          />
-        )}
+      {needsPrompt && isAccountUsable && canPresentSheet && (
+        <PinSheet
+          isCancellable
+          description={t('showCode.pinDescription')}
+          question={duplicateQuestion}
+          onPin={(pin) => issueCode({ pin })}
+          onBiometricSecret={(biometricSecret) =>
+            issueCode({ biometricSecret })
+          }
+          onClose={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }
