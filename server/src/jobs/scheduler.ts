@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '../dependencies.js';
 
@@ -32,6 +33,7 @@ export function startScheduler(
   jobs: Job[]
 ): Scheduler {
   const controller = new AbortController();
+  setMaxListeners(jobs.length, controller.signal);
   const loops = jobs.map((job) =>
     repeatJob(dependencies, job, controller.signal)
   );
