@@ -12,12 +12,13 @@ import {
 import type { RequestQuery } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
 import { getUser } from '../users/repository.js';
-import { LABELS, type Labels, type MovementType } from './labels.js';
+import { LABELS, type Labels } from './labels.js';
 import { loadTransactions } from './loadTransactions.js';
 import {
   listMovements,
   type Movement,
   type MovementQuery,
+  type MovementType,
 } from './movementRepository.js';
 
 const BATCH_SIZE = 250;

@@ -1,6 +1,7 @@
-import type { SqlCondition } from '../../db/conditions.js';
+import { joinConditions, type SqlCondition } from '../../db/conditions.js';
 import type { TimeRange } from '../../time.js';
 import type { RequestQuery } from '../../types/api.js';
+import type { IndexScan } from './repository.js';
 import { getSearchConditions } from './search.js';
 
 export interface HistoryFilter extends Pick<
@@ -40,13 +41,8 @@ function getListCondition(column: string, values: string[]): SqlCondition {
   return { sql: `${column} IN (${values.map(() => '?').join()})`, values };
 }
 
-/** Both indexes are ordered by type, status and time. */
-export function getIndexName({ accountId }: HistoryFilter): string {
-  return accountId ? 'account_history' : 'user_history';
-}
-
 /** Names every matching type and status, so that the index can narrow each to `timeRange`. */
-export function getFilterConditions(filter: HistoryFilter): SqlCondition[] {
+function getFilterConditions(filter: HistoryFilter): SqlCondition[] {
   const { userId, accountId, timeRange, query } = filter;
   const conditions: SqlCondition[] = [
     { sql: 'transactions.user_id = ?', values: [userId] },
@@ -65,9 +61,24 @@ export function getFilterConditions(filter: HistoryFilter): SqlCondition[] {
   return query ? [...conditions, ...getSearchConditions(query)] : conditions;
 }
 
-/** Returns one filter for each pair of a type and a status that `filter` matches. */
-export function splitFilter(filter: HistoryFilter): HistoryFilter[] {
+export function getIndexScan(filter: HistoryFilter): IndexScan {
+  return {
+    indexName: filter.accountId ? 'account_history' : 'user_history',
+    where: joinConditions(getFilterConditions(filter)),
+  };
+}
+
+/**
+ * Divides the rows into scans that are ordered by time. Without a type, status or account,
+ * the index `history` is one. The other indexes are ordered only within one type and status.
+ */
+export function listOrderedScans(filter: HistoryFilter): IndexScan[] {
+  if (!filter.type && !filter.status && !filter.accountId) {
+    return [{ ...getIndexScan(filter), indexName: 'history' }];
+  }
   return listTypes(filter).flatMap((type) =>
-    listStatuses(filter).map((status) => ({ ...filter, type, status }))
+    listStatuses(filter).map((status) =>
+      getIndexScan({ ...filter, type, status })
+    )
   );
 }

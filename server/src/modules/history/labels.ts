@@ -1,7 +1,5 @@
 import type { Schemas } from '../../types/api.js';
-import type { TransactionDetails } from '../../types/transaction.js';
-
-export type MovementType = TransactionDetails['type'] | 'return';
+import type { MovementType } from './movementRepository.js';
 
 export interface Labels {
   columns: string[];

@@ -1,5 +1,7 @@
 import { selectRows, type Queryable } from '../../db/queries.js';
-import type { MovementType } from './labels.js';
+import type { TransactionDetails } from '../../types/transaction.js';
+
+export type MovementType = TransactionDetails['type'] | 'return';
 
 /** The position of a movement. A transfer and its return share an id, and can share a time. */
 export interface MovementKey {

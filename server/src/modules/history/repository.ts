@@ -1,13 +1,7 @@
-import { getPageCondition, joinConditions } from '../../db/conditions.js';
+import { getPageCondition, type SqlCondition } from '../../db/conditions.js';
 import type { PageKey, PageRequest } from '../../db/paging.js';
 import { selectRowsByList, type Queryable } from '../../db/queries.js';
 import type { Schemas } from '../../types/api.js';
-import {
-  getFilterConditions,
-  getIndexName,
-  splitFilter,
-  type HistoryFilter,
-} from './filter.js';
 
 // These statements are not prepared, because every mix of filters and search terms has its own text.
 
@@ -24,42 +18,43 @@ export type MonthlySums = { month: string } & Record<
   number
 >;
 
-/**
- * Without a type, status or account, one range of the index `history` holds the page. The
- * other indexes are ordered by time only within one type and status, so this reads a page
- * from each such range and merges them.
- */
+/** Rows of `transactions`, and the index that finds them. */
+export interface IndexScan {
+  indexName: 'history' | 'user_history' | 'account_history';
+  where: SqlCondition;
+}
+
+/** Reads a page from each scan, which its index must order by time, and merges them. */
 export function listPageKeys(
   database: Queryable,
-  filter: HistoryFilter,
+  scans: IndexScan[],
   { after, rowCount }: PageRequest
 ): Promise<PageKey[]> {
-  const isMerged = Boolean(filter.type ?? filter.status ?? filter.accountId);
-  const indexName = isMerged ? getIndexName(filter) : 'history';
-  const ranges = (isMerged ? splitFilter(filter) : [filter]).map(
-    (rangeFilter) =>
-      joinConditions([
-        getPageCondition('created_at', 'id', after),
-        ...getFilterConditions(rangeFilter),
-      ])
-  );
-  const rangeQueries = ranges.map(
-    ({ sql }) =>
-      `(SELECT id, created_at AS createdAt FROM transactions FORCE INDEX (${indexName}) WHERE ${sql} ${NEWEST_ROWS})`
+  const page = getPageCondition('created_at', 'id', after);
+  const scanQueries = scans.map(
+    ({ indexName, where }) =>
+      `(SELECT id, created_at AS createdAt FROM transactions FORCE INDEX (${indexName})
+        WHERE (${page.sql}) AND ${where.sql} ${NEWEST_ROWS})`
   );
   return selectRowsByList(
     database,
-    `${rangeQueries.join(' UNION ALL ')} ${NEWEST_ROWS}`,
-    [...ranges.flatMap(({ values }) => [...values, rowCount]), rowCount]
+    `${scanQueries.join(' UNION ALL ')} ${NEWEST_ROWS}`,
+    [
+      ...scans.flatMap(({ where }) => [
+        ...page.values,
+        ...where.values,
+        rowCount,
+      ]),
+      rowCount,
+    ]
   );
 }
 
 /** Months are in Japan time, which is 9 hours ahead of UTC all year. */
 export function listMonthlySums(
   database: Queryable,
-  filter: HistoryFilter
+  { indexName, where }: IndexScan
 ): Promise<MonthlySums[]> {
-  const where = joinConditions(getFilterConditions(filter));
   return selectRowsByList(
     database,
     `SELECT DATE_FORMAT(MIN(created_at) + INTERVAL 9 HOUR, '%Y-%m') AS month,
@@ -67,7 +62,7 @@ export function listMonthlySums(
        SUM(IF(type = 'transfer', ${NET_AMOUNT}, 0)) AS transfer,
        SUM(IF(type = 'taxPayment', ${NET_AMOUNT}, 0)) AS taxPayment,
        SUM(IF(type = 'incomingTransfer', ${NET_AMOUNT}, 0)) AS incomingTransfer
-     FROM transactions FORCE INDEX (${getIndexName(filter)}) WHERE ${where.sql}
+     FROM transactions FORCE INDEX (${indexName}) WHERE ${where.sql}
      GROUP BY EXTRACT(YEAR_MONTH FROM created_at + INTERVAL 9 HOUR) ORDER BY month DESC`,
     where.values
   );
@@ -75,13 +70,12 @@ export function listMonthlySums(
 
 export function listAccountTotals(
   database: Queryable,
-  filter: HistoryFilter
+  { indexName, where }: IndexScan
 ): Promise<Schemas['AccountTotals']['items']> {
-  const where = joinConditions(getFilterConditions(filter));
   return selectRowsByList(
     database,
     `SELECT account_id AS accountId, SUM(${NET_AMOUNT}) AS spentYen
-     FROM transactions FORCE INDEX (${getIndexName(filter)})
+     FROM transactions FORCE INDEX (${indexName})
      WHERE ${where.sql} AND type <> 'incomingTransfer' GROUP BY account_id`,
     where.values
   );

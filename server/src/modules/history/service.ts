@@ -8,7 +8,11 @@ import {
 } from '../../time.js';
 import type { RequestQuery, Schemas } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
-import type { HistoryFilter } from './filter.js';
+import {
+  getIndexScan,
+  listOrderedScans,
+  type HistoryFilter,
+} from './filter.js';
 import { loadTransactions } from './loadTransactions.js';
 import {
   listAccountTotals,
@@ -52,9 +56,9 @@ export async function getHistoryPage(
   userId: string,
   query: RequestQuery<'listHistory'>
 ): Promise<Page<Transaction>> {
-  const filter = createFilter(userId, query);
+  const scans = listOrderedScans(createFilter(userId, query));
   const page = await loadPage(query, (pageRequest) =>
-    listPageKeys(pool, filter, pageRequest)
+    listPageKeys(pool, scans, pageRequest)
   );
   const ids = page.items.map(({ id }) => id);
   const getTransaction = await loadTransactions(pool, ids);
@@ -69,7 +73,7 @@ export async function getMonthlyTotals(
   const defaultMonth = query.monthCount ? getCurrentMonth(clock) : undefined;
   const sums = await listMonthlySums(
     pool,
-    createFilter(userId, { month: defaultMonth, ...query })
+    getIndexScan(createFilter(userId, { month: defaultMonth, ...query }))
   );
   return sums.map(
     ({ month, payment, transfer, taxPayment, incomingTransfer }) => ({
@@ -87,5 +91,5 @@ export async function getAccountTotals(
 ): Promise<Schemas['AccountTotals']> {
   const month = getCurrentMonth(clock);
   const filter = createFilter(userId, { month, status: 'completed' });
-  return { month, items: await listAccountTotals(pool, filter) };
+  return { month, items: await listAccountTotals(pool, getIndexScan(filter)) };
 }

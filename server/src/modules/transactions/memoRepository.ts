@@ -1,15 +1,15 @@
 import { executeStatement, type Connection } from '../../db/queries.js';
-import { toSearchText } from '../../text/search.js';
 
 export async function updateMemo(
   connection: Connection,
   transactionId: string,
-  memo: string
+  memo: string,
+  searchMemo: string
 ): Promise<void> {
   await executeStatement(
     connection,
     'UPDATE transactions SET memo = ?, search_memo = ? WHERE id = ?',
-    [memo, toSearchText(memo), transactionId]
+    [memo, searchMemo, transactionId]
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { LIMITS } from '../../limits.js';
 import { parseOptionalText } from '../../text/freeText.js';
+import { toSearchText } from '../../text/search.js';
 import type { Transaction } from '../../types/transaction.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -20,7 +21,7 @@ export async function setMemo(
     transactionId
   );
   await runWithSessionUser(dependencies, session, (connection) =>
-    updateMemo(connection, transactionId, memo)
+    updateMemo(connection, transactionId, memo, toSearchText(memo))
   );
   return { ...transaction, memo };
 }
