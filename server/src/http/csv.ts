@@ -11,6 +11,9 @@ export interface CsvFile {
   rows: AsyncIterable<CsvRow> | Iterable<CsvRow>;
 }
 
+/** `pipeline` and the middleware together add more `close` listeners than Node's default of 10. */
+const MAX_LISTENER_COUNT = 20;
+
 /** Excel drops a number's leading zeros, and rounds one of 12 digits or with an exponent. */
 const LOSSY_NUMBER = /^(0\d+|\d{12,}|\d+e\d+)$/i;
 
@@ -36,7 +39,7 @@ export async function sendCsv(
     quoted_match: /[\r\n]/,
     record_delimiter: 'windows',
   });
-  response.attachment(fileName);
+  response.attachment(fileName).setMaxListeners(MAX_LISTENER_COUNT);
   await pipeline(rows, stringifier, response).catch((error: unknown) => {
     if (!hasErrorCode(error, 'ERR_STREAM_PREMATURE_CLOSE')) {
       response.req.log.error({ error }, 'CSV download failed');

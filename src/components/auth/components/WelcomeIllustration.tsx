@@ -5,6 +5,7 @@ import {
   BankShape,
   CoinShape,
   Illustration,
+  PhoneShape,
   QrCodeShape,
   StoreShape,
 } from '../../ui';
@@ -25,16 +26,7 @@ export function WelcomeIllustration(): ReactElement {
         strokeDasharray="1 10"
         strokeLinecap="round"
       />
-      <Rect
-        x={124}
-        y={52}
-        width={102}
-        height={186}
-        rx={20}
-        fill={illustrationColors.screen}
-        stroke={illustrationColors.outline}
-        strokeWidth={3}
-      />
+      <PhoneShape x={124} y={52} width={102} height={186} rx={20} />
       <Rect x={136} y={72} width={78} height={78} rx={10} fill={colors.paper} />
       <QrCodeShape transform="translate(146 82) scale(2.42)" />
       <Circle cx={175} cy={190} r={22} fill={colors.success} />

@@ -1,10 +1,21 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect, type RectProps } from 'react-native-svg';
 import { colors, illustrationColors } from '../../../theme';
 
 interface ShapeProps {
   /** An SVG transform that positions and scales the shape. */
   transform: string;
+}
+
+export function PhoneShape(bounds: RectProps): ReactElement {
+  return (
+    <Rect
+      {...bounds}
+      fill={illustrationColors.screen}
+      stroke={illustrationColors.outline}
+      strokeWidth={3}
+    />
+  );
 }
 
 /** 88 × 83. */
