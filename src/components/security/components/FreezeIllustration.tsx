@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors, illustrationColors } from '../../../theme';
-import { Illustration } from '../../ui';
+import { Illustration, PhoneShape } from '../../ui';
 
 /** A phone behind a padlock. */
 export function FreezeIllustration(): ReactElement {
@@ -9,16 +9,7 @@ export function FreezeIllustration(): ReactElement {
     <Illustration width={200} height={168} compactScale={0.55}>
       <Circle cx={100} cy={84} r={84} fill={colors.accentSurface} />
       <Circle cx={100} cy={84} r={62} fill={illustrationColors.halo} />
-      <Rect
-        x={62}
-        y={14}
-        width={76}
-        height={140}
-        rx={16}
-        fill={illustrationColors.screen}
-        stroke={illustrationColors.outline}
-        strokeWidth={3}
-      />
+      <PhoneShape x={62} y={14} width={76} height={140} rx={16} />
       <Rect x={88} y={22} width={24} height={6} rx={3} fill={colors.divider} />
       <Path
         d="M86 80V68a14 14 0 0 1 28 0v12"

@@ -3,6 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, illustrationColors } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import { Illustration } from './Illustration';
+import { PhoneShape } from './shapes';
 
 const DOCUMENT_COLORS: Record<Schemas['DocumentType'], string> = {
   driversLicense: colors.amber,
@@ -113,16 +114,7 @@ export function CardPasswordIllustration(): ReactElement {
         documentType="myNumberCard"
         transform="translate(36 22) scale(1.2)"
       />
-      <Rect
-        x={96}
-        y={94}
-        width={124}
-        height={38}
-        rx={19}
-        fill={illustrationColors.screen}
-        stroke={illustrationColors.outline}
-        strokeWidth={3}
-      />
+      <PhoneShape x={96} y={94} width={124} height={38} rx={19} />
       <Path
         d="M118 113h81"
         stroke={colors.accent}
@@ -144,16 +136,7 @@ export function CardReadingIllustration(): ReactElement {
         documentType="myNumberCard"
         transform="translate(79 34) scale(1.6)"
       />
-      <Rect
-        x={132}
-        y={72}
-        width={104}
-        height={190}
-        rx={20}
-        fill={illustrationColors.screen}
-        stroke={illustrationColors.outline}
-        strokeWidth={3}
-      />
+      <PhoneShape x={132} y={72} width={104} height={190} rx={20} />
       <Rect
         x={170}
         y={82}
