@@ -98,7 +98,7 @@ input {
 }
 
 .amount-input input {
-  padding-left: calc(16px + 0.7em);
+  padding-left: calc(16px + 0.64em);
   font-size: inherit;
 }
 

@@ -51,9 +51,13 @@ small {
 }
 
 .title-bar h1 {
+  display: -webkit-box;
   flex: 1;
+  overflow: hidden;
   font-size: 1.125rem;
-  line-break: strict;
+  word-break: auto-phrase;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .title-bar a {

@@ -62,9 +62,12 @@ function applyUpdate(html) {
 
 async function requestUpdate() {
   const { version } = getLatestPayment().dataset;
+  // `AbortSignal.timeout` needs iOS 16, which older iPads cannot run.
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   const response = await fetch(`${LIVE_URL}?version=${version}`, {
     redirect: 'manual',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: controller.signal,
   });
   if (response.type === 'opaqueredirect') {
     // The session has ended, so the reload leads to the sign-in page.

@@ -223,6 +223,11 @@ dl.card.details {
     min-height: 20rem;
   }
 
+  .wide .panes:has(.empty) {
+    grid-template-columns: 30rem;
+    justify-content: center;
+  }
+
   .wide .latest-payment .hero-amount {
     font-size: min(7vw, 4.5rem);
   }

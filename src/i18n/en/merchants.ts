@@ -2,7 +2,7 @@ export const merchants = {
   shortTitle: 'Stores',
   title: 'Where to Pay',
   searchLabel: 'Store name or area',
-  searchExample: 'For example, 神田 or 101-0047',
+  searchExample: 'e.g. 神田, 101-0047',
   categoryLabel: 'Category',
   allCategories: 'All',
   categories: {
