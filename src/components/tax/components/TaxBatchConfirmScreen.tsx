@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../types/navigation';
 import { countDaysUntil } from '../../../utils/formatDates';
 import { formatDueDate, formatTaxTitle } from '../../../utils/formatTax';
 import { sumSlipAmounts } from '../../../utils/taxSlips';
-import { AccountPicker } from '../../common';
-import { Button, Card, Footnote, Notice, Screen, TitleBar } from '../../ui';
+import { AccountPicker, SubmissionButton } from '../../common';
+import { Card, Notice, Screen, TitleBar } from '../../ui';
 import { SlipAmount } from './SlipAmount';
 import { SlipItem } from './SlipItem';
 import { TaxBatchSheet } from './TaxBatchSheet';
@@ -21,9 +20,7 @@ export function TaxBatchConfirmScreen({
   const { slips, accountId } = route.params;
   const { account, selectAccount } = useAccountSelection(accountId);
   const isCompact = useIsCompactScreen();
-  const isOnline = useIsOnline();
   const [isAuthorizing, setIsAuthorizing] = useState(false);
-  const isAccountActive = account?.status === 'active';
   const accountPicker = (
     <AccountPicker account={account} onSelect={selectAccount} />
   );
@@ -34,17 +31,11 @@ export function TaxBatchConfirmScreen({
         <TitleBar title={t('tax.confirmTitle')} onBack={navigation.goBack} />
       }
       footer={
-        <>
-          {!isAccountActive && (
-            <Notice tone="warning" message={t('errors.ACCOUNT_NOT_ACTIVE')} />
-          )}
-          <Button
-            label={t('tax.batch.pay', { slipCount: slips.length })}
-            isDisabled={!isOnline || !isAccountActive}
-            onPress={() => setIsAuthorizing(true)}
-          />
-          <Footnote text={t('submission.compensation')} />
-        </>
+        <SubmissionButton
+          label={t('tax.batch.pay', { slipCount: slips.length })}
+          account={account}
+          onPress={() => setIsAuthorizing(true)}
+        />
       }
     >
       <SlipAmount
