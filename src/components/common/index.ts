@@ -29,6 +29,7 @@ export { SaveTaxSlipsButton } from './components/SaveTaxSlipsButton';
 export { SearchSheet } from './components/SearchSheet';
 export { SpentAmount } from './components/SpentAmount';
 export { StatusBadge } from './components/StatusBadge';
+export { SubmissionButton } from './components/SubmissionButton';
 export { SubmissionFooter } from './components/SubmissionFooter';
 export { TaxSlipCard } from './components/TaxSlipCard';
 export { TransactionItem } from './components/TransactionItem';

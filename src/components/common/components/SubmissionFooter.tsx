@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
 import type { LinkedAccount } from '../../../types/api';
-import { Button, Footnote, Notice } from '../../ui';
+import { Notice } from '../../ui';
 import type { SubmissionDraft } from '../hooks/useSubmission';
 import { ClosedMerchantFooter } from './ClosedMerchantFooter';
+import { SubmissionButton } from './SubmissionButton';
 import { SubmissionSheet } from './SubmissionSheet';
 
 interface SubmissionFooterProps {
@@ -31,12 +30,8 @@ export function SubmissionFooter({
   getRefusalAction,
 }: SubmissionFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [draft, setDraft] = useState<SubmissionDraft>();
   const [refusal, setRefusal] = useState<Error>();
-  const isAccountActive = account?.status === 'active';
-  const maintenanceEnd = useMaintenanceEnd(account);
-  const isUnderMaintenance = maintenanceEnd !== undefined;
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -58,30 +53,21 @@ export function SubmissionFooter({
   }
   return (
     <>
-      {refusal && (
-        <Notice
-          tone="danger"
-          message={describeRefusal(refusal)}
-          action={getRefusalAction?.(refusal)}
-        />
-      )}
-      {!refusal && !isAccountActive && (
-        <Notice tone="warning" message={t('errors.ACCOUNT_NOT_ACTIVE')} />
-      )}
-      {isAccountActive && isUnderMaintenance && (
-        <Notice
-          tone="warning"
-          message={t('maintenance.notice', { time: maintenanceEnd })}
-        />
-      )}
-      <Button
+      <SubmissionButton
         label={label}
-        isDisabled={
-          isDisabled || !isOnline || !isAccountActive || isUnderMaintenance
+        account={account}
+        isDisabled={isDisabled}
+        refusalNotice={
+          refusal && (
+            <Notice
+              tone="danger"
+              message={describeRefusal(refusal)}
+              action={getRefusalAction?.(refusal)}
+            />
+          )
         }
         onPress={handlePress}
       />
-      <Footnote text={t('submission.compensation')} />
       {draft && account && (
         <SubmissionSheet
           draft={draft}
