@@ -7,7 +7,7 @@ test.beforeEach(async ({ app, sandbox }) => {
 });
 
 test('filters by type', async ({ app, page }) => {
-  await page.getByRole('radio', { name: 'Tax' }).click();
+  await page.getByRole('radio', { name: 'Tax', exact: true }).click();
 
   await expect(app.getButton(/¥/)).toHaveText([
     /Fixed property tax/,
