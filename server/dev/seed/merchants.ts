@@ -7,13 +7,13 @@ import { inviteMember } from '../../src/modules/merchants/memberService.js';
 import {
   closeMerchant,
   findMerchantByCode,
-  type Merchant,
 } from '../../src/modules/merchants/repository.js';
 import {
   createMerchant,
   issueApiKey,
 } from '../../src/modules/merchants/service.js';
 import { addMilliseconds, DAY_MS } from '../../src/time.js';
+import type { Merchant } from '../../src/types/merchant.js';
 import type { Sandbox } from '../sandbox/context.js';
 import type { TestMerchant } from '../sandbox/state.js';
 

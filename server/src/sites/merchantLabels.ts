@@ -1,9 +1,9 @@
-import type { Member } from '../modules/merchants/memberRepository.js';
 import {
   MAX_MEMBER_COUNT,
   type InvitationResult,
 } from '../modules/merchants/memberService.js';
 import type { Schemas } from '../types/api.js';
+import type { Member } from '../types/merchant.js';
 import type { TonedText } from './flash.js';
 
 export const MERCHANT_LABELS = {

@@ -1,5 +1,6 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { listMembers } from '../../src/modules/merchants/memberRepository.js';
+import { formatMerchantCode } from '../../src/sites/formatters.js';
 import {
   generateEmail,
   isSignedIn,
@@ -81,6 +82,16 @@ describe('editing a merchant', () => {
     await postAction('/edit', { ...PROFILE, storeName: 'Ｂａｋｅｒｙ 麦' });
 
     const response = await operator.client.get('/merchants?query=BAKERY');
+
+    expect(response.text).toContain(merchantPath);
+  });
+});
+
+describe('the merchant search', () => {
+  it('finds a code as the console displays it', async () => {
+    const query = formatMerchantCode(merchantPath.replace('/merchants/', ''));
+
+    const response = await operator.client.get('/merchants').query({ query });
 
     expect(response.text).toContain(merchantPath);
   });

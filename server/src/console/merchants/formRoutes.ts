@@ -1,18 +1,19 @@
 import type { Request, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import {
+  addSearchTexts,
   parseProfile,
   type ProfileInput,
 } from '../../modules/merchants/profile.js';
 import {
   findMerchantByCode,
   updateMerchantProfile,
-  type MerchantProfile,
 } from '../../modules/merchants/repository.js';
 import { createMerchant } from '../../modules/merchants/service.js';
 import { getText, toFieldErrors } from '../../sites/input.js';
 import { renderPage } from '../../sites/rendering.js';
 import { normalizeDigits } from '../../text/digits.js';
+import type { MerchantProfile } from '../../types/merchant.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
@@ -92,7 +93,8 @@ export function addFormRoutes(
         action: 'editMerchant',
         targetId: code,
         detail: describeChanges(merchant, profile),
-        execute: () => updateMerchantProfile(pool, merchant.id, profile),
+        execute: () =>
+          updateMerchantProfile(pool, merchant.id, addSearchTexts(profile)),
       });
       redirectWithFlash(response, `/merchants/${code}`, 'merchantEdited');
     } catch (error) {

@@ -2,11 +2,9 @@ import type { Response } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { listMembers } from '../../modules/merchants/memberRepository.js';
-import {
-  findMerchantByCode,
-  type Merchant,
-} from '../../modules/merchants/repository.js';
+import { findMerchantByCode } from '../../modules/merchants/repository.js';
 import { renderPage } from '../../sites/rendering.js';
+import type { Merchant } from '../../types/merchant.js';
 
 export async function getMerchantByCode(
   { pool }: Dependencies,

@@ -1,24 +1,23 @@
 import { getPageCondition, joinConditions } from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
 import { selectRows, type Queryable } from '../../db/queries.js';
-import type { Merchant } from '../../modules/merchants/repository.js';
-import { normalizeDigits } from '../../text/digits.js';
+import type { Merchant, MerchantSearchTerm } from '../../types/merchant.js';
 
 type MerchantSummary = Pick<
   Merchant,
   'id' | 'merchantCode' | 'name' | 'storeName' | 'status' | 'createdAt'
 >;
 
-/** Lists the merchants that have every term of `toSearchTerms` in a name, the address or the code, newest first. */
+/** Lists the merchants that have every term in a name, the address or the code, newest first. */
 export function listMerchantSummaries(
   database: Queryable,
-  terms: string[],
+  terms: MerchantSearchTerm[],
   { after, rowCount }: PageRequest
 ): Promise<MerchantSummary[]> {
   const where = joinConditions([
-    ...terms.map((term) => ({
+    ...terms.map(({ text, digits }) => ({
       sql: 'INSTR(search_store_name, ?) OR INSTR(search_name, ?) OR INSTR(search_address, ?) OR INSTR(merchant_code, ?)',
-      values: [term, term, term, normalizeDigits(term) || term],
+      values: [text, text, text, digits],
     })),
     getPageCondition('created_at', 'id', after),
   ]);

@@ -4,6 +4,7 @@ import {
   closeMerchant,
   reopenMerchant,
 } from '../../modules/merchants/repository.js';
+import { toMerchantSearchTerms } from '../../modules/merchants/searchTerms.js';
 import {
   drawMerchantQrCode,
   issueApiKey,
@@ -11,7 +12,6 @@ import {
 import { getText } from '../../sites/input.js';
 import { loadRequestedPage } from '../../sites/paging.js';
 import { renderPage } from '../../sites/rendering.js';
-import { toSearchTerms } from '../../text/search.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
@@ -48,7 +48,7 @@ export function addMerchantRoutes(
     renderPage(response, 'merchants', {
       query,
       page: await loadRequestedPage(request, (pageRequest) =>
-        listMerchantSummaries(pool, toSearchTerms(query), pageRequest)
+        listMerchantSummaries(pool, toMerchantSearchTerms(query), pageRequest)
       ),
     });
   });

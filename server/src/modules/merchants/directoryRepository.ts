@@ -5,8 +5,7 @@ import {
 } from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
 import { selectRows, type Queryable } from '../../db/queries.js';
-import { normalizePostalCode } from '../../text/postalCode.js';
-import type { Merchant } from './repository.js';
+import type { Merchant, MerchantSearchTerm } from '../../types/merchant.js';
 
 type ListedMerchant = Pick<
   Merchant,
@@ -14,17 +13,15 @@ type ListedMerchant = Pick<
 >;
 
 interface DirectoryFilter {
-  /** From `toSearchTerms`. */
-  terms: string[];
+  terms: MerchantSearchTerm[];
   category: Merchant['category'] | undefined;
 }
 
-function getTermCondition(term: string): SqlCondition {
-  const sql = 'INSTR(search_store_name, ?) OR INSTR(search_address, ?)';
-  const postalCode = normalizePostalCode(term);
-  return postalCode
-    ? { sql: `postal_code = ? OR ${sql}`, values: [postalCode, term, term] }
-    : { sql, values: [term, term] };
+function getTermCondition({ text, digits }: MerchantSearchTerm): SqlCondition {
+  return {
+    sql: 'INSTR(search_store_name, ?) OR INSTR(search_address, ?) OR postal_code = ?',
+    values: [text, text, digits],
+  };
 }
 
 /** Lists the active merchants that have every term in their store name, address or postal code, newest first. */

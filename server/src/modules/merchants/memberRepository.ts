@@ -3,15 +3,7 @@ import {
   selectRows,
   type Queryable,
 } from '../../db/queries.js';
-
-/** A person who can sign in to one merchant's portal. */
-export interface Member {
-  id: string;
-  merchantId: string;
-  email: string;
-  role: 'owner' | 'staff';
-  createdAt: Date;
-}
+import type { Member } from '../../types/merchant.js';
 
 const MEMBER_COLUMNS = `merchant_members.id, merchant_id AS merchantId, email, role,
   merchant_members.created_at AS createdAt`;

@@ -3,13 +3,9 @@ import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { GatewayError } from '../../gateways/httpClient.js';
 import { parseEmail } from '../../text/email.js';
+import type { Member } from '../../types/merchant.js';
 import { createInvitationMail } from './mails.js';
-import {
-  deleteMember,
-  listMembers,
-  upsertMember,
-  type Member,
-} from './memberRepository.js';
+import { deleteMember, listMembers, upsertMember } from './memberRepository.js';
 import { getMerchant } from './repository.js';
 
 export const MAX_MEMBER_COUNT = 30;

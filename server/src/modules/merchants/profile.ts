@@ -2,7 +2,9 @@ import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { parseRequiredText } from '../../text/freeText.js';
 import { parsePostalCode } from '../../text/postalCode.js';
-import type { MerchantProfile } from './repository.js';
+import { toSearchText } from '../../text/search.js';
+import type { MerchantProfile } from '../../types/merchant.js';
+import type { SearchableProfile } from './repository.js';
 
 const CATEGORIES: MerchantProfile['category'][] = [
   'restaurant',
@@ -41,5 +43,16 @@ export function parseProfile(input: ProfileInput): MerchantProfile {
     category: parseCategory(input.category),
     postalCode: parsePostalCode(input.postalCode),
     address: parseRequiredText(input.address, 'address', maxAddressLength),
+  };
+}
+
+export function addSearchTexts<Profile extends MerchantProfile>(
+  profile: Profile
+): Profile & SearchableProfile {
+  return {
+    ...profile,
+    searchName: toSearchText(profile.name),
+    searchStoreName: toSearchText(profile.storeName),
+    searchAddress: toSearchText(profile.address ?? ''),
   };
 }

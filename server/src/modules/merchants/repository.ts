@@ -6,27 +6,13 @@ import {
   type Queryable,
   type SqlValue,
 } from '../../db/queries.js';
-import { toSearchText } from '../../text/search.js';
-import type { Schemas } from '../../types/api.js';
+import type { Merchant, MerchantProfile } from '../../types/merchant.js';
 
-/** What an operator can edit. */
-export interface MerchantProfile {
-  name: string;
-  storeName: string;
-  category: Schemas['MerchantCategory'];
-  /** Both are null for a merchant whose address has never been entered. */
-  postalCode: string | null;
-  address: string | null;
-}
-
-export interface Merchant extends MerchantProfile {
-  id: string;
-  merchantCode: string;
-  status: 'active' | 'closed';
-  apiKeyHash: string | null;
-  apiKeyVersion: number;
-  chargesBlockedUntil: Date | null;
-  createdAt: Date;
+/** A profile with the `toSearchText` of its texts. */
+export interface SearchableProfile extends MerchantProfile {
+  searchName: string;
+  searchStoreName: string;
+  searchAddress: string;
 }
 
 const SELECT_MERCHANT = `
@@ -39,15 +25,17 @@ const SET_PROFILE = `
   SET name = ?, store_name = ?, category = ?, postal_code = ?, address = ?,
     search_name = ?, search_store_name = ?, search_address = ?`;
 
-function getProfileValues({
-  name,
-  storeName,
-  category,
-  postalCode,
-  address,
-}: MerchantProfile): SqlValue[] {
-  const searchTexts = [name, storeName, address ?? ''].map(toSearchText);
-  return [name, storeName, category, postalCode, address, ...searchTexts];
+function getProfileValues(profile: SearchableProfile): SqlValue[] {
+  return [
+    profile.name,
+    profile.storeName,
+    profile.category,
+    profile.postalCode,
+    profile.address,
+    profile.searchName,
+    profile.searchStoreName,
+    profile.searchAddress,
+  ];
 }
 
 export function getMerchant(
@@ -80,7 +68,7 @@ export function findMerchantByApiKeyHash(
 /** Returns false if the merchant code is taken. */
 export function insertMerchant(
   database: Queryable,
-  merchant: Merchant
+  merchant: Merchant & SearchableProfile
 ): Promise<boolean> {
   return insertUnlessDuplicate(
     database,
@@ -99,7 +87,7 @@ export function insertMerchant(
 export async function updateMerchantProfile(
   database: Queryable,
   merchantId: string,
-  profile: MerchantProfile
+  profile: SearchableProfile
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     database,

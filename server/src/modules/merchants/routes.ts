@@ -2,9 +2,9 @@ import type { Router } from 'express';
 import { loadPage } from '../../db/paging.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
-import { toSearchTerms } from '../../text/search.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { listActiveMerchants } from './directoryRepository.js';
+import { toMerchantSearchTerms } from './searchTerms.js';
 import { resolveMerchantQrCode } from './service.js';
 
 export const NEW_MERCHANT_DURATION_MS = 30 * DAY_MS;
@@ -22,7 +22,7 @@ export function addMerchantRoutes(
       response: ApiResponse<'listMerchants'>
     ) => {
       const { query = '', category } = request.query;
-      const filter = { terms: toSearchTerms(query), category };
+      const filter = { terms: toMerchantSearchTerms(query), category };
       const page = await loadPage(request.query, (pageRequest) =>
         listActiveMerchants(pool, filter, pageRequest)
       );

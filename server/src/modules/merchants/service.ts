@@ -3,14 +3,14 @@ import { computeHash, generateId, generateSecret } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { normalizeDigits } from '../../text/digits.js';
+import type { Merchant } from '../../types/merchant.js';
 import { formatMerchantQrCode, parseMerchantQrCode } from './jpqr.js';
-import { parseProfile, type ProfileInput } from './profile.js';
+import { addSearchTexts, parseProfile, type ProfileInput } from './profile.js';
 import {
   findMerchantByApiKeyHash,
   findMerchantByCode,
   insertMerchant,
   replaceApiKeyHash,
-  type Merchant,
 } from './repository.js';
 
 /** A closed merchant still authenticates, to read and refund its payments. */
@@ -70,7 +70,7 @@ export async function createMerchant(
     chargesBlockedUntil: null,
     createdAt: clock.now(),
   };
-  if (!(await insertMerchant(pool, merchant))) {
+  if (!(await insertMerchant(pool, addSearchTexts(merchant)))) {
     throw new ApiError(
       'INVALID_REQUEST',
       `merchantCode ${merchantCode} is taken`,

@@ -11,7 +11,6 @@ import {
   type Connection,
   type Queryable,
 } from '../../db/queries.js';
-import type { TimeRange } from '../../time.js';
 
 /** A completed payment or refund. Its id is the transaction's, and `createdAt` is when that completed. */
 export interface SalesEntry {
@@ -27,7 +26,7 @@ export interface SalesEntry {
 
 export interface SalesFilter {
   merchantId: string;
-  range: TimeRange;
+  range: { start: Date; end: Date };
   type?: SalesEntry['type'];
 }
 

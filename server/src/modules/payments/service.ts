@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Schemas } from '../../types/api.js';
+import type { Merchant } from '../../types/merchant.js';
 import type { PaymentDetails } from '../../types/transaction.js';
-import type { Merchant } from '../merchants/repository.js';
 import { resolveMerchantQrCode } from '../merchants/service.js';
 import {
   submitTransaction,

@@ -4,7 +4,8 @@ import { ApiError } from '../../errors.js';
 import { normalizeDigits } from '../../text/digits.js';
 import { addMilliseconds, getSecondsUntil, MINUTE_MS } from '../../time.js';
 import type { RequestBody } from '../../types/api.js';
-import { blockCharges, type Merchant } from '../merchants/repository.js';
+import type { Merchant } from '../../types/merchant.js';
+import { blockCharges } from '../merchants/repository.js';
 import { assertMerchantActive } from '../merchants/service.js';
 import {
   getMerchantPayment,

@@ -1,5 +1,5 @@
 import type { IncomingMessage } from 'node:http';
-import type { Merchant } from '../merchants/repository.js';
+import type { Merchant } from '../../types/merchant.js';
 
 declare module 'http' {
   interface IncomingMessage {

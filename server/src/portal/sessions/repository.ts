@@ -4,8 +4,7 @@ import {
   selectRow,
   type Queryable,
 } from '../../db/queries.js';
-import type { Member } from '../../modules/merchants/memberRepository.js';
-import type { Merchant } from '../../modules/merchants/repository.js';
+import type { Member, Merchant } from '../../types/merchant.js';
 
 export interface PortalSession {
   tokenHash: string;
