@@ -26,7 +26,8 @@ const LAYERS = [
   ...MODULE_LAYERS.map((names) => names.map((name) => `modules/${name}`)),
   ['http'],
   ['gateways'],
-  ['db', 'text'],
+  ['db'],
+  ['text'],
 ].map((directories) => directories.map((directory) => `src/${directory}`));
 
 const unlistedModules = readdirSync(

@@ -1,10 +1,10 @@
 import type { FraudFlag } from '../modules/fraud/repository.js';
 import type { KycCase } from '../modules/kyc/repository.js';
-import type { Merchant } from '../modules/merchants/repository.js';
 import type { TonedText } from '../sites/flash.js';
 import { MERCHANT_LABELS } from '../sites/merchantLabels.js';
 import type { Schemas } from '../types/api.js';
 import type { ImageKind } from '../types/kycImage.js';
+import type { Merchant } from '../types/merchant.js';
 import type { Role } from '../types/role.js';
 import type { TransactionDetails } from '../types/transaction.js';
 import type { User } from '../types/user.js';
