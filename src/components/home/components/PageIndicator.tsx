@@ -19,6 +19,7 @@ export function PageIndicator({
   const { t } = useTranslation();
   return (
     <Touchable
+      isRepeatable
       aria-label={t('home.nextAccount', { pageNumber: index + 1, pageCount })}
       style={styles.indicator}
       onPress={onPress}
