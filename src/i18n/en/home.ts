@@ -8,7 +8,7 @@ export const home = {
   attention: {
     suspended: {
       title: 'An account is suspended',
-      description: 'Relink {{account}} to use it',
+      description: 'Relink {{account}}',
     },
     underReview: {
       title: "We're checking a transaction",

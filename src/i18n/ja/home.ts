@@ -7,15 +7,15 @@ export const home = {
   nextAccount: '次の口座を表示（{{pageCount}}件中{{pageNumber}}件目を表示中）',
   attention: {
     suspended: {
-      title: '利用停止中の口座があります',
-      description: '{{account}} を再連携してください',
+      title: '口座が利用停止中です',
+      description: '{{account}} を再連携',
     },
     underReview: {
       title: '確認中のお取引があります',
       description: '引き落としはまだです',
     },
     pending: {
-      title: '結果待ちのお取引があります',
+      title: 'お取引の結果待ちです',
       description: '支払い直さずお待ちください',
     },
   },
