@@ -30,12 +30,16 @@ function limitRequests(
   };
 }
 
-/** Runs before authentication, which takes a connection. A merchant's many terminals share one key, so it has no limit. */
-export function createTokenLimit(): RequestHandler {
+/** A merchant's many terminals share one key, so it has no limit. */
+function findUserToken(request: Request): string | undefined {
+  return isTerminalPath(request.path) ? undefined : findBearerToken(request);
+}
+
+/** Runs before authentication, which takes a connection. */
+export function createTokenLimit(findToken = findUserToken): RequestHandler {
   return limitRequests(
     { concurrency: MAX_REQUESTS_PER_TOKEN, maxWaitMs: MAX_REQUEST_AGE_MS },
-    (request) =>
-      isTerminalPath(request.path) ? undefined : findBearerToken(request)
+    findToken
   );
 }
 

@@ -1,7 +1,9 @@
 import { Router } from 'express';
+import { createTokenLimit } from '../concurrencyLimits.js';
 import type { Dependencies } from '../dependencies.js';
 import { PORTAL_PATH } from '../modules/merchants/mails.js';
 import { createSiteRouter } from '../sites/router.js';
+import { getSessionToken } from '../sites/session.js';
 import type { Site } from '../sites/site.js';
 import { createAuthentication } from './authentication.js';
 import { addCodeRoutes } from './codes/routes.js';
@@ -25,6 +27,7 @@ function createPageRouter(dependencies: Dependencies): Router {
   const router = Router();
   addSignInRoutes(router, dependencies);
 
+  router.use(createTokenLimit(getSessionToken));
   router.use(createAuthentication(dependencies));
   addSalesRoutes(router, dependencies);
   addPaymentRoutes(router, dependencies);

@@ -1,4 +1,5 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MAX_REQUESTS_PER_TOKEN } from '../../src/concurrencyLimits.js';
 import { listMembers } from '../../src/modules/merchants/memberRepository.js';
 import { MAX_MEMBER_COUNT } from '../../src/modules/merchants/memberService.js';
 import { getPeriodName } from '../../src/portal/sales/periods.js';
@@ -164,6 +165,26 @@ describe('an owner', () => {
     expect(
       await listMembers(server.dependencies.pool, merchant.merchantId)
     ).toHaveLength(MAX_MEMBER_COUNT);
+  });
+});
+
+describe("a burst of one member's requests", () => {
+  it('holds only a few database connections', async () => {
+    const { pool } = server.dependencies;
+    const executeStatement = pool.execute.bind(pool);
+    const runningCounts = [];
+    let runningCount = 0;
+    const spy = vi.spyOn(pool, 'execute').mockImplementation((sql, values) => {
+      runningCounts.push(++runningCount);
+      return executeStatement(sql, values).finally(() => runningCount--);
+    });
+    onTestFinished(() => spy.mockRestore());
+
+    await runConcurrently(30, () => merchant.owner.get('/months').expect(200));
+
+    expect(Math.max(...runningCounts)).toBeLessThanOrEqual(
+      MAX_REQUESTS_PER_TOKEN
+    );
   });
 });
 
