@@ -13,20 +13,15 @@ import { applyTaxPayment } from './taxSlipCache';
 
 export type HistoryData = InfiniteData<Schemas['TransactionPage']>;
 
-const STAGES = {
-  pending: 1,
-  completed: 2,
-  failed: 2,
-  refunded: 3,
-  returned: 3,
-};
-
-/** A transaction only ever moves to a higher stage. Each refund adds its share of the amount. */
-function getStage(transaction: Transaction): number {
-  const { status, isUnderReview, amountYen } = transaction;
-  return isUnderReview
-    ? 0
-    : STAGES[status] + getRefundedYen(transaction) / amountYen;
+/**
+ * A transaction never returns to a lower stage: under review, pending, result.
+ * Results have no order, because an administrator can correct one, so the latest to arrive wins.
+ */
+function getStage({ status, isUnderReview }: Transaction): number {
+  if (isUnderReview) {
+    return 0;
+  }
+  return status === 'pending' ? 1 : 2;
 }
 
 export function listHistoryItems(data: HistoryData | undefined): Transaction[] {
@@ -131,7 +126,11 @@ export function invalidateTotalsOnChange(
 ): void {
   const hasChanged = fetchedItems.some((item) => {
     const cached = findCachedTransaction(queryClient, item.id);
-    return cached && getStage(cached) < getStage(item);
+    return (
+      cached &&
+      (cached.status !== item.status ||
+        getRefundedYen(cached) !== getRefundedYen(item))
+    );
   });
   if (hasChanged) {
     invalidateTotals(queryClient);
@@ -156,8 +155,8 @@ export function refreshHistory(queryClient: QueryClient): Promise<unknown> {
   ]);
 }
 
-/** Shows a transaction's new state on every screen without downloading a list, and returns the latest known state. */
-export function cacheTransaction(
+/** Like `cacheTransaction`, for the response of the transaction's own query. */
+export function cacheFetchedTransaction(
   queryClient: QueryClient,
   received: Transaction
 ): Transaction {
@@ -186,4 +185,14 @@ export function cacheTransaction(
     applyTaxPayment(queryClient, latest);
   }
   return latest;
+}
+
+/** Shows a transaction's new state on every screen without downloading a list, and returns the latest known state. */
+export function cacheTransaction(
+  queryClient: QueryClient,
+  received: Transaction
+): Transaction {
+  // A request in flight would restore the earlier state.
+  queryClient.cancelQueries({ queryKey: queryKeys.transaction(received.id) });
+  return cacheFetchedTransaction(queryClient, received);
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readData } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
 import {
-  cacheTransaction,
+  cacheFetchedTransaction,
   findCachedTransaction,
 } from '../api/transactionCache';
 import type { Transaction } from '../types/api';
@@ -16,7 +16,7 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
   return useQuery({
     queryKey: queryKeys.transaction(id),
     queryFn: async ({ signal }) =>
-      cacheTransaction(
+      cacheFetchedTransaction(
         queryClient,
         await readData(
           api.GET('/transactions/{id}', { params: { path: { id } }, signal })

@@ -160,3 +160,55 @@ test('a cancelled hold reads as cancelled', async () => {
 
   expect(getButton(/サトウ ハナコ/)).toHaveTextContent(/Cancelled/);
 });
+
+describe('a refund that an administrator has taken back', () => {
+  beforeEach(async () => {
+    const payment = createPayment({ amountYen: 650 });
+    api.state.transactions = [
+      { ...payment, status: 'refunded', refundedYen: 650 },
+    ];
+    await launchSignedIn();
+    api.state.transactions = [payment];
+  });
+
+  test('leaves the details', async () => {
+    await pressButton(/Komugi Bakery/);
+
+    expect(screen.getByText('Completed')).toBeOnTheScreen();
+  });
+
+  test('leaves the row when a push message has the payment', async () => {
+    await emitPushEvent('claimAnswered', api.state.transactions[0]);
+
+    expect(getButton(/Komugi Bakery/)).toHaveTextContent(/Completed/);
+  });
+});
+
+test('a corrected result that the poll finds refreshes the totals', async () => {
+  api.state.transactions = [
+    createPayment({ status: 'failed' }),
+    createTransfer({ status: 'pending' }),
+  ];
+  await launchSignedIn();
+  api.updateLatestTransaction({ status: 'completed' });
+  api.state.accountTotals.items = [{ accountId: 'main', spentYen: 7700 }];
+
+  await advanceTime(5000);
+
+  expect(screen.getByText('¥7,700')).toBeOnTheScreen();
+});
+
+test('a slow response does not replace a pushed correction', async () => {
+  api.state.transactions = [createPayment()];
+  await launchSignedIn();
+  api.setFault('GET /transactions/{id}', { mode: 'delay', delayMs: 2000 });
+  await pressButton(/Komugi Bakery/);
+
+  await emitPushEvent(
+    'transactionFailed',
+    api.updateLatestTransaction({ status: 'failed' })
+  );
+  await advanceTime(2000);
+
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
+});

@@ -5,7 +5,6 @@ import { object } from 'yup';
 import { readData } from '../../../api/client';
 import { collectSubmitErrors } from '../../../api/describeError';
 import { LIMITS } from '../../../api/limits';
-import { queryKeys } from '../../../api/queryKeys';
 import { cacheTransaction } from '../../../api/transactionCache';
 import { useRuntime } from '../../../hooks/useRuntime';
 import {
@@ -46,8 +45,6 @@ export function MemoSheet({
         body: { memo },
       })
     );
-    // A request in flight would restore the previous memo.
-    await queryClient.cancelQueries({ queryKey: queryKeys.transaction(id) });
     cacheTransaction(queryClient, transaction);
     onClose();
   }
