@@ -19,17 +19,17 @@ export function useDailyLimits(
     queryFn: () => readData(api.GET('/me/limits')),
     gcTime: Infinity,
     staleTime: ({ state }) =>
-      state.data && isCacheFinal?.(state.data) ? 'static' : 0,
+      state.data && isCacheFinal?.(state.data) ? Infinity : 0,
   });
 }
 
-/** Undefined without a limit, and until the server has reported today's use: an outdated figure must not block a payment. */
-export function useRemainingYen(limitType: LimitType): number | undefined {
+/** Infinity without a limit, and until the server has reported today's use: an outdated figure must not block a payment. */
+export function useRemainingYen(limitType: LimitType): number {
   // Only the signed-in device can set a limit, so a cached "no limit" needs no request.
   const { data, isFetchedAfterMount, isSuccess } = useDailyLimits(
     (limits) => getLimitYen(limits, limitType) === null
   );
   return isFetchedAfterMount && isSuccess
     ? getRemainingYen(data, limitType)
-    : undefined;
+    : Infinity;
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { DEVICE_QUERY } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -26,14 +26,4 @@ export function usePermission(
     queryFn: readPermission,
   });
   return isError ? 'denied' : data;
-}
-
-/** Reads the permission without asking for it. */
-export function useNotificationPermission(): UseQueryResult<PermissionStatus> {
-  const { notifications } = useServices();
-  return useQuery({
-    ...DEVICE_QUERY,
-    queryKey: queryKeys.permission('notifications'),
-    queryFn: () => notifications.getPermission(),
-  });
 }

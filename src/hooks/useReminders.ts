@@ -5,7 +5,8 @@ import type {
   LocalNotification,
   ScheduledNotification,
 } from '../services/NotificationService';
-import { usePreferences, useServices } from './useRuntime';
+import { useNotificationSetting } from './useNotificationSetting';
+import { useServices } from './useRuntime';
 
 type ReminderGroup = 'payees' | 'taxSlips';
 
@@ -43,10 +44,11 @@ export function useReminders<Value>(
 ): void {
   const { t } = useTranslation();
   const { notifications, crashReports } = useServices();
-  const { areNotificationsEnabled } = usePreferences();
+  // iOS may refuse to schedule without the permission, so granting it schedules again.
+  const { isOn } = useNotificationSetting();
 
   useEffect(() => {
-    const reminders = areNotificationsEnabled
+    const reminders = isOn
       ? records?.flatMap((record) => listReminders(t, record))
       : [];
     if (reminders) {
@@ -54,13 +56,5 @@ export function useReminders<Value>(
         .scheduleNotifications(group, listUpcomingNotifications(reminders))
         .catch((error: unknown) => crashReports.reportError(error));
     }
-  }, [
-    areNotificationsEnabled,
-    crashReports,
-    group,
-    listReminders,
-    notifications,
-    records,
-    t,
-  ]);
+  }, [crashReports, group, isOn, listReminders, notifications, records, t]);
 }

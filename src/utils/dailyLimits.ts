@@ -19,9 +19,7 @@ export function getLimitYen(
 export function getRemainingYen(
   limits: DailyLimits,
   limitType: LimitType
-): number | undefined {
-  const limitYen = getLimitYen(limits, limitType);
-  return limitYen === null
-    ? undefined
-    : Math.max(0, limitYen - limits.usedYen[limitType]);
+): number {
+  const limitYen = getLimitYen(limits, limitType) ?? Infinity;
+  return Math.max(0, limitYen - limits.usedYen[limitType]);
 }

@@ -1,17 +1,23 @@
 import { screen } from '@testing-library/react-native';
+import { createRefusal } from '../../dev/api/FakeApi';
 import { en } from '../../src/i18n/en';
 import {
+  advanceTime,
   api,
   enterPin,
   getButton,
   launchSignedIn,
   lookUpAlias,
+  MERCHANT_QR_PAYLOAD,
+  openAppLink,
   openSetting,
   openTab,
   PIN,
   pressButton,
   pressKeys,
   queryAlert,
+  REQUEST_TIMEOUT_MS,
+  scanCode,
   scanMerchantCode,
   submitPayment,
 } from '../support';
@@ -43,6 +49,19 @@ describe('a first limit', () => {
 
     expect(listSavedLimits()).toEqual([{ dailyPaymentLimitYen: 30_000 }]);
     expect(getButton('Store payments')).toHaveTextContent(/¥30,000/);
+  });
+
+  test('reaches Enter Amount although its responses were lost', async () => {
+    api.setFault('PUT /me/limits', { mode: 'dropResponse' });
+    api.setFault('GET /me/limits', createRefusal('RATE_LIMITED'));
+    await pressButton('Set limit');
+    await advanceTime(2 * REQUEST_TIMEOUT_MS + 2000);
+    api.clearFault('GET /me/limits');
+
+    await openAppLink('jikapay://scan');
+    await scanCode(MERCHANT_QR_PAYLOAD);
+
+    expect(screen.getByText("¥30,000 left of today's limit")).toBeOnTheScreen();
   });
 });
 

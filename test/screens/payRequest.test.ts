@@ -106,6 +106,16 @@ describe('paying a request', () => {
     expect(queryHeading(en.payments.enterAmount)).toBeOnTheScreen();
   });
 
+  test('is disabled above what is left of the daily limit', async () => {
+    api.state.dailyLimits.dailyTransferLimitYen = 3000;
+    await openAppLink(REQUEST_URL);
+
+    await pressButton(en.transfers.confirmRequester);
+
+    expect(queryAlert(en.dailyLimits.exceeded)).toBeOnTheScreen();
+    expect(queryButton('Send money')).toBeDisabled();
+  });
+
   test('warns against strangers the first time', async () => {
     await openAppLink(REQUEST_URL);
 

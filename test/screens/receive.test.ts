@@ -7,6 +7,7 @@ import {
 } from '../../dev/api/transferFactories';
 import { en } from '../../src/i18n/en';
 import {
+  advanceTime,
   api,
   emitPushEvent,
   fillField,
@@ -18,6 +19,7 @@ import {
   queryAlert,
   queryButton,
   queryHeading,
+  REQUEST_TIMEOUT_MS,
   restartApp,
   selectSecondAccount,
   services,
@@ -147,6 +149,17 @@ describe('a receive code', () => {
     expect(getShownUrl()).toBe(request.url);
   });
 
+  test('shows as cancelled after a cancellation whose responses were lost', async () => {
+    api.setFault('DELETE /payment-requests/{id}', { mode: 'dropResponse' });
+    await pressButton('Cancel this code');
+    await pressButton('Cancel this code');
+
+    await advanceTime(2 * REQUEST_TIMEOUT_MS + 2000);
+
+    expect(api.state.paymentRequests).toMatchObject([{ status: 'cancelled' }]);
+    expect(queryHeading('Code cancelled')).toBeOnTheScreen();
+  });
+
   describe('that is cancelled', () => {
     beforeEach(async () => {
       await pressButton('Cancel this code');
@@ -183,6 +196,16 @@ describe('receiving by phone number', () => {
     await pressButton('Register');
 
     expect(getButton(/090-1111-0001/)).toBeOnTheScreen();
+  });
+
+  test('is not offered to a user whose number was released', async () => {
+    api.state.accounts.splice(1);
+    api.state.user.phoneVerified = false;
+    await restartApp();
+
+    await openAppLink('jikapay://account-links/link');
+
+    expect(queryButton(en.aliases.offer)).not.toBeOnTheScreen();
   });
 
   test('is not offered after a later link', async () => {

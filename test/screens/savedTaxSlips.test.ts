@@ -166,7 +166,7 @@ describe('the list', () => {
 
     await openSavedSlips();
 
-    expect(screen.getByText(en.tax.saved.remindersOff)).toBeOnTheScreen();
+    expect(screen.getByText(en.common.notificationsOff)).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getTimestamp } from '../../dev/api/factories';
 import { createRefusal } from '../../dev/api/FakeApi';
+import { getById } from '../../dev/api/state';
 import { en } from '../../src/i18n/en';
 import {
   advanceTime,
@@ -8,6 +10,7 @@ import {
   enterPin,
   launchSignedIn,
   listNotificationTitles,
+  MINUTE_MS,
   PIN,
   pressButton,
   queryAlert,
@@ -74,6 +77,18 @@ test('pays every slip after one biometric check', async () => {
   expect(queryHeading('3 slips paid')).toBeOnTheScreen();
   // The first check unlocked the app.
   expect(readSecret).toHaveBeenCalledTimes(2);
+});
+
+test("cannot start during the bank's maintenance", async () => {
+  getById(api.state.accounts, 'main').maintenance = {
+    startsAt: getTimestamp(-MINUTE_MS),
+    endsAt: getTimestamp(30 * MINUTE_MS),
+  };
+
+  await confirmThreeSlips();
+
+  expect(queryAlert(/ends Today 12:30/)).toBeOnTheScreen();
+  expect(queryButton('Pay 3 slips')).toBeDisabled();
 });
 
 test('opens the details of each payment', async () => {

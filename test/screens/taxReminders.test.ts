@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { en } from '../../src/i18n/en';
+import { sleep } from '../../src/utils/sleep';
 import {
+  advanceTime,
   api,
   enterPin,
   launchApp,
@@ -75,6 +77,27 @@ describe('reminders', () => {
     showRemindersAt('2026-08-01');
 
     expect(listNotificationTitles()).toHaveLength(2);
+  });
+
+  test('are scheduled once the first permission prompt is accepted', async () => {
+    const { notifications } = services;
+    notifications.status = 'denied';
+    jest
+      .spyOn(notifications, 'requestPermission')
+      .mockImplementation(() => sleep(1000).then(() => notifications.status));
+    await launchSignedIn();
+    const scheduleNotifications = jest.spyOn(
+      notifications,
+      'scheduleNotifications'
+    );
+
+    notifications.status = 'granted';
+    await advanceTime(1000);
+
+    expect(scheduleNotifications).toHaveBeenCalledWith('taxSlips', [
+      expect.anything(),
+      expect.anything(),
+    ]);
   });
 
   test('say so if their slip has left the list', async () => {

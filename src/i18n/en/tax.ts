@@ -33,8 +33,6 @@ export const tax = {
     open: 'See unpaid slips',
     edit: 'Edit',
     reminder: 'reminder set',
-    remindersOff:
-      "Notifications are off, so you won't be reminded of due dates.",
     overlap:
       "A full-year slip covers its bill's periods. Select either the full year or the periods.",
     noSelection: 'Select the slips to pay',

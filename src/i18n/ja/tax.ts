@@ -33,7 +33,6 @@ export const tax = {
     open: '未納の納付書を見る',
     edit: '編集',
     reminder: '7日前にお知らせ',
-    remindersOff: '通知がオフのため、お知らせは届きません。',
     overlap:
       '全期分と期別の納付書は、内容が重なります。どちらか一方をお選びください。',
     noSelection: '納付する納付書を選択してください',

@@ -40,7 +40,7 @@ export function AmountForm({
   const { t } = useTranslation();
   const [amountYen, pressKey] = useReducer(reduceAmount, initialAmountYen);
   const isCompact = useIsCompactScreen();
-  const remainingYen = useRemainingYen(dailyLimitType) ?? Infinity;
+  const remainingYen = useRemainingYen(dailyLimitType);
   const isOverLimit = amountYen > Math.min(maxAmountYen, remainingYen);
   const limitMessage =
     remainingYen < maxAmountYen ? t('dailyLimits.exceeded') : overLimitMessage;

@@ -15,7 +15,7 @@ export function RemainingLimitNote({
 }: RemainingLimitNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const remainingYen = useRemainingYen(limitType);
-  return remainingYen === undefined ? null : (
+  return remainingYen === Infinity ? null : (
     <AppText
       variant="label"
       color={remainingYen > 0 ? 'secondary' : 'warning'}

@@ -43,7 +43,8 @@ export function ReceiveScreen({
     queryKey: queryKeys.receiveCode(accountId),
     queryFn: () => obtainRequest({ accountId: accountId ?? '' }),
     enabled: accountId !== undefined && !requestId,
-    staleTime: Infinity,
+    // A refetch could create another code, so not even an invalidation starts one.
+    staleTime: 'static',
     gcTime: 0,
   });
   const requestQuery = usePaymentRequest(requestId ?? initialQuery.data?.id);

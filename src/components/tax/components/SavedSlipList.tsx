@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPermission } from '../../../hooks/usePermission';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { usePreferences } from '../../../hooks/useRuntime';
+import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
 import type { SavedTaxSlip } from '../../../types/api';
+import { NotificationsOffNotice } from '../../common';
 import { Card, Notice, Section, TextButton } from '../../ui';
 import type { SlipSelection } from '../hooks/useSlipSelection';
 import { DeleteSlipSheet } from './DeleteSlipSheet';
@@ -19,10 +18,7 @@ export function SavedSlipList({
   selection,
 }: SavedSlipListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const { areNotificationsEnabled } = usePreferences();
-  const permission = useNotificationPermission().data;
-  const hasReminders = areNotificationsEnabled && permission !== 'denied';
+  const hasReminders = useNotificationSetting().isOn;
   const [isEditing, setIsEditing] = useState(false);
   const [slipToDelete, setSlipToDelete] = useState<SavedTaxSlip>();
 
@@ -54,15 +50,7 @@ export function SavedSlipList({
       {selection.hasOverlappingSlips && (
         <Notice message={t('tax.saved.overlap')} />
       )}
-      {!hasReminders && (
-        <Notice
-          message={t('tax.saved.remindersOff')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Settings' }),
-          }}
-        />
-      )}
+      <NotificationsOffNotice />
       {slipToDelete && (
         <DeleteSlipSheet
           slip={slipToDelete}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { getRefusalCode } from '../../../api/errors';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useRemainingYen } from '../../../hooks/useDailyLimits';
 import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { getDestinationKey } from '../../../utils/transactions';
@@ -42,6 +43,7 @@ export function TransferConfirmScreen({
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
   );
+  const isOverLimit = amountYen > useRemainingYen('transfer');
   const schema = object({ message: createMessageSchema(t) });
 
   function createDraft(
@@ -118,13 +120,18 @@ export function TransferConfirmScreen({
             />
           }
           footer={
-            <SubmissionFooter
-              label={t('transfers.send')}
-              account={account}
-              isDisabled={invalid}
-              createDraft={(accountId) => createDraft(accountId, values)}
-              getRefusalAction={(error) => getRefusalAction(error, values)}
-            />
+            <>
+              {isOverLimit && (
+                <Notice tone="warning" message={t('dailyLimits.exceeded')} />
+              )}
+              <SubmissionFooter
+                label={t('transfers.send')}
+                account={account}
+                isDisabled={invalid || isOverLimit}
+                createDraft={(accountId) => createDraft(accountId, values)}
+                getRefusalAction={(error) => getRefusalAction(error, values)}
+              />
+            </>
           }
         >
           <View style={styles.summary}>
