@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useMountEffect } from '../../../hooks/useMountEffect';
+import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { usePreferences, useRuntime } from '../../../hooks/useRuntime';
 import type { LocalNotification } from '../../../services/NotificationService';
@@ -34,6 +35,7 @@ export function useNotifications(): void {
     hasRequestedNotifications,
     updatePreferences,
   } = usePreferences();
+  const { requestPermission } = useNotificationSetting();
 
   function showNotification(notification: LocalNotification | undefined): void {
     if (notification && areNotificationsEnabled) {
@@ -126,7 +128,7 @@ export function useNotifications(): void {
     if (!hasRequestedNotifications) {
       Promise.all([
         updatePreferences({ hasRequestedNotifications: true }),
-        notifications.requestPermission(),
+        requestPermission(),
       ]).catch((error: unknown) => crashReports.reportError(error));
     }
   });
