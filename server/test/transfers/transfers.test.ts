@@ -130,7 +130,7 @@ describe('a transfer that the receiving bank rejects', () => {
     await returnTransfer();
 
     expect(await listHistory(user)).toEqual([
-      { ...transfer, status: 'returned' },
+      { ...transfer, status: 'returned', returnedAt: expect.any(String) },
     ]);
   });
 
