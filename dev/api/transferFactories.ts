@@ -1,53 +1,43 @@
 import type { Destination, PaymentRequest, Schemas } from '../../src/types/api';
-import { createId, getTimestamp } from './factories';
+import { createId, type Factory, getTimestamp } from './factories';
 
 type AccountDestination = Extract<Destination, { method: 'account' }>;
 
 const REQUEST_LIFETIME_MS = 30 * 24 * 3_600_000;
 
-export function createAccountDestination(
-  overrides?: Partial<AccountDestination>
-): AccountDestination {
-  return {
-    method: 'account',
-    bankCode: '0001',
-    bankName: 'みずほ銀行',
-    branchCode: '210',
-    branchName: '渋谷支店',
-    accountType: 'ordinary',
-    accountNumber: '1234567',
-    ...overrides,
-  };
-}
+export const createAccountDestination: Factory<AccountDestination> = (
+  overrides
+) => ({
+  method: 'account',
+  bankCode: '0001',
+  bankName: 'みずほ銀行',
+  branchCode: '210',
+  branchName: '渋谷支店',
+  accountType: 'ordinary',
+  accountNumber: '1234567',
+  ...overrides,
+});
 
-export function createPayee(
-  overrides?: Partial<Schemas['Payee']>
-): Schemas['Payee'] {
-  return {
-    id: createId(),
-    destination: { method: 'alias', aliasValue: 'hanako@example.com' },
-    resolvedName: 'サトウ ハナコ',
-    lastUsedAt: getTimestamp(),
-    ...overrides,
-  };
-}
+export const createPayee: Factory<Schemas['Payee']> = (overrides) => ({
+  id: createId(),
+  destination: { method: 'alias', aliasValue: 'hanako@example.com' },
+  resolvedName: 'サトウ ハナコ',
+  lastUsedAt: getTimestamp(),
+  ...overrides,
+});
 
-export function createRequestShare(
-  overrides?: Partial<Schemas['RequestShare']>
-): Schemas['RequestShare'] {
-  return {
-    id: createId(),
-    payerName: 'タナカ ユイ',
-    amountYen: 3100,
-    status: 'paid',
-    createdAt: getTimestamp(),
-    ...overrides,
-  };
-}
+export const createRequestShare: Factory<Schemas['RequestShare']> = (
+  overrides
+) => ({
+  id: createId(),
+  payerName: 'タナカ ユイ',
+  amountYen: 3100,
+  status: 'paid',
+  createdAt: getTimestamp(),
+  ...overrides,
+});
 
-export function createPaymentRequest(
-  overrides?: Partial<PaymentRequest>
-): PaymentRequest {
+export const createPaymentRequest: Factory<PaymentRequest> = (overrides) => {
   const id = createId();
   const token = id.padStart(32, 'a');
   return {
@@ -65,4 +55,4 @@ export function createPaymentRequest(
     expiresAt: getTimestamp(REQUEST_LIFETIME_MS),
     ...overrides,
   };
-}
+};

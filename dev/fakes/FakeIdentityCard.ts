@@ -10,7 +10,7 @@ const NOT_ALLOWED = [0x69, 0x82];
 const LOCKED = [0x69, 0x84];
 export const FILE_NOT_FOUND = [0x6a, 0x82];
 
-export interface FakeIdentityCardOptions {
+interface FakeIdentityCardOptions {
   /** Base64 DER. */
   certificate: string;
   password: string;

@@ -1,7 +1,7 @@
 import type { AppPage } from './AppPage';
 
 export const CARD_PASSWORD = 'JIKA2027';
-export const OWN_CARD = `山田 太郎 (password ${CARD_PASSWORD})`;
+const OWN_CARD = `山田 太郎 (password ${CARD_PASSWORD})`;
 
 export function selectOption(app: AppPage, name: string) {
   return app.page.getByRole('radio', { name }).last().click();

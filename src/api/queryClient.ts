@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { STORAGE_KEYS } from '../stores/storageKeys';
@@ -36,6 +40,15 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+export function invalidateQueryKeys(
+  queryClient: QueryClient,
+  keys: QueryKey[]
+): Promise<unknown> {
+  return Promise.all(
+    keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))
+  );
 }
 
 export function keepFirstPage<Page, PageParam>(

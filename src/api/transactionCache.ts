@@ -7,7 +7,7 @@ import {
 import type { HistoryFilter, Schemas, Transaction } from '../types/api';
 import { compareByNewest, matchesFilter } from '../utils/historyFilter';
 import { getRefundedYen } from '../utils/transactions';
-import { keepFirstPage } from './queryClient';
+import { invalidateQueryKeys, keepFirstPage } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { applyTaxPayment } from './taxSlipCache';
 
@@ -113,9 +113,9 @@ function updateList(
 }
 
 function invalidateTotals(queryClient: QueryClient): Promise<unknown> {
-  return Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.accountTotals }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.allMonthlyTotals }),
+  return invalidateQueryKeys(queryClient, [
+    queryKeys.accountTotals,
+    queryKeys.allMonthlyTotals,
   ]);
 }
 

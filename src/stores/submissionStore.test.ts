@@ -1,19 +1,8 @@
+import { createStoredSubmission } from '../../dev/api/factories';
 import { FakeKeyValueStore } from '../../dev/fakes/FakeKeyValueStore';
-import type { StoredSubmission } from '../types/submission';
 import { loadSubmissionStore } from './submissionStore';
 
-const SUBMISSION: StoredSubmission = {
-  idempotencyKey: 'key',
-  createdAt: '2026-05-15T03:00:00.000Z',
-  state: 'sending',
-  type: 'payment',
-  title: 'Komugi Bakery',
-  counterpartyKey: 'bakery',
-  amountYen: 1200,
-  accountId: 'main',
-  bankName: 'みずほ銀行',
-  accountNumberLast4: '4567',
-};
+const SUBMISSION = createStoredSubmission();
 
 let storage: FakeKeyValueStore;
 let store: Awaited<ReturnType<typeof loadSubmissionStore>>;

@@ -1,19 +1,14 @@
-import { createIncomingTransfer, createPayment } from '../../dev/api/factories';
-import type { StoredSubmission } from '../types/submission';
+import {
+  createIncomingTransfer,
+  createPayment,
+  createStoredSubmission,
+} from '../../dev/api/factories';
 import { matchesFilter, mergeSubmissions } from './historyFilter';
 
-const SUBMISSION: StoredSubmission = {
-  idempotencyKey: 'key',
+const SUBMISSION = createStoredSubmission({
   state: 'unknown',
-  type: 'payment',
-  title: 'Komugi Bakery',
-  counterpartyKey: 'bakery',
-  amountYen: 1200,
-  accountId: 'main',
-  bankName: 'みずほ銀行',
-  accountNumberLast4: '4567',
   createdAt: '2026-05-02T00:00:00Z',
-};
+});
 
 test('replaces a submission with the transaction of its idempotency key', () => {
   const payment = createPayment({ idempotencyKey: 'key' });

@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Notice } from './Notice';
 
-interface ConfirmationProps {
+export interface ConfirmationProps {
   message: string;
   warning?: string;
   confirmLabel: string;

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, sizes } from '../../theme';
 import { AppText } from './AppText';
-import { ChevronRightIcon, type IconComponent } from './icons';
+import { Chevron } from './Chevron';
+import type { IconComponent } from './icons';
 import { ListItem, type ListItemProps } from './ListItem';
 
 interface MenuItemProps extends Pick<
@@ -46,9 +47,7 @@ export function MenuItem({
               {value}
             </AppText>
           ) : null}
-          {!isDestructive && (
-            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
-          )}
+          {!isDestructive && <Chevron />}
         </>
       }
     />

@@ -5,7 +5,7 @@ import { usePinReset } from '../../../hooks/usePinReset';
 import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
 import { completeSignIn, signOut } from '../../../runtime/session';
 import { CredentialPad, useCredentialPrompt } from '../../common';
-import { Confirmation, Screen, Sheet, TitleBar } from '../../ui';
+import { ConfirmationSheet, Screen, TitleBar } from '../../ui';
 
 export function SignInPinScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,17 +46,13 @@ export function SignInPinScreen(): ReactElement {
         onForgottenPin={() => updateSession({ step: 'resetPin' })}
       />
       {isConfirmingClose && (
-        <Sheet
+        <ConfirmationSheet
           title={t('pin.abandonResetTitle')}
-          onClose={() => setIsConfirmingClose(false)}
-        >
-          <Confirmation
-            message={t('pin.abandonResetMessage')}
-            confirmLabel={t('pin.abandonResetAction')}
-            onConfirm={() => signOut(runtime)}
-            onCancel={() => setIsConfirmingClose(false)}
-          />
-        </Sheet>
+          message={t('pin.abandonResetMessage')}
+          confirmLabel={t('pin.abandonResetAction')}
+          onConfirm={() => signOut(runtime)}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
       )}
     </Screen>
   );

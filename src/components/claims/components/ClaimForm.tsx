@@ -10,7 +10,7 @@ import {
   createMaxLengthSchema,
   validateValues,
 } from '../../../utils/validation';
-import { TransactionItem } from '../../common';
+import { DiscardGuard, TransactionItem } from '../../common';
 import {
   Button,
   Card,
@@ -22,7 +22,6 @@ import {
   Section,
 } from '../../ui';
 import { useCreateClaim } from '../hooks/useCreateClaim';
-import { DiscardGuard } from './DiscardGuard';
 import { FreezeOfferSheet } from './FreezeOfferSheet';
 
 type ClaimInput = Schemas['ClaimInput'];
@@ -106,7 +105,7 @@ export function ClaimForm({
             label={t('claims.comment')}
             hint={t('claims.commentHint')}
             maxCharacterCount={LIMITS.maxClaimCommentLength}
-            scrollEnabled={false}
+
             style={styles.comment}
           />
           {isOfferingFreeze && (
@@ -115,7 +114,12 @@ export function ClaimForm({
               onClose={() => setIsOfferingFreeze(false)}
             />
           )}
-          <DiscardGuard isActive={Boolean(values.comment) && !submitting} />
+          <DiscardGuard
+            isActive={Boolean(values.comment) && !submitting}
+            title={t('claims.discardTitle')}
+            message={t('claims.discardMessage')}
+            confirmLabel={t('claims.discardAction')}
+          />
         </Screen>
       )}
     </Form>

@@ -27,12 +27,7 @@ export function ClaimsScreen({
             description={t('claims.emptyDescription')}
             action={{
               label: t('results.viewHistory'),
-              onPress: () =>
-                navigation.navigate(
-                  'Tabs',
-                  { screen: 'History' },
-                  { pop: true }
-                ),
+              onPress: () => navigation.popTo('Tabs', { screen: 'History' }),
             }}
           />
         }

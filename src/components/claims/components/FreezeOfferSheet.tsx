@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFreeze } from '../../../hooks/useFreeze';
 import type { Schemas } from '../../../types/api';
-import { Confirmation, Sheet } from '../../ui';
+import { ConfirmationSheet } from '../../ui';
 import { useCreateClaim } from '../hooks/useCreateClaim';
 
 interface FreezeOfferSheetProps {
@@ -26,20 +26,17 @@ export function FreezeOfferSheet({
     },
   });
   return (
-    <Sheet
+    <ConfirmationSheet
       title={t('claims.freezeTitle')}
       isBusy={submission.isPending}
-      onClose={onClose}
-    >
-      <Confirmation
-        message={t('claims.freezeMessage')}
-        confirmLabel={t('claims.freezeAction')}
-        cancelLabel={t('claims.skipFreeze')}
-        isLoading={submission.isPending}
-        error={submission.error}
-        onConfirm={submission.mutate}
-        onCancel={onClose}
-      />
-    </Sheet>
+
+      message={t('claims.freezeMessage')}
+      confirmLabel={t('claims.freezeAction')}
+      cancelLabel={t('claims.skipFreeze')}
+      isLoading={submission.isPending}
+      error={submission.error}
+      onConfirm={submission.mutate}
+      onCancel={onClose}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { readData } from '../../../api/client';
 import { cacheTransaction } from '../../../api/transactionCache';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { Button, Confirmation, Sheet } from '../../ui';
+import { Button, ConfirmationSheet } from '../../ui';
 
 interface CancelHoldButtonProps {
   transactionId: string;
@@ -34,20 +34,16 @@ export function CancelHoldButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmationSheet
           title={t('results.cancelHoldTitle')}
-          onClose={() => setIsConfirming(false)}
-        >
-          <Confirmation
-            message={t('results.cancelHoldMessage')}
-            confirmLabel={t('results.cancelHoldAction')}
-            cancelLabel={t('results.keepWaiting')}
-            isLoading={cancellation.isPending}
-            error={cancellation.error}
-            onConfirm={cancellation.mutate}
-            onCancel={() => setIsConfirming(false)}
-          />
-        </Sheet>
+          message={t('results.cancelHoldMessage')}
+          confirmLabel={t('results.cancelHoldAction')}
+          cancelLabel={t('results.keepWaiting')}
+          isLoading={cancellation.isPending}
+          error={cancellation.error}
+          onConfirm={cancellation.mutate}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { spacing } from '../../../theme';
 import { CardRow, ListSkeleton, Screen } from '../../ui';
@@ -25,7 +24,6 @@ export function PagedList<Item>({
   getKey,
   renderItem,
 }: PagedListProps<Item>): ReactElement {
-  const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(() => query.refetch());
   const items = query.data;
@@ -45,7 +43,6 @@ export function PagedList<Item>({
     );
   }
 
-  const isOutdated = !isOnline || query.isRefetchError;
   return (
     <FlashList
       data={items}
@@ -60,11 +57,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        isOutdated ? (
-          <LastUpdated updatedAtMs={query.dataUpdatedAt} />
-        ) : undefined
-      }
+      ListHeaderComponent={<LastUpdated query={query} />}
       ListFooterComponent={
         <View style={{ paddingBottom: insets.bottom }}>
           <NextPageFooter query={query} />

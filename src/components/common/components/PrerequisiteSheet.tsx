@@ -33,7 +33,7 @@ export function PrerequisiteSheet({
     if (problem === 'noAccount') {
       navigation.navigate('LinkAccount');
     } else if (problem === 'noActiveAccount') {
-      navigation.navigate('Tabs', { screen: 'Accounts' }, { pop: true });
+      navigation.popTo('Tabs', { screen: 'Accounts' });
     } else {
       navigation.navigate('KycStatus');
     }

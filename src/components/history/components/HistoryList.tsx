@@ -3,7 +3,6 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { refreshHistory } from '../../../api/transactionCache';
 import { useHistory } from '../../../hooks/useHistory';
-import { useIsOutdated } from '../../../hooks/useIsOutdated';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import type { HistoryFilter } from '../../../types/api';
@@ -33,7 +32,6 @@ export function HistoryList({
 }: HistoryListProps): ReactElement {
   const { queryClient } = useRuntime();
   const { query, entries } = useHistory(filter);
-  const isOutdated = useIsOutdated(query);
   const rows = useMemo(() => groupByMonth(entries), [entries]);
   const refreshControl = usePullToRefresh(() => refreshHistory(queryClient));
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
@@ -70,7 +68,7 @@ export function HistoryList({
       ListHeaderComponent={
         <>
           {header}
-          {isOutdated && <LastUpdated updatedAtMs={query.dataUpdatedAt} />}
+          <LastUpdated query={query} />
         </>
       }
       ListEmptyComponent={

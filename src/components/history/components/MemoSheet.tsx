@@ -61,7 +61,7 @@ export function MemoSheet({
           <FormTextField
             autoFocus
             multiline
-            scrollEnabled={false}
+
             submitBehavior="blurAndSubmit"
             enterKeyHint="done"
             name="memo"

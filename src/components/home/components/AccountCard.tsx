@@ -18,6 +18,7 @@ import type { LinkedAccount } from '../../../types/api';
 import {
   formatAccount,
   getAccountGradient,
+  getAccountName,
 } from '../../../utils/formatAccounts';
 import { AccountBadges } from '../../common';
 import { AppText, LandmarkIcon } from '../../ui';
@@ -71,7 +72,7 @@ export function AccountCard({
           <View style={[styles.row, styles.bank]}>
             <LandmarkIcon size={sizes.icon} color={colors.text} />
             <AppText {...SINGLE_LINE} variant="bodyBold">
-              {account.nickname || account.bankName}
+              {getAccountName(account)}
             </AppText>
           </View>
           <View style={styles.badges}>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { colors, sizes } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
-import { AppText, Card, ChevronRightIcon, IconTile, ListItem } from '../../ui';
+import { AppText, Card, Chevron, IconTile, ListItem } from '../../ui';
 import { useAttentionItem } from '../hooks/useAttentionItem';
 
 export function AttentionRow(): ReactElement | null {
@@ -34,7 +33,7 @@ export function AttentionRow(): ReactElement | null {
         trailing={
           <>
             {!isLargeText && amount}
-            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+            <Chevron />
           </>
         }
         onPress={item.onPress}

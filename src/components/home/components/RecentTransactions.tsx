@@ -40,13 +40,7 @@ export function RecentTransactions(): ReactElement {
   return (
     <Section
       title={t('home.recent')}
-      trailing={
-        isOutdated ? (
-          <LastUpdated updatedAtMs={query.dataUpdatedAt} />
-        ) : (
-          seeAllButton
-        )
-      }
+      trailing={isOutdated ? <LastUpdated query={query} /> : seeAllButton}
     >
       <Card>
         {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (

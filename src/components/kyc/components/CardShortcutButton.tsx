@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../ui';
-import { useHasNfc, useKycMethods } from '../hooks/useKycMethods';
+import { useHasNfc } from '../hooks/useHasNfc';
+import { useKycMethods } from '../hooks/useKycMethods';
 
 interface CardShortcutButtonProps {
   onPress: () => void;

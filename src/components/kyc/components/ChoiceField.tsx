@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { getVisibleError } from '../../../utils/validation';
-import { SelectField } from '../../ui';
-import { ChoiceSheet, type Choice } from './ChoiceSheet';
+import { type Choice, ChoiceSheet, SelectField } from '../../ui';
 
 interface ChoiceFieldProps {
   name: string;

@@ -1,12 +1,9 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
-import { PinCheck } from '../../common';
-import { Confirmation, Sheet, TitleBar } from '../../ui';
+import { DiscardGuard, PinCheck } from '../../common';
+import { TitleBar } from '../../ui';
 import { useKycSubmission } from '../hooks/useKycSubmission';
 import { EMPTY_APPLICANT, listSteps, type KycDraft } from '../utils/kycDraft';
 import { KycStepView } from './KycStepView';
@@ -30,7 +27,6 @@ export function KycFormScreen({
   const [draft, setDraft] = useState(initialDraft);
   const [stepIndex, setStepIndex] = useState(0);
   const [isAbandoned, setIsAbandoned] = useState(false);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
   const submission = useKycSubmission(draft);
   const steps = listSteps(draft);
   const step = steps[stepIndex] ?? 'review';
@@ -38,11 +34,9 @@ export function KycFormScreen({
   const hasInput =
     draft.applicant !== applicant || draft.photos !== initialDraft.photos;
 
-  // Back goes one step back, and asks before it discards the form.
-  usePreventRemove(!isClosing && (stepIndex > 0 || hasInput), ({ data }) => {
-    if (stepIndex === 0) {
-      setLeaveAction(data.action);
-    } else if (!submission.isPending) {
+  // Back goes one step back.
+  usePreventRemove(!isClosing && stepIndex > 0, () => {
+    if (!submission.isPending) {
       returnToStep(stepIndex - 1);
     }
   });
@@ -99,19 +93,12 @@ export function KycFormScreen({
         }
         onClose={() => setIsAbandoned(true)}
       />
-      {leaveAction && (
-        <Sheet
-          title={t('kyc.discardTitle')}
-          onClose={() => setLeaveAction(undefined)}
-        >
-          <Confirmation
-            message={t('kyc.discardMessage')}
-            confirmLabel={t('kyc.discardAction')}
-            onConfirm={() => navigation.dispatch(leaveAction)}
-            onCancel={() => setLeaveAction(undefined)}
-          />
-        </Sheet>
-      )}
+      <DiscardGuard
+        isActive={!isClosing && stepIndex === 0 && hasInput}
+        title={t('kyc.discardTitle')}
+        message={t('kyc.discardMessage')}
+        confirmLabel={t('kyc.discardAction')}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../hooks/useUser';
 import type { ScreenProps } from '../../../types/navigation';
-import { QueryPlaceholder } from '../../common';
+import { ExitButton, QueryPlaceholder } from '../../common';
 import { Button, Notice, Screen, StatusSkeleton, TitleBar } from '../../ui';
 import { useKycCase } from '../hooks/useKycCase';
 import { CardShortcutButton } from './CardShortcutButton';
@@ -50,11 +50,7 @@ export function KycStatusScreen({
         {kycCase?.method === 'photos' && (
           <CardShortcutButton onPress={openForm} />
         )}
-        <Button
-          variant="secondary"
-          label={t('common.goHome')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-        />
+        <ExitButton variant="secondary" label={t('common.goHome')} tab="Home" />
       </>
     );
   }

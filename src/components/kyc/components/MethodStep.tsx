@@ -14,7 +14,8 @@ import {
   Section,
   SmartphoneIcon,
 } from '../../ui';
-import { useHasNfc, useKycMethods } from '../hooks/useKycMethods';
+import { useHasNfc } from '../hooks/useHasNfc';
+import { useKycMethods } from '../hooks/useKycMethods';
 import type { DocumentType, KycDraft } from '../utils/kycDraft';
 import { CardMethodOption } from './CardMethodOption';
 

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { readData } from '../../../api/client';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { countDigits } from '../../../utils/text';
-import { FormTextField } from '../../ui';
+import { ChoiceSheet, FormTextField } from '../../ui';
 import type { Applicant } from '../utils/kycDraft';
-import { ChoiceSheet } from './ChoiceSheet';
 
 const POSTAL_CODE_LENGTH = 7;
 

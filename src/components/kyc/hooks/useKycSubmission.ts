@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../../api/client';
 import { getRefusalCode } from '../../../api/errors';
+import { invalidateQueryKeys } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
@@ -62,11 +63,7 @@ export function useKycSubmission(draft: KycDraft): KycSubmission {
   const { api, uploadApi, queryClient } = useRuntime();
 
   function refetchIdentity(): Promise<unknown> {
-    return Promise.all(
-      IDENTITY_QUERY_KEYS.map((queryKey) =>
-        queryClient.invalidateQueries({ queryKey })
-      )
-    );
+    return invalidateQueryKeys(queryClient, IDENTITY_QUERY_KEYS);
   }
 
   async function submitDraft(proof: CardProof | undefined): Promise<void> {

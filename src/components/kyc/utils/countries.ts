@@ -2,6 +2,7 @@ import { getNames, registerLocale } from 'i18n-iso-countries';
 import englishLocale from 'i18n-iso-countries/langs/en.json';
 import japaneseLocale from 'i18n-iso-countries/langs/ja.json';
 import type { Language } from '../../../types/api';
+import { toSearchKey } from '../../../utils/text';
 
 registerLocale(englishLocale);
 registerLocale(japaneseLocale);
@@ -20,27 +21,15 @@ const JAPANESE_ALIASES: Record<string, string> = {
 /** Japan, and common nationalities of its foreign residents. */
 const COMMON_CODES = ['JP', 'CN', 'VN', 'KR', 'PH', 'NP', 'BR', 'ID'];
 const CODES = [...new Set([...COMMON_CODES, ...Object.keys(NAMES.en)])];
-const KATAKANA_OFFSET = 0x60;
 
 export function getCountryName(code: string, language: Language): string {
   return NAMES[language][code]?.[0] ?? code;
-}
-
-/** Most Japanese names are in katakana, which an IME first shows as hiragana. */
-function normalizeName(text: string): string {
-  return text
-    .normalize('NFKC')
-    .trim()
-    .toLowerCase()
-    .replace(/[ぁ-ゖ]/g, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET)
-    );
 }
 
 /** Searches the names in both languages. The common countries come first. */
 export function searchCountryCodes(searchText: string): string[] {
   return CODES.filter((code) => {
     const names = [NAMES.en[code], NAMES.ja[code], JAPANESE_ALIASES[code]];
-    return normalizeName(names.join()).includes(normalizeName(searchText));
+    return toSearchKey(names.join()).includes(toSearchKey(searchText));
   });
 }

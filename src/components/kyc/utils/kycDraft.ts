@@ -4,7 +4,7 @@ import type { Schemas } from '../../../types/api';
 export type Applicant = Schemas['Applicant'];
 export type Declaration = Schemas['Declaration'];
 export type DocumentType = Schemas['DocumentType'];
-export type KycPurpose = Schemas['CardPurpose'] | 'pinReset';
+type KycPurpose = Schemas['CardPurpose'] | 'pinReset';
 export type ImageKind =
   'idFrontImage' | 'idAngledImage' | 'idBackImage' | 'selfieImage';
 export type KycStep =

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentRequest } from '../../../types/api';
-import { Confirmation, Sheet } from '../../ui';
+import { ConfirmationSheet } from '../../ui';
 import { useRequestActions } from '../hooks/useRequestActions';
 
 interface CancelRequestSheetProps {
@@ -22,16 +22,15 @@ export function CancelRequestSheet({
     onSuccess: onClose,
   });
   return (
-    <Sheet title={t(`receive.cancellation.${kind}.title`)} onClose={onClose}>
-      <Confirmation
-        message={t('receive.cancellation.message')}
-        confirmLabel={t(`receive.cancellation.${kind}.action`)}
-        cancelLabel={t('common.back')}
-        isLoading={cancellation.isPending}
-        error={cancellation.error}
-        onConfirm={cancellation.mutate}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmationSheet
+      title={t(`receive.cancellation.${kind}.title`)}
+      message={t('receive.cancellation.message')}
+      confirmLabel={t(`receive.cancellation.${kind}.action`)}
+      cancelLabel={t('common.back')}
+      isLoading={cancellation.isPending}
+      error={cancellation.error}
+      onConfirm={cancellation.mutate}
+      onCancel={onClose}
+    />
   );
 }

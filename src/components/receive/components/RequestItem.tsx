@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../hooks/useAccounts';
-import { colors, sizes } from '../../../theme';
 import type { PaymentRequest } from '../../../types/api';
 import { getAccountLabel } from '../../../utils/formatAccounts';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
   AppText,
-  ChevronRightIcon,
+  Chevron,
   IconTile,
   ListItem,
   QrCodeIcon,
@@ -56,7 +55,7 @@ export function RequestItem({
           {amountYen !== null && (
             <AppText variant="number">{formatYen(amountYen)}</AppText>
           )}
-          <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+          <Chevron />
         </>
       }
       onPress={onPress}

@@ -13,7 +13,7 @@ import {
 } from '../../common';
 import { Button, FormError, FormTextField, Sheet } from '../../ui';
 
-export interface RequestTerms {
+interface RequestTerms {
   amountYen?: number;
   message?: string;
 }

@@ -6,18 +6,17 @@ import { RefusalError } from '../../../api/errors';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTaxSlip } from '../../../hooks/useTaxSlip';
-import { colors, sizes } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
 import { formatShortTaxTitle } from '../../../utils/formatTax';
+import { CATEGORY_STYLES, TAX_STYLES } from '../../common';
 import {
-  ChevronRightIcon,
+  Chevron,
   FileTextIcon,
   IconTile,
-  ListItem,
-  QrCodeIcon,
-  StoreIcon,
   type IconTileProps,
+  ListItem,
   type ListItemProps,
+  QrCodeIcon,
 } from '../../ui';
 import { classifyCode } from '../utils/classifyCode';
 import { resolveMerchant } from '../utils/resolveMerchant';
@@ -33,7 +32,7 @@ function CodeItem({
     <ListItem
       {...listItemProps}
       leading={<IconTile icon={icon} color={color} />}
-      trailing={<ChevronRightIcon size={sizes.icon} color={colors.muted} />}
+      trailing={<Chevron />}
     />
   );
 }
@@ -46,18 +45,22 @@ interface PhotoCodeItemProps {
 function TaxSlipItem({ qrPayload, onPress }: PhotoCodeItemProps): ReactElement {
   const { t } = useTranslation();
   const slip = useTaxSlip(qrPayload).data;
-  const texts =
-    !slip || slip instanceof RefusalError
-      ? {
-          title: t('scan.photo.taxSlip'),
-          subtitle: slip && describeError(t, slip),
-        }
-      : {
-          title: formatShortTaxTitle(t, slip),
-          subtitle: `${formatYen(slip.amountYen)} · ${slip.municipalityName}`,
-        };
-  return (
-    <CodeItem {...texts} icon={FileTextIcon} color="violet" onPress={onPress} />
+
+  return !slip || slip instanceof RefusalError ? (
+    <CodeItem
+      icon={FileTextIcon}
+      color="violet"
+      title={t('scan.photo.taxSlip')}
+      subtitle={slip && describeError(t, slip)}
+      onPress={onPress}
+    />
+  ) : (
+    <CodeItem
+      {...TAX_STYLES[slip.taxType]}
+      title={formatShortTaxTitle(t, slip)}
+      subtitle={`${formatYen(slip.amountYen)} · ${slip.municipalityName}`}
+      onPress={onPress}
+    />
   );
 }
 
@@ -73,7 +76,7 @@ function MerchantItem({
   });
   return (
     <CodeItem
-      icon={StoreIcon}
+      {...CATEGORY_STYLES[merchant?.category ?? 'other']}
       title={merchant?.storeName ?? t('scan.photo.merchant')}
       subtitle={merchant?.amountYen ? formatYen(merchant.amountYen) : undefined}
       onPress={onPress}

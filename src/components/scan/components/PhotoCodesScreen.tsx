@@ -15,7 +15,7 @@ import {
 } from '../../ui';
 import { useCodeRouting } from '../hooks/useCodeRouting';
 import { usePayableSlipCodes } from '../hooks/usePayableSlipCodes';
-import { listSupportedCodes } from '../utils/classifyCode';
+import { isSupportedCode } from '../utils/classifyCode';
 import { PhotoCodeItem } from './PhotoCodeItem';
 
 /** Shows the result of a photo that has no supported code, or several. */
@@ -27,7 +27,7 @@ export function PhotoCodesScreen({
   const { accountId, qrPayloads } = route.params;
   const { isPickingPhoto, rejection, openCode, pickPhoto } =
     useCodeRouting(accountId);
-  const supportedPayloads = listSupportedCodes(qrPayloads);
+  const supportedPayloads = qrPayloads.filter(isSupportedCode);
   const slipPayloads = usePayableSlipCodes(qrPayloads);
   const hasChoices = supportedPayloads.length > 0;
 

@@ -7,7 +7,7 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import { parseRequestToken } from '../../../utils/requestCodes';
-import { classifyCode, listSupportedCodes } from '../utils/classifyCode';
+import { classifyCode, isSupportedCode } from '../utils/classifyCode';
 import { createRejection, type Rejection } from '../utils/rejection';
 import { resolveMerchant } from '../utils/resolveMerchant';
 
@@ -37,8 +37,10 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
     mutationFn: (qrPayload: string) => resolveMerchant(api, qrPayload),
   });
   const { isPickingPhoto, pickPhoto } = usePhotoPicker({
-    onDecode: openPhotoCodes,
-    onError: (message) => setRejection({ message }),
+    accountId,
+    canOpenCode: isSupportedCode,
+    onOpenCode: openCode,
+    onErrorChange: (message) => setRejection(message ? { message } : undefined),
   });
 
   const resetScanner = useCallback(() => {
@@ -90,16 +92,6 @@ export function useCodeRouting(accountId: string | undefined): CodeRouting {
         break;
       case 'unsupported':
         rejectPayload(qrPayload, { message: t('errors.UNSUPPORTED_CODE') });
-    }
-  }
-
-  function openPhotoCodes(qrPayloads: string[]): void {
-    const [qrPayload, ...otherPayloads] = listSupportedCodes(qrPayloads);
-    setRejection(undefined);
-    if (qrPayload && otherPayloads.length === 0) {
-      openCode(qrPayload);
-    } else {
-      navigation.navigate('PhotoCodes', { qrPayloads, accountId });
     }
   }
 

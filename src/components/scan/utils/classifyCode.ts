@@ -17,8 +17,6 @@ export function classifyCode(
   return qrPayload.startsWith(EMVCO_PREFIX) ? 'merchant' : 'unsupported';
 }
 
-export function listSupportedCodes(qrPayloads: string[]): string[] {
-  return qrPayloads.filter(
-    (qrPayload) => classifyCode(qrPayload) !== 'unsupported'
-  );
+export function isSupportedCode(qrPayload: string): boolean {
+  return classifyCode(qrPayload) !== 'unsupported';
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { colors, sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import {
   getLimitYen,
   type DailyLimits,
@@ -13,7 +13,7 @@ import {
 import { formatYen } from '../../../utils/formatNumbers';
 import {
   AppText,
-  ChevronRightIcon,
+  Chevron,
   ErrorNotice,
   IconTile,
   ListItem,
@@ -64,7 +64,7 @@ export function DailyLimitItem({
         trailing={
           <>
             {!isLargeText && limitText}
-            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
+            <Chevron />
           </>
         }
         onPress={() =>

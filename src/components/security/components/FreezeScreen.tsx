@@ -7,13 +7,12 @@ import {
   AppText,
   Button,
   Card,
-  Confirmation,
+  ConfirmationSheet,
   IconTile,
   IdCardIcon,
   ListItem,
   QrCodeIcon,
   Screen,
-  Sheet,
   SmartphoneIcon,
   TitleBar,
 } from '../../ui';
@@ -70,20 +69,17 @@ export function FreezeScreen({
         ))}
       </Card>
       {isConfirming && (
-        <Sheet
+        <ConfirmationSheet
           title={t('freeze.confirmTitle')}
           isBusy={freeze.isPending}
-          onClose={closeSheet}
-        >
-          <Confirmation
-            message={t('freeze.confirmMessage')}
-            confirmLabel={t('freeze.action')}
-            isLoading={freeze.isPending}
-            error={freeze.error}
-            onConfirm={freeze.mutate}
-            onCancel={closeSheet}
-          />
-        </Sheet>
+
+          message={t('freeze.confirmMessage')}
+          confirmLabel={t('freeze.action')}
+          isLoading={freeze.isPending}
+          error={freeze.error}
+          onConfirm={freeze.mutate}
+          onCancel={closeSheet}
+        />
       )}
     </Screen>
   );

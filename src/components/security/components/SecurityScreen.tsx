@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDailyLimits } from '../../../hooks/useDailyLimits';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { colors, sizes } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { LastUpdated, QueryPlaceholder } from '../../common';
 import {
   Card,
-  ChevronRightIcon,
+  Chevron,
   IconTile,
   ListItem,
   ListSkeleton,
@@ -26,7 +25,7 @@ export function SecurityScreen({
   const isOnline = useIsOnline();
   const query = useDailyLimits();
   const limits = query.data;
-  const isUnavailable = !isOnline || query.isError;
+  const isUnavailable = !limits && (query.isError || !isOnline);
 
   return (
     <Screen
@@ -34,9 +33,7 @@ export function SecurityScreen({
         <TitleBar title={t('security.title')} onBack={navigation.goBack} />
       }
     >
-      {limits && isUnavailable && (
-        <LastUpdated updatedAtMs={query.dataUpdatedAt} />
-      )}
+      <LastUpdated query={query} />
       <Section title={t('dailyLimits.title')}>
         {limits ? (
           <Card>
@@ -51,14 +48,14 @@ export function SecurityScreen({
         )}
       </Section>
       {/* It would repeat the message of the limits' placeholder. */}
-      {(limits || !isUnavailable) && <RecentActivities />}
+      {!isUnavailable && <RecentActivities />}
       <Card>
         <ListItem
           title={t('freeze.menuTitle')}
           titleColor="danger"
           subtitle={t('freeze.menuDescription')}
           leading={<IconTile icon={LockIcon} color="danger" />}
-          trailing={<ChevronRightIcon size={sizes.icon} color={colors.muted} />}
+          trailing={<Chevron />}
           onPress={() => navigation.navigate('Freeze')}
         />
       </Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../../hooks/useRuntime';
 import { LANGUAGE_NAMES } from '../../../i18n';
 import type { Language } from '../../../types/api';
-import { LanguagesIcon, MenuItem, RadioItem, Sheet } from '../../ui';
+import { ChoiceSheet, LanguagesIcon, MenuItem } from '../../ui';
 
 const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
@@ -11,11 +11,6 @@ export function LanguageItem(): ReactElement {
   const { t } = useTranslation();
   const { language: currentLanguage, updatePreferences } = usePreferences();
   const [isOpen, setIsOpen] = useState(false);
-
-  function handleSelect(language: Language): void {
-    setIsOpen(false);
-    updatePreferences({ language });
-  }
 
   return (
     <>
@@ -26,16 +21,16 @@ export function LanguageItem(): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('settings.language')} onClose={() => setIsOpen(false)}>
-          {LANGUAGES.map((language) => (
-            <RadioItem
-              key={language}
-              title={LANGUAGE_NAMES[language]}
-              isSelected={language === currentLanguage}
-              onPress={() => handleSelect(language)}
-            />
-          ))}
-        </Sheet>
+        <ChoiceSheet
+          title={t('settings.language')}
+          choices={LANGUAGES.map((value) => ({
+            value,
+            label: LANGUAGE_NAMES[value],
+          }))}
+          selectedValue={currentLanguage}
+          onSelect={(language) => updatePreferences({ language })}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime, useSubmissionStore } from '../../../hooks/useRuntime';
 import { useUser } from '../../../hooks/useUser';
 import { signOut } from '../../../runtime/session';
-import { Confirmation, LogOutIcon, MenuItem, Sheet } from '../../ui';
+import { ConfirmationSheet, LogOutIcon, MenuItem } from '../../ui';
 
 export function SignOutItem(): ReactElement {
   const { t } = useTranslation();
@@ -21,26 +21,20 @@ export function SignOutItem(): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet
+        <ConfirmationSheet
           title={t('settings.signOutTitle')}
-          onClose={() => setIsConfirming(false)}
-        >
-          <Confirmation
-            message={
-              isPhoneReleased
-                ? t('profile.signOutWithoutPhone')
-                : t('settings.signOutMessage')
-            }
-            warning={
-              hasUnknownOutcome
-                ? t('settings.signOutPendingWarning')
-                : undefined
-            }
-            confirmLabel={t('settings.signOut')}
-            onConfirm={() => signOut(runtime)}
-            onCancel={() => setIsConfirming(false)}
-          />
-        </Sheet>
+          message={
+            isPhoneReleased
+              ? t('profile.signOutWithoutPhone')
+              : t('settings.signOutMessage')
+          }
+          warning={
+            hasUnknownOutcome ? t('settings.signOutPendingWarning') : undefined
+          }
+          confirmLabel={t('settings.signOut')}
+          onConfirm={() => signOut(runtime)}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

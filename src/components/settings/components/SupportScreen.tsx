@@ -71,9 +71,7 @@ export function SupportScreen({
         <MenuItem
           icon={ReceiptTextIcon}
           title={t('results.viewHistory')}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'History' }, { pop: true })
-          }
+          onPress={() => navigation.popTo('Tabs', { screen: 'History' })}
         />
         <MenuItem
           icon={FileCheckIcon}

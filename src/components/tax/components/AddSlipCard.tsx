@@ -27,19 +27,11 @@ export function AddSlipCard({ accountId }: AddSlipCardProps): ReactElement {
   const isCompact = useIsCompactScreen();
   const [errorMessage, setErrorMessage] = useState<string>();
   const { isPickingPhoto, pickPhoto } = usePhotoPicker({
-    onDecode: openPhotoCodes,
-    onError: setErrorMessage,
+    accountId,
+    canOpenCode: isTaxSlipCode,
+    onOpenCode: (qrPayload) => navigate('TaxConfirm', { qrPayload, accountId }),
+    onErrorChange: setErrorMessage,
   });
-
-  function openPhotoCodes(qrPayloads: string[]): void {
-    const [qrPayload, ...otherPayloads] = qrPayloads.filter(isTaxSlipCode);
-    setErrorMessage(undefined);
-    if (qrPayload && otherPayloads.length === 0) {
-      navigate('TaxConfirm', { qrPayload, accountId });
-    } else {
-      navigate('PhotoCodes', { qrPayloads, accountId });
-    }
-  }
 
   const sources = [
     {

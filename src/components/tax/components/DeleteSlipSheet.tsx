@@ -5,7 +5,7 @@ import { evictSavedSlip } from '../../../api/taxSlipCache';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { SavedTaxSlip } from '../../../types/api';
 import { formatShortTaxTitle } from '../../../utils/formatTax';
-import { Confirmation, Sheet } from '../../ui';
+import { ConfirmationSheet } from '../../ui';
 
 interface DeleteSlipSheetProps {
   slip: SavedTaxSlip;
@@ -30,17 +30,16 @@ export function DeleteSlipSheet({
     },
   });
   return (
-    <Sheet title={t('tax.saved.deleteTitle')} onClose={onClose}>
-      <Confirmation
-        message={t('tax.saved.deleteMessage', {
-          name: formatShortTaxTitle(t, slip),
-        })}
-        confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={deletion.mutate}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmationSheet
+      title={t('tax.saved.deleteTitle')}
+      message={t('tax.saved.deleteMessage', {
+        name: formatShortTaxTitle(t, slip),
+      })}
+      confirmLabel={t('common.delete')}
+      isLoading={deletion.isPending}
+      error={deletion.error}
+      onConfirm={deletion.mutate}
+      onCancel={onClose}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { RootParamList } from '../../../types/navigation';
 import { sumSlipAmounts } from '../../../utils/taxSlips';
 import { getDisplayStatus } from '../../../utils/transactions';
-import { STATUS_STYLES } from '../../common';
+import { ExitButton, STATUS_STYLES } from '../../common';
 import { AmountText, Button, Card, Screen, StatusHeader } from '../../ui';
 import { countPaidEntries } from '../utils/explainBatchStop';
 import { TaxBatchResultItem } from './TaxBatchResultItem';
@@ -41,10 +41,10 @@ export function TaxBatchResult(
               }
             />
           )}
-          <Button
+          <ExitButton
             variant={isComplete ? 'primary' : 'secondary'}
             label={isComplete ? t('common.done') : t('common.goHome')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            tab="Home"
           />
         </>
       }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenEntry } from '../../../hooks/useOpenEntry';
-import { colors, sizes } from '../../../theme';
+import { sizes } from '../../../theme';
 import type { SavedTaxSlip } from '../../../types/api';
 import { formatDueDate, formatShortTaxTitle } from '../../../utils/formatTax';
 import {
@@ -11,7 +11,7 @@ import {
   type HistoryEntry,
 } from '../../../utils/transactions';
 import { StatusBadge } from '../../common';
-import { Badge, ChevronRightIcon } from '../../ui';
+import { Badge, Chevron } from '../../ui';
 import { SlipItem } from './SlipItem';
 
 interface TaxBatchResultItemProps {
@@ -47,13 +47,7 @@ export function TaxBatchResultItem({
           <Badge tone="secondary" label={t('transactions.statuses.notSent')} />
         )
       }
-      trailing={
-        <View style={styles.chevron}>
-          {payment && (
-            <ChevronRightIcon size={sizes.icon} color={colors.muted} />
-          )}
-        </View>
-      }
+      trailing={<View style={styles.chevron}>{payment && <Chevron />}</View>}
       onPress={payment && (() => openEntry(payment))}
     />
   );

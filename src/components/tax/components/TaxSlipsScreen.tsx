@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOutdated } from '../../../hooks/useIsOutdated';
 import { useSavedTaxSlips } from '../../../hooks/useSavedTaxSlips';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import type { ScreenProps } from '../../../types/navigation';
@@ -30,7 +29,6 @@ export function TaxSlipsScreen({
   const query = useSavedTaxSlips(
     useIsFocused() ? PENDING_POLL_INTERVAL_MS : undefined
   );
-  const isOutdated = useIsOutdated(query);
   const refreshControl = usePullToRefresh(() => query.refetch());
   const slips = query.data?.items ?? [];
   const selection = useSlipSelection(slips, route.params.selectedSlipIds);
@@ -71,9 +69,7 @@ export function TaxSlipsScreen({
     >
       <AddSlipCard accountId={accountId} />
       {renderSlips()}
-      {query.data && isOutdated && (
-        <LastUpdated updatedAtMs={query.dataUpdatedAt} />
-      )}
+      <LastUpdated query={query} />
     </Screen>
   );
 }

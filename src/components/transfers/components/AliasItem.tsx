@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../hooks/useAccounts';
-import { colors, sizes } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import { formatAccount } from '../../../utils/formatAccounts';
 import { formatPhone } from '../../../utils/formatNumbers';
 import {
   Badge,
-  ChevronRightIcon,
+  Chevron,
   IconTile,
   ListItem,
   MailIcon,
@@ -41,11 +40,7 @@ export function AliasItem({ alias, onPress }: AliasItemProps): ReactElement {
       }
       subtitle={account && formatAccount(t, account)}
       leading={<IconTile icon={ALIAS_ICONS[alias.kind]} />}
-      trailing={
-        !alias.isRemoving && (
-          <ChevronRightIcon size={sizes.icon} color={colors.muted} />
-        )
-      }
+      trailing={!alias.isRemoving && <Chevron />}
       onPress={alias.isRemoving ? undefined : onPress}
     />
   );

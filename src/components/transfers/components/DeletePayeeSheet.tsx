@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Schemas } from '../../../types/api';
-import { Confirmation, Sheet } from '../../ui';
+import { ConfirmationSheet } from '../../ui';
 
 interface DeletePayeeSheetProps {
   payee: Schemas['Payee'];
@@ -32,15 +32,14 @@ export function DeletePayeeSheet({
     },
   });
   return (
-    <Sheet title={t('payees.deleteTitle')} onClose={onClose}>
-      <Confirmation
-        message={t('payees.deleteMessage', { name: payee.resolvedName })}
-        confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={deletion.mutate}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmationSheet
+      title={t('payees.deleteTitle')}
+      message={t('payees.deleteMessage', { name: payee.resolvedName })}
+      confirmLabel={t('common.delete')}
+      isLoading={deletion.isPending}
+      error={deletion.error}
+      onConfirm={deletion.mutate}
+      onCancel={onClose}
+    />
   );
 }

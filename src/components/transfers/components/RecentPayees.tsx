@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { colors, sizes } from '../../../theme';
-import { Card, ChevronRightIcon, Notice, Section, TextButton } from '../../ui';
+import { Card, Chevron, Notice, Section, TextButton } from '../../ui';
 import { usePayees } from '../hooks/usePayees';
 import { PayeeItem } from './PayeeItem';
 
@@ -40,9 +39,7 @@ export function RecentPayees({
             key={payee.id}
             payee={payee}
             accountId={accountId}
-            trailing={
-              <ChevronRightIcon size={sizes.icon} color={colors.muted} />
-            }
+            trailing={<Chevron />}
           />
         ))}
       </Card>

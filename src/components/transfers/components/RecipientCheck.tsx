@@ -9,7 +9,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootParamList } from '../../../types/navigation';
 import { getDestinationKey } from '../../../utils/transactions';
 import { usePrerequisites } from '../../common';
-import { Button, Confirmation, Screen, Sheet, TitleBar } from '../../ui';
+import { Button, ConfirmationSheet, Screen, TitleBar } from '../../ui';
 import {
   createQueryFromDestination,
   resolveRecipient,
@@ -101,17 +101,13 @@ export function RecipientCheck({
         previousName={previousName ?? recipient.previousName}
       />
       {isAskingSecondShare && (
-        <Sheet
+        <ConfirmationSheet
           title={t('transfers.secondShare.title')}
-          onClose={() => setIsAskingSecondShare(false)}
-        >
-          <Confirmation
-            message={t('transfers.secondShare.message')}
-            confirmLabel={t('transfers.secondShare.action')}
-            onConfirm={openNextStep}
-            onCancel={() => setIsAskingSecondShare(false)}
-          />
-        </Sheet>
+          message={t('transfers.secondShare.message')}
+          confirmLabel={t('transfers.secondShare.action')}
+          onConfirm={openNextStep}
+          onCancel={() => setIsAskingSecondShare(false)}
+        />
       )}
       {prerequisiteSheet}
     </Screen>

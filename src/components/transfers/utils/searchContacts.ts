@@ -1,21 +1,9 @@
 import type { Contact } from '../../../services/ContactService';
+import { toSearchKey } from '../../../utils/text';
 
-const KATAKANA_CODE_POINT_OFFSET = 0x60;
-
-export interface ContactAddress {
+interface ContactAddress {
   name: string;
   address: string;
-}
-
-/** Ignores width, case, spaces, dashes and the difference between hiragana and katakana. */
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s()\-−ー]/g, '')
-    .replace(/[ぁ-ゖ]/g, (hiragana) =>
-      String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_CODE_POINT_OFFSET)
-    );
 }
 
 /** Returns one item for each number or e-mail address that matches. */

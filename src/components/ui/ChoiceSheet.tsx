@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RadioItem, Sheet } from '../../ui';
+import { RadioItem } from './RadioItem';
+import { Sheet } from './Sheet';
 
-export interface Choice {
-  value: string;
+export interface Choice<Value = string> {
+  value: Value;
   label: string;
 }
 
-interface ChoiceSheetProps {
+interface ChoiceSheetProps<Value> {
   title: string;
-  choices: Choice[];
-  selectedValue?: string;
-  onSelect: (value: string) => void;
+  choices: Choice<Value>[];
+  selectedValue?: Value;
+  onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
 /** Closes on a selection. */
-export function ChoiceSheet({
+export function ChoiceSheet<Value extends string>({
   title,
   choices,
   selectedValue,
   onSelect,
   onClose,
-}: ChoiceSheetProps): ReactElement {
-  function handlePress(value: string): void {
+}: ChoiceSheetProps<Value>): ReactElement {
+  function handlePress(value: Value): void {
     onSelect(value);
     onClose();
   }
