@@ -18,7 +18,7 @@ import { createTransactionHandlers } from './transactionHandlers';
 export const FAKE_API_URL = 'https://api.jikapay.example';
 
 /** A dropped request or response leaves the caller waiting until it aborts. */
-export type Fault =
+type Fault =
   | { mode: 'delay'; delayMs: number }
   | { mode: 'dropRequest' }
   | { mode: 'dropResponse' }

@@ -3,8 +3,9 @@ import type {
   Schemas,
   TransactionOfType,
 } from '../../src/types/api';
+import type { StoredSubmission } from '../../src/types/submission';
 
-type Factory<Value> = (overrides?: Partial<Value>) => Value;
+export type Factory<Value> = (overrides?: Partial<Value>) => Value;
 
 const PRESENT_CODE_LIFETIME_MS = 5 * 60_000;
 
@@ -170,5 +171,21 @@ export const createTaxPayment: Factory<TransactionOfType<'taxPayment'>> = (
   ...createTaxSlip(),
   type: 'taxPayment',
   receiptNo: 'R-0001',
+  ...overrides,
+});
+
+export const createStoredSubmission: Factory<StoredSubmission> = (
+  overrides
+) => ({
+  idempotencyKey: 'key',
+  createdAt: getTimestamp(),
+  state: 'sending',
+  type: 'payment',
+  title: 'Komugi Bakery',
+  counterpartyKey: 'bakery',
+  amountYen: 1200,
+  accountId: 'main',
+  bankName: 'みずほ銀行',
+  accountNumberLast4: '4567',
   ...overrides,
 });

@@ -11,6 +11,8 @@ export { CounterpartyHeader } from './components/CounterpartyHeader';
 export { CounterpartyIcon } from './components/CounterpartyIcon';
 export { CrashScreen } from './components/CrashScreen';
 export { CredentialPad } from './components/CredentialPad';
+export { DiscardGuard } from './components/DiscardGuard';
+export { ExitButton } from './components/ExitButton';
 export { LastUpdated } from './components/LastUpdated';
 export { MessageField } from './components/MessageField';
 export { NewPinPad } from './components/NewPinPad';
@@ -42,7 +44,6 @@ export {
 } from './hooks/useOfflineMessage';
 export { usePrerequisites } from './hooks/usePrerequisites';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
-export { type SubmissionDraft, sendDraft } from './hooks/useSubmission';
 export { reduceAmount } from './utils/amountReducer';
 export {
   type BankAccountValues,
@@ -56,6 +57,7 @@ export { describeAccount } from './utils/describeAccount';
 export { readResendDelay } from './utils/readResendDelay';
 export { CLOSED_REQUEST_STYLES } from './utils/requestStyles';
 export { STATUS_STYLES } from './utils/statusStyles';
+export { type SubmissionDraft, sendDraft } from './utils/submissionDraft';
 export {
   getAccountDetail,
   getTimeDetail,

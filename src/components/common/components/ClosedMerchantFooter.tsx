@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { Button, Notice } from '../../ui';
+import { Notice } from '../../ui';
+import { ExitButton } from './ExitButton';
 
 interface ClosedMerchantFooterProps {
   message: string;
@@ -12,7 +12,7 @@ export function ClosedMerchantFooter({
   message,
 }: ClosedMerchantFooterProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+
   return (
     <>
       <Notice
@@ -20,10 +20,7 @@ export function ClosedMerchantFooter({
         message={message}
         advice={t('payments.payAnotherWay')}
       />
-      <Button
-        label={t('common.goHome')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
+      <ExitButton label={t('common.goHome')} tab="Home" />
     </>
   );
 }

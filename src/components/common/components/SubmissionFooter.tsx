@@ -5,7 +5,7 @@ import { describeError } from '../../../api/describeError';
 import { getRefusalCode } from '../../../api/errors';
 import type { LinkedAccount } from '../../../types/api';
 import { Notice } from '../../ui';
-import type { SubmissionDraft } from '../hooks/useSubmission';
+import type { SubmissionDraft } from '../utils/submissionDraft';
 import { ClosedMerchantFooter } from './ClosedMerchantFooter';
 import { SubmissionButton } from './SubmissionButton';
 import { SubmissionSheet } from './SubmissionSheet';

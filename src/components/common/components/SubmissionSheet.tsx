@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LinkedAccount } from '../../../types/api';
+import { useOpenResult } from '../../../hooks/useOpenResult';
+import { useRuntime } from '../../../hooks/useRuntime';
+import type { Credential, LinkedAccount } from '../../../types/api';
 import { formatYen } from '../../../utils/formatNumbers';
 import { getCounterpartyKey } from '../../../utils/transactions';
 import { useDuplicateQuestion } from '../hooks/useDuplicateQuestion';
-import { useSubmission, type SubmissionDraft } from '../hooks/useSubmission';
+import { sendDraft, type SubmissionDraft } from '../utils/submissionDraft';
 import { PinSheet } from './PinSheet';
 
 interface SubmissionSheetProps {
@@ -21,10 +23,18 @@ export function SubmissionSheet({
   onClose,
 }: SubmissionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { submitDraft } = useSubmission(draft, account);
+  const runtime = useRuntime();
+  const openResult = useOpenResult();
   const duplicateQuestion = useDuplicateQuestion(
     (entry) => getCounterpartyKey(entry) === draft.counterpartyKey
   );
+  async function submitDraft(credential: Credential): Promise<void> {
+    const entry = await sendDraft(runtime, draft, account, credential);
+    if (entry) {
+      openResult(entry, draft.retryRoute);
+    }
+  }
+
   return (
     <PinSheet
       description={t(`submission.descriptions.${draft.request.type}`, {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { invalidateQueryKeys } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { useRuntime, useSessionStore } from '../../../hooks/useRuntime';
 import type { Runtime } from '../../../runtime/Runtime';
@@ -26,15 +27,11 @@ const INBOX_QUERY_KEYS = [
 ];
 
 function applyEvent(runtime: Runtime, { transaction }: UserEvent): void {
-  INBOX_QUERY_KEYS.forEach((queryKey) =>
-    runtime.queryClient.invalidateQueries({ queryKey })
-  );
+  invalidateQueryKeys(runtime.queryClient, INBOX_QUERY_KEYS);
   if (transaction) {
     applyPushedTransaction(runtime, transaction);
   } else {
-    PROFILE_QUERY_KEYS.forEach((queryKey) =>
-      runtime.queryClient.invalidateQueries({ queryKey })
-    );
+    invalidateQueryKeys(runtime.queryClient, PROFILE_QUERY_KEYS);
   }
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
 import {
+  ExitButton,
   getAccountDetail,
   getNumberDetail,
   getTimeDetail,
@@ -11,7 +12,6 @@ import {
 } from '../../common';
 import { Button, DetailList, ScanLineIcon, Screen, TextButton } from '../../ui';
 import { CompletionHeader } from './CompletionHeader';
-import { ExitButton } from './ExitButton';
 
 interface CompletedResultProps {
   transaction: Transaction;

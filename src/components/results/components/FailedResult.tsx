@@ -5,8 +5,8 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Transaction } from '../../../types/api';
 import type { RetryRoute } from '../../../types/navigation';
 import type { HistoryEntry } from '../../../utils/transactions';
+import { ExitButton } from '../../common';
 import { getFailureRecovery } from '../utils/recovery';
-import { ExitButton } from './ExitButton';
 import { RecoveryButton } from './RecoveryButton';
 import { ResultLayout } from './ResultLayout';
 

@@ -8,12 +8,11 @@ import Animated, {
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { spacing } from '../../../theme';
 import type { TransactionOfType } from '../../../types/api';
-import { getNumberDetail, getTimeDetail } from '../../common';
+import { ExitButton, getNumberDetail, getTimeDetail } from '../../common';
 import { Button, DetailList, RotateCwIcon, Screen } from '../../ui';
 import { useChime } from '../hooks/useChime';
 import { CompletionHeader } from './CompletionHeader';
 import { ElapsedTime } from './ElapsedTime';
-import { ExitButton } from './ExitButton';
 
 interface PaymentCompleteResultProps {
   payment: TransactionOfType<'payment'>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HistoryEntry } from '../../../utils/transactions';
-import { ExitButton } from './ExitButton';
+import { ExitButton } from '../../common';
 import { ResultLayout } from './ResultLayout';
 
 interface PendingResultProps {

@@ -6,10 +6,9 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { LinkedAccount } from '../../../types/api';
 import { getMaintenanceEnd } from '../../../utils/maintenance';
-import { AccountRadioList } from '../../common';
+import { AccountRadioList, ExitButton } from '../../common';
 import { Button, Sheet } from '../../ui';
 import type { Recovery } from '../utils/recovery';
-import { ExitButton } from './ExitButton';
 
 interface RecoveryButtonProps {
   recovery: Recovery;

@@ -6,12 +6,12 @@ import { getDisplayStatus } from '../../../utils/transactions';
 import {
   CancelHoldButton,
   describeFailure,
+  ExitButton,
   explainStatus,
   QueryPlaceholder,
 } from '../../common';
 import { Screen, StatusSkeleton } from '../../ui';
 import { CompletedResult } from './CompletedResult';
-import { ExitButton } from './ExitButton';
 import { FailedResult } from './FailedResult';
 import { PaymentCompleteResult } from './PaymentCompleteResult';
 import { PendingResult } from './PendingResult';
