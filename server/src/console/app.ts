@@ -9,7 +9,6 @@ import { addAnnouncementRoutes } from './announcements/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
 import { createAuthentication, getOperatorSession } from './authentication.js';
 import { addClaimRoutes } from './claims/routes.js';
-import { addObjectionRoutes } from './kyc/objectionRoutes.js';
 import { addKycRoutes } from './kyc/routes.js';
 import { LABELS } from './labels.js';
 import { addMerchantRoutes } from './merchants/routes.js';
@@ -67,7 +66,6 @@ function createPageRouter(dependencies: Dependencies): Router {
     const { role } = getOperatorSession(request);
     response.redirect(role === 'support' ? '/claims' : '/kyc-cases');
   });
-  addObjectionRoutes(router, dependencies);
   addKycRoutes(router, dependencies);
   addTransactionRoutes(router, dependencies);
   addClaimRoutes(router, dependencies);

@@ -7,7 +7,7 @@ import {
   postSignUpCard,
 } from '../support/identityCards.js';
 import { flushOutbox } from '../support/outbox.js';
-import { generatePhone, signIn } from '../support/signIn.js';
+import { generatePhone, signIn, signUp } from '../support/signIn.js';
 import {
   createApplicant,
   createSignedInOperator,
@@ -89,6 +89,16 @@ describe('a user whose number was released', () => {
   it('signs in with the number that an operator assigns', async () => {
     await user.api.post('/auth/sign-out');
     const phone = generatePhone();
+
+    await postAction('move-phone', { phone, identityCheck });
+
+    const { api } = await signIn({ ...user, phone });
+    expect((await api.get('/me')).body.id).toBe(user.userId);
+  });
+
+  it('is moved to a number that they first tried to sign in with', async () => {
+    await user.api.post('/auth/sign-out');
+    const { phone } = await signUp();
 
     await postAction('move-phone', { phone, identityCheck });
 

@@ -62,3 +62,11 @@ it('a page offers only the actions of the role', async () => {
     'suspend',
   ]);
 });
+
+it('a page links only to the pages of the role', async () => {
+  const { userId } = await createUser();
+
+  const { text } = await clients.support.get(`/users/${userId}`);
+
+  expect(text).not.toMatch(/href="\/(kyc-cases|audit-log)/);
+});

@@ -2,11 +2,21 @@ import { randomBytes } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { generateSecret } from '../../src/crypto.js';
 import { ENCRYPTED_COLUMNS } from '../../src/db/encryptedColumns.js';
+import {
+  getAccount,
+  updateAccount,
+} from '../../src/modules/accounts/repository.js';
 import { applyPrimarySecrets } from '../../src/secretRotation.js';
 import { linkAccount, postAccountLink } from '../support/accountLinks.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { countResponses, runConcurrently } from '../support/concurrency.js';
-import { postSmsCode, requestSmsCode, WRONG_PIN } from '../support/signIn.js';
+import { runWithLockedUser } from '../support/locks.js';
+import {
+  NEW_PIN,
+  postSmsCode,
+  requestSmsCode,
+  WRONG_PIN,
+} from '../support/signIn.js';
 import { selectStoredRows } from '../support/storedRows.js';
 import { server, useTestServer } from '../support/testServer.js';
 import { createPresentCode, postCharge } from '../support/transactions.js';
@@ -85,6 +95,19 @@ describe('while the former secrets are secondary', () => {
     expect((await postSmsCode(user.phone, code)).status).toBe(200);
   });
 
+  it('replays a write that was made before', async () => {
+    function putPin() {
+      return user.api
+        .put('/me/pin')
+        .set('Idempotency-Key', 'pin-change')
+        .send({ pin: user.pin, newPin: NEW_PIN });
+    }
+    await putPin().expect(204);
+    rotateSecrets();
+
+    expect((await putPin()).status).toBe(204);
+  });
+
   it('counts one PIN fewer after it is entered', async () => {
     rotateSecrets();
     const before = await applyPrimarySecrets(server.dependencies);
@@ -103,6 +126,17 @@ describe('after the former secrets are removed', () => {
   it('pays with a re-encrypted bank token', async () => {
     rotateSecrets();
     await finishRotation();
+
+    expect((await postPayment(user, merchant)).body.status).toBe('completed');
+  });
+
+  it('pays from an account that was renamed during its re-encryption', async () => {
+    rotateSecrets();
+    await runWithLockedUser(user, async (connection) => {
+      const account = await getAccount(connection, user.accountId);
+      await finishRotation();
+      await updateAccount(connection, account, { nickname: '生活費' });
+    });
 
     expect((await postPayment(user, merchant)).body.status).toBe('completed');
   });

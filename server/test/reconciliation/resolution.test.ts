@@ -1,6 +1,9 @@
 import supertest from 'supertest';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { storeOutcome } from '../../dev/sandbox/statements.js';
 import { createSlipPayload } from '../../dev/seed/taxSlips.js';
+import { correctResult } from '../../src/modules/transactions/correction.js';
+import { DAY_MS, getJapanDayStart } from '../../src/time.js';
 import {
   createSignedInOperator,
   postForm,
@@ -16,7 +19,10 @@ import {
   postSubmission,
 } from '../support/clients.js';
 import { injectFault } from '../support/interruptions.js';
-import { listLedgerEntries } from '../support/sandbox.js';
+import { runWithLockedUser, waitUntilLockWait } from '../support/locks.js';
+import { advanceClock, listLedgerEntries } from '../support/sandbox.js';
+import { selectStoredRows } from '../support/storedRows.js';
+import { server } from '../support/testServer.js';
 import {
   getTransaction,
   listEventTypes,
@@ -26,6 +32,7 @@ import {
 } from '../support/transactions.js';
 import {
   ACCEPTED,
+  finishDay,
   listDiscrepanciesOf,
   postOutcome,
   REFUSED,
@@ -119,6 +126,94 @@ describe('a failed payment that the bank accepted', () => {
       'transactionCompleted',
     ]);
   });
+});
+
+describe('an adoption on a later day', () => {
+  it("dates the payment on the day of the bank's webhook", async () => {
+    const payment = await createContradictedFailure('bank', () =>
+      postPayment(user, merchant)
+    );
+    advanceClock(2 * DAY_MS);
+    operator = await createSignedInOperator();
+
+    await postAction(payment, 'adopt');
+
+    const { completedAt } = await getTransaction(user, payment.id);
+    expect(new Date(completedAt) - new Date(payment.createdAt)).toBeLessThan(
+      DAY_MS
+    );
+  });
+
+  it("dates the payment on the day of the bank's statement", async () => {
+    await injectFault(user, 'unavailable');
+    const { body: payment } = await postPayment(user, merchant);
+    advanceClock(DAY_MS);
+    const expectedTime = getJapanDayStart(server.sandbox.clock.now());
+    storeOutcome(
+      server.sandbox,
+      { type: 'debit', reference: payment.id, amountYen: payment.amountYen },
+      ACCEPTED
+    );
+    await finishDay();
+    operator = await createSignedInOperator();
+
+    await postAction(payment, 'adopt');
+
+    expect((await getTransaction(user, payment.id)).completedAt).toBe(
+      expectedTime.toISOString()
+    );
+  });
+});
+
+describe('an adoption for a failed transfer', () => {
+  let transfer;
+
+  beforeEach(async () => {
+    transfer = await createContradictedFailure('transfer', () =>
+      sendTransfer(user)
+    );
+  });
+
+  it('stores a return that the network reported later', async () => {
+    await postOutcome('transfer', transfer, {
+      ...ACCEPTED,
+      status: 'returned',
+    });
+    await postOutcome('transfer', transfer, ACCEPTED);
+
+    await postAction(transfer, 'adopt');
+
+    expect((await getTransaction(user, transfer.id)).status).toBe('returned');
+  });
+
+  it('saves no payee for a deleted user', async () => {
+    await user.api.post('/me/deletion').send({ pin: user.pin }).expect(204);
+
+    await postAction(transfer, 'adopt');
+
+    expect(
+      await selectStoredRows(
+        'SELECT id FROM payees WHERE user_id = ?',
+        user.userId
+      )
+    ).toEqual([]);
+  });
+});
+
+it('refuses a refund that waited for the lock while its payment was corrected to failed', async () => {
+  const { body: payment } = await postPayment(user, merchant);
+  let responsePromise;
+
+  await runWithLockedUser(user, async (connection, lockedUser) => {
+    responsePromise = Promise.resolve(postRefund(merchant, payment));
+    await waitUntilLockWait();
+    await correctResult(server.dependencies, connection, lockedUser, {
+      transactionId: payment.id,
+      outcome: REFUSED,
+    });
+  });
+
+  expect((await responsePromise).body.code).toBe('PAYMENT_NOT_REFUNDABLE');
 });
 
 describe('an adoption for a tax payment', () => {

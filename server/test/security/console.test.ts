@@ -1,4 +1,5 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { insertObjection } from '../../src/modules/disputes/objectionRepository.js';
 import {
   createSignedInOperator,
   postForm,
@@ -6,7 +7,9 @@ import {
 import { useConsoleServer } from '../console/support/consoleServer.js';
 import { createUser } from '../support/clients.js';
 import { rejectKycCase } from '../support/kyc.js';
+import { runWithLockedUser, waitUntilLockWait } from '../support/locks.js';
 import { selectStoredRows } from '../support/storedRows.js';
+import { server } from '../support/testServer.js';
 import { requestPinReset } from './pinResets.js';
 
 useConsoleServer();
@@ -74,7 +77,11 @@ describe('an objection to a PIN reset', () => {
       user.userId
     );
     const { text } = await client.get(`/kyc-cases/${id}`).expect(200);
-    return { text, approvalPath: /action="(.+?\/approve.*?)"/.exec(text)[1] };
+    return {
+      id,
+      text,
+      approvalPath: /action="(.+?\/approve.*?)"/.exec(text)[1],
+    };
   }
 
   async function getResetStatus() {
@@ -100,6 +107,20 @@ describe('an objection to a PIN reset', () => {
     await postObjection();
 
     await postForm(client, approvalPath);
+
+    expect(await getResetStatus()).toBe('objected');
+  });
+
+  it("stops an approval that is waiting for the user's lock", async () => {
+    const { id, approvalPath } = await openPendingCase();
+    let responsePromise;
+
+    await runWithLockedUser(user, async (connection) => {
+      responsePromise = postForm(client, approvalPath);
+      await waitUntilLockWait();
+      await insertObjection(connection, id, server.sandbox.clock.now());
+    });
+    await responsePromise;
 
     expect(await getResetStatus()).toBe('objected');
   });

@@ -1,11 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { approveHold } from '../../src/modules/transactions/holdService.js';
+import {
+  restoreUser,
+  suspendUser,
+} from '../../src/modules/userLifecycle/administrationService.js';
 import { DAY_MS, getJapanDayStart, HOUR_MS } from '../../src/time.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { countResponses, runConcurrently } from '../support/concurrency.js';
 import { listDeliveredTexts } from '../support/outbox.js';
 import { advanceClock, postSandbox } from '../support/sandbox.js';
-import { WRONG_PIN } from '../support/signIn.js';
+import { signIn, WRONG_PIN } from '../support/signIn.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
   createHeldTransfer,
@@ -127,6 +131,14 @@ describe('a payment limit of 3,000 yen', () => {
       expect((await listDeliveredTexts(user.phone)).join()).toContain(
         '24時間後'
       );
+    });
+
+    it('cancels the change when support suspends the user', async () => {
+      await suspendUser(server.dependencies, user.userId);
+      await restoreUser(server.dependencies, user.userId);
+      user = await signIn(user);
+
+      expect((await getLimits()).scheduledChanges).toEqual([]);
     });
 
     it('cancels the change when it is lowered', async () => {

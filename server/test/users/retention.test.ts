@@ -6,6 +6,7 @@ import { DAY_MS } from '../../src/time.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { flushOutbox } from '../support/outbox.js';
 import { advanceClock } from '../support/sandbox.js';
+import { NEW_PIN } from '../support/signIn.js';
 import { selectStoredRows } from '../support/storedRows.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
@@ -77,6 +78,17 @@ describe("a former user's records", () => {
         ...transactionIds,
       ])
     ).toEqual([]);
+  });
+
+  it('include no former PIN', async () => {
+    const user = await createUser();
+    await user.api.put('/me/pin').send({ pin: user.pin, newPin: NEW_PIN });
+
+    await deleteAccount({ ...user, pin: NEW_PIN });
+
+    expect(await listTablesContaining([user.userId])).not.toContain(
+      'former_credentials'
+    );
   });
 
   it('are kept for six years', async () => {

@@ -1,17 +1,14 @@
-import type { Request, Response, Router } from 'express';
+import type { Router } from 'express';
 import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
-import { createNotFoundError } from '../../errors.js';
+import { listRelatedObjections } from '../../modules/disputes/objectionRepository.js';
+import { approveCaseUnlessObjected } from '../../modules/disputes/objectionService.js';
 import {
   findApprovedIdentity,
-  findKycCase,
   listPendingKycCases,
   type KycCase,
 } from '../../modules/kyc/repository.js';
-import {
-  decideKycCase,
-  type KycDecision,
-} from '../../modules/kyc/reviewService.js';
+import { decideKycCase, getKycCase } from '../../modules/kyc/reviewService.js';
 import { getUser } from '../../modules/users/repository.js';
 import { getText, toFieldErrors } from '../../sites/input.js';
 import { renderPage } from '../../sites/rendering.js';
@@ -36,10 +33,7 @@ async function loadCaseData(
   { pool }: Dependencies,
   caseId: string
 ): Promise<object> {
-  const kycCase = await findKycCase(pool, caseId);
-  if (!kycCase) {
-    throw createNotFoundError('Identity case', caseId);
-  }
+  const kycCase = await getKycCase(pool, caseId);
   const identity = await findApprovedIdentity(pool, kycCase.userId);
   return {
     kycCase: await attachImages(pool, kycCase),
@@ -49,6 +43,7 @@ async function loadCaseData(
         ? await attachImages(pool, identity)
         : undefined,
     declaration: await loadDeclarationData(pool, kycCase.userId),
+    objections: await listRelatedObjections(pool, caseId),
     guidance: REVIEW_GUIDANCE[kycCase.purpose],
     rejectReasons: REJECT_REASONS,
     reason: '',
@@ -58,30 +53,6 @@ async function loadCaseData(
 
 export function addKycRoutes(router: Router, dependencies: Dependencies): void {
   const { pool } = dependencies;
-
-  async function submitDecision(
-    request: Request<{ id: string }>,
-    response: Response,
-    decision: KycDecision
-  ): Promise<void> {
-    const { id } = request.params;
-    const isApproval = decision.status === 'approved';
-    const isDecided = await runAuditedAction(dependencies, getActor(request), {
-      action: isApproval ? 'approveKycCase' : 'rejectKycCase',
-      targetId: id,
-      detail: isApproval ? undefined : decision.reason,
-      execute: () => decideKycCase(dependencies, id, decision),
-    });
-    if (isDecided) {
-      redirectWithFlash(
-        response,
-        '/kyc-cases',
-        isApproval ? 'kycApproved' : 'kycRejected'
-      );
-    } else {
-      redirectWithFlash(response, `/kyc-cases/${id}`, 'unchanged');
-    }
-  }
 
   router.get('/kyc-cases', async (_request, response) => {
     renderPage(response, 'kycQueue', {
@@ -99,18 +70,48 @@ export function addKycRoutes(router: Router, dependencies: Dependencies): void {
 
   addKycImageRoutes(router, dependencies);
 
-  router.post('/kyc-cases/:id/approve', (request, response) =>
-    submitDecision(request, response, { status: 'approved' })
-  );
+  router.post('/kyc-cases/:id/approve', async (request, response) => {
+    const { id } = request.params;
+    const objectionCount = Number(getText(request.query, 'objectionCount'));
+    const result = await runAuditedAction(dependencies, getActor(request), {
+      action: 'approveKycCase',
+      targetId: id,
+      execute: () =>
+        approveCaseUnlessObjected(dependencies, id, objectionCount),
+      isRefused: (result) => result === 'objected',
+    });
+    if (result === 'approved') {
+      redirectWithFlash(response, '/kyc-cases', 'kycApproved');
+    } else {
+      const flashType = result ? 'objectionArrived' : 'unchanged';
+      redirectWithFlash(response, `/kyc-cases/${id}`, flashType);
+    }
+  });
 
   router.post('/kyc-cases/:id/reject', async (request, response) => {
+    const { id } = request.params;
     const reason = getText(request.body, 'reason');
     try {
-      await submitDecision(request, response, { status: 'rejected', reason });
+      const isRejected = await runAuditedAction(
+        dependencies,
+        getActor(request),
+        {
+          action: 'rejectKycCase',
+          targetId: id,
+          detail: reason,
+          execute: () =>
+            decideKycCase(dependencies, id, { status: 'rejected', reason }),
+        }
+      );
+      if (isRejected) {
+        redirectWithFlash(response, '/kyc-cases', 'kycRejected');
+      } else {
+        redirectWithFlash(response, `/kyc-cases/${id}`, 'unchanged');
+      }
     } catch (error) {
       const fieldErrors = toFieldErrors(error);
       renderPage(response.status(400), 'kycCase', {
-        ...(await loadCaseData(dependencies, request.params.id)),
+        ...(await loadCaseData(dependencies, id)),
         reason,
         fieldErrors,
       });

@@ -82,7 +82,7 @@ export function addReconciliationRoutes(
   router.get('/discrepancies/:id', async (request, response) => {
     await renderDiscrepancy(
       response,
-      await getDiscrepancy(dependencies, request.params.id)
+      await getDiscrepancy(pool, request.params.id)
     );
   });
 
@@ -94,7 +94,7 @@ export function addReconciliationRoutes(
     failureFlash,
   } of DISCREPANCY_ACTIONS) {
     router.post(path, async (request, response) => {
-      const discrepancy = await getDiscrepancy(dependencies, request.params.id);
+      const discrepancy = await getDiscrepancy(pool, request.params.id);
       const note = getText(request.body, 'note');
       try {
         const isClosed = await runAuditedAction(

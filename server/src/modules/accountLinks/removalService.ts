@@ -3,9 +3,10 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { getUserAccount } from '../accounts/access.js';
 import {
+  type Account,
   listAccounts,
   updateAccount,
-  type Account,
+  updateBankToken,
 } from '../accounts/repository.js';
 import { attemptDeregistrations } from '../aliases/registrationService.js';
 import { listAliases } from '../aliases/repository.js';
@@ -30,8 +31,8 @@ export async function unlinkAccount(
   await updateAccount(connection, account, {
     status: 'removed',
     isDefault: false,
-    encryptedBankToken: null,
   });
+  await updateBankToken(connection, account.id, null);
 }
 
 /** Has no effect once the link has completed or failed. */

@@ -5,10 +5,11 @@ import { createNotFoundError } from '../../errors.js';
 import { toZenginKana } from '../../text/kana.js';
 import type { GatewaySchemas } from '../../types/gateway.js';
 import {
+  type Account,
   getAccount,
   listAccounts,
   updateAccount,
-  type Account,
+  updateBankToken,
 } from '../accounts/repository.js';
 import { recordActivity } from '../activities/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';
@@ -112,9 +113,13 @@ async function applyConsent(
     isDefault:
       account.isDefault || !accounts.some(({ isDefault }) => isDefault),
     paymentLimitYen: consent.paymentLimitYen,
-    encryptedBankToken: encryptData(config, consent.bankToken),
     linkedAt: now,
   });
+  await updateBankToken(
+    connection,
+    account.id,
+    encryptData(config, consent.bankToken)
+  );
   await updateLinkStatus(connection, link.id, 'linked');
   await renewRegistrations(connection, link, now);
   await recordActivity(

@@ -22,7 +22,6 @@ type MutableField =
   | 'sortOrder'
   | 'status'
   | 'paymentLimitYen'
-  | 'encryptedBankToken'
   | 'linkedAt';
 
 const SELECT_ACCOUNT = `
@@ -78,7 +77,8 @@ export function listAccounts(
 /** Inserts the account with the status `linking`. */
 export async function insertAccount(
   connection: Connection,
-  account: Omit<Account, MutableField> & Pick<Account, 'sortOrder'>
+  account: Omit<Account, MutableField | 'encryptedBankToken'> &
+    Pick<Account, 'sortOrder'>
 ): Promise<void> {
   await executeStatement(
     connection,
@@ -124,6 +124,19 @@ export async function updateFingerprint(
   );
 }
 
+/** `updateAccount` leaves the token out, because it could write back a value that a rotation has re-encrypted. */
+export async function updateBankToken(
+  connection: Connection,
+  accountId: string,
+  encryptedBankToken: Buffer | null
+): Promise<void> {
+  await executeStatement(
+    connection,
+    'UPDATE linked_accounts SET encrypted_bank_token = ? WHERE id = ?',
+    [encryptedBankToken, accountId]
+  );
+}
+
 /** Writes every mutable column, so `currentAccount` must have been read under the user lock. */
 export async function updateAccount(
   connection: Connection,
@@ -134,8 +147,7 @@ export async function updateAccount(
   await executeStatement(
     connection,
     `UPDATE linked_accounts
-     SET nickname = ?, is_default = ?, sort_order = ?, status = ?, payment_limit_yen = ?,
-       encrypted_bank_token = ?, linked_at = ?
+     SET nickname = ?, is_default = ?, sort_order = ?, status = ?, payment_limit_yen = ?, linked_at = ?
      WHERE id = ?`,
     [
       account.nickname,
@@ -143,7 +155,6 @@ export async function updateAccount(
       account.sortOrder,
       account.status,
       account.paymentLimitYen,
-      account.encryptedBankToken,
       account.linkedAt,
       account.id,
     ]

@@ -4,12 +4,11 @@ import express, {
   type RequestHandler,
   type Response,
 } from 'express';
-import type { Config } from '../../config.js';
 import { computeHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { findBearerToken } from '../../http/operation.js';
 import { MAX_BODY_BYTES } from '../../http/requestValidator.js';
-import type { RequestIdentity } from './repository.js';
+import { hasRequest, type RequestIdentity } from './repository.js';
 import { finishRequest, startRequest, type StoredResponse } from './service.js';
 
 /** These calls revoke their own token, so their repeat could not pass authentication. */
@@ -30,8 +29,8 @@ function declaresIdempotencyKey({ openapi }: ValidatedRequest): boolean {
   return parameters.some(({ $ref }) => $ref?.includes('/IdempotencyKey'));
 }
 
-function identifyRequest(
-  { HMAC_KEY }: Config,
+function computeIdentity(
+  hmacKey: string,
   request: Request,
   key: string
 ): RequestIdentity {
@@ -42,16 +41,31 @@ function identifyRequest(
     request.body,
     files.map(({ fieldname, buffer }) => [
       fieldname,
-      computeHmac(HMAC_KEY, buffer),
+      computeHmac(hmacKey, buffer),
     ]),
   ]);
   return {
     keyHash: computeHmac(
-      HMAC_KEY,
+      hmacKey,
       JSON.stringify([findBearerToken(request), key])
     ),
-    requestHash: computeHmac(HMAC_KEY, key + content),
+    requestHash: computeHmac(hmacKey, key + content),
   };
+}
+
+/** A request that was stored under the secondary HMAC key keeps that identity. */
+async function identifyRequest(
+  { pool, config }: Dependencies,
+  request: Request,
+  key: string
+): Promise<RequestIdentity> {
+  if (config.HMAC_KEY_SECONDARY) {
+    const identity = computeIdentity(config.HMAC_KEY_SECONDARY, request, key);
+    if (await hasRequest(pool, identity)) {
+      return identity;
+    }
+  }
+  return computeIdentity(config.HMAC_KEY, request, key);
 }
 
 /** Sends the response only after `callback` has settled, so that a repeat never overtakes it. */
@@ -80,7 +94,7 @@ function createReplayHandler(dependencies: Dependencies): RequestHandler {
       next();
       return;
     }
-    const identity = identifyRequest(dependencies.config, request, key);
+    const identity = await identifyRequest(dependencies, request, key);
     const firstResponse = await startRequest(dependencies, identity);
     if (firstResponse) {
       response.status(firstResponse.status).json(firstResponse.body);

@@ -10,6 +10,18 @@ export interface RequestIdentity {
   requestHash: string;
 }
 
+export async function hasRequest(
+  database: Queryable,
+  { keyHash }: RequestIdentity
+): Promise<boolean> {
+  const row = await selectRow(
+    database,
+    'SELECT key_hash FROM idempotent_requests WHERE key_hash = ?',
+    [keyHash]
+  );
+  return row !== undefined;
+}
+
 /** Frees the key if it has expired, or belongs to a different request. */
 export async function deleteSupersededRequest(
   database: Queryable,

@@ -1,4 +1,4 @@
-import type { Connection } from '../../db/queries.js';
+import type { Connection, Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { parseRequiredText } from '../../text/freeText.js';
@@ -58,6 +58,30 @@ async function applyDecision(
 }
 
 /** Returns false if the case was no longer pending. */
+export async function storeKycDecision(
+  connection: Connection,
+  lockedUser: User,
+  decidedCase: DecidedCase
+): Promise<boolean> {
+  const isDecided = await updateKycDecision(connection, decidedCase);
+  if (isDecided) {
+    await applyDecision(connection, lockedUser, decidedCase);
+  }
+  return isDecided;
+}
+
+export async function getKycCase(
+  database: Queryable,
+  caseId: string
+): Promise<KycCase> {
+  const kycCase = await findKycCase(database, caseId);
+  if (!kycCase) {
+    throw createNotFoundError('Identity case', caseId);
+  }
+  return kycCase;
+}
+
+/** Returns false if the case was no longer pending. */
 export async function decideKycCase(
   dependencies: Dependencies,
   caseId: string,
@@ -68,22 +92,14 @@ export async function decideKycCase(
     status === 'rejected'
       ? parseRequiredText(decision.reason, 'reason', MAX_REASON_LENGTH)
       : null;
-  const kycCase = await findKycCase(dependencies.pool, caseId);
-  if (!kycCase) {
-    throw createNotFoundError('Identity case', caseId);
-  }
+  const kycCase = await getKycCase(dependencies.pool, caseId);
 
-  return runWithUserLock(
-    dependencies,
-    kycCase.userId,
-    async (connection, user) => {
-      const decidedAt = dependencies.clock.now();
-      const decidedCase = { ...kycCase, status, rejectReason, decidedAt };
-      const isDecided = await updateKycDecision(connection, decidedCase);
-      if (isDecided) {
-        await applyDecision(connection, user, decidedCase);
-      }
-      return isDecided;
-    }
+  return runWithUserLock(dependencies, kycCase.userId, (connection, user) =>
+    storeKycDecision(connection, user, {
+      ...kycCase,
+      status,
+      rejectReason,
+      decidedAt: dependencies.clock.now(),
+    })
   );
 }

@@ -91,16 +91,7 @@ export const refundHandler: TransactionHandler<RefundDetails> = {
     });
   },
 
-  async applyCorrection(connection, refund) {
-    const { id, status } = await getTransaction(
-      connection,
-      refund.details.paymentId
-    );
-    if (status === 'failed') {
-      throw new ApiError('PAYMENT_NOT_REFUNDABLE', `Payment ${id} has failed`);
-    }
-    await assertRefundFits(connection, refund);
-  },
+  applyCorrection: assertRefundFits,
 
   async handleResult(connection, refund) {
     const { paymentId } = refund.details;

@@ -7,6 +7,7 @@ import {
   type MerchantCaller,
   type SubmissionResult,
 } from '../transactions/pipeline.js';
+import { getTransaction } from '../transactions/repository.js';
 import type { MerchantPayment } from './merchantPaymentRepository.js';
 import {
   getMerchantPayment,
@@ -27,6 +28,18 @@ function createExcessError(refundableYen: number): ApiError {
   );
 }
 
+function assertPaymentSucceeded({
+  id,
+  status,
+}: Pick<Transaction, 'id' | 'status'>): void {
+  if (status === 'pending' || status === 'failed') {
+    throw new ApiError(
+      'PAYMENT_NOT_REFUNDABLE',
+      `Payment ${id} has the status "${status}"`
+    );
+  }
+}
+
 /** A pending refund holds its amount until it fails. */
 export function getRefundableYen({
   status,
@@ -44,9 +57,11 @@ export async function assertRefundFits(
   connection: Connection,
   refund: Transaction<RefundDetails>
 ): Promise<void> {
+  const { paymentId } = refund.details;
+  assertPaymentSucceeded(await getTransaction(connection, paymentId));
   const { paidYen, reservedYen, refundCount } = await getRefundTotals(
     connection,
-    refund.details.paymentId
+    paymentId
   );
   if (reservedYen > paidYen) {
     throw createExcessError(paidYen - (reservedYen - refund.amountYen));
@@ -77,12 +92,7 @@ export function submitRefund(
         merchantId,
         paymentId
       );
-      if (payment.status === 'pending' || payment.status === 'failed') {
-        throw new ApiError(
-          'PAYMENT_NOT_REFUNDABLE',
-          `Payment ${paymentId} has the status "${payment.status}"`
-        );
-      }
+      assertPaymentSucceeded(payment);
       const refundableYen = getRefundableYen(payment);
       if (refundableYen === 0) {
         throw createExcessError(refundableYen);

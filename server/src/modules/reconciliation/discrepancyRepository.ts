@@ -3,7 +3,6 @@ import type { PageRequest } from '../../db/paging.js';
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
-  insertUnlessDuplicate,
   selectRow,
   selectRows,
   type Queryable,
@@ -63,16 +62,19 @@ export function listDiscrepancies(
   );
 }
 
-/** Has no effect if the reference already has a discrepancy of this kind. */
-export async function insertDiscrepancy(
+/** A reference has one discrepancy of each kind. While it is open, a return replaces its outcome. */
+export async function upsertDiscrepancy(
   database: Queryable,
   discrepancy: Finding & Pick<Discrepancy, 'id' | 'createdAt'>
 ): Promise<void> {
-  await insertUnlessDuplicate(
+  await executeStatement(
     database,
     `INSERT INTO discrepancies (id, network, reference, kind, network_amount_yen, network_outcome,
        statement_date, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?) AS new
+     ON DUPLICATE KEY UPDATE network_outcome = IF(
+       discrepancies.status = 'open' AND new.network_outcome->>'$.status' = 'returned',
+       new.network_outcome, discrepancies.network_outcome)`,
     [
       discrepancy.id,
       discrepancy.network,

@@ -1,15 +1,18 @@
 import { generateId } from '../../crypto.js';
+import type { Queryable } from '../../db/queries.js';
 import { catchRefusal } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
 import { parseRequiredText } from '../../text/freeText.js';
+import { getJapanDayRange } from '../../time.js';
+import type { Transaction } from '../../types/transaction.js';
 import { correctResult } from '../transactions/correction.js';
 import { getTransaction } from '../transactions/repository.js';
 import { runWithUserLock } from '../users/service.js';
 import {
   closeDiscrepancy,
   findDiscrepancy,
-  insertDiscrepancy,
+  upsertDiscrepancy,
   type Discrepancy,
   type Finding,
 } from './discrepancyRepository.js';
@@ -20,7 +23,7 @@ export function recordDiscrepancy(
   { pool, clock }: Dependencies,
   finding: Finding
 ): Promise<void> {
-  return insertDiscrepancy(pool, {
+  return upsertDiscrepancy(pool, {
     ...finding,
     id: generateId(),
     createdAt: clock.now(),
@@ -28,10 +31,10 @@ export function recordDiscrepancy(
 }
 
 export async function getDiscrepancy(
-  { pool }: Dependencies,
+  database: Queryable,
   discrepancyId: string
 ): Promise<Discrepancy> {
-  const discrepancy = await findDiscrepancy(pool, discrepancyId);
+  const discrepancy = await findDiscrepancy(database, discrepancyId);
   if (!discrepancy) {
     throw createNotFoundError('Discrepancy', discrepancyId);
   }
@@ -58,6 +61,18 @@ export async function resolveDiscrepancy(
   });
 }
 
+/** Approximates when the network moved the money: at its webhook, or on its statement's day. */
+function estimateOutcomeTime(
+  { statementDate, createdAt: reportedAt }: Discrepancy,
+  { createdAt }: Transaction
+): Date {
+  if (!statementDate) {
+    return reportedAt;
+  }
+  const { start } = getJapanDayRange(statementDate);
+  return createdAt > start ? createdAt : start;
+}
+
 /**
  * Gives the transaction the network's outcome, and sends nothing. Returns false, and changes
  * nothing, if the discrepancy is closed or the outcome conflicts with another transaction.
@@ -67,15 +82,15 @@ export async function adoptNetworkOutcome(
   discrepancy: Discrepancy,
   typedNote: string
 ): Promise<boolean> {
-  const { id, reference, networkOutcome } = discrepancy;
+  const { id, reference } = discrepancy;
   const note = parseRequiredText(typedNote, 'note', MAX_NOTE_LENGTH);
   if (!isAdoptable(discrepancy)) {
     return false;
   }
-  const { userId } = await getTransaction(dependencies.pool, reference);
+  const transaction = await getTransaction(dependencies.pool, reference);
   const result = await runWithUserLock(
     dependencies,
-    userId,
+    transaction.userId,
     (connection, user) =>
       catchRefusal(connection, async () => {
         const resolvedAt = dependencies.clock.now();
@@ -86,9 +101,12 @@ export async function adoptNetworkOutcome(
           resolvedAt,
         });
         if (isClosed) {
+          // A return may have replaced the outcome since `discrepancy` was read.
+          const { networkOutcome } = await getDiscrepancy(connection, id);
           await correctResult(dependencies, connection, user, {
             transactionId: reference,
             outcome: networkOutcome,
+            outcomeTime: estimateOutcomeTime(discrepancy, transaction),
           });
         }
         return isClosed;

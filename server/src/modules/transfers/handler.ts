@@ -92,6 +92,7 @@ export const transferHandler: TransactionHandler<TransferDetails> = {
     }
     if (
       status === 'completed' &&
+      user.status !== 'deleted' &&
       (await isReusable(connection, destination, now))
     ) {
       await savePayee(connection, {

@@ -1,12 +1,11 @@
 import type { Dependencies } from '../../dependencies.js';
 import { parsePhone } from '../../text/phone.js';
 import type { User } from '../../types/user.js';
-import { cancelPendingCases } from '../kyc/repository.js';
 import { hasPendingTransactions } from '../transactions/repository.js';
 import { updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
 import { removeUser } from './deletionService.js';
-import { revokeAccess } from './deviceAccess.js';
+import { blockAccess } from './deviceAccess.js';
 import { assignPhone, detachPhone } from './phoneService.js';
 
 /** Signs the user out, and blocks sign-in and payments. Returns false unless the user was active. */
@@ -21,10 +20,7 @@ export function suspendUser(
     const suspendedUser = await updateUser(connection, user, {
       status: 'suspended',
     });
-    await revokeAccess(dependencies, connection, suspendedUser, {
-      reason: 'suspended',
-    });
-    await cancelPendingCases(connection, userId, 'profileChange');
+    await blockAccess(dependencies, connection, suspendedUser, 'suspended');
     return true;
   });
 }

@@ -5,6 +5,7 @@ import type { User } from '../../types/user.js';
 import { unlinkAccount } from '../accountLinks/removalService.js';
 import { listAccounts } from '../accounts/repository.js';
 import { runWithCredential } from '../auth/credentialService.js';
+import { deleteFormerCredentials } from '../auth/formerCredentialRepository.js';
 import type { RevokeReason, Session } from '../auth/sessionRepository.js';
 import { retainKycCases } from '../kyc/repository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
@@ -33,6 +34,7 @@ export async function closeUserRecord(
     deletedAt: now,
     pinHash: null,
   });
+  await deleteFormerCredentials(connection, user.id);
   await deleteUserSavedSlips(connection, user.id);
   await eraseMemos(connection, user.id);
   await retainKycCases(connection, user.id, getRetentionEnd(now));

@@ -7,6 +7,7 @@ import {
   type Session,
 } from '../auth/sessionRepository.js';
 import { activateSession } from '../auth/sessionService.js';
+import { cancelScheduledRaises } from '../dailyLimits/repository.js';
 import { insertEvent } from '../events/repository.js';
 import { cancelPendingCases } from '../kyc/repository.js';
 import { cancelUserPresentCodes } from '../presentCodes/repository.js';
@@ -53,6 +54,19 @@ export async function revokeAccess(
   await revokeSessions(connection, lockedUser.id, reason, exceptSessionId);
   await cancelPendingCases(connection, lockedUser.id, 'pinReset');
   return deactivateDevice(dependencies, connection, lockedUser);
+}
+
+/** Revokes all access, and cancels the changes that a thief may have requested. */
+export async function blockAccess(
+  dependencies: Dependencies,
+  connection: Connection,
+  lockedUser: User,
+  reason: 'frozen' | 'suspended'
+): Promise<void> {
+  const userId = lockedUser.id;
+  await revokeAccess(dependencies, connection, lockedUser, { reason });
+  await cancelScheduledRaises(connection, userId, dependencies.clock.now());
+  await cancelPendingCases(connection, userId, 'profileChange');
 }
 
 /** Makes `session` the user's only one. */

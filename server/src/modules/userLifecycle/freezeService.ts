@@ -15,13 +15,12 @@ import {
 import { hashNewPin, verifyPinHash } from '../auth/pinHash.js';
 import type { Session } from '../auth/sessionRepository.js';
 import { runWithSessionUser } from '../auth/sessionService.js';
-import { cancelScheduledRaises } from '../dailyLimits/repository.js';
-import { cancelPendingCases, findLatestCase } from '../kyc/repository.js';
+import { findLatestCase } from '../kyc/repository.js';
 import { cancelUserRequests } from '../paymentRequests/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { getUser, updateUser } from '../users/repository.js';
 import { runWithUserLock } from '../users/service.js';
-import { revokeAccess } from './deviceAccess.js';
+import { blockAccess } from './deviceAccess.js';
 
 type FreezeInput = Schemas['FreezeInput'];
 
@@ -44,9 +43,7 @@ async function freezeUser(
   }
   const now = dependencies.clock.now();
   const user = await updateUser(connection, lockedUser, { frozenAt: now });
-  await revokeAccess(dependencies, connection, user, { reason: 'frozen' });
-  await cancelScheduledRaises(connection, user.id, now);
-  await cancelPendingCases(connection, user.id, 'profileChange');
+  await blockAccess(dependencies, connection, user, 'frozen');
   await cancelUserRequests(connection, user.id);
   await recordActivity(connection, user.id, { type: 'frozen' }, now);
   await enqueueSms(connection, user, 'frozen', now);
@@ -71,7 +68,6 @@ function parseFreezeInput(input: FreezeInput, now: Date): FreezeInput {
   return { phone, birthDate, pin };
 }
 
-/** A deleted user has no PIN, and their former ones do not count. */
 async function listAcceptedPinHashes(
   database: Queryable,
   { id, pinHash }: User,

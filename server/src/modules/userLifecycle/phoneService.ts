@@ -60,6 +60,27 @@ export async function detachPhone(
   return phoneAliases;
 }
 
+/**
+ * People try to sign in with a new number first, which leaves a record without accounts or
+ * transactions. Closes such a record, and throws if any other user has `phone`.
+ */
+async function freePhone(
+  dependencies: Dependencies,
+  connection: Connection,
+  phone: string
+): Promise<void> {
+  const holder = await lockUserBySignInPhone(connection, phone);
+  if (!holder) {
+    return;
+  }
+  if (holder.status !== 'active' || holder.kycStatus === 'approved') {
+    throw new ApiError('PHONE_IN_USE', 'phone belongs to another user', {
+      field: 'phone',
+    });
+  }
+  await closeUserRecord(dependencies, connection, holder, 'replaced');
+}
+
 /** Moves the user, and their phone alias, to `phone`. */
 export async function assignPhone(
   dependencies: Dependencies,
@@ -67,11 +88,7 @@ export async function assignPhone(
   lockedUser: User,
   phone: string
 ): Promise<User> {
-  if (await lockUserBySignInPhone(connection, phone)) {
-    throw new ApiError('PHONE_IN_USE', 'phone belongs to another user', {
-      field: 'phone',
-    });
-  }
+  await freePhone(dependencies, connection, phone);
   const now = dependencies.clock.now();
   await enqueueSms(connection, lockedUser, 'phoneChanged', now);
   await recordActivity(
@@ -91,18 +108,6 @@ export async function assignPhone(
     }
   }
   return updateUser(connection, lockedUser, { phone, isPhoneVerified: true });
-}
-
-/** People try to sign in with a new number first, which leaves a record without accounts or transactions. */
-async function closeUnapprovedRecord(
-  dependencies: Dependencies,
-  connection: Connection,
-  phone: string
-): Promise<void> {
-  const holder = await lockUserBySignInPhone(connection, phone);
-  if (holder?.status === 'active' && holder.kycStatus !== 'approved') {
-    await closeUserRecord(dependencies, connection, holder, 'replaced');
-  }
 }
 
 /** The response is the same whether or not another user has the number. */
@@ -152,7 +157,6 @@ export async function changePhone(
       if (refusal) {
         return refusal;
       }
-      await closeUnapprovedRecord(dependencies, connection, phone);
       await insertFormerCredentials(connection, user, now);
       return assignPhone(dependencies, connection, user, phone);
     }
