@@ -23,9 +23,7 @@ export function waitUntilLockWait() {
 export function runWithLockedUser(user, callback) {
   return runInTransaction(
     server.sandbox.dependencies.pool,
-    async (connection) => {
-      await lockUser(connection, user.userId);
-      return callback();
-    }
+    async (connection) =>
+      callback(connection, await lockUser(connection, user.userId))
   );
 }

@@ -15,12 +15,19 @@ const CAUSES = {
   refused: 'refusalAdopted',
 } as const;
 
+interface Correction {
+  transactionId: string;
+  outcome: Outcome;
+  /** When the network moved the money, which decides its day in totals and exports. */
+  outcomeTime: Date;
+}
+
 /** Replaces a final result with the opposite one, and notifies the user. A conflict throws an `ApiError`. */
 export async function correctResult(
   dependencies: Dependencies,
   connection: Connection,
   lockedUser: User,
-  { transactionId, outcome }: { transactionId: string; outcome: Outcome }
+  { transactionId, outcome, outcomeTime }: Correction
 ): Promise<void> {
   const now = dependencies.clock.now();
   const stored = await getTransaction(connection, transactionId);
@@ -30,7 +37,7 @@ export async function correctResult(
       connection,
       stored,
       CAUSES[outcome.status],
-      getResultFields(stored, outcome, now)
+      getResultFields(stored, outcome, outcomeTime)
     ));
   if (!corrected) {
     throw new ApiError(
