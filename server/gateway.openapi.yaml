@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Jikapay gateway contract
-  version: 0.1.0
+  version: 0.2.0
   description: |
     What the server requires of the bank, transfer, tax, card and SMS networks. Each network has its
     own base URL and API key, and implements the paths under its name.

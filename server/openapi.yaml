@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Jikapay API
-  version: 0.1.0
+  version: 0.2.0
   description: |
     The API of the Jikapay app and of store terminals.
 
