@@ -251,7 +251,7 @@ describe('linking a removed account again', () => {
     await pool.query(reverseFingerprint, [removedId]);
 
     await pool.query(
-      readFileSync('migrations/011.do.relinked-accounts.sql', 'utf8')
+      readFileSync('migrations/010.do.relinked-accounts.sql', 'utf8')
     );
 
     expect(accountId).not.toBe(removedId);
