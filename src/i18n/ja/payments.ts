@@ -8,7 +8,7 @@ export const payments = {
   scanToPay: 'スキャンして支払う',
   sound: 'お支払いの音',
   showToStaff: '完了画面をお店に見せる',
-  payAnotherWay: 'このお店では、ほかの方法でお支払いください。',
+  payAnotherWay: 'ほかの方法でお支払いください。',
   linkOtherAccount: '別の口座を登録する',
   openAccounts: '口座を確認する',
   outageTitle: '銀行側の都合で\nお取引できません',
