@@ -13,3 +13,12 @@ ALTER TABLE tax_payments
 UPDATE tax_payments
 SET reserved_bill_key = CONCAT_WS('-', LEFT(municipality_code, 5), payment_number, SUBSTRING(qr_payload, 61, 3), fiscal_year)
 WHERE reserved_slip_key IS NOT NULL;
+
+-- Expires each hold that overlaps a submitted payment or an earlier hold, so that no approval pays a bill twice.
+UPDATE transactions AS hold
+JOIN tax_payments AS held_slip ON held_slip.transaction_id = hold.id
+JOIN tax_payments AS other_slip ON other_slip.reserved_bill_key = held_slip.reserved_bill_key
+  AND (other_slip.period = held_slip.period OR '00' IN (other_slip.period, held_slip.period))
+JOIN transactions AS other ON other.id = other_slip.transaction_id
+SET hold.review_expires_at = hold.created_at
+WHERE hold.is_under_review AND (NOT other.is_under_review OR other.id < hold.id);

@@ -294,6 +294,14 @@ describe('an adoption for a refunded payment', () => {
     });
   });
 
+  it('notifies the user of a refund that the bank refused', async () => {
+    await postOutcome('bank', payment.refunds[0], REFUSED);
+
+    await postAction(payment.refunds[0], 'adopt');
+
+    expect((await listEventTypes(user)).at(-1)).toBe('refundReversed');
+  });
+
   it('leaves the discrepancy open if the bank refused the payment itself', async () => {
     await postOutcome('bank', payment, REFUSED);
 

@@ -9,29 +9,37 @@ import { migrateDatabase } from '../../src/db/migrations.js';
 import { parseSlipCode } from '../../src/modules/tax/elqr.js';
 import { assertSlipUnreserved } from '../../src/modules/tax/service.js';
 
-/** The two payments of bill 1 overlap each other. */
+/** The two payments of bills 1, 5 and 6 overlap each other. */
 const STORED_PAYMENTS = [
   { paymentNumber: '1', period: '01', status: 'completed' },
   { paymentNumber: '1', period: '00', status: 'completed' },
   { paymentNumber: '2', period: '01', status: 'completed' },
   { paymentNumber: '3', period: '01', status: 'pending' },
   { paymentNumber: '4', period: '00', status: 'failed' },
+  { paymentNumber: '5', period: '00', status: 'pending', isHeld: true },
+  { paymentNumber: '5', period: '01', status: 'completed' },
+  { paymentNumber: '6', period: '01', status: 'pending', isHeld: true },
+  { paymentNumber: '6', period: '00', status: 'pending', isHeld: true },
 ];
 
 let settings;
 let pool;
 
 /** Inserts a tax payment in the schema of version 8. */
-async function insertTaxPayment({ status, ...fields }, index: number) {
+async function insertTaxPayment(
+  { status, isHeld = false, ...fields },
+  index: number
+) {
   const id = String(index);
+  const reviewExpiresAt = isHeld ? '2026-12-03' : null;
   const qrPayload = createSlipPayload(fields);
   const { paymentNumber, fiscalYear, period } = parseSlipCode(qrPayload);
   const slipKey = `14100-${paymentNumber}-246801-903-${fiscalYear}-${period}`;
   await pool.query(
     `INSERT INTO transactions (id, transaction_number, type, user_id, account_id, amount_yen,
-       status, is_under_review, created_at)
-     VALUES (?, ?, 'taxPayment', 'user', 'account', 10800, ?, FALSE, '2026-12-02')`,
-    [id, id, status]
+       status, is_under_review, review_expires_at, created_at)
+     VALUES (?, ?, 'taxPayment', 'user', 'account', 10800, ?, ?, ?, '2026-12-02')`,
+    [id, id, status, isHeld, reviewExpiresAt]
   );
   await pool.query(
     `INSERT INTO tax_payments
@@ -87,4 +95,17 @@ describe('after the migration of the tax payments of schema 8', () => {
       expect(code).toBe(expectedCode);
     }
   );
+
+  it('a hold has expired if it overlaps a submitted payment or an earlier hold', async () => {
+    const [rows] = await pool.query(
+      `SELECT RIGHT(payment_number, 1) AS paymentNumber, period
+       FROM tax_payments JOIN transactions ON id = transaction_id
+       WHERE review_expires_at <= created_at ORDER BY id`
+    );
+
+    expect(rows).toEqual([
+      { paymentNumber: '5', period: '00' },
+      { paymentNumber: '6', period: '00' },
+    ]);
+  });
 });

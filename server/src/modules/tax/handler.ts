@@ -7,7 +7,6 @@ import type { TransactionHandler } from '../../types/transactionHandler.js';
 import { getBillKey, parseSlipCode } from './elqr.js';
 import {
   insertTaxPayment,
-  listOverlappingPayments,
   lockBill,
   updateSlipReservation,
 } from './repository.js';
@@ -33,17 +32,7 @@ export const taxPaymentHandler: TransactionHandler<TaxPaymentDetails> = {
     await reserveSlip(connection, transaction);
   },
 
-  async recheckPayee({ pool, gateways }, { details: { qrPayload } }) {
-    // A hold that schema 8 stored may overlap a payment that has been submitted.
-    const slip = parseSlipCode(qrPayload);
-    const payments = await listOverlappingPayments(
-      pool,
-      getBillKey(slip),
-      slip.period
-    );
-    if (payments.some(({ isUnderReview }) => !isUnderReview)) {
-      return 'TAX_SLIP_ALREADY_PAID';
-    }
+  async recheckPayee({ gateways }, { details: { qrPayload } }) {
     const { status } = await gateways.tax.inquireSlip({ qrPayload });
     if (status === 'payable') {
       return undefined;

@@ -17,11 +17,10 @@ export function listOverlappingPayments(
   database: Queryable,
   billKey: string,
   period: string
-): Promise<Pick<Transaction, 'status' | 'isUnderReview'>[]> {
+): Promise<Pick<Transaction, 'status'>[]> {
   return selectRows(
     database,
-    `SELECT status, is_under_review AS isUnderReview
-     FROM tax_payments JOIN transactions ON transactions.id = transaction_id
+    `SELECT status FROM tax_payments JOIN transactions ON transactions.id = transaction_id
      WHERE reserved_bill_key = ? AND (period = ? OR '00' IN (period, ?))`,
     [billKey, period, period]
   );
