@@ -1835,6 +1835,7 @@ components:
             - transactionCompleted
             - transactionFailed
             - paymentRefunded
+            - refundReversed
             - transferReturned
             - transferReceived
             - kycApproved

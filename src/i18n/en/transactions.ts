@@ -118,6 +118,7 @@ export const notifications = {
     transactionCompleted: 'Transaction completed',
     transactionFailed: 'Transaction failed. No money moved',
     paymentRefunded: 'Payment refunded',
+    refundReversed: 'A refund did not go through',
     transferReturned: 'Transfer returned',
     transferReceived: 'Money received',
     kycApproved: 'Identity verified',

@@ -116,6 +116,7 @@ export const notifications = {
     transactionCompleted: 'お取引が完了しました',
     transactionFailed: 'お取引は成立しませんでした',
     paymentRefunded: '返金がありました',
+    refundReversed: '返金は成立しませんでした',
     transferReturned: '送金が口座に戻りました',
     transferReceived: '送金を受け取りました',
     kycApproved: '本人確認が完了しました',

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Outcome } from '../../types/gateway.js';
 import type { User } from '../../types/user.js';
+import { insertEvent } from '../events/repository.js';
 import { enqueueSms } from '../sms/service.js';
 import { getHandler } from './handler.js';
 import { getResultFields, publishResult } from './outcomes.js';
@@ -48,5 +49,14 @@ export async function correctResult(
   const handler = getHandler(dependencies.transactionHandlers, corrected);
   await handler.applyCorrection?.(connection, corrected);
   await publishResult(dependencies, connection, corrected, lockedUser);
+  // A failed refund has no result event, but this one was announced as completed.
+  if (corrected.details.type === 'refund' && corrected.status === 'failed') {
+    await insertEvent(connection, {
+      userId: lockedUser.id,
+      type: 'refundReversed',
+      transactionId: corrected.details.paymentId,
+      createdAt: now,
+    });
+  }
   await enqueueSms(connection, lockedUser, 'resultCorrected', now);
 }

@@ -30,6 +30,7 @@ const EVENT_STYLES: Partial<Record<UserEvent['type'], IconTileProps>> = {
   transactionCompleted: { icon: CheckIcon, color: 'success' },
   transactionFailed: { icon: XIcon, color: 'danger' },
   paymentRefunded: { icon: Undo2Icon, color: 'accent' },
+  refundReversed: { icon: Undo2Icon, color: 'danger' },
   transferReturned: { icon: Undo2Icon, color: 'accent' },
   transferReceived: { icon: ArrowDownLeftIcon, color: 'mint' },
   kycApproved: { icon: IdCardIcon, color: 'rose' },
