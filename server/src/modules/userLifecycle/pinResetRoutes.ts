@@ -8,8 +8,10 @@ import { getUpload } from '../kyc/routes.js';
 import { preparePhotoSubmission } from '../kyc/submission.js';
 import {
   completePinReset,
-  getPinReset,
   restartSignUp,
+} from './pinResetCompletionService.js';
+import {
+  getPinReset,
   submitPinReset,
   submitPinResetCard,
 } from './pinResetService.js';

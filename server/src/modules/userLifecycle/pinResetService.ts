@@ -4,16 +4,13 @@ import { ApiError } from '../../errors.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';
-import { hashUserPin } from '../auth/credentialService.js';
+import { recordActivity } from '../activities/repository.js';
 import {
   updateSessionExpiry,
   type Session,
 } from '../auth/sessionRepository.js';
-import {
-  createSession,
-  runWithSessionUser,
-  trustDevice,
-} from '../auth/sessionService.js';
+import { runWithSessionUser } from '../auth/sessionService.js';
+import { insertEvent } from '../events/repository.js';
 import { prepareCardSubmission } from '../kyc/cardService.js';
 import { isSamePerson } from '../kyc/identityMatching.js';
 import {
@@ -27,12 +24,7 @@ import {
   storeKycCase,
 } from '../kyc/service.js';
 import type { KycSubmission } from '../kyc/submission.js';
-import { getUser, updateUser } from '../users/repository.js';
-import { createUserRecord } from '../users/service.js';
-import { closeUserRecord } from './deletionService.js';
-import { completeSignIn } from './deviceAccess.js';
-import { announcePinResetRequest, recordPinReset } from './pinResetEffects.js';
-import { verifySignInPin } from './signInService.js';
+import { getUser } from '../users/repository.js';
 
 type PinReset = Schemas['PinReset'];
 
@@ -44,7 +36,7 @@ function getResetMethod(user: User): PinReset['method'] {
 }
 
 /** A reset needs an existing PIN, and a recent SMS check, which the signed-in session does not have. */
-function assertResetAllowed(
+export function assertResetAllowed(
   user: User,
   session: Session,
   method: PinReset['method']
@@ -100,16 +92,16 @@ export function submitPinReset(
       submission,
       isCardSufficient: isSamePerson(submission.applicant, identity),
     });
+    const now = dependencies.clock.now();
     await updateSessionExpiry(
       connection,
       session.id,
-      addMilliseconds(dependencies.clock.now(), REVIEW_TIMEOUT_MS)
+      addMilliseconds(now, REVIEW_TIMEOUT_MS)
     );
-    await announcePinResetRequest(
-      connection,
-      user.id,
-      dependencies.clock.now()
-    );
+    // The signed-in device is told, because after a SIM swap an SMS reaches only the thief.
+    const type = 'pinResetRequested';
+    await recordActivity(connection, user.id, { type }, now);
+    await insertEvent(connection, { userId: user.id, type, createdAt: now });
     return getPinReset(connection, session);
   });
 }
@@ -131,76 +123,4 @@ export async function submitPinResetCard(
     }),
     replacesPendingCase: true,
   });
-}
-
-export async function completePinReset(
-  dependencies: Dependencies,
-  session: Session,
-  pin: string
-): Promise<User> {
-  // A repeat after a lost response.
-  if (session.activeSessionId === session.id) {
-    return verifySignInPin(dependencies, session, pin);
-  }
-  const pinHash = await hashUserPin(dependencies, session, pin);
-  return runWithSessionUser(
-    dependencies,
-    session,
-    async (connection, lockedUser) => {
-      assertResetAllowed(lockedUser, session, 'identityCase');
-      const kycCase = await findLatestSessionCase(
-        connection,
-        session,
-        'pinReset'
-      );
-      if (kycCase?.status !== 'approved') {
-        throw new ApiError(
-          'PIN_RESET_NOT_ALLOWED',
-          'This token has no approved PIN reset'
-        );
-      }
-      const now = dependencies.clock.now();
-      const unfrozenUser = await recordPinReset(connection, lockedUser, now);
-      const user = await updateUser(connection, unfrozenUser, {
-        pinHash,
-        pinResetAt: now,
-        pinFailureCount: 0,
-        pinLockedUntil: null,
-        signInFailureCount: 0,
-        signInLockedUntil: null,
-      });
-      const signedInUser = await completeSignIn(
-        dependencies,
-        connection,
-        user,
-        { session, isSignUp: false }
-      );
-      return kycCase.isAutomatic
-        ? trustDevice(connection, signedInUser, session)
-        : signedInUser;
-    }
-  );
-}
-
-/** A user who was never approved has no bank account or transaction to lose. */
-export function restartSignUp(
-  dependencies: Dependencies,
-  session: Session
-): Promise<Schemas['SignInProgress']> {
-  return runWithSessionUser(
-    dependencies,
-    session,
-    async (connection, formerUser) => {
-      assertResetAllowed(formerUser, session, 'restart');
-      const now = dependencies.clock.now();
-      await closeUserRecord(dependencies, connection, formerUser, 'replaced');
-      const user = await createUserRecord(connection, formerUser, now);
-      const token = await createSession(
-        connection,
-        { userId: user.id, deviceId: session.deviceId },
-        now
-      );
-      return { token, nextStep: 'createPin' };
-    }
-  );
 }
