@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import { createPayment } from '../../dev/api/factories';
 import { en } from '../../src/i18n/en';
 import {
   api,
   enterPin,
+  fillField,
   getButton,
   launchSignedIn,
+  MERCHANT_QR_PAYLOAD,
   openAppLink,
+  pressButton,
+  pressKeys,
   queryHeading,
   restartApp,
   runAndFlush,
+  scanCode,
   services,
   signIn,
   signOut,
@@ -98,5 +104,39 @@ describe('a link that launches a locked app', () => {
     await signIn();
 
     expect(queryHeading('Recent activity')).toBeOnTheScreen();
+  });
+});
+
+describe('a payment that a link starts shows its result', () => {
+  beforeEach(() => launchSignedIn());
+
+  async function payFromLink(): Promise<void> {
+    await openAppLink('jikapay://scan');
+    await scanCode(MERCHANT_QR_PAYLOAD);
+    await pressKeys('1200');
+    await pressButton('Pay');
+    await enterPin();
+  }
+
+  test('above an unfinished claim', async () => {
+    api.state.transactions = [createPayment({ id: 'payment' })];
+    await openAppLink('jikapay://transactions/payment');
+    await pressButton(en.history.reportProblem);
+    await fillField(en.claims.comment, 'Charged again');
+
+    await payFromLink();
+
+    expect(queryHeading('Payment Complete')).toBeOnTheScreen();
+  });
+
+  test('above an unfinished identity form', async () => {
+    await openAppLink('jikapay://profile');
+    await pressButton(/^Name and address/);
+    await enterPin();
+    await pressButton(en.common.next);
+
+    await payFromLink();
+
+    expect(queryHeading('Payment Complete')).toBeOnTheScreen();
   });
 });

@@ -1,8 +1,6 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { ConfirmationSheet } from '../../ui';
 
@@ -20,7 +18,7 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useRootNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({ data }) => setLeaveAction(data.action));
+  useBackGuard(isActive, setLeaveAction);
 
   return leaveAction ? (
     <ConfirmationSheet

@@ -1,6 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import type { ScreenProps } from '../../../types/navigation';
 import { DiscardGuard, PinCheck } from '../../common';
 import { TitleBar } from '../../ui';
@@ -35,7 +35,7 @@ export function KycFormScreen({
     draft.applicant !== applicant || draft.photos !== initialDraft.photos;
 
   // Back goes one step back.
-  usePreventRemove(!isClosing && stepIndex > 0, () => {
+  useBackGuard(!isClosing && stepIndex > 0, () => {
     if (!submission.isPending) {
       returnToStep(stepIndex - 1);
     }
