@@ -8,7 +8,7 @@ import {
 import type { DevEnvironment } from './environment.js';
 import { startSandbox, type RunningSandbox } from './sandbox/index.js';
 
-export interface DevStack {
+interface DevStack {
   sandbox: RunningSandbox;
   server: RunningServer;
   stop(): Promise<void>;

@@ -4,7 +4,7 @@ import { recomputeFingerprints } from './modules/accounts/fingerprint.js';
 import { getSecretSuffix } from './modules/auth/pinHash.js';
 import { countPinsWithoutSuffix } from './modules/users/repository.js';
 
-export interface RotationResult {
+interface RotationResult {
   reencryptedCount: number;
   fingerprintCount: number;
   /** PINs that have not been entered since `PIN_HASH_SECRET` got its value. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { decryptData, generateDigits } from '../../src/crypto.js';
-import { selectRow } from '../../src/db/queries.js';
+import { generateDigits } from '../../src/crypto.js';
 import { createNotFoundError } from '../../src/errors.js';
-import { getAccount } from '../../src/modules/accounts/repository.js';
+import { decryptAccountNumber } from '../../src/modules/accounts/access.js';
+import { findAccount } from '../../src/modules/accounts/repository.js';
 import type { GatewaySchemas, Outcome } from '../../src/types/gateway.js';
 import type { Sandbox } from './context.js';
 import type { LedgerEntry } from './state.js';
@@ -28,19 +28,11 @@ export async function getLinkedAccountKey(
   { dependencies: { pool, config } }: Sandbox,
   accountId: string
 ): Promise<string> {
-  const row = await selectRow(
-    pool,
-    'SELECT id FROM linked_accounts WHERE id = ?',
-    [accountId]
-  );
-  if (!row) {
+  const account = await findAccount(pool, accountId);
+  if (!account) {
     throw createNotFoundError('Account', accountId);
   }
-  const account = await getAccount(pool, accountId);
-  const accountNumber = decryptData(
-    config,
-    account.encryptedAccountNumber
-  ).toString();
+  const accountNumber = decryptAccountNumber(config, account);
   return getAccountKey({ ...account, accountNumber });
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { selectRows } from '../../src/db/queries.js';
 import { createNotFoundError } from '../../src/errors.js';
 import { parseSlipCode } from '../../src/modules/tax/elqr.js';
-import { toJapanTime } from '../../src/time.js';
+import { formatJapanDate } from '../../src/time.js';
 import type {
   GatewaySchemas,
   Network,
@@ -56,7 +56,7 @@ export function storeOutcome(
         : instruction;
     state.statementRecords.set(getRecordId(reference, outcome.status), {
       network: NETWORKS[type],
-      date: toJapanTime(clock.now()).format('YYYY-MM-DD'),
+      date: formatJapanDate(clock.now()),
       entry: {
         reference,
         type: type === 'debit' ? 'payment' : type,

@@ -3,7 +3,7 @@ import {
   parseSlipCode,
   type SlipCode,
 } from '../../src/modules/tax/elqr.js';
-import { toJapanTime } from '../../src/time.js';
+import { formatJapanDate } from '../../src/time.js';
 import type { Schemas } from '../../src/types/api.js';
 import type { GatewaySchemas, Outcome } from '../../src/types/gateway.js';
 import { debitAccount } from './bankNetwork.js';
@@ -72,7 +72,7 @@ export function inquireSlip(
   if (isSlipPaid(sandbox, slip)) {
     return { status: 'paid' };
   }
-  const today = toJapanTime(sandbox.clock.now()).format('YYYY-MM-DD');
+  const today = formatJapanDate(sandbox.clock.now());
   if (slip.lastAcceptedDate < today) {
     return { status: 'refused', message: EXPIRED_SLIP_MESSAGE };
   }

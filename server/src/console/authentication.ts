@@ -5,7 +5,7 @@ import type { Actor } from './audit/repository.js';
 import type { OperatorSession } from './operators/sessionRepository.js';
 import { resumeSession } from './operators/sessionService.js';
 
-declare module 'node:http' {
+declare module 'http' {
   interface IncomingMessage {
     operatorSession?: OperatorSession;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { GatewaySchemas, Outcome } from '../types/gateway.js';
-import { NetworkGateway } from './outcome.js';
+import { NetworkGateway } from './NetworkGateway.js';
 
 const authorizationPageSchema = z.discriminatedUnion('status', [
   z.object({

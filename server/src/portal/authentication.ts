@@ -5,7 +5,7 @@ import { createSessionGuard } from '../sites/session.js';
 import type { PortalSession } from './sessions/repository.js';
 import { findActiveSession } from './sessions/service.js';
 
-declare module 'node:http' {
+declare module 'http' {
   interface IncomingMessage {
     portalSession?: PortalSession;
   }

@@ -16,11 +16,11 @@ export interface Site {
   viewData: object;
 }
 
-export interface RequestSite extends Site {
+interface RequestSite extends Site {
   eta: Eta;
 }
 
-declare module 'node:http' {
+declare module 'http' {
   interface IncomingMessage {
     site?: RequestSite;
   }

@@ -1,5 +1,5 @@
 import { ApiError } from '../errors.js';
-import { toJapanTime } from '../time.js';
+import { formatJapanDate } from '../time.js';
 import { parseEraDate, parseTypedDate } from './date.js';
 
 const EARLIEST_BIRTH_DATE = '1900-01-01';
@@ -21,7 +21,7 @@ export function parseBirthDate(
   }
 
   const birthDate = parseTypedDate(typedDate);
-  const today = toJapanTime(now).format('YYYY-MM-DD');
+  const today = formatJapanDate(now);
   if (!birthDate || birthDate < EARLIEST_BIRTH_DATE || birthDate > today) {
     throw new ApiError(
       'INVALID_BIRTH_DATE',

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { refreshMaintenanceWindows } from '../../src/jobs/maintenanceWindows.js';
 import { DAY_MS, MINUTE_MS } from '../../src/time.js';
+import { listAccounts } from '../support/accountLinks.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { advanceClock, postSandbox } from '../support/sandbox.js';
 import { server, useTestServer } from '../support/testServer.js';
@@ -14,17 +15,13 @@ beforeEach(async () => {
   user = await createUser({ accountCount: 2 });
 });
 
-async function listAccounts() {
-  return (await user.api.get('/accounts').expect(200)).body.items;
-}
-
 async function listAccountWindows() {
-  return (await listAccounts()).map(({ maintenance }) => maintenance);
+  return (await listAccounts(user)).map(({ maintenance }) => maintenance);
 }
 
 /** Applies to the bank of the user's first account, for 30 minutes by default. */
 async function scheduleMaintenance(options = {}) {
-  const [{ bankCode }] = await listAccounts();
+  const [{ bankCode }] = await listAccounts(user);
   const { startsAt, endsAt } = await postSandbox('/maintenance-windows', {
     bankCode,
     ...options,

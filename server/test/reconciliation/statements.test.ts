@@ -6,10 +6,10 @@ import { listStatementDays } from '../../src/modules/reconciliation/statementRep
 import { reconcileStatements } from '../../src/modules/reconciliation/statementService.js';
 import {
   DAY_MS,
+  formatJapanDate,
   getJapanDayRange,
   MINUTE_MS,
   SECOND_MS,
-  toJapanTime,
 } from '../../src/time.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { countBy, runConcurrently } from '../support/concurrency.js';
@@ -67,7 +67,7 @@ function addForeignEntry() {
 }
 
 function getToday() {
-  return toJapanTime(server.sandbox.clock.now()).format('YYYY-MM-DD');
+  return formatJapanDate(server.sandbox.clock.now());
 }
 
 function advanceToEndOfDay(offsetMs: number) {

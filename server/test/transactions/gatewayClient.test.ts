@@ -5,7 +5,7 @@ import {
   createHttpClient,
   GatewayError,
 } from '../../src/gateways/httpClient.js';
-import { NetworkGateway } from '../../src/gateways/outcome.js';
+import { NetworkGateway } from '../../src/gateways/NetworkGateway.js';
 import { startHttpListener } from '../../src/http/listener.js';
 
 const ACCEPTED = { status: 'accepted', networkRef: '1' };

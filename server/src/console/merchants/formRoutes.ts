@@ -2,8 +2,8 @@ import type { Request, Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
 import {
   addSearchTexts,
-  parseProfile,
-  type ProfileInput,
+  parseMerchantProfile,
+  type MerchantProfileInput,
 } from '../../modules/merchants/profile.js';
 import {
   findMerchantByCode,
@@ -19,7 +19,7 @@ import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
 import { getMerchantByCode } from './merchantPage.js';
 
-function getProfileInput({ body }: Request): ProfileInput {
+function getProfileInput({ body }: Request): MerchantProfileInput {
   return {
     name: getText(body, 'name'),
     storeName: getText(body, 'storeName'),
@@ -40,7 +40,7 @@ function describeChanges(
     .join('、');
 }
 
-export function addFormRoutes(
+export function addMerchantFormRoutes(
   router: Router,
   dependencies: Dependencies
 ): void {
@@ -88,7 +88,7 @@ export function addFormRoutes(
     const merchant = await getMerchantByCode(dependencies, code);
     const input = getProfileInput(request);
     try {
-      const profile = parseProfile(input);
+      const profile = parseMerchantProfile(input);
       await runAuditedAction(dependencies, getActor(request), {
         action: 'editMerchant',
         targetId: code,

@@ -15,7 +15,7 @@ import { renderPage } from '../../sites/rendering.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import { addFormRoutes } from './formRoutes.js';
+import { addMerchantFormRoutes } from './formRoutes.js';
 import { addMemberRoutes } from './memberRoutes.js';
 import { getMerchantByCode, renderMerchantPage } from './merchantPage.js';
 import { listMerchantSummaries } from './repository.js';
@@ -40,7 +40,7 @@ export function addMerchantRoutes(
   dependencies: Dependencies
 ): void {
   const { pool } = dependencies;
-  addFormRoutes(router, dependencies);
+  addMerchantFormRoutes(router, dependencies);
   addMemberRoutes(router, dependencies);
 
   router.get('/merchants', async (request, response) => {

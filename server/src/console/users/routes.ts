@@ -1,38 +1,20 @@
-import type { Request, Response, Router } from 'express';
+import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { listAccounts } from '../../modules/accounts/repository.js';
-import { listAliases } from '../../modules/aliases/repository.js';
-import { getPinCounter } from '../../modules/auth/credentialService.js';
-import { findLockoutError } from '../../modules/auth/lockout.js';
-import {
-  findApprovedIdentity,
-  listUserKycCases,
-} from '../../modules/kyc/repository.js';
 import {
   closeUnreachableUser,
-  isUnreachable,
   moveToNewPhone,
   releasePhone,
   restoreUser,
   suspendUser,
 } from '../../modules/userLifecycle/administrationService.js';
-import { getUser } from '../../modules/users/repository.js';
 import { getText, toFieldErrors } from '../../sites/input.js';
-import { loadRequestedPage } from '../../sites/paging.js';
 import { renderPage } from '../../sites/rendering.js';
 import { parseRequiredText } from '../../text/freeText.js';
-import type { User } from '../../types/user.js';
-import { ACTION_LABELS, OUTCOME_LABELS } from '../audit/labels.js';
-import { listUserDecisions } from '../audit/listRepository.js';
 import { runAuditedAction } from '../audit/service.js';
 import { getActor } from '../authentication.js';
 import { redirectWithFlash } from '../flash.js';
-import { loadDeclarationData } from '../kyc/declaration.js';
-import {
-  getUserSummary,
-  listUserTransactions,
-  searchUsers,
-} from './service.js';
+import { getUserSummary, searchUsers } from './service.js';
+import { renderUserPage } from './userPage.js';
 
 const MAX_REASON_LENGTH = 200;
 const MAX_IDENTITY_CHECK_LENGTH = 200;
@@ -58,70 +40,10 @@ const USER_ACTIONS = [
   },
 ] as const;
 
-/** `lockedUntil` is null if only a PIN reset ends the lock. */
-function listPinLocks(user: User, now: Date): object[] {
-  return (['session', 'signIn'] as const).flatMap((scope) => {
-    const counter = getPinCounter(user, scope);
-    const code = findLockoutError(counter, now)?.code;
-    return code
-      ? {
-          scope,
-          lockedUntil: code === 'PIN_LOCKED' ? counter.lockedUntil : null,
-        }
-      : [];
-  });
-}
-
-/** The data of `user.eta`. */
-async function loadUserData(
-  dependencies: Dependencies,
-  request: Request<{ id: string }>
-): Promise<object> {
-  const { pool } = dependencies;
-  const user = await getUserSummary(dependencies, request.params.id);
-  const kycCases = await listUserKycCases(pool, user.id);
-  return {
-    user,
-    isUnreachable: isUnreachable(user),
-    kycCase: (await findApprovedIdentity(pool, user.id)) ?? kycCases[0],
-    kycCases,
-    pinLocks: listPinLocks(
-      await getUser(pool, user.id),
-      dependencies.clock.now()
-    ),
-    decisions: await listUserDecisions(pool, user.id),
-    actionLabels: ACTION_LABELS,
-    outcomeLabels: OUTCOME_LABELS,
-    declaration: await loadDeclarationData(pool, user.id),
-    accounts: await listAccounts(pool, user.id),
-    aliases: await listAliases(pool, user.id),
-    page: await loadRequestedPage(request, (pageRequest) =>
-      listUserTransactions(dependencies, user.id, pageRequest)
-    ),
-    input: {},
-    fieldErrors: {},
-  };
-}
-
 export function addUserRoutes(
   router: Router,
   dependencies: Dependencies
 ): void {
-  async function renderRefusedForm(
-    request: Request<{ id: string }>,
-    response: Response,
-    input: object,
-    error: unknown
-  ): Promise<void> {
-    const fieldErrors = toFieldErrors(error);
-    const userData = await loadUserData(dependencies, request);
-    renderPage(response.status(400), 'user', {
-      ...userData,
-      input,
-      fieldErrors,
-    });
-  }
-
   router.get('/users', async (request, response) => {
     const query = getText(request.query, 'query').trim();
     try {
@@ -133,9 +55,9 @@ export function addUserRoutes(
     }
   });
 
-  router.get('/users/:id', async (request, response) => {
-    renderPage(response, 'user', await loadUserData(dependencies, request));
-  });
+  router.get('/users/:id', (request, response) =>
+    renderUserPage(dependencies, response, request.params.id)
+  );
 
   router.post('/users/:id/suspend', async (request, response) => {
     const { id } = await getUserSummary(dependencies, request.params.id);
@@ -157,7 +79,8 @@ export function addUserRoutes(
         isSuspended ? 'userSuspended' : 'unchanged'
       );
     } catch (error) {
-      await renderRefusedForm(request, response, { reason }, error);
+      const data = { input: { reason }, fieldErrors: toFieldErrors(error) };
+      await renderUserPage(dependencies, response.status(400), id, data);
     }
   });
 
@@ -182,12 +105,11 @@ export function addUserRoutes(
         isMoved ? 'phoneMoved' : 'unchanged'
       );
     } catch (error) {
-      await renderRefusedForm(
-        request,
-        response,
-        { phone, identityCheck },
-        error
-      );
+      const data = {
+        input: { phone, identityCheck },
+        fieldErrors: toFieldErrors(error),
+      };
+      await renderUserPage(dependencies, response.status(400), id, data);
     }
   });
 

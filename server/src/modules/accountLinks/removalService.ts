@@ -3,10 +3,10 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { getUserAccount } from '../accounts/access.js';
 import {
-  type Account,
   listAccounts,
   updateAccount,
   updateBankToken,
+  type Account,
 } from '../accounts/repository.js';
 import { attemptDeregistrations } from '../aliases/registrationService.js';
 import { listAliases } from '../aliases/repository.js';

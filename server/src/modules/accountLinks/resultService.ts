@@ -5,11 +5,11 @@ import { createNotFoundError } from '../../errors.js';
 import { toZenginKana } from '../../text/kana.js';
 import type { GatewaySchemas } from '../../types/gateway.js';
 import {
-  type Account,
   getAccount,
   listAccounts,
   updateAccount,
   updateBankToken,
+  type Account,
 } from '../accounts/repository.js';
 import { recordActivity } from '../activities/repository.js';
 import { renewRegistrations } from '../aliases/registrationService.js';

@@ -1,7 +1,6 @@
 import type { Config } from '../../config.js';
 import {
   computeHmac,
-  decryptData,
   encryptData,
   findByHmac,
   generateId,
@@ -13,7 +12,7 @@ import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
-import { getUserAccount } from '../accounts/access.js';
+import { decryptAccountNumber, getUserAccount } from '../accounts/access.js';
 import { formatFingerprintText } from '../accounts/fingerprint.js';
 import {
   findRemovedAccount,
@@ -174,9 +173,6 @@ export async function relinkAccount(
     session.userId,
     accountId
   );
-  const accountNumber = decryptData(
-    dependencies.config,
-    account.encryptedAccountNumber
-  ).toString();
+  const accountNumber = decryptAccountNumber(dependencies.config, account);
   return startLink(dependencies, session, { ...account, accountNumber });
 }

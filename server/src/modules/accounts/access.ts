@@ -26,6 +26,10 @@ export function assertAccountActive(account: Account): void {
   }
 }
 
+export function decryptAccountNumber(config: Config, account: Account): string {
+  return decryptData(config, account.encryptedAccountNumber).toString();
+}
+
 export function decryptBankToken(config: Config, account: Account): string {
   if (!account.encryptedBankToken) {
     throw new Error(`Account ${account.id} has no bank token`);

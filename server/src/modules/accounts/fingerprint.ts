@@ -1,6 +1,7 @@
-import { computeHmac, decryptData } from '../../crypto.js';
+import { computeHmac } from '../../crypto.js';
 import { iterateKeys } from '../../db/keyIteration.js';
 import type { Dependencies } from '../../dependencies.js';
+import { decryptAccountNumber } from './access.js';
 import { getAccount, updateFingerprint, type Account } from './repository.js';
 
 /** Returns the text whose HMAC is the account's fingerprint. */
@@ -23,10 +24,7 @@ export async function recomputeFingerprints({
   let changedCount = 0;
   for await (const accountId of iterateKeys(pool, 'linked_accounts', 'id')) {
     const account = await getAccount(pool, accountId);
-    const accountNumber = decryptData(
-      config,
-      account.encryptedAccountNumber
-    ).toString();
+    const accountNumber = decryptAccountNumber(config, account);
     const fingerprint = computeHmac(
       config.HMAC_KEY,
       formatFingerprintText(account, accountNumber)

@@ -12,6 +12,7 @@ import { CODE_MAIL_SUBJECTS, formatCodeMessage } from '../sms/texts.js';
 import { getUser } from '../users/repository.js';
 import {
   consumeVerificationCode,
+  getUserCodeSubject,
   sendVerificationCode,
 } from '../verification/service.js';
 import {
@@ -29,11 +30,6 @@ import {
   type Alias,
   type NewAlias,
 } from './repository.js';
-
-/** Binds an e-mail code to the user who requested it. */
-function getCodeSubject(session: Session, email: string): string {
-  return `${session.userId}:${email}`;
-}
 
 async function getUserAlias(
   connection: Connection,
@@ -78,7 +74,7 @@ export async function startEmailVerification(
   return sendVerificationCode(
     dependencies,
     {
-      subject: getCodeSubject(session, email),
+      subject: getUserCodeSubject(session.userId, email),
       recipient: email,
       senderLimiter: dependencies.rateLimiters.mailPerUser,
       senderKey: session.userId,
@@ -117,7 +113,10 @@ export async function createAlias(
     );
   } else {
     const value = parseEmail(email, 'email');
-    const typedCode = { subject: getCodeSubject(session, value), code };
+    const typedCode = {
+      subject: getUserCodeSubject(session.userId, value),
+      code,
+    };
     const result = await runWithSessionUser(
       dependencies,
       session,

@@ -1,6 +1,7 @@
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
+  selectIds,
   selectRows,
   type Connection,
   type Queryable,
@@ -22,18 +23,17 @@ export async function insertFormerCredentials(
 }
 
 /** Lists the users who have `phone`, or had it before a recent change. */
-export async function listRecentPhoneOwnerIds(
+export function listRecentPhoneOwnerIds(
   database: Queryable,
   phone: string,
   now: Date
 ): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
+  return selectIds(
     database,
     `SELECT id FROM users WHERE sign_in_phone = ?
      UNION SELECT user_id FROM former_credentials WHERE phone = ? AND expires_at > ?`,
     [phone, phone, now]
   );
-  return rows.map(({ id }) => id);
 }
 
 /** The limit bounds the hashing per attempt. It keeps the oldest, so that a thief's changes cannot displace the owner's PIN. */

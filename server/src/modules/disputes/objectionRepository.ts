@@ -5,7 +5,7 @@ import {
   type Queryable,
 } from '../../db/queries.js';
 
-export interface OpenPinReset {
+interface OpenPinReset {
   caseId: string;
   status: 'pending' | 'objected' | 'approved';
   submittedAt: Date;

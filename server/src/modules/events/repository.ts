@@ -2,6 +2,7 @@ import { getSequenceBound, type PageRequest } from '../../db/paging.js';
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
+  selectIds,
   selectRows,
   selectRowsByIds,
   type Connection,
@@ -75,12 +76,12 @@ export function listInboxEvents(
 }
 
 /** Lists the 99 newest. A result within 10 s of its transaction was shown by the result screen, so it is never unread. */
-export async function listUnreadEventIds(
+export function listUnreadEventIds(
   database: Queryable,
   userId: string,
   lastReadId: number
 ): Promise<string[]> {
-  const rows = await selectRows<{ id: number }>(
+  return selectIds(
     database,
     `SELECT events.id
      FROM events FORCE INDEX (user_events) LEFT JOIN transactions ON transactions.id = transaction_id
@@ -90,7 +91,6 @@ export async function listUnreadEventIds(
      ORDER BY events.id DESC LIMIT 99`,
     [userId, lastReadId]
   );
-  return rows.map(({ id }) => String(id));
 }
 
 export function listLatestEventIds(

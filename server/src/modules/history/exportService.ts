@@ -2,13 +2,7 @@ import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { CsvFile, CsvRow } from '../../http/csv.js';
-import {
-  addMilliseconds,
-  DAY_MS,
-  getJapanDayStart,
-  isCalendarDate,
-  toJapanTime,
-} from '../../time.js';
+import { getJapanDayRange, isCalendarDate, toJapanTime } from '../../time.js';
 import type { RequestQuery } from '../../types/api.js';
 import type { Transaction } from '../../types/transaction.js';
 import { getUser } from '../users/repository.js';
@@ -113,8 +107,8 @@ export async function createHistoryExport(
   const query: MovementQuery = {
     userId,
     accountId,
-    after: { movedAt: getJapanDayStart(new Date(from)), id: '', sequence: 0 },
-    end: addMilliseconds(getJapanDayStart(new Date(to)), DAY_MS),
+    after: { movedAt: getJapanDayRange(from).start, id: '', sequence: 0 },
+    end: getJapanDayRange(to).end,
     rowCount: BATCH_SIZE,
   };
   return {

@@ -4,7 +4,7 @@ import type { TransactionDetails } from '../../types/transaction.js';
 export type MovementType = TransactionDetails['type'] | 'return';
 
 /** The position of a movement. A transfer and its return share an id, and can share a time. */
-export interface MovementKey {
+interface MovementKey {
   movedAt: Date;
   id: string;
   sequence: number;

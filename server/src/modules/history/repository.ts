@@ -13,7 +13,7 @@ const NET_AMOUNT = `CASE
   WHEN type = 'payment' THEN amount_yen - (SELECT refunded_yen FROM payments WHERE transaction_id = transactions.id)
   ELSE amount_yen END`;
 
-export type MonthlySums = { month: string } & Record<
+type MonthlySums = { month: string } & Record<
   Schemas['Transaction']['type'],
   number
 >;

@@ -25,7 +25,7 @@ const TERM_SQL = `amount_yen = ? OR transaction_number LIKE ?
   END`;
 
 /** Accepts `1200`, `¥1,200`, `1200円` and `3万2千円`. Returns 0, which no transaction has, for other text. */
-function parseAmountYen(term: string): number {
+function readTermAmountYen(term: string): number {
   const text = term.replace(AMOUNT_SYMBOLS, '');
   const [, tenThousands = 0, thousands = 0, units = 0] =
     AMOUNT.exec(text) ?? [];
@@ -52,7 +52,7 @@ function getTermCondition(term: string): SqlCondition {
   return {
     sql: TERM_SQL,
     values: [
-      parseAmountYen(term),
+      readTermAmountYen(term),
       getNumberPattern(term),
       ...[term, term, kanaOfRomaji, term].map((text) => Buffer.from(text)),
       listMatchingTaxes(term).join(),
@@ -63,7 +63,8 @@ function getTermCondition(term: string): SqlCondition {
 /** Returns one condition for each word. A number is one word, whatever spaces it has. */
 export function getSearchConditions(query: string): SqlCondition[] {
   const wholeText = toSearchText(query);
-  const isNumber = parseAmountYen(wholeText) > 0 || getNumberPattern(wholeText);
+  const isNumber =
+    readTermAmountYen(wholeText) > 0 || getNumberPattern(wholeText);
   const terms = isNumber ? [wholeText] : toSearchTerms(query);
   return terms.slice(0, MAX_TERM_COUNT).map(getTermCondition);
 }

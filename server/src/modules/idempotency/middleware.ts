@@ -7,7 +7,10 @@ import express, {
 import { computeHmac } from '../../crypto.js';
 import type { Dependencies } from '../../dependencies.js';
 import { findBearerToken } from '../../http/operation.js';
-import { MAX_BODY_BYTES } from '../../http/requestValidator.js';
+import {
+  MAX_BODY_BYTES,
+  type ValidatedRequest,
+} from '../../http/requestValidator.js';
 import { hasRequest, type RequestIdentity } from './repository.js';
 import { finishRequest, startRequest, type StoredResponse } from './service.js';
 
@@ -18,10 +21,6 @@ const SESSION_ENDING_PATHS = [
   '/me/deletion',
   '/me/freeze',
 ];
-
-type ValidatedRequest = Request & {
-  openapi?: { schema: { parameters?: { $ref?: string }[] } };
-};
 
 /** A money call or a finalize call, whose key belongs to the transaction pipeline. */
 function declaresIdempotencyKey({ openapi }: ValidatedRequest): boolean {

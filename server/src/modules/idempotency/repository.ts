@@ -1,6 +1,7 @@
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
+  hasRows,
   selectRow,
   type Queryable,
 } from '../../db/queries.js';
@@ -10,16 +11,15 @@ export interface RequestIdentity {
   requestHash: string;
 }
 
-export async function hasRequest(
+export function hasRequest(
   database: Queryable,
   { keyHash }: RequestIdentity
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     database,
     'SELECT key_hash FROM idempotent_requests WHERE key_hash = ?',
     [keyHash]
   );
-  return row !== undefined;
 }
 
 /** Frees the key if it has expired, or belongs to a different request. */

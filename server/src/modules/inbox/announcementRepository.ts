@@ -2,6 +2,7 @@ import { getSequenceBound, type PageRequest } from '../../db/paging.js';
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
+  selectIds,
   selectRequiredRow,
   selectRows,
   type Queryable,
@@ -14,7 +15,7 @@ export interface AnnouncementTexts {
   bodyEn: string;
 }
 
-export interface Announcement extends AnnouncementTexts {
+interface Announcement extends AnnouncementTexts {
   id: string;
   createdAt: Date;
 }
@@ -33,19 +34,18 @@ export function listAnnouncements(
 }
 
 /** Lists the 99 newest. An announcement from before the user's sign-up is never unread. */
-export async function listUnreadAnnouncementIds(
+export function listUnreadAnnouncementIds(
   database: Queryable,
   userId: string,
   lastReadId: number
 ): Promise<string[]> {
-  const rows = await selectRows<{ id: number }>(
+  return selectIds(
     database,
     `SELECT id FROM announcements
      WHERE id > ? AND created_at >= (SELECT created_at FROM users WHERE id = ?)
      ORDER BY id DESC LIMIT 99`,
     [lastReadId, userId]
   );
-  return rows.map(({ id }) => String(id));
 }
 
 export async function getLatestAnnouncementId(

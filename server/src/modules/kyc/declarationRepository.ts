@@ -1,5 +1,6 @@
 import {
   executeStatement,
+  hasRows,
   selectRow,
   type Connection,
   type Queryable,
@@ -30,16 +31,15 @@ export function findDeclaration(
 }
 
 /** Earlier declarations count, so that a second answer cannot avoid the review. */
-export async function hasDeclaredForeignPep(
+export function hasDeclaredForeignPep(
   database: Queryable,
   userId: string
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     database,
     'SELECT id FROM declarations WHERE user_id = ? AND is_foreign_pep LIMIT 1',
     [userId]
   );
-  return row !== undefined;
 }
 
 export async function insertDeclaration(

@@ -2,7 +2,7 @@ import type { Connection } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import { parseTypedDate } from '../../text/date.js';
-import { toJapanTime } from '../../time.js';
+import { formatJapanDate } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import type { User } from '../../types/user.js';
 import type { Session } from '../auth/sessionRepository.js';
@@ -27,7 +27,7 @@ export function findCountryName(code: string): string | undefined {
 
 function parseResidenceExpiryDate(typedDate: string, now: Date): string {
   const date = parseTypedDate(typedDate);
-  const today = toJapanTime(now).format('YYYY-MM-DD');
+  const today = formatJapanDate(now);
   if (!date || date < today) {
     throw new ApiError(
       'INVALID_RESIDENCE_PERIOD',

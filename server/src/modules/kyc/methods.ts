@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { toJapanTime } from '../../time.js';
+import { formatJapanDate } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 
 type KycMethod = Schemas['KycMethod'];
@@ -10,7 +10,7 @@ export function listOfferedMethods({
   clock,
   gateways,
 }: Dependencies): KycMethod[] {
-  const today = toJapanTime(clock.now()).format('YYYY-MM-DD');
+  const today = formatJapanDate(clock.now());
   const methods: KycMethod[] = [];
   if (gateways.card && config.CARD_ROOT_CERTIFICATES.length > 0) {
     methods.push('card');

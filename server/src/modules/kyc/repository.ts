@@ -1,5 +1,6 @@
 import {
   executeStatement,
+  hasRows,
   selectRow,
   selectRows,
   type Connection,
@@ -89,17 +90,16 @@ export function findApprovedIdentity(
 }
 
 /** Any such case will do, because the kana changes only through an operator. */
-export async function hasOperatorConfirmedKana(
+export function hasOperatorConfirmedKana(
   database: Queryable,
   userId: string
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     database,
     `SELECT id FROM kyc_cases WHERE user_id = ? AND status = 'approved' AND NOT is_automatic
        AND purpose IN ('signUp', 'profileChange', 'kanaConfirmation') LIMIT 1`,
     [userId]
   );
-  return row !== undefined;
 }
 
 /** Lists the user's 100 newest cases. */

@@ -13,7 +13,7 @@ import { findKycCase, updateKycDecision, type KycCase } from './repository.js';
 
 const MAX_REASON_LENGTH = 200;
 
-export type KycDecision =
+type KycDecision =
   { status: 'approved' } | { status: 'rejected'; reason: string };
 
 type DecidedCase = KycCase & { status: KycDecision['status']; decidedAt: Date };

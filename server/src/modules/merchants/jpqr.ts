@@ -20,7 +20,7 @@ const MERCHANT_CODE_PARTS = [
   { tag: '04', start: 23, end: 29 },
 ];
 
-export interface MerchantQrCode {
+interface MerchantQrCode {
   merchantCode: string;
   /** When present, the payer cannot change it. */
   amountYen?: number;

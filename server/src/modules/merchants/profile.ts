@@ -21,7 +21,7 @@ const CATEGORIES: MerchantProfile['category'][] = [
 ];
 
 /** A profile as an operator typed it. */
-export type ProfileInput = Record<keyof MerchantProfile, string>;
+export type MerchantProfileInput = Record<keyof MerchantProfile, string>;
 
 function parseCategory(typedCategory: string): MerchantProfile['category'] {
   const category = CATEGORIES.find((name) => name === typedCategory);
@@ -35,7 +35,9 @@ function parseCategory(typedCategory: string): MerchantProfile['category'] {
   return category;
 }
 
-export function parseProfile(input: ProfileInput): MerchantProfile {
+export function parseMerchantProfile(
+  input: MerchantProfileInput
+): MerchantProfile {
   const { maxNameLength, maxAddressLength } = LIMITS;
   return {
     name: parseRequiredText(input.name, 'name', maxNameLength),

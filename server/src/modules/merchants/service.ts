@@ -5,7 +5,11 @@ import { ApiError } from '../../errors.js';
 import { normalizeDigits } from '../../text/digits.js';
 import type { Merchant } from '../../types/merchant.js';
 import { formatMerchantQrCode, parseMerchantQrCode } from './jpqr.js';
-import { addSearchTexts, parseProfile, type ProfileInput } from './profile.js';
+import {
+  addSearchTexts,
+  parseMerchantProfile,
+  type MerchantProfileInput,
+} from './profile.js';
 import {
   findMerchantByApiKeyHash,
   findMerchantByCode,
@@ -52,7 +56,7 @@ export async function resolveMerchantQrCode(
 
 export async function createMerchant(
   { pool, clock }: Dependencies,
-  input: ProfileInput & { merchantCode: string }
+  input: MerchantProfileInput & { merchantCode: string }
 ): Promise<Merchant> {
   const merchantCode = normalizeDigits(input.merchantCode);
   if (!/^\d{29}$/.test(merchantCode)) {
@@ -63,7 +67,7 @@ export async function createMerchant(
   const merchant: Merchant = {
     id: generateId(),
     merchantCode,
-    ...parseProfile(input),
+    ...parseMerchantProfile(input),
     status: 'active',
     apiKeyHash: null,
     apiKeyVersion: 0,

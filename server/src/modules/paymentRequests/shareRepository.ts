@@ -1,7 +1,7 @@
 import {
   executeStatement,
+  hasRows,
   selectRequiredRow,
-  selectRow,
   selectRowsByIds,
   type Connection,
   type Queryable,
@@ -47,17 +47,16 @@ export async function countShares(
   return row.shareCount;
 }
 
-export async function hasPayerShare(
+export function hasPayerShare(
   database: Queryable,
   requestId: string,
   payerId: string
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     database,
     'SELECT transaction_id FROM payment_request_shares WHERE request_id = ? AND payer_id = ? LIMIT 1',
     [requestId, payerId]
   );
-  return row !== undefined;
 }
 
 export async function insertShare(

@@ -1,6 +1,7 @@
 import { deleteInBatches } from '../../db/purge.js';
 import {
   executeStatement,
+  hasRows,
   insertUnlessDuplicate,
   selectRow,
   type Connection,
@@ -42,16 +43,15 @@ export function findPresentCodeByTokenHash(
   ]);
 }
 
-export async function isSeriesUsed(
+export function isSeriesUsed(
   connection: Connection,
   { userId, seriesId }: PresentCode
 ): Promise<boolean> {
-  const usedCode = await selectRow(
+  return hasRows(
     connection,
     `${SELECT_CODE} WHERE user_id = ? AND series_id = ? AND status = 'used'`,
     [userId, seriesId]
   );
-  return usedCode !== undefined;
 }
 
 /** Returns false if the token is taken. */

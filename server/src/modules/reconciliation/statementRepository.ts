@@ -16,13 +16,13 @@ export interface Statement {
   date: string;
 }
 
-export interface Total {
+interface Total {
   count: number;
   amountYen: number;
 }
 
 /** By transaction type, or `return`. */
-export type DayTotals = Record<string, { network: Total; recorded: Total }>;
+type DayTotals = Record<string, { network: Total; recorded: Total }>;
 
 export interface StatementDay extends Statement {
   totals: DayTotals;

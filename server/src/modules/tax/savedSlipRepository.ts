@@ -9,7 +9,7 @@ import {
 import type { Schemas } from '../../types/api.js';
 
 /** A user has one saved slip for each period of a bill. */
-export interface SavedSlipKey {
+interface SavedSlipKey {
   userId: string;
   billKey: string;
   period: string;

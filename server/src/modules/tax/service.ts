@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import { toJapanTime } from '../../time.js';
+import { formatJapanDate } from '../../time.js';
 import type { Schemas } from '../../types/api.js';
 import {
   submitTransaction,
@@ -98,7 +98,7 @@ export async function resolveTaxSlip(
   const qrPayload = scannedPayload.trim();
   await assertSlipUnreserved(dependencies.pool, parseSlipCode(qrPayload));
   const slip = await inquirePayableSlip(dependencies, qrPayload);
-  const today = toJapanTime(dependencies.clock.now()).format('YYYY-MM-DD');
+  const today = formatJapanDate(dependencies.clock.now());
   return { ...slip, isPastDue: slip.dueDate < today };
 }
 

@@ -8,7 +8,7 @@ declare module 'http' {
 }
 
 /** Returns the merchant that the authentication middleware attached. */
-export function getMerchant(request: IncomingMessage): Merchant {
+export function getRequestMerchant(request: IncomingMessage): Merchant {
   if (!request.merchant) {
     throw new Error('request.merchant is not set on this route');
   }

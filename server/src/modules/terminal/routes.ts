@@ -17,7 +17,7 @@ import { refundPayment } from '../payments/refundService.js';
 import type { MerchantCaller } from '../transactions/pipeline.js';
 import { submitCharge } from './chargeService.js';
 import { finalizeMerchantSubmission } from './finalizationService.js';
-import { getMerchant } from './requestMerchant.js';
+import { getRequestMerchant } from './requestMerchant.js';
 
 /** Summarizes the refunds for a terminal that refunds only in full. */
 function getRefundStatus({
@@ -51,7 +51,7 @@ function serializePayment(
 function getCaller(request: IncomingMessage): MerchantCaller {
   return {
     type: 'merchant',
-    merchantId: getMerchant(request).id,
+    merchantId: getRequestMerchant(request).id,
     idempotencyKey: getIdempotencyKey(request),
     signal: request.admissionSignal,
   };
@@ -70,7 +70,7 @@ export function addTerminalRoutes(
       const { payment, isReplay } = await submitCharge(
         dependencies,
         getCaller(request),
-        getMerchant(request),
+        getRequestMerchant(request),
         request.body
       );
       response.status(isReplay ? 200 : 201).json(serializePayment(payment));
@@ -85,7 +85,7 @@ export function addTerminalRoutes(
     ) => {
       const payment = await finalizeMerchantSubmission(
         dependencies,
-        getMerchant(request).id,
+        getRequestMerchant(request).id,
         request.params.idempotencyKey
       );
       response.json(serializePayment(payment));
@@ -101,7 +101,7 @@ export function addTerminalRoutes(
       const page = await loadPage(request.query, (pageRequest) =>
         listMerchantPayments(
           dependencies.pool,
-          getMerchant(request).id,
+          getRequestMerchant(request).id,
           pageRequest
         )
       );
@@ -117,7 +117,7 @@ export function addTerminalRoutes(
     ) => {
       const payment = await getMerchantPayment(
         dependencies,
-        getMerchant(request).id,
+        getRequestMerchant(request).id,
         request.params.id
       );
       response.json(serializePayment(payment));

@@ -1,27 +1,20 @@
 import type { Router } from 'express';
 import type { Dependencies } from '../../dependencies.js';
-import { createNotFoundError } from '../../errors.js';
 import {
   toSinglePage,
   type ApiRequest,
   type ApiResponse,
 } from '../../http/operation.js';
-import {
-  assertTransferAmount,
-  parseTransferMessage,
-} from '../../text/transferFields.js';
-import { getUserAccount } from '../accounts/access.js';
 import { getSession } from '../auth/requestSession.js';
-import {
-  deleteReminder,
-  listReminders,
-  saveReminder,
-} from './reminderRepository.js';
+import { deleteReminder, listReminders } from './reminderRepository.js';
+import { setReminder } from './reminderService.js';
 
 export function addReminderRoutes(
   router: Router,
-  { pool }: Dependencies
+  dependencies: Dependencies
 ): void {
+  const { pool } = dependencies;
+
   router.get(
     '/payee-reminders',
     async (request, response: ApiResponse<'listPayeeReminders'>) => {
@@ -37,16 +30,11 @@ export function addReminderRoutes(
       response: ApiResponse<'setPayeeReminder'>
     ) => {
       const { userId } = getSession(request);
-      const payeeId = request.params.id;
-      const reminder = {
-        ...request.body,
-        message: parseTransferMessage(request.body.message),
-      };
-      assertTransferAmount(reminder.amountYen);
-      await getUserAccount(pool, userId, reminder.accountId);
-      if (!(await saveReminder(pool, { userId, payeeId }, reminder))) {
-        throw createNotFoundError('Payee', payeeId);
-      }
+      await setReminder(
+        dependencies,
+        { userId, payeeId: request.params.id },
+        request.body
+      );
       response.json(toSinglePage(await listReminders(pool, userId)));
     }
   );

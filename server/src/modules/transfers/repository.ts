@@ -1,6 +1,7 @@
 import {
   executeListStatement,
   executeStatement,
+  hasRows,
   selectRequiredRow,
   selectRow,
   type Connection,
@@ -86,16 +87,15 @@ export async function deleteIncomingTransfers(
   );
 }
 
-export async function hasIncomingTransfer(
+export function hasIncomingTransfer(
   connection: Connection,
   networkRef: string
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     connection,
     'SELECT transaction_id FROM incoming_transfers WHERE network_ref = ?',
     [networkRef]
   );
-  return row !== undefined;
 }
 
 export async function insertIncomingTransfer(

@@ -23,14 +23,10 @@ import {
 } from '../users/repository.js';
 import {
   consumeVerificationCode,
+  getUserCodeSubject,
   sendVerificationCode,
 } from '../verification/service.js';
 import { closeUserRecord } from './deletionService.js';
-
-/** A sign-in code for the same number has another subject, so neither proves the other. */
-function getCodeSubject(session: Session, phone: string): string {
-  return `${session.userId}:${phone}`;
-}
 
 function assertChangeAllowed(user: User, phone: string, now: Date): void {
   if (isOnNewDevice(user, now)) {
@@ -123,7 +119,7 @@ export async function startPhoneVerification(
   return sendVerificationCode(
     dependencies,
     {
-      subject: getCodeSubject(session, phone),
+      subject: getUserCodeSubject(session.userId, phone),
       recipient: phone,
       senderLimiter: rateLimiters.smsPerUser,
       senderKey: user.id,
@@ -142,7 +138,7 @@ export async function changePhone(
   { phone: typedPhone, code, pin }: RequestBody<'changePhone'>
 ): Promise<User> {
   const phone = parsePhone(typedPhone, 'phone');
-  const subject = getCodeSubject(session, phone);
+  const subject = getUserCodeSubject(session.userId, phone);
   return runWithCredential(
     dependencies,
     session,

@@ -40,6 +40,11 @@ interface CodeRequest {
   senderKey: string;
 }
 
+/** Binds a code to the user who requested it, so that it proves nothing in a sign-in or for another user. */
+export function getUserCodeSubject(userId: string, recipient: string): string {
+  return `${userId}:${recipient}`;
+}
+
 function createCooldownError(sentAt: Date, now: Date): ApiError {
   const retryAfterSeconds = getSecondsUntil(
     addMilliseconds(sentAt, COOLDOWN_MS),
