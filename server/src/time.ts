@@ -44,9 +44,13 @@ export function toJapanTime(date: Date): Dayjs {
   return dayjs.utc(date).utcOffset(JAPAN_UTC_OFFSET);
 }
 
+/** Returns `YYYY-MM-DD`. */
+export function formatJapanDate(date: Date): string {
+  return toJapanTime(date).format('YYYY-MM-DD');
+}
+
 export function getJapanDayStart(date: Date): Date {
-  const day = toJapanTime(date).format('YYYY-MM-DD');
-  return new Date(`${day}T00:00${JAPAN_UTC_OFFSET}`);
+  return new Date(`${formatJapanDate(date)}T00:00${JAPAN_UTC_OFFSET}`);
 }
 
 /** `isoDate` is `YYYY-MM-DD`. */
@@ -56,7 +60,7 @@ export function getJapanDayRange(isoDate: string): TimeRange {
 }
 
 /** Returns the half-open range of `month` (`YYYY-MM`) in Japan time. */
-export function getJapanMonthRange(month: string): { start: Date; end: Date } {
+export function getJapanMonthRange(month: string): TimeRange {
   const nextMonth = dayjs.utc(month).add(1, 'month').format('YYYY-MM');
   return {
     start: new Date(`${month}-01T00:00${JAPAN_UTC_OFFSET}`),

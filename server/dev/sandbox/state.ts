@@ -24,7 +24,7 @@ export type Instruction =
   | ({ type: 'transfer' } & GatewaySchemas['TransferRequest'])
   | ({ type: 'taxPayment' } & GatewaySchemas['TaxPaymentRequest']);
 
-export interface ReferenceRecord {
+interface ReferenceRecord {
   /** Absent if the reference was finalized before it arrived. */
   instruction?: Instruction;
   outcome: Outcome;
@@ -66,7 +66,7 @@ export interface Message {
   text: string;
 }
 
-export interface QueuedWebhook {
+interface QueuedWebhook {
   id: string;
   network: Network;
   webhook: GatewaySchemas['Webhook'];

@@ -61,6 +61,24 @@ export async function selectRequiredRow<Row>(
   return row;
 }
 
+export async function hasRows(
+  database: Queryable,
+  sql: string,
+  values: SqlValue[]
+): Promise<boolean> {
+  return (await selectRow(database, sql, values)) !== undefined;
+}
+
+/** Returns the column `id` of each row. */
+export async function selectIds(
+  database: Queryable,
+  sql: string,
+  values: SqlValue[] = []
+): Promise<string[]> {
+  const rows = await selectRows<{ id: string | number }>(database, sql, values);
+  return rows.map(({ id }) => String(id));
+}
+
 /** Like `selectRows`, for `values` that include a list. */
 export async function selectRowsByList<Row>(
   database: Queryable,

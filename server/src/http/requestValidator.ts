@@ -37,8 +37,10 @@ function translateUploadError(
 }
 
 /** The validator attaches the operation that a request matched. */
-type ValidatedRequest = Request & {
-  openapi?: { schema: { requestBody?: object } };
+export type ValidatedRequest = Request & {
+  openapi?: {
+    schema: { parameters?: { $ref?: string }[]; requestBody?: object };
+  };
 };
 
 /** The validator ignores the body of an operation that takes none. */

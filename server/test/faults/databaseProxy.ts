@@ -4,7 +4,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 const PROXY_HOST = '127.0.0.1';
 const DEFAULT_MYSQL_PORT = 3306;
 
-export type DatabaseFault = 'connectionReset' | 'dropCommitResponse';
+type DatabaseFault = 'connectionReset' | 'dropCommitResponse';
 
 export interface DatabaseProxy {
   databaseUrl: string;

@@ -7,7 +7,7 @@ import type { ReplicationGroup } from './replication/ReplicationGroup.js';
 
 export type Status = Schemas['TransactionStatus'];
 
-export type Flow =
+type Flow =
   | 'scanPayment'
   | 'charge'
   | 'refund'

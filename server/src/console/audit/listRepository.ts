@@ -8,7 +8,7 @@ import { selectRows, type Queryable } from '../../db/queries.js';
 import type { TimeRange } from '../../time.js';
 import type { AuditEntry } from './repository.js';
 
-export interface ListedAuditEntry extends AuditEntry {
+interface ListedAuditEntry extends AuditEntry {
   username: string | null;
   targetName: string | null;
 }

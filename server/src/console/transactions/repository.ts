@@ -1,38 +1,34 @@
 import type { SqlCondition } from '../../db/conditions.js';
 import {
-  selectRows,
+  selectIds,
   selectRowsByIds,
   type Queryable,
 } from '../../db/queries.js';
 
-export interface FiredRule {
+interface FiredRule {
   transactionId: string;
   rule: string;
 }
 
 /** Lists the 100 held transactions that expire first. */
-export async function listHeldTransactionIds(
-  database: Queryable
-): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
+export function listHeldTransactionIds(database: Queryable): Promise<string[]> {
+  return selectIds(
     database,
     'SELECT id FROM transactions WHERE review_expires_at IS NOT NULL ORDER BY review_expires_at LIMIT 100'
   );
-  return rows.map(({ id }) => id);
 }
 
 /** Lists the 100 oldest transactions created up to `createdUntil` that await a network's result. */
-export async function listPendingTransactionIds(
+export function listPendingTransactionIds(
   database: Queryable,
   createdUntil: Date
 ): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
+  return selectIds(
     database,
     `SELECT id FROM transactions WHERE reconcile_at IS NOT NULL AND created_at <= ?
      ORDER BY created_at LIMIT 100`,
     [createdUntil]
   );
-  return rows.map(({ id }) => id);
 }
 
 export function listFiredRules(

@@ -19,7 +19,7 @@ import {
 /** A transaction that has been pending for this long is listed for the operators. */
 export const OVERDUE_AGE_MS = MINUTE_MS;
 
-export interface AnnotatedTransaction extends Transaction {
+interface AnnotatedTransaction extends Transaction {
   user: UserSummary | undefined;
   firedRules: string[];
 }
@@ -29,7 +29,7 @@ export function getOverdueCutoff(now: Date): Date {
 }
 
 /** Keeps the order of `transactionIds`. */
-async function loadTransactions(
+async function loadAnnotatedTransactions(
   database: Queryable,
   transactionIds: string[]
 ): Promise<AnnotatedTransaction[]> {
@@ -56,7 +56,7 @@ async function loadTransactions(
 export async function listHeldTransactions({
   pool,
 }: Dependencies): Promise<AnnotatedTransaction[]> {
-  const transactions = await loadTransactions(
+  const transactions = await loadAnnotatedTransactions(
     pool,
     await listHeldTransactionIds(pool)
   );
@@ -68,7 +68,7 @@ export async function listOverdueTransactions({
   pool,
   clock,
 }: Dependencies): Promise<AnnotatedTransaction[]> {
-  return loadTransactions(
+  return loadAnnotatedTransactions(
     pool,
     await listPendingTransactionIds(pool, getOverdueCutoff(clock.now()))
   );
@@ -78,7 +78,7 @@ export async function getAnnotatedTransaction(
   { pool }: Dependencies,
   transactionId: string
 ): Promise<AnnotatedTransaction> {
-  const [transaction] = await loadTransactions(pool, [transactionId]);
+  const [transaction] = await loadAnnotatedTransactions(pool, [transactionId]);
   if (!transaction) {
     throw createNotFoundError('Transaction', transactionId);
   }

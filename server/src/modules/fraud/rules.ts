@@ -13,7 +13,7 @@ export const FRAUD_THRESHOLDS = {
   newDeviceYen: 30_000,
 };
 
-export interface FraudInput {
+interface FraudInput {
   type: 'payment' | 'transfer' | 'taxPayment';
   amountYen: number;
   isNewPayee: boolean;

@@ -11,7 +11,7 @@ export type OutboxTask =
   | { type: 'registerAlias'; aliasId: string }
   | { type: 'deregisterAlias'; aliasId: string };
 
-export interface OutboxRow {
+interface OutboxRow {
   id: number;
   task: OutboxTask;
   attemptCount: number;

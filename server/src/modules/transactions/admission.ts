@@ -31,14 +31,14 @@ export type TransactionDraft = Pick<
   'userId' | 'accountId' | 'amountYen' | 'details'
 >;
 
-export interface AdmissionRequest extends IdempotentRequest {
+interface AdmissionRequest extends IdempotentRequest {
   draft: TransactionDraft;
   /** Absent when a merchant is the caller. */
   payer: { session: Session; credential: HashedCredential } | undefined;
   signal: AbortSignal | undefined;
 }
 
-export type Admission =
+type Admission =
   | { isReplay: true; transaction: Transaction }
   | { isReplay: false; transaction: Transaction; account: Account };
 

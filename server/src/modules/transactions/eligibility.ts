@@ -6,7 +6,7 @@ import type { Account } from '../accounts/repository.js';
 import { getPinCounter } from '../auth/credentialService.js';
 import { findLockoutError } from '../auth/lockout.js';
 
-export interface Refusal {
+interface Refusal {
   code: ErrorCode & Schemas['FailureCode'];
   message: string;
 }

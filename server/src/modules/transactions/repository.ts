@@ -7,6 +7,7 @@ import { getIsoTimestampSql } from '../../db/json.js';
 import type { PageRequest } from '../../db/paging.js';
 import {
   executeListStatement,
+  hasRows,
   insertUnlessDuplicate,
   selectRequiredRow,
   selectRow,
@@ -102,17 +103,16 @@ export function listTransactions(
   );
 }
 
-export async function hasPendingTransactions(
+export function hasPendingTransactions(
   connection: Connection,
   userId: string
 ): Promise<boolean> {
-  const row = await selectRow(
+  return hasRows(
     connection,
     `SELECT id FROM transactions
      WHERE user_id = ? AND history_type IN ('payment', 'transfer', 'taxPayment') AND status = 'pending' LIMIT 1`,
     [userId]
   );
-  return row !== undefined;
 }
 
 export function listUserHolds(

@@ -1,6 +1,7 @@
 import {
   executeListStatement,
   executeStatement,
+  selectIds,
   selectRows,
   type Connection,
   type Queryable,
@@ -34,16 +35,15 @@ export function listExpiredUsers(
 }
 
 /** Lists up to 500, newest first, so that a refund comes before its payment. */
-export async function listNewestTransactionIds(
+export function listNewestTransactionIds(
   database: Queryable,
   userId: string
 ): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
+  return selectIds(
     database,
     'SELECT id FROM transactions WHERE user_id = ? ORDER BY created_at DESC, id DESC LIMIT 500',
     [userId]
   );
-  return rows.map(({ id }) => id);
 }
 
 export async function deleteSubmissions(
