@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 const SLOW_THRESHOLD_MS = 3000;
 
-/** True once `isWaiting` has been true for three seconds. */
-export function useIsSlow(isWaiting: boolean): boolean {
+/** True once `isWaiting` has been true for three seconds. A change of `step` starts the count again. */
+export function useIsSlow(isWaiting: boolean, step?: string): boolean {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     if (!isWaiting) {
@@ -14,6 +14,6 @@ export function useIsSlow(isWaiting: boolean): boolean {
       clearTimeout(timer);
       setIsSlow(false);
     };
-  }, [isWaiting]);
+  }, [isWaiting, step]);
   return isSlow;
 }

@@ -91,6 +91,17 @@ test("cannot start during the bank's maintenance", async () => {
   expect(queryButton('Pay 3 slips')).toBeDisabled();
 });
 
+test('does not call the connection slow while each payment is quick', async () => {
+  await confirmThreeSlips();
+  api.setFault('POST /tax-payments', { mode: 'delay', delayMs: 2000 });
+  await enterPin();
+
+  await advanceTime(5000);
+
+  expect(screen.getByText(/Paying 3 of 3/)).toBeOnTheScreen();
+  expect(queryAlert(en.common.slowConnection)).not.toBeOnTheScreen();
+});
+
 test('opens the details of each payment', async () => {
   await confirmThreeSlips();
   await enterPin();

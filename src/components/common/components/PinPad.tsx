@@ -38,7 +38,7 @@ export function PinPad({
   useLayoutEffect(() => {
     handlersRef.current = { onComplete, onBiometricsPress };
   });
-  const isSlow = useIsSlow(isBusy);
+  const isSlow = useIsSlow(isBusy, description);
   const message = isSlow ? t('common.slowConnection') : errorMessage;
   useAnnouncement(message);
 
