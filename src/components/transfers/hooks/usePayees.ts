@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readItems } from '../../../api/client';
 import { queryKeys } from '../../../api/queryKeys';
@@ -11,5 +12,7 @@ export function usePayees(): UseQueryResult<Schemas['Payee'][]> {
     ...PERSISTED_QUERY,
     queryKey: queryKeys.payees,
     queryFn: () => readItems(api.GET('/payees')),
+    // A transfer invalidates the payees, and they reload when they are next shown.
+    subscribed: useIsFocused(),
   });
 }
