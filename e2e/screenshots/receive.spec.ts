@@ -167,9 +167,8 @@ test('a monthly reminder', async ({ app, screens, sandbox, page }) => {
   await app.launchSignedIn(user, { notifications: 'denied' });
   await app.openTab('Settings');
   await app.pressButton(payees.title);
-  await app.pressButton(
-    reminders.editLabel.replace('{{name}}', 'スズキ イチロウ')
-  );
+  const editLabel = reminders.editLabel.replace('{{name}}', 'スズキ イチロウ');
+  await app.pressButton(editLabel);
   await app.fillField(reminders.amount, '85000');
   await app.fillField(transfers.optionalMessage, '家賃');
   await screens.captureState('reminder', common.notificationsOff);
@@ -180,6 +179,10 @@ test('a monthly reminder', async ({ app, screens, sandbox, page }) => {
   await page.getByRole('radio', { name: reminders.endOfMonth }).click();
   await app.pressButton(common.save);
   await screens.captureState('reminder-payees', 'hanako@example.com');
+
+  await app.pressButton(editLabel);
+  await app.pressButton(reminders.remove);
+  await screens.captureState('reminder-removal', reminders.removeMessage);
 
   const { body } = await sandbox.callApi(user.token, 'GET', '/payee-reminders');
   await app.launch({

@@ -1,6 +1,7 @@
 import { createPayee } from '../../dev/api/transferFactories';
 import { en } from '../../src/i18n/en';
 import {
+  advanceTime,
   api,
   closeApp,
   enterPin,
@@ -11,6 +12,7 @@ import {
   pressButton,
   pressControl,
   queryAlert,
+  queryHeading,
   runAndFlush,
   selectOption,
   selectSecondAccount,
@@ -44,6 +46,18 @@ describe('the reminder form', () => {
     await pressButton('Save');
 
     expect(listRemindersShownBy('2026-06-30T09:00')).toHaveLength(2);
+  });
+
+  test('closes no other screen if its response arrives after Back', async () => {
+    api.setFault('PUT /payees/{id}/reminder', { mode: 'delay', delayMs: 2000 });
+    await pressButton(/^Monthly reminder for/);
+    await fillField(en.reminders.amount, '85000');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    await advanceTime(2000);
+
+    expect(queryHeading('Saved Payees')).toBeOnTheScreen();
   });
 
   test('says so if notifications are denied', async () => {
@@ -99,10 +113,11 @@ describe('a reminder on the 25th', () => {
     ]);
   });
 
-  test('stops when it is turned off', async () => {
+  test('stops when it is turned off, after asking', async () => {
     await pressButton(/^Monthly reminder for/);
-
     await pressButton(en.reminders.remove);
+
+    await pressButton(en.reminders.removeAction);
 
     expect(listRemindersShownBy('2026-05-25T09:00')).toEqual([]);
   });

@@ -36,6 +36,17 @@ describe('a new split', () => {
     });
   });
 
+  test('replaces no other screen if its response arrives after Back', async () => {
+    api.setFault('POST /payment-requests', { mode: 'delay', delayMs: 2000 });
+    await pressButton(en.splits.create);
+    await pressButton('Back');
+    await pressButton('Back');
+
+    await advanceTime(2000);
+
+    expect(queryButton('Show Code')).toBeOnTheScreen();
+  });
+
   test('gives the organizer the remainder', async () => {
     await pressButton(en.splits.addParticipant);
 

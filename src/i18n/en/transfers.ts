@@ -88,6 +88,10 @@ export const reminders = {
   amount: 'Amount in yen',
   sendsNothing: 'At 9:00 Japan time. Nothing is sent by itself',
   remove: 'Turn off this reminder',
+  removeTitle: 'Turn off this reminder?',
+  removeMessage:
+    'Its day, amount and message are deleted. The payee stays saved.',
+  removeAction: 'Turn off',
   removed: 'This reminder has been turned off',
   notificationTitle: 'Time for your monthly transfer',
   notificationBody: 'Tap to check your transfer to {{name}}.',

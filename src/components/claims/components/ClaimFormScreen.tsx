@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useTransaction } from '../../../hooks/useTransaction';
 import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder } from '../../common';
@@ -11,6 +12,7 @@ export function ClaimFormScreen({
   route,
 }: ScreenProps<'ClaimForm'>): ReactElement {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const query = useTransaction(route.params.transactionId);
   return (
     <>
@@ -18,7 +20,7 @@ export function ClaimFormScreen({
       {query.data ? (
         <ClaimForm
           transaction={query.data}
-          onCreated={(claimId) => navigation.replace('Claim', { claimId })}
+          onCreated={(claimId) => replaceScreen('Claim', { claimId })}
         />
       ) : (
         <Screen>

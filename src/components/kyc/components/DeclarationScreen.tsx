@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import type { ScreenProps } from '../../../types/navigation';
 import { TitleBar } from '../../ui';
 import { DeclarationForm } from './DeclarationForm';
@@ -9,13 +10,14 @@ export function DeclarationScreen({
   route,
 }: ScreenProps<'Declaration'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   return (
     <>
       <TitleBar title={t('kyc.steps.declaration')} onBack={navigation.goBack} />
       <DeclarationForm
         initialDeclaration={route.params.declaration}
         submitLabel={t('common.save')}
-        onSaved={() => navigation.goBack()}
+        onSaved={closeScreen}
       />
     </>
   );

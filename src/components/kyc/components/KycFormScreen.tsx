@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackGuard } from '../../../hooks/useBackGuard';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import type { ScreenProps } from '../../../types/navigation';
 import { DiscardGuard, PinCheck } from '../../common';
 import { TitleBar } from '../../ui';
@@ -14,6 +15,7 @@ export function KycFormScreen({
   route,
 }: ScreenProps<'KycForm'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { purpose, applicant = EMPTY_APPLICANT, declaration } = route.params;
   const [initialDraft] = useState<KycDraft>({
     purpose,
@@ -43,9 +45,9 @@ export function KycFormScreen({
 
   useEffect(() => {
     if (isClosing) {
-      navigation.goBack();
+      closeScreen();
     }
-  }, [isClosing, navigation]);
+  }, [isClosing, closeScreen]);
 
   function returnToStep(index: number): void {
     submission.reset();

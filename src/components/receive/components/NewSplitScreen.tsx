@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { collectSubmitErrors } from '../../../api/describeError';
 import { LIMITS } from '../../../api/limits';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import type { ScreenProps } from '../../../types/navigation';
 import { AccountPicker, MessageField } from '../../common';
 import {
@@ -32,6 +33,7 @@ export function NewSplitScreen({
   route,
 }: ScreenProps<'NewSplit'>): ReactElement {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const { totalYen, storeName = '' } = route.params;
   const { account, selectAccount } = useAccountSelection(
     route.params.accountId
@@ -48,7 +50,7 @@ export function NewSplitScreen({
       message: values.message,
       split: toSplitInput(values),
     });
-    navigation.replace('Split', { requestId: request.id });
+    replaceScreen('Split', { requestId: request.id });
   }
 
   return (

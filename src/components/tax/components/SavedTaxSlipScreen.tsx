@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReplaceFlow } from '../../../hooks/useReplaceFlow';
 import { useSavedTaxSlips } from '../../../hooks/useSavedTaxSlips';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder } from '../../common';
@@ -20,6 +21,7 @@ export function SavedTaxSlipScreen({
   route,
 }: ScreenProps<'SavedTaxSlip'>): ReactElement {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const replaceFlow = useReplaceFlow();
   const accountId = useTaxAccountId();
   const query = useSavedTaxSlips();
@@ -32,9 +34,9 @@ export function SavedTaxSlipScreen({
 
   useEffect(() => {
     if (qrPayload) {
-      navigation.replace('TaxConfirm', { qrPayload, accountId });
+      replaceScreen('TaxConfirm', { qrPayload, accountId });
     }
-  }, [navigation, qrPayload, accountId]);
+  }, [replaceScreen, qrPayload, accountId]);
 
   if (!query.data || qrPayload) {
     return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { collectSubmitErrors } from '../../../api/describeError';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useUser } from '../../../hooks/useUser';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatPhone } from '../../../utils/formatNumbers';
@@ -33,6 +34,7 @@ export function AddAliasScreen({
   route,
 }: ScreenProps<'AddAlias'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { kind } = route.params;
   const phone = useUser().data?.phone ?? '';
   const { account, selectAccount } = useAccountSelection();
@@ -49,7 +51,7 @@ export function AddAliasScreen({
 
   async function registerAlias(proof: AliasProof): Promise<void> {
     await createAlias(proof, account?.id ?? '');
-    navigation.goBack();
+    closeScreen();
   }
 
   async function submitValues({ email }: AliasValues): Promise<void> {

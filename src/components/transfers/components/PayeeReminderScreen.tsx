@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { collectSubmitErrors } from '../../../api/describeError';
 import { queryKeys } from '../../../api/queryKeys';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
 import { validateValues } from '../../../utils/validation';
@@ -22,15 +22,14 @@ import {
 } from '../../common';
 import {
   Button,
-  ErrorNotice,
   Footnote,
   FormError,
   FormTextField,
   Screen,
-  TextButton,
   TitleBar,
 } from '../../ui';
 import { DayOfMonthField } from './DayOfMonthField';
+import { RemoveReminderButton } from './RemoveReminderButton';
 
 /** The most common payday in Japan. */
 const DEFAULT_DAY_OF_MONTH = 25;
@@ -46,15 +45,10 @@ export function PayeeReminderScreen({
   route,
 }: ScreenProps<'PayeeReminder'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { api, queryClient } = useRuntime();
   const { payee, reminder } = route.params;
   const { account, selectAccount } = useAccountSelection(reminder?.accountId);
-  const params = { path: { id: payee.id } };
-  const removal = useMutation({
-    mutationFn: () =>
-      readItems(api.DELETE('/payees/{id}/reminder', { params })),
-    onSuccess: finishChange,
-  });
   const schema = object({
     amount: createTransferAmountSchema(t).required(t('errors.FIELD_REQUIRED')),
     message: createMessageSchema(t),
@@ -62,7 +56,7 @@ export function PayeeReminderScreen({
 
   function finishChange(reminders: Schemas['PayeeReminder'][]): void {
     queryClient.setQueryData(queryKeys.payeeReminders, reminders);
-    navigation.goBack();
+    closeScreen();
   }
 
   async function saveReminder({
@@ -75,7 +69,12 @@ export function PayeeReminderScreen({
       amountYen: parseYen(amount) ?? 0,
     };
     finishChange(
-      await readItems(api.PUT('/payees/{id}/reminder', { params, body }))
+      await readItems(
+        api.PUT('/payees/{id}/reminder', {
+          params: { path: { id: payee.id } },
+          body,
+        })
+      )
     );
   }
 
@@ -99,7 +98,6 @@ export function PayeeReminderScreen({
           footer={
             <>
               <FormError />
-              <ErrorNotice error={removal.error} />
               <Button
                 label={t('common.save')}
                 isDisabled={!account}
@@ -121,11 +119,7 @@ export function PayeeReminderScreen({
           <MessageField />
           <AccountPicker account={account} onSelect={selectAccount} />
           {reminder && (
-            <TextButton
-              label={t('reminders.remove')}
-              isDisabled={removal.isPending}
-              onPress={removal.mutate}
-            />
+            <RemoveReminderButton payeeId={payee.id} onRemoved={finishChange} />
           )}
         </Screen>
       )}
