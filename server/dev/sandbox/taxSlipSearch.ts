@@ -12,11 +12,11 @@ import type { Sandbox } from './context.js';
 export function issueSlip(
   { state }: Sandbox,
   options: SlipOptions
-): { qrPayload: string; elNumber: string } {
+): { qrPayload: string } {
   const qrPayload = createSlipPayload(options);
   const elNumber = formatElNumber(parseSlipCode(qrPayload));
   state.issuedSlips.set(qrPayload, { qrPayload, elNumber });
-  return { qrPayload, elNumber };
+  return { qrPayload };
 }
 
 export function searchSlips(

@@ -1,7 +1,7 @@
 import type { Request, RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { createSessionGuard } from '../sites/session.js';
-import type { Actor } from './audit/repository.js';
+import type { Actor } from '../types/audit.js';
 import type { OperatorSession } from './operators/sessionRepository.js';
 import { resumeSession } from './operators/sessionService.js';
 

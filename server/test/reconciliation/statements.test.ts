@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { storeOutcome } from '../../dev/sandbox/statements.js';
+import { postWebhook } from '../../dev/sandbox/webhooks.js';
 import { seedOnce } from '../../dev/seed/index.js';
 import { listStatementDays } from '../../src/modules/reconciliation/statementRepository.js';
 import { reconcileStatements } from '../../src/modules/reconciliation/statementService.js';
@@ -165,6 +166,23 @@ describe('one discrepancy is stored for', () => {
     await runConcurrently(3, () => postOutcome('bank', unknown, ACCEPTED));
 
     expect(await listDiscrepanciesOf(unknown)).toMatchObject([
+      { kind: 'unknownWebhook' },
+    ]);
+  });
+
+  it('an incoming transfer to an unknown account', async () => {
+    const networkRef = randomUUID();
+
+    await postWebhook(server.sandbox, 'transfer', {
+      type: 'transferReceived',
+      networkRef,
+      authorizationReference: randomUUID(),
+      senderName: 'サトウ ハナコ',
+      message: '',
+      amountYen: 100,
+    });
+
+    expect(await listDiscrepanciesOf({ id: networkRef })).toMatchObject([
       { kind: 'unknownWebhook' },
     ]);
   });

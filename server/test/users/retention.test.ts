@@ -3,13 +3,25 @@ import { seedOnce } from '../../dev/seed/index.js';
 import { purgeExpiredRows } from '../../src/jobs/purge.js';
 import { eraseExpiredUsers } from '../../src/jobs/retention.js';
 import { DAY_MS } from '../../src/time.js';
+import { requestPinReset } from '../security/pinResets.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
+import { createCardProof, getCard } from '../support/identityCards.js';
 import { flushOutbox } from '../support/outbox.js';
-import { advanceClock } from '../support/sandbox.js';
+import {
+  createPaymentRequest,
+  payRequest,
+} from '../support/paymentRequests.js';
+import { createPhoneAlias } from '../support/receiveAliases.js';
+import {
+  advanceClock,
+  postSandbox,
+  runSandboxJobs,
+} from '../support/sandbox.js';
 import { NEW_PIN } from '../support/signIn.js';
 import { selectStoredRows } from '../support/storedRows.js';
 import { server, useTestServer } from '../support/testServer.js';
 import {
+  createPresentCode,
   finalizeSubmission,
   listHistory,
   postRefund,
@@ -77,6 +89,35 @@ describe("a former user's records", () => {
         user.accountId,
         ...transactionIds,
       ])
+    ).toEqual([]);
+  });
+
+  it('are deleted with their requests, aliases, slips and identity cases', async () => {
+    const user = await createUser();
+    const friend = await createUser();
+    await payRequest(friend, await createPaymentRequest(user));
+    await payRequest(user, await createPaymentRequest(friend));
+    await runSandboxJobs();
+    await createPhoneAlias(user);
+    await createPresentCode(user);
+    await user.api
+      .post('/tax-slips')
+      .send(await postSandbox('/tax-slips', { lastAcceptedDate: '2099-12-31' }))
+      .expect(201);
+    await user.api
+      .post('/me/device-verification')
+      .send(
+        await createCardProof(user.api, await getCard(), 'deviceVerification')
+      )
+      .expect(201);
+    await requestPinReset(user);
+    await user.api.post('/me/pin-reset-objections').expect(200);
+    await deleteAccount(user);
+
+    await runJobsAfter(7 * YEAR_MS);
+
+    expect(
+      await listTablesContaining([user.userId, user.phone, user.accountId])
     ).toEqual([]);
   });
 
