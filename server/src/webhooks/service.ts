@@ -50,9 +50,17 @@ async function applyIncomingTransfer(
   dependencies: Dependencies,
   webhook: GatewaySchemas['TransferReceivedWebhook']
 ): Promise<void> {
-  const { authorizationReference } = webhook;
+  const { authorizationReference, networkRef, amountYen } = webhook;
   const link = await findLink(dependencies.pool, authorizationReference);
   if (!link) {
+    await recordDiscrepancy(dependencies, {
+      network: 'transfer',
+      reference: networkRef,
+      kind: 'unknownWebhook',
+      networkOutcome: { status: 'accepted', networkRef },
+      networkAmountYen: amountYen,
+      statementDate: null,
+    });
     throw createNotFoundError('Authorization', authorizationReference);
   }
   await recordIncomingTransfer(dependencies, link, webhook);

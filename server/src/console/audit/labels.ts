@@ -1,5 +1,5 @@
 import type { TonedText } from '../../sites/flash.js';
-import type { AuditAction, AuditEntry } from './repository.js';
+import type { AuditAction, AuditEntry } from '../../types/audit.js';
 
 /** The target's page is `<targetPath>/<targetId>`. */
 export const ACTION_LABELS: Record<

@@ -5,8 +5,7 @@ import {
 } from '../../db/conditions.js';
 import type { PageRequest } from '../../db/paging.js';
 import { selectRows, type Queryable } from '../../db/queries.js';
-import type { TimeRange } from '../../time.js';
-import type { AuditEntry } from './repository.js';
+import type { AuditEntry } from '../../types/audit.js';
 
 interface ListedAuditEntry extends AuditEntry {
   username: string | null;
@@ -18,7 +17,7 @@ export interface AuditFilter {
   action: string;
   targetId: string;
   username: string;
-  timeRange?: TimeRange;
+  timeRange?: { start: Date; end: Date };
 }
 
 function getFilterCondition(sql: string, value: string): SqlCondition {

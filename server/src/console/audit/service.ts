@@ -2,14 +2,13 @@ import { generateId } from '../../crypto.js';
 import type { Queryable } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
-import {
-  insertAuditEntry,
-  updateAuditOutcome,
-  type AccessAction,
-  type Actor,
-  type AuditAction,
-  type AuditEntry,
-} from './repository.js';
+import type {
+  AccessAction,
+  Actor,
+  AuditAction,
+  AuditEntry,
+} from '../../types/audit.js';
+import { insertAuditEntry, updateAuditOutcome } from './repository.js';
 
 const MAX_TARGET_ID_LENGTH = 36;
 

@@ -9,6 +9,7 @@ import type { Account } from '../accounts/repository.js';
 import { getRetentionEnd } from '../users/service.js';
 import { insertTransaction } from './repository.js';
 import { retainTransactions } from './retentionRepository.js';
+import { toSearchDetails } from './searchDetails.js';
 
 const TRANSACTION_NUMBER_LENGTH = 12;
 const MAX_NUMBER_ATTEMPT_COUNT = 5;
@@ -22,6 +23,7 @@ export async function createTransaction<Details extends TransactionDetails>(
   { user, account }: { user: User; account: Account },
   fields: TransactionFields<Details>
 ): Promise<Transaction<Details>> {
+  const searchDetails = toSearchDetails(fields.details);
   for (
     let attemptCount = 0;
     attemptCount < MAX_NUMBER_ATTEMPT_COUNT;
@@ -46,7 +48,7 @@ export async function createTransaction<Details extends TransactionDetails>(
       memo: '',
       ...fields,
     };
-    if (await insertTransaction(connection, transaction)) {
+    if (await insertTransaction(connection, transaction, searchDetails)) {
       if (user.status === 'deleted') {
         await retainTransactions(
           connection,

@@ -17,7 +17,6 @@ import {
   type Queryable,
 } from '../../db/queries.js';
 import type { Transaction } from '../../types/transaction.js';
-import { toSearchDetails } from './searchDetails.js';
 
 const SELECT_TRANSACTION = `
   SELECT transactions.id, transaction_number AS transactionNumber, transactions.user_id AS userId,
@@ -130,7 +129,8 @@ export function listUserHolds(
 /** Returns false if the transaction number is taken. */
 export function insertTransaction(
   connection: Connection,
-  transaction: Transaction
+  transaction: Transaction,
+  searchDetails: string
 ): Promise<boolean> {
   return insertUnlessDuplicate(
     connection,
@@ -154,7 +154,7 @@ export function insertTransaction(
       transaction.reconcileAt,
       transaction.createdAt,
       transaction.completedAt,
-      toSearchDetails(transaction.details),
+      searchDetails,
     ]
   );
 }
