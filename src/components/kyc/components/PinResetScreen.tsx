@@ -13,7 +13,7 @@ import {
   KeyRoundIcon,
   Notice,
   Screen,
-  StatusHeader,
+  StatusScreen,
   StatusSkeleton,
   TitleBar,
 } from '../../ui';
@@ -53,25 +53,20 @@ export function PinResetScreen({
   const { method, status, rejectReason, applicant } = query.data;
   if (method === 'restart') {
     return (
-      <Screen
-        isCentered
+      <StatusScreen
         header={header}
-        footer={
-          <Button
-            label={t('pin.restartAction')}
-            isLoading={restart.isPending}
-            onPress={restart.mutate}
-          />
-        }
+        icon={KeyRoundIcon}
+        tone="accent"
+        title={t('pin.restartTitle')}
+        description={t('pin.restartDescription')}
+        action={{
+          label: t('pin.restartAction'),
+          isLoading: restart.isPending,
+          onPress: restart.mutate,
+        }}
       >
-        <StatusHeader
-          icon={KeyRoundIcon}
-          tone="accent"
-          title={t('pin.restartTitle')}
-          description={t('pin.restartDescription')}
-        />
         <ErrorNotice error={restart.error} />
-      </Screen>
+      </StatusScreen>
     );
   }
   if (status === 'approved') {

@@ -8,14 +8,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { formatRelativeTime } from '../../../utils/formatDates';
 import { formatPhone } from '../../../utils/formatNumbers';
 import { PinCheck } from '../../common';
-import {
-  Button,
-  ClockIcon,
-  Screen,
-  SmartphoneIcon,
-  StatusHeader,
-  TitleBar,
-} from '../../ui';
+import { ClockIcon, SmartphoneIcon, StatusScreen, TitleBar } from '../../ui';
 import { NewPhoneForm } from './NewPhoneForm';
 
 export function ChangePhoneScreen({
@@ -43,43 +36,33 @@ export function ChangePhoneScreen({
 
   if (newDeviceDeadline) {
     return (
-      <Screen
-        isCentered
+      <StatusScreen
         header={header}
-        footer={
-          <Button
-            label={t('newDevice.showLimits')}
-            onPress={() => navigation.navigate('DeviceVerification')}
-          />
-        }
-      >
-        <StatusHeader
-          icon={ClockIcon}
-          tone="warning"
-          title={t('newDevice.limitedUntil', {
-            time: formatRelativeTime(t, newDeviceDeadline),
-          })}
-          description={t('errors.NEW_DEVICE_RESTRICTED')}
-        />
-      </Screen>
+        icon={ClockIcon}
+        tone="warning"
+        title={t('newDevice.limitedUntil', {
+          time: formatRelativeTime(t, newDeviceDeadline),
+        })}
+        description={t('errors.NEW_DEVICE_RESTRICTED')}
+        action={{
+          label: t('newDevice.showLimits'),
+          onPress: () => navigation.navigate('DeviceVerification'),
+        }}
+      />
     );
   }
   if (changedPhone) {
     return (
-      <Screen
-        isCentered
+      <StatusScreen
         header={header}
-        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
-      >
-        <StatusHeader
-          icon={SmartphoneIcon}
-          tone="accent"
-          title={t('profile.phoneChangedTitle')}
-          description={t('profile.phoneChangedDescription', {
-            phone: formatPhone(changedPhone),
-          })}
-        />
-      </Screen>
+        icon={SmartphoneIcon}
+        tone="accent"
+        title={t('profile.phoneChangedTitle')}
+        description={t('profile.phoneChangedDescription', {
+          phone: formatPhone(changedPhone),
+        })}
+        action={{ label: t('common.done'), onPress: navigation.goBack }}
+      />
     );
   }
   return pin ? (

@@ -1,14 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../types/navigation';
-import {
-  Button,
-  LockIcon,
-  Notice,
-  Screen,
-  StatusHeader,
-  TitleBar,
-} from '../../ui';
+import { LockIcon, Notice, StatusScreen, TitleBar } from '../../ui';
 import { RemoteFreezeForm } from './RemoteFreezeForm';
 
 /** Freezes a user from a phone on which they are not signed in. */
@@ -27,18 +20,15 @@ export function RemoteFreezeScreen({
     );
   }
   return (
-    <Screen
-      isCentered
+    <StatusScreen
       header={header}
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      icon={LockIcon}
+      tone="accent"
+      title={t('freeze.frozenTitle')}
+      description={t('freeze.frozenDescription')}
+      action={{ label: t('common.done'), onPress: navigation.goBack }}
     >
-      <StatusHeader
-        icon={LockIcon}
-        tone="accent"
-        title={t('freeze.frozenTitle')}
-        description={t('freeze.frozenDescription')}
-      />
       <Notice message={t('freeze.carrierAdvice')} />
-    </Screen>
+    </StatusScreen>
   );
 }

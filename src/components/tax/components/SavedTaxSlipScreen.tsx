@@ -7,11 +7,10 @@ import { useTaxAccountId } from '../../../hooks/useTaxAccountId';
 import type { ScreenProps } from '../../../types/navigation';
 import { QueryPlaceholder } from '../../common';
 import {
-  Button,
   DetailSkeleton,
   FileCheckIcon,
   Screen,
-  StatusHeader,
+  StatusScreen,
   TitleBar,
 } from '../../ui';
 
@@ -46,22 +45,16 @@ export function SavedTaxSlipScreen({
     );
   }
   return (
-    <Screen
-      isCentered
+    <StatusScreen
       header={header}
-      footer={
-        <Button
-          label={t('tax.saved.open')}
-          onPress={() => replaceFlow('TaxSlips', {})}
-        />
-      }
-    >
-      <StatusHeader
-        icon={FileCheckIcon}
-        tone="accent"
-        title={t('tax.saved.missingTitle')}
-        description={t('tax.saved.missingDescription')}
-      />
-    </Screen>
+      icon={FileCheckIcon}
+      tone="accent"
+      title={t('tax.saved.missingTitle')}
+      description={t('tax.saved.missingDescription')}
+      action={{
+        label: t('tax.saved.open'),
+        onPress: () => replaceFlow('TaxSlips', {}),
+      }}
+    />
   );
 }
