@@ -44,6 +44,7 @@ export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { StatusHeader } from './StatusHeader';
 export { StatusIcon } from './StatusIcon';
+export { StatusScreen } from './StatusScreen';
 export { StatusSkeleton } from './StatusSkeleton';
 export { SwitchItem } from './SwitchItem';
 export { TabTitleBar } from './TabTitleBar';
