@@ -43,8 +43,8 @@ export function ReceiveScreen({
     queryKey: queryKeys.receiveCode(accountId),
     queryFn: () => obtainRequest({ accountId: accountId ?? '' }),
     enabled: accountId !== undefined && !requestId,
-    // A refetch could create another code, so not even an invalidation starts one.
-    staleTime: 'static',
+    // A refetch could create another code, so only a failed query repeats on reconnection.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: 0,
   });
   const requestQuery = usePaymentRequest(requestId ?? initialQuery.data?.id);
