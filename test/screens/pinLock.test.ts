@@ -57,6 +57,15 @@ describe('a lock that the server reports', () => {
   });
 });
 
+test('a clock offset of one second adds no minute to the lock message', async () => {
+  api.state.user.pinLock = { endsAt: getTimestamp(30 * MINUTE_MS + 1000) };
+  await launchSignedIn();
+
+  await pressButton('Show Code');
+
+  expect(screen.getByText(/in about 30 min/)).toBeOnTheScreen();
+});
+
 test('a lock from a refusal shows on the next sheet', async () => {
   api.setFault(
     'POST /present-codes',

@@ -35,7 +35,7 @@ export function PinLockNotice({
         description={
           isTemporary
             ? t('errors.PIN_LOCKED', {
-                minutes: Math.ceil(remainingSeconds / 60),
+                minutes: Math.max(1, Math.round(remainingSeconds / 60)),
               })
             : (refusalMessage ?? t('errors.PIN_RESET_REQUIRED'))
         }
