@@ -96,12 +96,14 @@ test('the next page', async ({ app, screens, sandbox, page }) => {
     .getText(new RegExp(`^${app.texts.history.spent}`))
     .first()
     .waitFor();
+  await page.getByRole('progressbar').scrollIntoViewIfNeeded();
   await screens.captureState(
     'history-next-page-loading',
     page.getByRole('progressbar')
   );
 
   failRequests();
+  await app.getButton(app.texts.common.retry).scrollIntoViewIfNeeded();
   await screens.captureState(
     'history-next-page-error',
     app.texts.common.loadFailed

@@ -7,6 +7,8 @@ import { test } from './support/fixtures';
 import { holdRequests } from './support/network';
 import { toPattern } from './support/texts';
 
+const SLIPS_URL = '**/api/tax-slips';
+
 let user;
 let paymentNumber;
 let qrPayloads;
@@ -60,6 +62,22 @@ test('adding and deleting saved slips', async ({ app, screens }) => {
   await screens.captureState('tax-due-on-home', home.payTax);
 });
 
+test('saved slips that cannot load', async ({ app, screens }) => {
+  const { common, home, scan } = app.texts;
+  await screens.captureQueryStates('tax-slips', SLIPS_URL, async () => {
+    await app.launchSignedIn(user);
+    await app.pressButton(home.payTax);
+    await app.pressButton(scan.slips.start);
+    await app.pressButton(common.done);
+  });
+});
+
+test("a reminder's slip that cannot load", async ({ app, screens }) => {
+  await screens.captureQueryStates('tax-slip', SLIPS_URL, () =>
+    app.launchSignedIn(user, { link: 'jikapay://tax-slips/unknown' })
+  );
+});
+
 test('overlapping and pending slips, without reminders', async ({
   app,
   screens,
@@ -74,7 +92,7 @@ test('overlapping and pending slips, without reminders', async ({
   });
   const [vehicleSlip, , periodSlip] = qrPayloads;
   await saveSlips(sandbox, [wholeYearSlip.qrPayload, periodSlip, vehicleSlip]);
-  await app.page.route('**/api/tax-slips', async (route) => {
+  await app.page.route(SLIPS_URL, async (route) => {
     const list = await (await route.fetch()).json();
     list.items[1].isPaymentPending = true;
     await route.fulfill({ json: list });
