@@ -80,7 +80,7 @@ test('saves the receipt as an image from History', async ({ app, page }) => {
   await app.pressButton('Done');
   await app.openTab('History');
   await app.pressButton(/^Light vehicle tax/);
-  await app.pressButton(app.texts.tax.openReceipt);
+  await app.pressButton(app.texts.history.receipt.open);
   const download = page.waitForEvent('download');
 
   await app.pressButton(app.texts.tax.shareReceipt);
