@@ -207,7 +207,7 @@ describe('a completed tax payment', () => {
     const shareViewAsImage = jest.spyOn(services.share, 'shareViewAsImage');
     await pressButton('Done');
     await pressButton(/Light vehicle tax/);
-    await pressButton(en.tax.openReceipt);
+    await pressButton(en.history.receipt.open);
 
     await pressButton(en.tax.shareReceipt);
 

@@ -23,7 +23,7 @@ export const claims = {
   freezeAction: 'Report and freeze',
   skipFreeze: 'Continue without freezing',
   detailTitle: 'Your Report',
-  number: 'Claim no.',
+  number: 'Report no.',
   reason: 'Reason',
   reportedAt: 'Reported',
   yourComment: 'Details',
@@ -33,7 +33,7 @@ export const claims = {
   headings: {
     open: "We've received your report",
     answered: "We've answered your report",
-    closed: 'This claim is closed',
+    closed: 'This report is closed',
   },
   awaitingAnswer: 'Our answer will arrive in your inbox',
   viewClaim: 'View your report',

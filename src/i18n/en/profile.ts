@@ -12,7 +12,7 @@ export const profile = {
   changePhone: 'Change mobile number',
   newPhone: 'New mobile number',
   phoneChangeNote:
-    "Signing in and receiving by number move to the new number. We'll tell the old one by SMS.",
+    "You'll sign in and receive money with the new number. We'll notify the old one by SMS.",
   phoneChangedTitle: 'Your number is changed',
   phoneChangedDescription: 'Sign in with {{phone}} from now on',
   signOutWithoutPhone:

@@ -52,7 +52,7 @@ export const splits = {
   receivedOf: 'of {{amount}} received',
   progress: '{{receivedCount}} of {{shareCount}} paid',
   you: 'You',
-  remainder: 'With the ¥{{remainderYen}} left over',
+  remainder: 'Includes the extra ¥{{remainderYen}}',
   shareStatuses: { awaited: 'Waiting', unpaid: 'Not paid' },
   paidInCash: 'Paid in cash',
   cashHint: 'Paid in cash? Tap a share to mark it',

@@ -11,7 +11,6 @@ export const scan = {
   again: 'Scan again',
   torchOn: 'Turn on the light',
   torchOff: 'Turn off the light',
-  showCodeInstead: 'Show my code instead',
   cameraPurpose:
     "It's used to read QR codes. Allow it in your phone's settings.",
   photo: {

@@ -129,7 +129,7 @@ export const notifications = {
     accountLinkFailed: 'Account not linked',
     accountSuspended: 'Account suspended',
     claimAnswered: 'Your report has an answer',
-    claimClosed: 'Your claim is closed',
+    claimClosed: 'Your report is closed',
     limitRaiseScheduled: 'A limit change is scheduled',
     pinResetRequested: 'Someone asked to reset your PIN',
   },

@@ -79,14 +79,14 @@ export const payees = {
 
 export const reminders = {
   title: 'Monthly Reminder',
-  hint: 'Tap a bell to be reminded every month, as for rent',
+  hint: 'Paying rent? Tap a bell for a monthly reminder',
   editLabel: 'Monthly reminder for {{name}}',
   dayOfMonth: 'Remind me every month on',
   day: 'Day {{dayOfMonth}}',
   lastDay: 'Last day',
   endOfMonth: 'Last day',
   amount: 'Amount in yen',
-  sendsNothing: 'At 9:00 Japan time. Nothing is sent by itself',
+  sendsNothing: 'At 9:00 Japan time. No automatic transfer',
   remove: 'Turn off this reminder',
   removeTitle: 'Turn off this reminder?',
   removeMessage:

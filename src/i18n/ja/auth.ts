@@ -30,7 +30,7 @@ export const verification = {
   title: '認証コードを入力',
   sentTo: '{{recipient}} に届いた\n6桁のコードを入力してください。',
   code: '認証コード',
-  hint: '5分間有効です。誰にも教えないでください。',
+  hint: '5分間有効です。誰にも教えないでください',
   verify: '認証する',
   resend: '新しいコードを受け取る',
   resendCountdown: 'あと{{seconds}}秒で再送できます',

@@ -1,19 +1,18 @@
 export const card = {
-  methodTitle: 'マイナンバーカードを読み取る',
+  methodTitle: 'マイナンバーカードをかざす',
   methodDescription: '撮影も住所の入力も不要です。',
   duration: '約1分',
   recommended: 'おすすめ',
-  nfcUnsupportedNote:
-    'この端末はNFCに対応していないため、カードの読み取りは使えません。',
+  nfcUnsupportedNote: 'この端末はNFC非対応のため、\nカードを読み取れません。',
   skipReview: 'マイナンバーカードなら待たずに完了',
   password: '署名用パスワード',
-  passwordHint: 'カードの受け取り時に決めた英数字6〜16文字',
+  passwordHint: 'カード受取時に決めた英数字6〜16文字',
   invalidPassword:
-    '英数字6〜16文字で入力してください。4桁の暗証番号とは別のものです',
+    '英数字6〜16文字で入力してください。\n4桁の暗証番号とは別のものです',
   showPassword: '入力内容を表示',
   hidePassword: '入力内容を隠す',
   lockWarning:
-    '5回続けて間違えると、カードがロックされます。最後の1回は、確認してから試します。',
+    '5回続けて間違えると、\nカードがロックされます。\n最後の1回の前にお知らせします。',
   passwordPrivacy: 'パスワードは保存も送信もしません',
   read: 'カードを読み取る',
   stop: '中止する',
@@ -34,8 +33,8 @@ export const card = {
     },
   },
   tips: {
-    removeCase: 'ケースと充電ケーブルは外してください',
-    individualNumber: 'マイナンバー（個人番号）は読み取りません',
+    removeCase: 'ケースやケーブルは外します',
+    individualNumber: 'マイナンバーは読み取りません',
   },
   failures: {
     nfcUnsupported: {

@@ -1,5 +1,5 @@
 export const errors = {
-  offline: 'オフラインのため、送信していません',
+  offline: 'オフラインのため、未送信です。',
   noResponse: '通信できませんでした。\n電波の良い場所でお試しください。',
   unconfirmedWrite:
     '結果を確認できませんでした。\n電波の良い場所でお試しください。',
@@ -18,7 +18,7 @@ export const errors = {
   UNAUTHENTICATED: 'ログアウトしました。もう一度ログインしてください。',
   SESSION_EXPIRED: 'しばらくご利用がなかったため、ログアウトしました。',
   SESSION_REPLACED:
-    '別の端末でログインされたため、ログアウトしました。お心当たりがない場合は、「スマートフォンをなくした方」から緊急停止してください。',
+    '別の端末でログインされたため、ログアウトしました。お心当たりがなければ「スマートフォンをなくした方」から緊急停止してください。',
   SESSION_FROZEN:
     '緊急停止しました。再開するには、ログインしてパスコードを再設定してください。',
   USER_SUSPENDED:
@@ -111,7 +111,7 @@ export const errors = {
   PAYMENT_NOT_REFUNDABLE: 'このお支払いは返金できません',
   ALIAS_NOT_REGISTERED:
     'この電話番号・メールアドレスには、\n口座が登録されていません',
-  RECIPIENT_NOT_FOUND: '受取人が見つかりません。入力内容をご確認ください',
+  RECIPIENT_NOT_FOUND: '受取人が見つかりません。\n入力内容をご確認ください',
   RECIPIENT_EXPIRED:
     '確認の有効期限が切れました。\n受取人を再度ご確認ください。',
   TRANSFER_LIMIT_EXCEEDED: '1回に送れるのは100,000円までです',

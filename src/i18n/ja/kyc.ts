@@ -38,7 +38,7 @@ export const kyc = {
   progress: '全{{stepCount}}ステップ中{{stepNumber}}番目',
   requirements: {
     card: {
-      title: 'カードの読み取りなら約1分',
+      title: '読み取りなら約1分',
       description: 'マイナンバーカードと、\n署名用パスワードを使います',
     },
     photos: {
@@ -47,7 +47,7 @@ export const kyc = {
     },
   },
   checklist: {
-    read: '読み取り済み',
+    read: '読取済み',
     entered: '入力済み',
     taken: '撮影済み',
     review: '審査',
@@ -82,10 +82,10 @@ export const kyc = {
   frontOnly: '表面のみ撮影します',
   myNumberWarning: '個人番号のある裏面は\n撮影しないでください。',
   photoInstructions: {
-    idFrontImage: '顔写真の面を枠に合わせてください。',
-    idAngledImage: '書類を斜めに傾けて、\n厚みが写るようにしてください。',
-    idBackImage: '裏面を枠に合わせてください。',
-    selfieImage: 'マスクや帽子を外し、\n顔を枠に合わせてください。',
+    idFrontImage: '顔写真の面を\n枠に合わせてください',
+    idAngledImage: '厚みが写るように\n斜めに傾けてください',
+    idBackImage: '裏面を\n枠に合わせてください',
+    selfieImage: 'マスクや帽子を外して\n枠に合わせてください',
   },
   cameraPurpose:
     '本人確認書類と顔写真の撮影に使います。\n設定でカメラを許可してください。',
@@ -94,7 +94,7 @@ export const kyc = {
   retake: '撮り直す',
   usePhoto: 'この写真を使う',
   submit: '提出する',
-  privacyNote: '写真は暗号化して保管し、本人確認にのみ使います',
+  privacyNote: '写真は暗号化し、本人確認にのみ使います',
   discardTitle: '入力をやめますか？',
   discardMessage: '入力内容と写真は保存されません。',
   discardAction: 'やめる',

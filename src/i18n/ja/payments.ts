@@ -40,7 +40,7 @@ export const showCode = {
 
 export const maintenance = {
   badge: 'メンテナンス中',
-  until: 'メンテナンス中（{{time}}まで）',
+  until: '{{time}}までメンテナンス',
   notice:
-    'この銀行は {{time}} まで\nメンテナンス中です。\n終了後か、別の口座でご利用ください。',
+    'この銀行は {{time}} まで\nメンテナンス中です。\n終了後か、別の口座で使えます。',
 };

@@ -7,8 +7,8 @@ export const profile = {
   changeNote:
     'お名前・ご住所の変更には、もう一度本人確認が必要です。確認中も、これまでどおりお使いいただけます。',
   checkDetails: 'お客さま情報を確認する',
-  underReview: 'お届けの内容を確認しています。完了次第、お知らせします。',
-  rejected: 'お届けの内容を確認できませんでした。\n{{reason}}',
+  underReview: 'お届けの内容を確認しています。\n完了次第、お知らせします。',
+  rejected: '内容を確認できませんでした。\n{{reason}}',
   changePhone: '携帯電話番号の変更',
   newPhone: '新しい携帯電話番号',
   phoneChangeNote:
@@ -17,8 +17,8 @@ export const profile = {
   phoneChangedDescription: '次回から{{phone}}で\nログインしてください',
   signOutWithoutPhone:
     '電話番号が未登録のため、\nログインし直せなくなります。\n先に新しい番号をご登録ください。',
-  phoneRequiredTitle: '新しい電話番号をご登録ください',
-  phoneRequiredDescription: '以前の番号ではログインできません',
+  phoneRequiredTitle: '新しい電話番号の登録',
+  phoneRequiredDescription: '次回のログインに必要です',
 };
 
 export const declaration = {
@@ -53,6 +53,6 @@ export const declaration = {
   yes: 'はい',
   no: 'いいえ',
   agreement: '続けると、利用規約に同意したことになります',
-  dueTitle: 'ご職業などをお知らせください',
-  dueDescription: '法令に基づく、一度だけのお願いです',
+  dueTitle: 'ご職業・ご利用目的の登録',
+  dueDescription: '法令に基づくお願いです',
 };

@@ -29,7 +29,7 @@ export const receive = {
       title: 'コードを無効にしますか？',
       action: 'このコードを無効にする',
     },
-    split: { title: 'わりかんを締め切りますか？', action: '締め切る' },
+    split: { title: '受付を締め切りますか？', action: '締め切る' },
   },
   openList: '受付中',
   listTitle: '受付中のリクエスト',

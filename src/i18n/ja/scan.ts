@@ -11,7 +11,6 @@ export const scan = {
   again: 'もう一度読み取る',
   torchOn: 'ライトをつける',
   torchOff: 'ライトを消す',
-  showCodeInstead: 'コードを見せて支払う',
   cameraPurpose:
     'QRコードの読み取りに使います。\n設定でカメラを許可してください。',
   photo: {
@@ -31,7 +30,7 @@ export const scan = {
   slips: {
     start: 'まとめて保存',
     instruction: '納付書の「eL-QR」を\n1枚ずつ枠に合わせてください',
-    explanation: '読み取った納付書を保存します。まだ納付はされません。',
+    explanation: '納付書を保存します。\nまだ納付はされません。',
     addedCount: '{{slipCount}}件を追加しました',
     alreadySaved: '{{name}}は保存済みです',
     notTaxSlip: '納付書の「eL-QR」ではありません',

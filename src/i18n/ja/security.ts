@@ -65,7 +65,7 @@ export const freeze = {
     },
   },
   action: 'アカウントを停止する',
-  confirmTitle: 'アカウントを停止しますか？',
+  confirmTitle: '緊急停止しますか？',
   confirmMessage: 'この端末もログアウトします。\n再開には本人確認が必要です。',
   lostPhone: 'スマートフォンをなくした方',
   formDescription:

@@ -21,7 +21,7 @@ export const settings = {
   signOutMessage:
     'この端末のデータを消去します。\n再ログインには、SMS認証と\nパスコードが必要です。',
   signOutPendingWarning:
-    '結果を確認中のお取引があります。再ログイン後、履歴でご確認ください。',
+    '結果を確認中のお取引があります。再ログイン後にご確認ください。',
   version: 'Jikapay バージョン {{version}}',
 };
 

@@ -1,5 +1,5 @@
 export const submission = {
-  compensation: '不正利用の損害は各金融機関の補償制度の対象です',
+  compensation: '不正利用は各金融機関の補償制度の対象です',
   descriptions: {
     payment: '{{name}}に {{amount}} を支払います',
     transfer: '{{name}} さんに {{amount}} を送ります',

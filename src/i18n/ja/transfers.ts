@@ -89,9 +89,10 @@ export const reminders = {
   sendsNothing: '朝9時にお知らせします。自動では送金しません',
   remove: 'リマインダーを解除',
   removeTitle: '解除しますか？',
-  removeMessage: '設定した日・金額・メッセージを削除します。送金先は残ります。',
+  removeMessage:
+    '設定した日・金額・メッセージを\n削除します。送金先は残ります。',
   removeAction: '解除する',
-  removed: 'このリマインダーは解除されています',
+  removed: 'このリマインダーは\n解除されています',
   notificationTitle: '毎月の送金日です',
   notificationBody: 'タップして、{{name}} への送金内容をご確認ください。',
 };

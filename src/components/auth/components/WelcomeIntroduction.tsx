@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useSessionStore } from '../../../hooks/useRuntime';
 import { maxFontScales, spacing } from '../../../theme';
 import { AppText } from '../../ui';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -9,9 +10,11 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 export function WelcomeIntroduction(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
+  const signOutReason = useSessionStore((state) => state.signOutReason);
   return (
     <View style={styles.introduction}>
-      <WelcomeIllustration />
+      {/* The screen fits the illustration or `SignOutNotice`, not both. */}
+      {!signOutReason && <WelcomeIllustration />}
       <AppText
         role="heading"
         variant={isCompact ? 'heading' : 'display'}

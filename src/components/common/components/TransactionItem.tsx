@@ -83,7 +83,7 @@ export const TransactionItem = memo(function TransactionRow({
       title={counterparty.name}
       titleVariant={isCompact ? 'label' : 'body'}
       titleAccessory={isLargeText && summary}
-      subtitle={note ? `${time} · ${note}` : time}
+      subtitle={note ? [time, note].join(isCompact ? '\n' : ' · ') : time}
       maxSubtitleLineCount={isCompact ? 2 : 1}
       leading={
         !isLargeText && (

@@ -10,7 +10,6 @@ import {
   type TileAction,
   UsersIcon,
 } from '../../ui';
-import { getReceiptTexts } from '../utils/getReceiptTexts';
 import { MemoSheet } from './MemoSheet';
 
 interface TransactionTilesProps {
@@ -39,7 +38,7 @@ export function TransactionTiles({
         }),
     },
     {
-      label: getReceiptTexts(t, transaction).openLabel,
+      label: t('history.receipt.open'),
       icon: ShareIcon,
       color: 'accent',
       isHidden: status === 'pending' || status === 'failed',

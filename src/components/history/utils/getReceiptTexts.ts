@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { Transaction } from '../../../types/api';
 
 interface ReceiptTexts {
-  openLabel: string;
   title: string;
   heading: string;
   disclaimer: string;
@@ -15,7 +14,6 @@ export function getReceiptTexts(
 ): ReceiptTexts {
   if (type === 'taxPayment') {
     return {
-      openLabel: t('tax.openReceipt'),
       title: t('tax.receiptTitle'),
       heading: t('tax.receiptHeading'),
       disclaimer: t('tax.receiptDisclaimer'),
@@ -23,7 +21,6 @@ export function getReceiptTexts(
     };
   }
   return {
-    openLabel: t('history.receipt.open'),
     title: t('history.receipt.title'),
     heading: t(`history.receipt.headings.${type}`),
     disclaimer: t('history.receipt.disclaimer'),

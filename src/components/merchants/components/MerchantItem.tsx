@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { colors, maxFontScales, sizes } from '../../../theme';
 import type { Schemas } from '../../../types/api';
 import { CATEGORY_STYLES } from '../../common';
@@ -16,6 +17,7 @@ export function MerchantItem({
   onOpenAddress,
 }: MerchantItemProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const categoryName = t(`merchants.categories.${category}`);
   const mapHint = (
     <View style={styles.mapHint}>
@@ -33,11 +35,14 @@ export function MerchantItem({
   return (
     <ListItem
       title={storeName}
+      titleVariant={isCompact ? 'label' : 'body'}
       titleAccessory={
         isNew && <Badge label={t('merchants.new')} tone="accent" />
       }
       subtitle={address ? `${categoryName}\n${address}` : categoryName}
-      leading={<IconTile {...CATEGORY_STYLES[category]} />}
+      leading={
+        <IconTile {...CATEGORY_STYLES[category]} size={isCompact ? 32 : 40} />
+      }
       trailing={address ? mapHint : undefined}
       onPress={address ? () => onOpenAddress(address) : undefined}
     />

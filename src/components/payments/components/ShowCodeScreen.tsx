@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { useAccountSelection } from '../../../hooks/useAccountSelection';
 import { useCanPresentSheet } from '../../../hooks/useCanPresentSheet';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMaintenanceEnd } from '../../../hooks/useMaintenanceEnd';
+import { spacing } from '../../../theme';
 import type { Credential } from '../../../types/api';
 import type { ScreenProps } from '../../../types/navigation';
 import {
@@ -129,13 +131,15 @@ export function ShowCodeScreen({
       }
     >
       {renderCode()}
-      <AccountPicker account={account} onSelect={selectAccount} />
-      {code && <RemainingLimitNote limitType="payment" />}
-      {code && (
-        <AppText variant="label" color="muted" align="center">
-          {t('showCode.instruction')}
-        </AppText>
-      )}
+      <View style={styles.details}>
+        <AccountPicker account={account} onSelect={selectAccount} />
+        {code && <RemainingLimitNote limitType="payment" />}
+        {code && (
+          <AppText variant="label" color="muted" align="center">
+            {t('showCode.instruction')}
+          </AppText>
+        )}
+      </View>
       {needsPrompt && isAccountUsable && canPresentSheet && (
         <PinSheet
           isCancellable
@@ -151,3 +155,7 @@ export function ShowCodeScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm },
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { colors, radii, sizes } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
@@ -22,6 +23,7 @@ import type { SplitProps } from './SplitSummary';
 /** One row for each person: the organizer, the payers in order, the cash shares, and the rest. */
 export function ParticipantList({ request, split }: SplitProps): ReactElement {
   const { t } = useTranslation();
+  const titleVariant = useIsCompactScreen() ? 'label' : 'body';
   const [cashChange, setCashChange] = useState<CashChange>();
   const { cashShareCount, participantCount } = split;
   const shareYen = getShareYen(split);
@@ -35,6 +37,7 @@ export function ParticipantList({ request, split }: SplitProps): ReactElement {
       <Card>
         <ListItem
           title={t('splits.you')}
+          titleVariant={titleVariant}
           subtitle={
             remainderYen > 0
               ? t('splits.remainder', { remainderYen })
@@ -54,6 +57,7 @@ export function ParticipantList({ request, split }: SplitProps): ReactElement {
           <ListItem
             key={index}
             title={t('splits.paidInCash')}
+            titleVariant={titleVariant}
             leading={<IconTile icon={BanknoteIcon} color="mint" />}
             trailing={<ShareAmount amountYen={shareYen} status="paid" />}
             onPress={() =>
@@ -68,6 +72,7 @@ export function ParticipantList({ request, split }: SplitProps): ReactElement {
           <ListItem
             key={index}
             title={t(`splits.shareStatuses.${unpaidStatus}`)}
+            titleVariant={titleVariant}
             titleColor="muted"
             leading={
               <View style={styles.emptyAvatar}>

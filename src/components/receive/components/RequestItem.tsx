@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../hooks/useAccounts';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { PaymentRequest } from '../../../types/api';
 import { getAccountLabel } from '../../../utils/formatAccounts';
 import { formatRelativeTime } from '../../../utils/formatDates';
@@ -25,6 +26,7 @@ export function RequestItem({
   onPress,
 }: RequestItemProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const { split, shares, message, amountYen, expiresAt } = request;
   const account = useAccounts().data?.find(
     ({ id }) => id === request.accountId
@@ -38,18 +40,17 @@ export function RequestItem({
   const expiry = t('receive.validUntil', {
     time: formatRelativeTime(t, expiresAt),
   });
+  const iconTile = split ? (
+    <IconTile icon={UsersIcon} color="amber" />
+  ) : (
+    <IconTile icon={QrCodeIcon} />
+  );
 
   return (
     <ListItem
       title={message || (split ? t('splits.title') : t('receive.code'))}
       subtitle={[summary, expiry].filter(Boolean).join('\n')}
-      leading={
-        split ? (
-          <IconTile icon={UsersIcon} color="amber" />
-        ) : (
-          <IconTile icon={QrCodeIcon} />
-        )
-      }
+      leading={!isCompact && iconTile}
       trailing={
         <>
           {amountYen !== null && (

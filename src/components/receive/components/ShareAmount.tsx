@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { colors, sizes, type ColorName } from '../../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing, type ColorName } from '../../../theme';
 import { formatYen } from '../../../utils/formatNumbers';
 import {
   AppText,
@@ -27,11 +28,15 @@ export function ShareAmount({
 }: ShareAmountProps): ReactElement {
   const { icon: Icon, color } = STATUS_ICONS[status];
   return (
-    <>
+    <View style={styles.row}>
       <AppText variant="number" color={status === 'paid' ? 'text' : 'muted'}>
         {formatYen(amountYen)}
       </AppText>
       <Icon size={sizes.icon} color={colors[color]} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+});

@@ -33,7 +33,7 @@ export function ScanActions({
           onPress: onPickPhoto,
         },
         {
-          label: t('scan.showCodeInstead'),
+          label: t('home.showCode'),
           icon: QrCodeIcon,
           color: 'accent',
           isHidden: isTax,

@@ -32,6 +32,7 @@ export function ReceiveSettingsScreen({
   const { runIfAbleToPay, prerequisiteSheet } = usePrerequisites();
   const [openAliasId, setOpenAliasId] = useState<string>();
   const aliases = aliasesQuery.data;
+  const hasIntroduction = !isCompact || aliases?.length === 0;
   const activeAliases = aliases?.filter(({ isRemoving }) => !isRemoving);
   const openAlias = activeAliases?.find(({ id }) => id === openAliasId);
   const canAddPhone =
@@ -42,7 +43,7 @@ export function ReceiveSettingsScreen({
 
   return (
     <Screen
-      isCentered
+      isCentered={hasIntroduction}
       header={
         <TitleBar title={t('aliases.title')} onBack={navigation.goBack} />
       }
@@ -70,7 +71,7 @@ export function ReceiveSettingsScreen({
       )}
       {aliases && (
         <View>
-          {(aliases.length === 0 || !isCompact) && (
+          {hasIntroduction && (
             <EmptyState
               illustration={<MailIllustration />}
               title={t('aliases.heading')}
