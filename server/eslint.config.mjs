@@ -8,7 +8,8 @@ import typescript from 'typescript-eslint';
 
 /** Top to bottom. A module imports only the modules of lower layers, types and repositories included. */
 const MODULE_LAYERS = [
-  ['userLifecycle', 'inbox'],
+  ['userLifecycle'],
+  ['inbox'],
   ['accountLinks', 'terminal', 'history', 'push', 'disputes', 'reconciliation'],
   ['payments', 'transfers', 'tax'],
   ['transactions', 'presentCodes', 'paymentRequests'],
