@@ -16,7 +16,7 @@ const { fields, lookUp } = en.tax.elNumber;
 
 async function lookUpElNumber(text = '14100-1234-246801-901'): Promise<void> {
   await pressButton('Pay Tax');
-  await pressButton('eL number');
+  await pressButton('eL no.');
   await fillField(fields.institutionCode, text);
   await pressButton(lookUp);
 }

@@ -113,7 +113,7 @@ describe('a PIN reset on another phone', () => {
   });
 
   test('can be objected to from Home', async () => {
-    await pressButton(/Someone asked to reset your PIN/);
+    await pressButton(/PIN reset requested/);
 
     await pressButton("It wasn't me");
 

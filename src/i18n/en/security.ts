@@ -19,7 +19,7 @@ export const dailyLimits = {
   lowerMessage:
     'It applies right away. Raising or removing it later takes your PIN and a 24-hour wait. We announce that change, and a lower limit or a freeze cancels it.',
   lowerAction: 'Set limit',
-  raiseTitle: '{{limit}} in 24 hours',
+  raiseTitle: '{{limit}} after 24 hours',
   raiseMessage:
     "We'll announce it by SMS and in your inbox. Lowering the limit or freezing your account before then cancels it.",
   raiseAction: 'Schedule change',
@@ -49,7 +49,7 @@ export const freeze = {
   title: 'Freeze Account',
   menuTitle: 'Freeze my account',
   menuDescription: 'Unfreezing takes an identity check',
-  heading: 'Stop payments and transfers now',
+  heading: 'Stop payments\nand transfers now',
   effects: {
     devices: {
       title: 'Every phone is signed out',
@@ -87,7 +87,7 @@ export const freeze = {
 
 export const pinResetAlert = {
   title: 'PIN Reset',
-  attentionTitle: 'Someone asked to reset your PIN',
+  attentionTitle: 'PIN reset requested',
   attentionDescription: 'Check that it was you',
   pending: {
     title: 'Another phone asked to reset your PIN',

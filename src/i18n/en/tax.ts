@@ -26,7 +26,7 @@ export const tax = {
     title: 'Add Slips',
     description: 'Scan one eL-QR code after another',
     camera: 'Camera',
-    elNumber: 'eL number',
+    elNumber: 'eL no.',
   },
   saved: {
     title: 'Unpaid slips',
