@@ -2,7 +2,6 @@ import { Writable } from 'node:stream';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/database.js';
 import { createDevEnvironment } from '../../dev/environment.js';
 import { startSandbox, type RunningSandbox } from '../../dev/sandbox/index.js';
 import { createApp } from '../../src/app.js';
@@ -15,6 +14,7 @@ import {
 import { OPENAPI_PATH } from '../../src/http/requestValidator.js';
 import { createLogger } from '../../src/logger.js';
 import { closeDependencies, createDependencies } from '../../src/server.js';
+import { resetWorkerDatabase } from './workerDatabase.js';
 
 interface TestServer {
   api: HttpListener;
@@ -28,20 +28,17 @@ export const server = {} as TestServer;
 
 const contractViolations: string[] = [];
 
-function createValidatedApp(dependencies: Dependencies) {
-  const responseValidator = OpenApiValidator.middleware({
-    apiSpec: OPENAPI_PATH,
-    ignoreUndocumented: true,
-    fileUploader: false,
-    validateRequests: false,
-    validateSecurity: false,
-    validateResponses: {
-      onError: (error, _body, request) =>
-        contractViolations.push(`${request.originalUrl}: ${error.message}`),
-    },
-  });
-  return express().use(responseValidator).use(createApp(dependencies));
-}
+const responseValidator = OpenApiValidator.middleware({
+  apiSpec: OPENAPI_PATH,
+  ignoreUndocumented: true,
+  fileUploader: false,
+  validateRequests: false,
+  validateSecurity: false,
+  validateResponses: {
+    onError: (error, _body, request) =>
+      contractViolations.push(`${request.originalUrl}: ${error.message}`),
+  },
+});
 
 function createLogCollector(logLines: string[]) {
   return new Writable({
@@ -52,14 +49,14 @@ function createLogCollector(logLines: string[]) {
   });
 }
 
-/** Gives the test file a temporary database, a sandbox and an API whose responses must match `openapi.yaml`. */
+/** Gives the test file an empty database, a sandbox and an API whose responses must match `openapi.yaml`. */
 export function useTestServer(
   overrides: Environment = {},
-  createDatabase = createTemporaryDatabase
+  prepareDatabase = resetWorkerDatabase
 ) {
   beforeAll(async () => {
     const environment = createDevEnvironment({
-      DATABASE_URL: await createDatabase(),
+      DATABASE_URL: await prepareDatabase(),
       DATABASE_POOL_SIZE: '20',
       SANDBOX_PORT: '0',
       LOG_LEVEL: 'error',
@@ -73,7 +70,7 @@ export function useTestServer(
       createLogger('info', createLogCollector(server.logLines))
     );
     server.api = await startHttpListener(
-      createValidatedApp(server.dependencies),
+      express().use(responseValidator).use(createApp(server.dependencies)),
       environment.HOST,
       0
     );
@@ -93,6 +90,5 @@ export function useTestServer(
     await server.api.close();
     await server.sandbox.stop();
     await closeDependencies(server.dependencies);
-    await dropDatabase(server.dependencies.config.DATABASE_URL);
   });
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import mysql from 'mysql2/promise';
-import { beforeAll, describe, expect, it } from 'vitest';
-import { createEmptyDatabase } from '../../dev/database.js';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createEmptyDatabase, dropDatabase } from '../../dev/database.js';
 import { getConnectionOptions } from '../../src/db/connectionOptions.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
 import { getSalesTotals } from '../../src/modules/payments/salesRepository.js';
@@ -47,6 +47,7 @@ let user;
 let merchant;
 
 function useUpgradedServer() {
+  afterAll(() => dropDatabase(server.dependencies.config.DATABASE_URL));
   useTestServer({}, createUpgradedDatabase);
 
   beforeAll(() => {
