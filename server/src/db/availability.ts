@@ -1,4 +1,3 @@
-import pTimeout, { TimeoutError } from 'p-timeout';
 import { hasErrorCode } from './queries.js';
 
 /** MySQL did not answer, refuses writes, or kept a lock for too long. A COMMIT in flight may have taken effect. */
@@ -19,7 +18,6 @@ const UNAVAILABLE_ERROR_CODES = [
 
 function isUnavailable(error: unknown): error is Error {
   return (
-    error instanceof TimeoutError ||
     // mysql2 sets `fatal` on an error that ends the connection.
     (error instanceof Error && 'fatal' in error && error.fatal === true) ||
     UNAVAILABLE_ERROR_CODES.some((code) => hasErrorCode(error, code))
@@ -31,11 +29,21 @@ export async function waitForDatabase<Result>(
   operation: Promise<Result>,
   timeoutMs: number
 ): Promise<Result> {
+  let timer: NodeJS.Timeout | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(
+        new DatabaseUnavailableError(`MySQL did not answer in ${timeoutMs} ms`)
+      );
+    }, timeoutMs);
+  });
   try {
-    return await pTimeout(operation, { milliseconds: timeoutMs });
+    return await Promise.race([operation, timeout]);
   } catch (error) {
     throw isUnavailable(error)
       ? new DatabaseUnavailableError(error.message, { cause: error })
       : error;
+  } finally {
+    clearTimeout(timer);
   }
 }
