@@ -32,7 +32,7 @@ test('saves five slips, pays two with one PIN, and opens the third from its remi
   await page.clock.setFixedTime(Date.now() + 65 * DAY_MS);
   await page.getByText('Tax due in a week').click();
 
-  await expect(app.getText(/^FY\d{4} \(period 2\)$/)).toBeVisible();
+  await expect(app.getText(/^FY\d{4} \(period\s2\)$/)).toBeVisible();
   expect(await sandbox.listLedgerEntries(user.accountIds[0])).toHaveLength(2);
 });
 

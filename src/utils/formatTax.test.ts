@@ -10,7 +10,10 @@ test.each([
   [{ taxType: 'automobile' }, 'Automobile tax'],
   [{ taxType: 'lightVehicle' }, 'Light vehicle tax'],
   [{ taxType: 'cityPlanning' }, 'City planning tax'],
-  [{ taxType: 'fixedProperty', period: '02' }, 'Fixed property tax (period 2)'],
+  [
+    { taxType: 'fixedProperty', period: '02' },
+    'Fixed property tax (period\u00A02)',
+  ],
   [
     { taxType: 'fixedProperty', includesCityPlanningTax: true },
     'Fixed property and city planning tax',

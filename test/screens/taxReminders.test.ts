@@ -45,7 +45,7 @@ describe('reminders', () => {
     showRemindersAt('2026-07-25');
 
     expect(services.notifications.shownNotifications[0]?.body).toBe(
-      'Tap to pay: Property tax (period 2)'
+      'Tap to pay: Property tax (period\u00A02)'
     );
   });
 
