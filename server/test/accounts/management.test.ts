@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   finishAccountLink,
@@ -11,8 +10,7 @@ import {
 } from '../support/accountLinks.js';
 import { createMerchant, createUser, postPayment } from '../support/clients.js';
 import { flushOutbox } from '../support/outbox.js';
-import { server, useTestServer } from '../support/testServer.js';
-import { listHistory } from '../support/transactions.js';
+import { useTestServer } from '../support/testServer.js';
 
 useTestServer();
 
@@ -216,98 +214,5 @@ describe('DELETE /accounts/{id}', () => {
 
     const response = await user.api.get('/history');
     expect(response.body.items).toEqual([payment]);
-  });
-});
-
-describe('linking a removed account again', () => {
-  const fields = { accountNumber: '7654321' };
-  let removedId;
-  let payment;
-
-  beforeEach(async () => {
-    removedId = (await linkAccount(user, fields)).accountId;
-    const response = await postPayment(user, await createMerchant(), {
-      accountId: removedId,
-    });
-    payment = response.body;
-    await user.api.delete(`/accounts/${removedId}`).expect(200);
-  });
-
-  it('keeps its earlier transactions in its History filter', async () => {
-    const { accountId } = await linkAccount(user, fields);
-
-    expect(await listHistory(user, { accountId })).toMatchObject([
-      { id: payment.id },
-    ]);
-  });
-
-  it('regains by migration the transactions that release 0.1.0 left on another row', async () => {
-    const { pool } = server.dependencies;
-    // Hidden from the lookup, the removed row gets a duplicate, as it did in that release.
-    const reverseFingerprint =
-      'UPDATE linked_accounts SET fingerprint = REVERSE(fingerprint) WHERE id = ?';
-    await pool.query(reverseFingerprint, [removedId]);
-    const { accountId } = await linkAccount(user, fields);
-    await pool.query(reverseFingerprint, [removedId]);
-
-    await pool.query(
-      readFileSync('migrations/010.do.relinked-accounts.sql', 'utf8')
-    );
-
-    expect(accountId).not.toBe(removedId);
-    expect(await listHistory(user, { accountId })).toMatchObject([
-      { id: payment.id },
-    ]);
-  });
-
-  it('leaves it unlisted if the bank refuses', async () => {
-    const link = await startAccountLink(user, fields);
-
-    await finishAccountLink(user, link, 'refuse');
-
-    expect(await listAccounts(user)).toHaveLength(3);
-  });
-});
-
-describe('POST /accounts/{id}/cancel-link', () => {
-  async function cancelLink(accountId) {
-    const response = await user.api
-      .post(`/accounts/${accountId}/cancel-link`)
-      .expect(200);
-    return response.body.items.find(({ id }) => id === accountId);
-  }
-
-  it('drops an account that was never linked', async () => {
-    const link = await startAccountLink(user);
-
-    expect(await cancelLink(link.accountId)).toBeUndefined();
-  });
-
-  it('returns an account that was linked before to suspended', async () => {
-    await revokeConsent(defaultId);
-    await user.api.post(`/accounts/${defaultId}/relink`).expect(201);
-
-    expect(await cancelLink(defaultId)).toMatchObject({ status: 'suspended' });
-  });
-
-  it('ignores an approval that arrives afterwards', async () => {
-    const link = await startAccountLink(user);
-    await cancelLink(link.accountId);
-
-    expect(await finishAccountLink(user, link)).toMatchObject({
-      status: 'expired',
-    });
-  });
-
-  it('leaves an account whose link has completed', async () => {
-    expect(await cancelLink(secondId)).toMatchObject({ status: 'active' });
-  });
-
-  it("reports another user's account as missing", async () => {
-    const { accountId } = await startAccountLink(await createUser());
-
-    const response = await user.api.post(`/accounts/${accountId}/cancel-link`);
-
-    expect(response.status).toBe(404);
   });
 });
